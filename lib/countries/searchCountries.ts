@@ -1,0 +1,53 @@
+import { once } from 'es-toolkit';
+
+import { normalizeSearchText } from '@/lib/text/normalizeSearchText';
+
+import { COUNTRIES, type Country } from './countries';
+
+interface SearchEntry {
+  country: Country;
+  name: string;
+  alternativeNames: string[];
+}
+
+type Matcher = (entry: SearchEntry, query: string) => boolean;
+
+/** Match types in descending order of relevance. */
+const MATCHERS: readonly Matcher[] = [
+  (entry, query) => entry.alternativeNames.includes(query),
+  (entry, query) => entry.name.startsWith(query),
+  (entry, query) => entry.name.includes(query),
+  (entry, query) => entry.alternativeNames.some((name) => name.startsWith(query)),
+];
+
+// Both indexes are built on first use, which keeps the normalization out of app start-up.
+const getSearchEntries = once((): SearchEntry[] =>
+  COUNTRIES.map((country) => ({
+    country,
+    name: normalizeSearchText(country.name),
+    alternativeNames: country.alternativeNames.map(normalizeSearchText),
+  })),
+);
+
+const getCountriesByAlternativeName = once(
+  (): Map<string, Country> =>
+    new Map(
+      getSearchEntries().flatMap(({ country, alternativeNames }) =>
+        alternativeNames.map((name) => [name, country] as const),
+      ),
+    ),
+);
+
+/** Returns the countries that match `query`, by relevance and then name; all if it is blank. */
+export function searchCountries(query: string): Country[] {
+  const normalizedQuery = normalizeSearchText(query);
+  const matches = MATCHERS.flatMap((isMatch) =>
+    getSearchEntries().filter((entry) => isMatch(entry, normalizedQuery)),
+  );
+  return [...new Set(matches)].map((entry) => entry.country);
+}
+
+/** Returns the country with an alternative name equal to `query`, ignoring case and accents. */
+export function findCountryByAlternativeName(query: string): Country | undefined {
+  return getCountriesByAlternativeName().get(normalizeSearchText(query));
+}
