@@ -1,0 +1,60 @@
+/** Packages that ship untranspiled or ESM-only code. */
+const TRANSFORMED_PACKAGES = [
+  '@expo',
+  '@react-native',
+  '@shopify/flash-list',
+  'd3-',
+  'emoji-regex',
+  'expo',
+  'gifted-charts-core',
+  'internmap',
+  'kdbush',
+  'react-native',
+  'standard-navigation',
+  'supercluster',
+];
+
+const sharedConfig = {
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setupTests.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    '/node_modules/(@react-native/babel-preset|react-native-worklets/plugin)/',
+  ],
+};
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx', `<rootDir>/**/*.test.${platform}.tsx`],
+    transform: { '\\.mjs$': 'babel-jest' },
+    setupFilesAfterEnv: [
+      ...sharedConfig.setupFilesAfterEnv,
+      '<rootDir>/tests/support/setupPhoneTests.ts',
+    ],
+  };
+}
+
+function createNodeProject(displayName, directoryPattern) {
+  return {
+    ...sharedConfig,
+    displayName,
+    testEnvironment: 'node',
+    testMatch: [`<rootDir>/${directoryPattern}/**/*.test.ts`],
+    transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    createNodeProject('logic', '{lib,store}'),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+    createNodeProject('native', 'tests/native'),
+  ],
+};
