@@ -1,0 +1,11 @@
+export const URL_SCHEME = 'daybound';
+
+export const NEW_TRIP_PATH = '/new-trip';
+
+export function getTripPath(tripId: string): string {
+  return `/trip/${tripId}`;
+}
+
+export function getEditTripPath(tripId: string): string {
+  return `/edit-trip/${tripId}`;
+}

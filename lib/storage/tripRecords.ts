@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+import {
+  tombstoneSchema,
+  tripSchema,
+  type Tombstone,
+  type Trip,
+  type TripContent,
+} from '@/lib/trips/trip';
+
+import {
+  createLocalRecordSchema,
+  stampEdit,
+  type EditContext,
+  type LocalRecord,
+} from './localRecord';
+
+export type TripRecord = LocalRecord<Trip | Tombstone>;
+
+/** Trip records by trip id. */
+export type TripRecords = ReadonlyMap<string, TripRecord>;
+
+export interface TripChanges {
+  writes: readonly TripRecord[];
+  purgedIds: readonly string[];
+}
+
+export const tripRecordSchema = createLocalRecordSchema(z.union([tripSchema, tombstoneSchema]));
+
+export function listTrips(records: TripRecords): Trip[] {
+  const trips: Trip[] = [];
+  for (const { value } of records.values()) {
+    if (value.deletedAt === null) trips.push(value);
+  }
+  return trips;
+}
+
+/** Returns the record that saves `content` as trip `id`. Saving over a tombstone restores the trip. */
+export function createEditedRecord(
+  records: TripRecords,
+  id: string,
+  content: TripContent,
+  { ownerId, now }: EditContext,
+): TripRecord {
+  const previous = records.get(id);
+  const trip = {
+    ...content,
+    id,
+    ownerId: previous?.value.ownerId ?? ownerId,
+    createdAt: previous?.value.deletedAt === null ? previous.value.createdAt : now,
+    deletedAt: null,
+  };
+  return stampEdit(trip, previous, now);
+}
+
+/** An account's trip becomes a tombstone, so that the deletion syncs. Any other trip is purged. */
+export function planDeletion(
+  records: TripRecords,
+  ids: readonly string[],
+  { now }: EditContext,
+): TripChanges {
+  const writes: TripRecord[] = [];
+  const purgedIds: string[] = [];
+  for (const id of ids) {
+    const previous = records.get(id);
+    const ownerId = previous?.value.ownerId ?? null;
+    if (ownerId === null) purgedIds.push(id);
+    else writes.push(stampEdit({ id, ownerId, deletedAt: now }, previous, now));
+  }
+  return { writes, purgedIds };
+}

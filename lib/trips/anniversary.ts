@@ -1,0 +1,42 @@
+import { getCountry } from '@/lib/countries/countries';
+import { getYear, type CalendarDate } from '@/lib/dates/calendarDate';
+import { formatDate } from '@/lib/dates/formatDate';
+import { formatCount } from '@/lib/text/formatCount';
+
+import type { Trip } from './trip';
+import { getTripStatus } from './tripStatus';
+
+export interface Anniversary {
+  trip: Trip;
+  yearCount: number;
+}
+
+function coversDate(trip: Trip, date: CalendarDate): boolean {
+  // 29 February of a common year formats as 1 March.
+  return getTripStatus(trip, date) === 'ongoing' && formatDate(date, 'YYYY-MM-DD') === date;
+}
+
+/** Returns the most recent completed trip that covered the month and day of `today`. */
+export function findAnniversary(
+  trips: readonly Trip[],
+  today: CalendarDate,
+): Anniversary | undefined {
+  const monthAndDay = today.slice(5);
+  let anniversary: Anniversary | undefined;
+  for (const trip of trips) {
+    if (getTripStatus(trip, today) !== 'completed') continue;
+    for (let year = getYear(trip.startDate); year <= getYear(trip.endDate); year += 1) {
+      const yearCount = getYear(today) - year;
+      const isMoreRecent = !anniversary || yearCount < anniversary.yearCount;
+      if (isMoreRecent && coversDate(trip, `${year}-${monthAndDay}`)) {
+        anniversary = { trip, yearCount };
+      }
+    }
+  }
+  return anniversary;
+}
+
+export function formatAnniversary({ trip, yearCount }: Anniversary): string {
+  const destination = trip.location || getCountry(trip.countryCode).name;
+  return `${formatCount(yearCount, 'year')} ago you were in ${destination}`;
+}

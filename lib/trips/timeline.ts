@@ -1,0 +1,20 @@
+import type { CalendarDate } from '@/lib/dates/calendarDate';
+
+import type { Trip } from './trip';
+import { getTripStatus, TRIP_STATUSES, type TripStatus } from './tripStatus';
+
+export type TimelineRow =
+  | { type: 'section'; key: string; status: TripStatus; tripCount: number }
+  | { type: 'trip'; key: string; trip: Trip };
+
+/** Groups `trips` by status into a flat row list, keeping their order and omitting empty sections. */
+export function buildTimelineRows(trips: readonly Trip[], today: CalendarDate): TimelineRow[] {
+  const tripRows: Record<TripStatus, TimelineRow[]> = { ongoing: [], upcoming: [], completed: [] };
+  for (const trip of trips) {
+    tripRows[getTripStatus(trip, today)].push({ type: 'trip', key: trip.id, trip });
+  }
+  return TRIP_STATUSES.filter((status) => tripRows[status].length > 0).flatMap((status) => [
+    { type: 'section', key: status, status, tripCount: tripRows[status].length },
+    ...tripRows[status],
+  ]);
+}

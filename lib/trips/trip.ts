@@ -1,0 +1,78 @@
+import { z } from 'zod';
+
+import { isCountryCode } from '@/lib/countries/countries';
+import { getYear, MAX_YEAR, MIN_YEAR } from '@/lib/dates/calendarDate';
+import { formatNumber } from '@/lib/text/formatCount';
+import { formatTextLimitError } from '@/lib/text/textLimit';
+import { SINGLE_EMOJI } from '@/lib/text/unicode';
+
+import { getDurationDays } from './tripStatus';
+
+/** Text lengths are in code points. */
+export const TRIP_LIMITS = {
+  titleLength: 60,
+  locationLength: 80,
+  notesLength: 2000,
+  highlightLength: 120,
+  highlightCount: 20,
+  durationDays: 3650,
+} as const;
+
+function createTextSchema(maxLength: number): z.ZodString {
+  return z.string().max(maxLength, formatTextLimitError(maxLength));
+}
+
+const calendarDateSchema = z.iso
+  .date({ error: 'Choose a valid date', abort: true })
+  .refine(
+    (date) => getYear(date) >= MIN_YEAR && getYear(date) <= MAX_YEAR,
+    `Choose a date between ${MIN_YEAR} and ${MAX_YEAR}`,
+  );
+
+/** Milliseconds since the Unix epoch. */
+export const timestampSchema = z.int().nonnegative();
+
+/** The fields that the traveller enters. Error messages are shown in the interface. */
+export const tripContentSchema = z
+  .object({
+    title: createTextSchema(TRIP_LIMITS.titleLength).min(1, 'Give your trip a title'),
+    countryCode: z.string().refine(isCountryCode, 'Choose a country'),
+    location: createTextSchema(TRIP_LIMITS.locationLength),
+    lat: z.number('Latitude must be between −90 and 90').min(-90).max(90).nullable(),
+    lng: z.number('Longitude must be between −180 and 180').min(-180).max(180).nullable(),
+    emoji: z.string().regex(SINGLE_EMOJI, 'Choose one emoji'),
+    color: z.string().regex(/^#[0-9A-Fa-f]{6}$/, 'Choose a colour'),
+    startDate: calendarDateSchema,
+    endDate: calendarDateSchema,
+    notes: createTextSchema(TRIP_LIMITS.notesLength),
+    highlights: z
+      .array(createTextSchema(TRIP_LIMITS.highlightLength))
+      .max(TRIP_LIMITS.highlightCount, `Keep to ${TRIP_LIMITS.highlightCount} highlights or fewer`),
+  })
+  .refine((trip) => trip.endDate >= trip.startDate, {
+    path: ['endDate'],
+    error: 'End date must be on or after start date',
+  })
+  .refine((trip) => getDurationDays(trip) <= TRIP_LIMITS.durationDays, {
+    path: ['endDate'],
+    error: `A trip can last at most ${formatNumber(TRIP_LIMITS.durationDays)} days`,
+  })
+  .refine((trip) => (trip.lat === null) === (trip.lng === null), {
+    path: ['lat'],
+    error: 'A pin needs both a latitude and a longitude',
+  });
+
+const identityShape = { id: z.guid(), ownerId: z.string().nullable(), updatedAt: timestampSchema };
+
+export const tripSchema = tripContentSchema.safeExtend({
+  ...identityShape,
+  createdAt: timestampSchema,
+  deletedAt: z.null(),
+});
+
+/** What remains of a deleted trip until the deletion has synced. It holds no trip content. */
+export const tombstoneSchema = z.object({ ...identityShape, deletedAt: timestampSchema });
+
+export type TripContent = z.infer<typeof tripContentSchema>;
+export type Trip = z.infer<typeof tripSchema>;
+export type Tombstone = z.infer<typeof tombstoneSchema>;

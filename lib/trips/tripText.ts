@@ -1,0 +1,80 @@
+import { getCountry } from '@/lib/countries/countries';
+import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
+import { formatDateRange } from '@/lib/dates/formatDate';
+import { formatCount, formatNumber, pluralizeNoun } from '@/lib/text/formatCount';
+
+import type { TripContent } from './trip';
+import {
+  getCurrentDay,
+  getDaysSince,
+  getDaysUntil,
+  getDurationDays,
+  getTripStatus,
+  type TripStatus,
+} from './tripStatus';
+
+export const STATUS_LABELS: Record<TripStatus, string> = {
+  ongoing: 'Ongoing',
+  upcoming: 'Upcoming',
+  completed: 'Completed',
+};
+
+/** A status phrase split for display, such as "13" and "days to go". */
+export interface StatusFigure {
+  figure: string;
+  caption: string;
+}
+
+function createDayCountFigure(dayCount: number, suffix: string): StatusFigure {
+  return { figure: formatNumber(dayCount), caption: `${pluralizeNoun(dayCount, 'day')} ${suffix}` };
+}
+
+export function getStatusFigure(trip: DateRange, today: CalendarDate): StatusFigure {
+  switch (getTripStatus(trip, today)) {
+    case 'upcoming':
+      return createDayCountFigure(getDaysUntil(trip, today), 'to go');
+    case 'ongoing':
+      return {
+        figure: `Day ${formatNumber(getCurrentDay(trip, today))}`,
+        caption: `of ${formatNumber(getDurationDays(trip))}`,
+      };
+    case 'completed':
+      return createDayCountFigure(getDaysSince(trip, today), 'ago');
+  }
+}
+
+/** Returns "13 days to go", "Day 3 of 7" or "214 days ago". */
+export function formatTripStatus(trip: DateRange, today: CalendarDate): string {
+  const { figure, caption } = getStatusFigure(trip, today);
+  return `${figure} ${caption}`;
+}
+
+export function formatDuration(trip: DateRange): string {
+  return formatCount(getDurationDays(trip), 'day');
+}
+
+/** Returns "2 – 11 Apr · 10 days", with a no-break space inside the duration. */
+export function formatSchedule(trip: DateRange, today: CalendarDate): string {
+  return `${formatDateRange(trip, today)} · ${formatDuration(trip).replace(' ', '\u00A0')}`;
+}
+
+/** Returns "Kyoto, Japan", or the country name alone when `location` adds nothing to it. */
+export function formatDestination({ location, countryCode }: TripContent): string {
+  const { name } = getCountry(countryCode);
+  return location === '' || location === name ? name : `${location}, ${name}`;
+}
+
+export function formatDestinationWithFlag(trip: TripContent): string {
+  return `${getCountry(trip.countryCode).flag} ${formatDestination(trip)}`;
+}
+
+/** Returns the sentence that a screen reader announces for `trip`. */
+export function describeTrip(trip: TripContent, today: CalendarDate): string {
+  return [
+    trip.title,
+    formatDestination(trip),
+    formatDateRange(trip, today).replace('–', 'to'),
+    formatDuration(trip),
+    formatTripStatus(trip, today),
+  ].join(', ');
+}
