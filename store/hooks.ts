@@ -1,0 +1,23 @@
+import { useStore } from 'zustand';
+
+import type { CalendarDate } from '@/lib/dates/calendarDate';
+import type { Settings } from '@/lib/settings/settings';
+import type { Trip } from '@/lib/trips/trip';
+
+import { useStores } from './StoreProvider';
+
+export function useToday(): CalendarDate {
+  return useStore(useStores().clockStore, (state) => state.today);
+}
+
+export function useTrips(): readonly Trip[] {
+  return useStore(useStores().tripStore, (state) => state.trips);
+}
+
+export function useTrip(tripId: string | null): Trip | undefined {
+  return useStore(useStores().tripStore, (state) => state.trips.find(({ id }) => id === tripId));
+}
+
+export function useSettings(): Settings {
+  return useStore(useStores().settingsStore, (record) => record.value);
+}
