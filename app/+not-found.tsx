@@ -1,0 +1,1 @@
+export { RouteNotFoundScreen as default } from '@/components/root/NotFoundScreen';

@@ -1,0 +1,124 @@
+import { clamp, range } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import {
+  getYear,
+  MAX_YEAR,
+  MIN_YEAR,
+  type CalendarDate,
+  type DateRange,
+} from '@/lib/dates/calendarDate';
+import { addMonths, getMonth, type CalendarMonth } from '@/lib/dates/calendarMonth';
+import { formatDate } from '@/lib/dates/formatDate';
+import { SPACING } from '@/lib/theme/metrics';
+
+import { DayGrid } from './DayGrid';
+import { MonthGrid } from './MonthGrid';
+import { ViewToggle } from './ViewToggle';
+
+type CalendarView = 'days' | 'months' | 'years';
+
+const MONTHS_PER_YEAR = 12;
+const YEARS_PER_PAGE = 15;
+
+/** How far the arrows move in each view. */
+const PAGE_STEPS: Record<CalendarView, { monthCount: number; label: string }> = {
+  days: { monthCount: 1, label: 'month' },
+  months: { monthCount: MONTHS_PER_YEAR, label: 'year' },
+  years: { monthCount: MONTHS_PER_YEAR * YEARS_PER_PAGE, label: 'years' },
+};
+
+function listMonthsOfYear(month: CalendarMonth): CalendarMonth[] {
+  return range(MONTHS_PER_YEAR).map((index) => addMonths(`${getYear(month)}-01`, index));
+}
+
+/** Returns `month` in each year of a page, most of them past, since history is longer than plans. */
+function listMonthInNearbyYears(month: CalendarMonth): CalendarMonth[] {
+  const firstYear = clamp(getYear(month) - 10, MIN_YEAR, MAX_YEAR - YEARS_PER_PAGE + 1);
+  return range(firstYear, firstYear + YEARS_PER_PAGE).map((year) => `${year}${month.slice(4)}`);
+}
+
+interface CalendarProps {
+  selectedDate: CalendarDate;
+  highlightedRange: DateRange;
+  onSelect: (date: CalendarDate) => void;
+}
+
+/** A date picker that works on calendar dates alone, so no time zone can shift the selection. */
+export function Calendar(dayGridProps: CalendarProps): ReactNode {
+  const [month, setMonth] = useState(getMonth(dayGridProps.selectedDate));
+  const [view, setView] = useState<CalendarView>('days');
+  const step = PAGE_STEPS[view];
+  const previousMonth = addMonths(month, -step.monthCount);
+  const nextMonth = addMonths(month, step.monthCount);
+
+  function toggleView(toggledView: CalendarView): void {
+    setView(view === toggledView ? 'days' : toggledView);
+  }
+
+  function selectMonth(selectedMonth: CalendarMonth): void {
+    setMonth(selectedMonth);
+    setView(view === 'years' ? 'months' : 'days');
+  }
+
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.calendar}>
+      <View style={styles.header}>
+        <IconButton
+          icon="chevron-back"
+          label={`Previous ${step.label}`}
+          isDisabled={getYear(previousMonth) < MIN_YEAR}
+          onPress={() => setMonth(previousMonth)}
+        />
+        <View style={styles.toggles}>
+          <ViewToggle
+            label={`Month: ${formatDate(month, 'MMMM')}`}
+            text={formatDate(month, 'MMM')}
+            isExpanded={view === 'months'}
+            onPress={() => toggleView('months')}
+          />
+          <ViewToggle
+            label={`Year: ${getYear(month)}`}
+            text={String(getYear(month))}
+            isExpanded={view === 'years'}
+            onPress={() => toggleView('years')}
+          />
+        </View>
+        <IconButton
+          icon="chevron-forward"
+          label={`Next ${step.label}`}
+          isDisabled={getYear(nextMonth) > MAX_YEAR}
+          onPress={() => setMonth(nextMonth)}
+        />
+      </View>
+      <View style={styles.grid}>
+        {view === 'days' ? (
+          <DayGrid month={month} {...dayGridProps} />
+        ) : (
+          <MonthGrid
+            months={view === 'months' ? listMonthsOfYear(month) : listMonthInNearbyYears(month)}
+            labelTemplate={view === 'months' ? 'MMMM' : 'YYYY'}
+            selectedMonth={month}
+            onSelect={selectMonth}
+          />
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.lg },
+  toggles: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
+  // Equal in every view, so that the sheet keeps its height.
+  grid: { minHeight: 300 },
+});

@@ -1,0 +1,77 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TripNotFoundScreen } from '@/components/root/NotFoundScreen';
+import { DELETE_FAILURE_MESSAGE, DeleteTripSheet } from '@/components/trips/DeleteTripSheet';
+import { Banner } from '@/components/ui/Banner';
+import { playDeletionHaptic } from '@/components/ui/haptics';
+import { layoutStyles } from '@/components/ui/layout';
+import { navigateBack } from '@/components/ui/navigation';
+import { createThemedStyles } from '@/components/ui/theme';
+import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import { SPACING } from '@/lib/theme/metrics';
+import type { Trip } from '@/lib/trips/trip';
+import { useToday, useTrip } from '@/store/hooks';
+import { useStores } from '@/store/StoreProvider';
+
+import { DetailHeader } from './DetailHeader';
+import { DetailToolbar } from './DetailToolbar';
+import { TripDates } from './TripDates';
+import { TripNotes } from './TripNotes';
+
+export function TripDetailScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { tripStore } = useStores();
+  const today = useToday();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  // Keeps a trip deleted here on screen during the closing transition.
+  const [deletedTrip, setDeletedTrip] = useState<Trip>();
+  const trip = useTrip(id) ?? deletedTrip;
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+  const deletion = useAsyncAction(async () => {
+    setDeletedTrip(trip);
+    await tripStore.deleteTrip(id);
+    playDeletionHaptic();
+    navigateBack();
+  });
+
+  if (!trip) return <TripNotFoundScreen />;
+  return (
+    <View style={styles.screen}>
+      <DetailToolbar
+        trip={trip}
+        scrollOffset={scrollOffset}
+        onDelete={() => setIsConfirmingDeletion(true)}
+      />
+      <Animated.ScrollView
+        bounces={false}
+        onScroll={handleScroll}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      >
+        <DetailHeader trip={trip} today={today} />
+        <View style={[layoutStyles.contentColumn, styles.content]}>
+          {deletion.error && <Banner message={DELETE_FAILURE_MESSAGE} />}
+          <TripDates trip={trip} today={today} />
+          <TripNotes trip={trip} />
+        </View>
+      </Animated.ScrollView>
+      <DeleteTripSheet
+        tripTitle={trip.title}
+        isVisible={isConfirmingDeletion}
+        onClose={() => setIsConfirmingDeletion(false)}
+        onConfirm={deletion.runAction}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { gap: SPACING.md, paddingVertical: SPACING.lg },
+}));

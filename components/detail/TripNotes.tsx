@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { getEditTripPath } from '@/lib/routes';
+import { SPACING } from '@/lib/theme/metrics';
+import type { Trip } from '@/lib/trips/trip';
+
+/** The trip's highlights and notes, or an invitation to write some. */
+export function TripNotes({ trip }: { trip: Trip }): ReactNode {
+  if (trip.highlights.length === 0 && trip.notes === '') {
+    return (
+      <RowGroup>
+        <ListRow
+          icon="sparkles-outline"
+          title="Add notes and highlights"
+          onPress={() => router.navigate(getEditTripPath(trip.id))}
+        />
+      </RowGroup>
+    );
+  }
+  return (
+    <>
+      {trip.highlights.length > 0 && (
+        <View style={styles.section}>
+          <SectionHeader title="Highlights" />
+          {trip.highlights.map((highlight, index) => (
+            <View key={index} style={styles.highlight}>
+              <Icon name="sparkles" size={18} tintColor={trip.color} />
+              <AppText selectable style={layoutStyles.fill}>
+                {highlight}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
+      {trip.notes !== '' && (
+        <View style={styles.section}>
+          <SectionHeader title="Notes" />
+          <AppText selectable color="secondaryLabel">
+            {trip.notes}
+          </AppText>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
+  highlight: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { layoutStyles } from '@/components/ui/layout';
+import { SPACING } from '@/lib/theme/metrics';
+
+interface EditorHeaderProps {
+  title: string;
+  errorMessage: string | undefined;
+  onCancel: () => void;
+  onSave: () => void;
+}
+
+/** Stays above the form, so that Save and its outcome are visible at any scroll position. */
+export function EditorHeader({
+  title,
+  errorMessage,
+  onCancel,
+  onSave,
+}: EditorHeaderProps): ReactNode {
+  return (
+    <View style={[layoutStyles.contentColumn, styles.header]}>
+      <View style={styles.row}>
+        <Button label="Cancel" variant="plain" isCompact onPress={onCancel} style={styles.cancel} />
+        <AppText
+          role="heading"
+          variant="section"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <Button label="Save" isCompact onPress={onSave} />
+      </View>
+      {errorMessage !== undefined && <Banner message={errorMessage} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  cancel: { paddingLeft: 0 },
+  title: { flex: 1, textAlign: 'center' },
+});

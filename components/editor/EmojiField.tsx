@@ -1,0 +1,108 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useChipStyles } from '@/components/ui/Chip';
+import { Emoji } from '@/components/ui/Emoji';
+import { Field } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
+import { InputBox } from '@/components/ui/InputBox';
+import { createThemedStyles } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { SIZE, SPACING } from '@/lib/theme/metrics';
+import { DEFAULT_EMOJI } from '@/lib/trips/tripInput';
+
+import { useTripField } from './useTripField';
+
+const SUGGESTIONS = [
+  { emoji: DEFAULT_EMOJI, name: 'Aeroplane' },
+  { emoji: '🏖️', name: 'Beach' },
+  { emoji: '🌸', name: 'Blossom' },
+  { emoji: '🏔️', name: 'Mountain' },
+  { emoji: '🏙️', name: 'City' },
+  { emoji: '💼', name: 'Work' },
+  { emoji: '🚗', name: 'Road trip' },
+  { emoji: '🚆', name: 'Train' },
+  { emoji: '⛺', name: 'Camping' },
+  { emoji: '⛷️', name: 'Skiing' },
+  { emoji: '🛳️', name: 'Cruise' },
+  { emoji: '🏛️', name: 'History' },
+  { emoji: '🍜', name: 'Food' },
+  { emoji: '🎉', name: 'Celebration' },
+  { emoji: '❤️', name: 'Heart' },
+];
+
+/** A row of suggestions, and on request a text input for any other emoji. */
+export function EmojiField(): ReactNode {
+  const { field, fieldState } = useTripField('emoji');
+  const chipStyles = useChipStyles();
+  const styles = useStyles();
+  const [inputMode, setInputMode] = useState<'hidden' | 'visible' | 'requested'>(
+    SUGGESTIONS.some(({ emoji }) => emoji === field.value) ? 'hidden' : 'visible',
+  );
+  // Kept apart from the form value, so that an empty input leaves the chosen suggestion in effect.
+  const [typedText, setTypedText] = useState(inputMode === 'visible' ? field.value : '');
+  const [suggestion, setSuggestion] = useState(typedText === '' ? field.value : DEFAULT_EMOJI);
+
+  function selectSuggestion(emoji: string): void {
+    setSuggestion(emoji);
+    setTypedText('');
+    field.onChange(emoji);
+  }
+
+  function changeTypedText(text: string): void {
+    setTypedText(text);
+    field.onChange(text.trim() || suggestion);
+  }
+
+  return (
+    <Field label="Emoji" error={fieldState.error?.message}>
+      <View style={styles.row}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.row}
+        >
+          {SUGGESTIONS.map(({ emoji, name }) => (
+            <Touchable
+              key={emoji}
+              role="radio"
+              aria-label={name}
+              aria-checked={emoji === field.value}
+              onPress={() => selectSuggestion(emoji)}
+              style={[chipStyles.chip, emoji === field.value && chipStyles.selected, styles.option]}
+            >
+              <Emoji emoji={emoji} size={22} />
+            </Touchable>
+          ))}
+        </ScrollView>
+        {inputMode === 'hidden' && (
+          <View style={styles.moreButton}>
+            <IconButton
+              icon="ellipsis-horizontal"
+              label="Use another emoji"
+              onPress={() => setInputMode('requested')}
+            />
+          </View>
+        )}
+      </View>
+      {inputMode !== 'hidden' && (
+        <InputBox
+          label="Your own emoji"
+          placeholder="Type any emoji"
+          value={typedText}
+          autoFocus={inputMode === 'requested'}
+          autoCorrect={false}
+          isInvalid={fieldState.invalid}
+          onChangeText={changeTypedText}
+        />
+      )}
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row' },
+  option: { width: SIZE.touchTarget, marginRight: SPACING.sm, paddingHorizontal: 0 },
+  moreButton: { paddingLeft: SPACING.sm, borderLeftWidth: 1, borderLeftColor: colors.separator },
+}));

@@ -1,0 +1,65 @@
+import { useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+
+import { Field } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextField } from '@/components/ui/TextField';
+import { TRIP_LIMITS } from '@/lib/trips/trip';
+
+import { useTripField } from './useTripField';
+
+/**
+ * One line per highlight, followed by an empty line. Enter moves to the next line, and on the last
+ * line calls `onSubmit`.
+ */
+export function HighlightsField({ onSubmit }: { onSubmit: () => void }): ReactNode {
+  const { value: highlights, onChange } = useTripField('highlights').field;
+  const inputs = useRef<(TextInput | null)[]>([]);
+  const isFull = highlights.length >= TRIP_LIMITS.highlightCount;
+  const lines = isFull || highlights.at(-1) === '' ? highlights : [...highlights, ''];
+
+  function changeLine(lineIndex: number, text: string): void {
+    const changedLines = lines.map((line, index) => (index === lineIndex ? text : line));
+    onChange(changedLines.at(-1) === '' ? changedLines.slice(0, -1) : changedLines);
+  }
+
+  function submitLine(lineIndex: number): void {
+    if (lineIndex === lines.length - 1) onSubmit();
+    else inputs.current[lineIndex + 1]?.focus();
+  }
+
+  return (
+    <Field
+      label="Highlights"
+      counter={isFull ? `${highlights.length}/${TRIP_LIMITS.highlightCount}` : undefined}
+    >
+      {lines.map((line, lineIndex) => (
+        <TextField
+          key={lineIndex}
+          ref={(input) => {
+            inputs.current[lineIndex] = input;
+          }}
+          label={`Highlight ${lineIndex + 1}`}
+          isLabelHidden
+          placeholder="Add a highlight"
+          value={line}
+          lengthLimit={TRIP_LIMITS.highlightLength}
+          enterKeyHint={lineIndex === lines.length - 1 ? 'done' : 'next'}
+          submitBehavior="submit"
+          onChangeText={(text) => changeLine(lineIndex, text)}
+          onSubmitEditing={() => submitLine(lineIndex)}
+          trailingControl={
+            line !== '' && (
+              <IconButton
+                icon="close"
+                label={`Remove highlight ${lineIndex + 1}`}
+                variant="plain"
+                onPress={() => onChange(highlights.filter((_, index) => index !== lineIndex))}
+              />
+            )
+          }
+        />
+      ))}
+    </Field>
+  );
+}

@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState, type ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DELETE_FAILURE_MESSAGE, DeleteTripSheet } from '@/components/trips/DeleteTripSheet';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { playDeletionHaptic, playSuccessHaptic } from '@/components/ui/haptics';
+import { dismissToTabs, navigateBack } from '@/components/ui/navigation';
+import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import type { TripContent } from '@/lib/trips/trip';
+import { tripInputSchema } from '@/lib/trips/tripInput';
+import { useStores } from '@/store/StoreProvider';
+
+import { EditorFields } from './EditorFields';
+import { EditorHeader } from './EditorHeader';
+import { useExitGuard } from './useExitGuard';
+
+const SAVE_FAILURE_MESSAGE =
+  'This trip couldn’t be saved. Your text is still here. Free up some space and try again.';
+const INVALID_FORM_MESSAGE = 'Not saved yet. Check the marked fields.';
+
+interface TripEditorProps {
+  tripId: string;
+  initialContent: TripContent;
+  isNewTrip: boolean;
+}
+
+export function TripEditor({ tripId, initialContent, isNewTrip }: TripEditorProps): ReactNode {
+  const { tripStore } = useStores();
+  const form = useForm<TripContent>({
+    defaultValues: initialContent,
+    resolver: zodResolver(tripInputSchema),
+  });
+  const { errors, isDirty } = form.formState;
+  const exitGuard = useExitGuard(isDirty);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const hasSaved = useRef(false);
+
+  const saving = useAsyncAction(async (content: TripContent) => {
+    await tripStore.saveTrip(tripId, content);
+    // A double tap saves the same trip twice, but must navigate once.
+    if (hasSaved.current) return;
+    hasSaved.current = true;
+    playSuccessHaptic();
+    exitGuard.allowExit();
+    navigateBack();
+  });
+  const deletion = useAsyncAction(async () => {
+    await tripStore.deleteTrip(tripId);
+    playDeletionHaptic();
+    exitGuard.allowExit();
+    dismissToTabs();
+  });
+
+  function submitForm(): void {
+    void form.handleSubmit((content) => saving.runAction(content))();
+  }
+
+  function getErrorMessage(): string | undefined {
+    if (Object.keys(errors).length > 0) return INVALID_FORM_MESSAGE;
+    if (saving.error) return SAVE_FAILURE_MESSAGE;
+    return deletion.error ? DELETE_FAILURE_MESSAGE : undefined;
+  }
+
+  return (
+    // An iOS modal sheet has different insets from the window behind it.
+    <SafeAreaProvider>
+      <Screen>
+        <EditorHeader
+          title={isNewTrip ? 'New trip' : 'Edit trip'}
+          errorMessage={getErrorMessage()}
+          onCancel={navigateBack}
+          onSave={submitForm}
+        />
+        <ScreenScrollView>
+          <FormProvider {...form}>
+            <EditorFields isNewTrip={isNewTrip} onSubmit={submitForm} />
+          </FormProvider>
+          {!isNewTrip && (
+            <Button
+              label="Delete trip"
+              icon="trash-outline"
+              variant="plainDestructive"
+              onPress={() => setIsConfirmingDeletion(true)}
+            />
+          )}
+        </ScreenScrollView>
+        <DeleteTripSheet
+          tripTitle={initialContent.title}
+          isVisible={isConfirmingDeletion}
+          onClose={() => setIsConfirmingDeletion(false)}
+          onConfirm={deletion.runAction}
+        />
+        <ConfirmSheet
+          title="Discard changes?"
+          message="What you’ve entered hasn’t been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          isVisible={exitGuard.isPromptVisible}
+          onClose={exitGuard.closePrompt}
+          onConfirm={exitGuard.resumeExit}
+        />
+      </Screen>
+    </SafeAreaProvider>
+  );
+}

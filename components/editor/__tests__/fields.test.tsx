@@ -1,0 +1,191 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  chooseCountry,
+  chooseDate,
+  pressButton,
+  pressControl,
+  typeText,
+  waitForTransitions,
+} from '@/tests/support/actions';
+import { renderApp } from '@/tests/support/renderApp';
+import { setTimeZone } from '@/tests/support/timeZone';
+import { createTestTrip } from '@/tests/support/trips';
+
+const trip = createTestTrip({ title: 'Sakura', lat: 35, lng: 135, highlights: ['Nara', 'Gion'] });
+let stores;
+
+async function openEditor(initialUrl = `/edit-trip/${trip.id}`) {
+  ({ stores } = await renderApp({ trips: [trip], initialUrl }));
+}
+
+async function saveTrip() {
+  await pressButton('Save');
+  return stores.tripStore.getState().trips.at(-1);
+}
+
+it('shows an error beside each missing field', async () => {
+  await openEditor('/new-trip');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Give your trip a title')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a country')).toBeOnTheScreen();
+});
+
+it('keeps text over the limit and shows a counter with an error', async () => {
+  await openEditor();
+
+  await typeText('Title', '🌸'.repeat(61));
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('🌸'.repeat(61));
+  expect(screen.getByText('61/60')).toBeOnTheScreen();
+  expect(screen.getByText('Use 60 characters or fewer')).toBeOnTheScreen();
+});
+
+it('previews the typed title', async () => {
+  await openEditor('/new-trip');
+
+  await typeText('Title', 'Ring Road');
+
+  expect(screen.getByText('Ring Road', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('saves the chosen colour', async () => {
+  await openEditor();
+
+  await pressControl('radio', 'Teal');
+
+  expect((await saveTrip()).color).toBe('#0B7A6E');
+});
+
+describe('country', () => {
+  it('clears the pin when it changes', async () => {
+    await openEditor();
+
+    await chooseCountry('Peru');
+
+    expect(await saveTrip()).toMatchObject({ countryCode: 'PE', lat: null, lng: null });
+  });
+
+  it('keeps the pin when it is chosen again', async () => {
+    await openEditor();
+
+    await chooseCountry('Japan');
+
+    expect(await saveTrip()).toMatchObject({ lat: 35, lng: 135 });
+  });
+});
+
+describe('dates', () => {
+  it('moves an unset end date with the start date', async () => {
+    await openEditor('/new-trip');
+
+    await chooseDate('Start date', '2019-07-14');
+
+    expect(screen.getByLabelText('End date: 14 Jul 2019')).toBeOnTheScreen();
+  });
+
+  it('never moves an end date that the traveller set', async () => {
+    await openEditor('/new-trip');
+    await chooseDate('End date', '2027-05-01');
+
+    await chooseDate('Start date', '2027-06-01');
+
+    expect(screen.getByLabelText('End date: 1 May 2027')).toBeOnTheScreen();
+  });
+
+  it('clears the order error when the start date is corrected', async () => {
+    await openEditor();
+    await chooseDate('Start date', '2027-06-01');
+    await pressButton('Save');
+
+    await chooseDate('Start date', '2027-04-01');
+
+    expect(screen.queryByText('End date must be on or after start date')).toBeNull();
+  });
+
+  it('keeps a date picked in Asia/Kolkata through three title edits', async () => {
+    setTimeZone('Asia/Kolkata');
+    await openEditor(`/trip/${trip.id}`);
+    await pressButton('Edit trip');
+    await chooseDate('End date', '2027-10-30');
+
+    for (const title of ['One', 'Two', 'Three']) {
+      await saveTrip();
+      await pressButton('Edit trip');
+      await typeText('Title', title);
+    }
+
+    expect(await saveTrip()).toMatchObject({ title: 'Three', endDate: '2027-10-30' });
+  });
+
+  it.each([
+    ['mon', 'Mon'],
+    ['sun', 'Sun'],
+  ])('starts the calendar week on %s', async (weekStart, expectedWeekday) => {
+    await openEditor();
+    await act(() => stores.settingsStore.updateSettings({ weekStart }));
+
+    await pressButton(/^Start date:/);
+
+    expect(screen.getAllByText(/^(Mon|Sun)$/)[0]).toHaveTextContent(expectedWeekday);
+  });
+});
+
+describe('emoji', () => {
+  it('saves a suggestion', async () => {
+    await openEditor();
+
+    await pressControl('radio', 'Blossom');
+
+    expect((await saveTrip()).emoji).toBe('🌸');
+  });
+
+  it('saves a typed emoji whole', async () => {
+    await openEditor();
+
+    await pressButton('Use another emoji');
+    await typeText('Your own emoji', '👨‍👩‍👧‍👦');
+
+    expect((await saveTrip()).emoji).toBe('👨‍👩‍👧‍👦');
+  });
+
+  it('refuses typed letters with a message', async () => {
+    await openEditor();
+
+    await pressButton('Use another emoji');
+    await typeText('Your own emoji', 'ab');
+
+    expect(await saveTrip()).toEqual(trip);
+    expect(screen.getByText('Choose one emoji')).toBeOnTheScreen();
+  });
+});
+
+describe('highlights', () => {
+  it('adds the text of the empty line', async () => {
+    await openEditor();
+
+    await typeText('Highlight 3', 'Uji');
+
+    expect((await saveTrip()).highlights).toEqual(['Nara', 'Gion', 'Uji']);
+  });
+
+  it('removes a line', async () => {
+    await openEditor();
+
+    await pressButton('Remove highlight 1');
+
+    expect((await saveTrip()).highlights).toEqual(['Gion']);
+  });
+
+  it('saves on Enter in the empty line', async () => {
+    await openEditor();
+    await typeText('Title', 'Hanami');
+
+    fireEvent(screen.getByLabelText('Highlight 3'), 'submitEditing');
+    await waitForTransitions();
+
+    expect(stores.tripStore.getState().trips[0].title).toBe('Hanami');
+  });
+});

@@ -1,0 +1,52 @@
+import { BarlowCondensed_700Bold } from '@expo-google-fonts/barlow-condensed/700Bold';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { layoutStyles } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/Screen';
+import { StateScreen } from '@/components/ui/StateScreen';
+import { useColors } from '@/components/ui/theme';
+import { DISPLAY_FONT_FAMILY } from '@/lib/theme/typography';
+import { useStartup } from '@/store/useStartup';
+
+import { RootNavigator } from './RootNavigator';
+
+/** Shows the app's screens once the font and the stored data have loaded. */
+export function RootLayout(): ReactNode {
+  const colors = useColors();
+  const { status, retryLoad } = useStartup();
+  const [isFontLoaded, fontError] = useFonts({ [DISPLAY_FONT_FAMILY]: BarlowCondensed_700Bold });
+  const isLoading = status === 'loading' || (!isFontLoaded && !fontError);
+
+  useEffect(() => {
+    if (!isLoading) hideSplashScreen();
+  }, [isLoading]);
+
+  if (isLoading) {
+    return (
+      <Screen>
+        <ActivityIndicator
+          aria-label="Loading your trips"
+          size="large"
+          color={colors.primaryLabel}
+          style={layoutStyles.fill}
+        />
+      </Screen>
+    );
+  }
+  if (status === 'failed') {
+    return (
+      <StateScreen
+        icon="alert-circle-outline"
+        title="Your trips didn’t load"
+        description="Daybound couldn’t read this phone’s storage. Nothing has been changed or removed."
+      >
+        <Button label="Retry" onPress={retryLoad} />
+      </StateScreen>
+    );
+  }
+  return <RootNavigator />;
+}

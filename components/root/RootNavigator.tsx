@@ -1,0 +1,36 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { useAppColorScheme } from '@/components/ui/theme';
+import { COLORS, type Colors, type ColorScheme } from '@/lib/theme/colors';
+import { useStores } from '@/store/StoreProvider';
+
+function createNavigationTheme(baseTheme: Theme, { background }: Colors): Theme {
+  return { ...baseTheme, colors: { ...baseTheme.colors, background } };
+}
+
+const NAVIGATION_THEMES: Record<ColorScheme, Theme> = {
+  light: createNavigationTheme(DefaultTheme, COLORS.light),
+  dark: createNavigationTheme(DarkTheme, COLORS.dark),
+};
+
+export function RootNavigator(): ReactNode {
+  const colorScheme = useAppColorScheme();
+  const isOnboarded = useStore(useStores().onboardingStore, (state) => state.isCompleted);
+  return (
+    <ThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isOnboarded}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="trip/[id]" />
+          <Stack.Screen name="new-trip" options={{ presentation: 'modal' }} />
+          <Stack.Screen name="edit-trip/[id]" options={{ presentation: 'modal' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+
+import { seedStorage } from '@/dev/seedStorage';
+import * as outline from '@/lib/countries/outline';
+import { getTripKey } from '@/lib/storage/tripStorage';
+import { listCardTitles, pressButton } from '@/tests/support/actions';
+import { launchApp, renderApp } from '@/tests/support/renderApp';
+import { createTestServices } from '@/tests/support/services';
+import { createTestTrip } from '@/tests/support/trips';
+
+const trips = [createTestTrip({ title: 'Sakura' })];
+
+it('skips onboarding on the second launch', async () => {
+  const { services } = await launchApp(createTestServices());
+  await pressButton('Continue without an account');
+
+  await launchApp(services);
+
+  expect(screen.getByText('No trips yet')).toBeOnTheScreen();
+});
+
+describe('when storage cannot be read', () => {
+  beforeEach(async () => {
+    const services = createTestServices();
+    await seedStorage(services.storage, trips);
+    jest.spyOn(services.storage, 'multiGet').mockRejectedValueOnce(new Error('I/O error'));
+    await launchApp(services);
+  });
+
+  it('shows an error instead of the empty state', () => {
+    expect(screen.getByText('Your trips didn’t load')).toBeOnTheScreen();
+    expect(screen.queryByText('No trips yet')).toBeNull();
+  });
+
+  it('loads the trips on Retry', async () => {
+    await pressButton('Retry');
+
+    expect(listCardTitles()).toEqual(['Sakura']);
+  });
+});
+
+it('reports a corrupt record above the other trips', async () => {
+  const { services } = await renderApp({ trips });
+  services.storage.values.set(getTripKey('broken'), '{');
+
+  await launchApp(services);
+
+  expect(screen.getByText(/^1 trip couldn’t be opened/)).toBeOnTheScreen();
+  expect(listCardTitles()).toEqual(['Sakura']);
+});
+
+it('recovers from a render error on "Try again"', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const buildOutlinePath = jest.spyOn(outline, 'buildOutlinePath').mockImplementation(() => {
+    throw new Error('injected render error');
+  });
+  await renderApp({ trips });
+  buildOutlinePath.mockRestore();
+  consoleError.mockRestore();
+
+  await pressButton('Try again');
+
+  expect(listCardTitles()).toEqual(['Sakura']);
+});
+
+it('leads from an unknown link back to Trips', async () => {
+  await renderApp({ trips, initialUrl: '/unknown' });
+
+  await pressButton('Back to Trips');
+
+  expect(listCardTitles()).toEqual(['Sakura']);
+});

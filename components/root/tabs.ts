@@ -1,0 +1,11 @@
+import type { IconName } from '@/components/ui/Icon';
+
+interface Tab {
+  routeName: string;
+  title: string;
+  icon: IconName;
+}
+
+export const TABS: readonly Tab[] = [
+  { routeName: 'index', title: 'Trips', icon: 'airplane-outline' },
+];

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useColors } from '@/components/ui/theme';
+import type { CalendarDate } from '@/lib/dates/calendarDate';
+import { OVERLAY_COLORS } from '@/lib/theme/colors';
+import { SPACING } from '@/lib/theme/metrics';
+import type { Trip } from '@/lib/trips/trip';
+import { getTripProgress, getTripStatus } from '@/lib/trips/tripStatus';
+import { formatTripStatus } from '@/lib/trips/tripText';
+
+import { DisplayFigure } from './DisplayFigure';
+import { useCountdown } from './useCountdown';
+
+/** Holds the ticking state, so that a tick renders nothing else. */
+function Countdown({ startDate }: { startDate: CalendarDate }): ReactNode {
+  return <DisplayFigure text={useCountdown(startDate)} hasUnits />;
+}
+
+interface LiveStatusProps {
+  trip: Trip;
+  today: CalendarDate;
+}
+
+/** The countdown, the current day or the days since. Its label changes daily, not every second. */
+export function LiveStatus({ trip, today }: LiveStatusProps): ReactNode {
+  const colors = useColors();
+  const status = getTripStatus(trip, today);
+  const statusText = formatTripStatus(trip, today);
+  return (
+    <View accessible role="timer" aria-label={statusText} style={styles.container}>
+      {status === 'upcoming' ? (
+        <Countdown startDate={trip.startDate} />
+      ) : (
+        <DisplayFigure text={statusText} hasUnits={status === 'completed'} />
+      )}
+      {status === 'ongoing' && (
+        <ProgressBar
+          label="Trip progress"
+          progress={getTripProgress(trip, today)}
+          fillColor={colors.onPrimary}
+          trackColor={OVERLAY_COLORS.lighten}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.xs, marginTop: SPACING.sm },
+});

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Emoji } from '@/components/ui/Emoji';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useIsLargeText } from '@/components/ui/theme';
+import type { CalendarDate } from '@/lib/dates/calendarDate';
+import { RADIUS, SPACING } from '@/lib/theme/metrics';
+import type { TripContent } from '@/lib/trips/trip';
+import { getTripProgress, getTripStatus } from '@/lib/trips/tripStatus';
+import { formatDestinationWithFlag, formatSchedule, getStatusFigure } from '@/lib/trips/tripText';
+
+interface TripCardProps {
+  /** `countryCode` may be empty in the editor's preview. */
+  trip: TripContent;
+  today: CalendarDate;
+  /** Shows "Next" instead of a day count, which can differ by one from the hero's countdown. */
+  isNext?: boolean;
+}
+
+export function TripCard({ trip, today, isNext = false }: TripCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const { figure, caption } = getStatusFigure(trip, today);
+  const statusFigure = (
+    <View style={isLargeText ? styles.inlineFigure : styles.stackedFigure}>
+      <AppText variant="cardFigure">{isNext ? 'Next' : figure}</AppText>
+      {!isNext && (
+        <AppText variant="small" color="tertiaryLabel">
+          {caption}
+        </AppText>
+      )}
+    </View>
+  );
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <View style={[styles.emojiTile, { backgroundColor: trip.color }]}>
+          <Emoji emoji={trip.emoji} size={28} />
+        </View>
+        <View style={styles.summary}>
+          <AppText variant="cardTitle" numberOfLines={3}>
+            {trip.title}
+          </AppText>
+          <AppText variant="caption" color="secondaryLabel" numberOfLines={2}>
+            {trip.countryCode === '' ? 'Where to?' : formatDestinationWithFlag(trip)}
+          </AppText>
+          <AppText variant="caption" color="tertiaryLabel">
+            {formatSchedule(trip, today)}
+          </AppText>
+        </View>
+        {!isLargeText && statusFigure}
+      </View>
+      {isLargeText && statusFigure}
+      {getTripStatus(trip, today) === 'ongoing' && (
+        <ProgressBar
+          label="Trip progress"
+          progress={getTripProgress(trip, today)}
+          fillColor={trip.color}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  emojiTile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 52,
+    height: 52,
+    borderRadius: RADIUS.field,
+  },
+  summary: { flex: 1, gap: 1 },
+  stackedFigure: { alignItems: 'flex-end' },
+  inlineFigure: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+});

@@ -1,0 +1,100 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { layoutStyles } from '@/components/ui/layout';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { formatNumber } from '@/lib/text/formatCount';
+import { SPACING } from '@/lib/theme/metrics';
+import { findHeroTrip } from '@/lib/trips/featuredTrip';
+import { SORT_LABELS } from '@/lib/trips/sortTrips';
+import { buildTimelineRows, type TimelineRow } from '@/lib/trips/timeline';
+import { getTripStatus } from '@/lib/trips/tripStatus';
+import { STATUS_LABELS } from '@/lib/trips/tripText';
+import { useToday, useTrips } from '@/store/hooks';
+import { useStores } from '@/store/StoreProvider';
+
+import { AnniversaryCard } from './AnniversaryCard';
+import { TripHero } from './TripHero';
+import { TripLink } from './TripLink';
+import { TripListControls } from './TripListControls';
+import { UnreadableTripsBanner } from './UnreadableTripsBanner';
+import { useTripList } from './useTripList';
+
+/** The hero, the list controls and the three sections, in one virtualised list. */
+export function TripTimeline(): ReactNode {
+  const trips = useTrips();
+  const today = useToday();
+  const { tripListStore } = useStores();
+  const { matchingTrips, sortOrder, hasQueryOrFilters } = useTripList();
+  const rows = useMemo(() => buildTimelineRows(matchingTrips, today), [matchingTrips, today]);
+  const heroTrip = useMemo(
+    () => (hasQueryOrFilters ? undefined : findHeroTrip(trips, today)),
+    [hasQueryOrFilters, trips, today],
+  );
+  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  useScrollToTop(listRef);
+
+  function renderRow({ item: row, index }: ListRenderItemInfo<TimelineRow>): ReactElement {
+    return (
+      <View style={[layoutStyles.contentColumn, styles.row]}>
+        {row.type === 'section' ? (
+          <SectionHeader
+            title={STATUS_LABELS[row.status]}
+            detail={formatNumber(row.tripCount)}
+            trailingText={index === 0 ? SORT_LABELS[sortOrder] : undefined}
+          />
+        ) : (
+          <TripLink
+            trip={row.trip}
+            today={today}
+            isNext={row.trip === heroTrip && getTripStatus(row.trip, today) === 'upcoming'}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      // Following the first visible row would scroll to the far end when the order is reversed.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <View style={[layoutStyles.contentColumn, styles.row, styles.header]}>
+          <UnreadableTripsBanner />
+          {heroTrip && <TripHero trip={heroTrip} today={today} />}
+          {!hasQueryOrFilters && <AnniversaryCard />}
+          <TripListControls sortOrder={sortOrder} matchCount={matchingTrips.length} />
+        </View>
+      }
+      ListEmptyComponent={
+        <StateMessage
+          icon="search-outline"
+          title="No trips match"
+          description="Try a different search, or clear it to see every trip."
+        >
+          <Button
+            label="Clear filters"
+            variant="secondary"
+            onPress={tripListStore.clearQueryAndFilters}
+          />
+        </StateMessage>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: SPACING.md },
+  header: { gap: SPACING.md, paddingTop: 2 },
+});

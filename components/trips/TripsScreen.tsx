@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { openNewTrip } from '@/components/ui/navigation';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useTrips } from '@/store/hooks';
+
+import { EmptyTrips } from './EmptyTrips';
+import { TripTimeline } from './TripTimeline';
+
+export function TripsScreen(): ReactNode {
+  const hasTrips = useTrips().length > 0;
+  return (
+    <Screen>
+      <ScreenHeader title="Trips">
+        <IconButton icon="add" label="Add trip" variant="primary" onPress={openNewTrip} />
+      </ScreenHeader>
+      {hasTrips ? <TripTimeline /> : <EmptyTrips />}
+    </Screen>
+  );
+}

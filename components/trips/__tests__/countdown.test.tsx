@@ -1,0 +1,72 @@
+import { act, screen } from '@testing-library/react-native';
+
+import * as countdown from '@/lib/dates/countdown';
+import { getTripCard, pressButton } from '@/tests/support/actions';
+import { advanceTime, renderApp } from '@/tests/support/renderApp';
+import { setTimeZone } from '@/tests/support/timeZone';
+import { createTestTrip } from '@/tests/support/trips';
+
+import * as tripCard from '../TripCard';
+
+const trips = [createTestTrip({ title: 'Sakura', startDate: '2027-04-02', endDate: '2027-04-08' })];
+
+it('ticks on the second', async () => {
+  await renderApp({ trips, now: '2027-03-20T19:26:00.400Z' });
+
+  await advanceTime(1600);
+
+  expect(screen.getByText('12d 04h 33m 58s')).toBeOnTheScreen();
+});
+
+it('shows "Next" instead of a day count on the card of the hero trip', async () => {
+  await renderApp({ trips });
+
+  expect(getTripCard('Sakura')).toHaveTextContent(/7 daysNext$/);
+});
+
+it('renders no list row on a tick', async () => {
+  const renderCard = jest.spyOn(tripCard, 'TripCard');
+  await renderApp({ trips });
+  expect(renderCard).toHaveBeenCalled();
+  renderCard.mockClear();
+
+  await advanceTime(61_000);
+
+  expect(renderCard).not.toHaveBeenCalled();
+});
+
+it('stops ticking while its screen is hidden', async () => {
+  await renderApp({ trips });
+  await pressButton('Add trip');
+  const formatCountdown = jest.spyOn(countdown, 'formatCountdown');
+
+  await advanceTime(5000);
+
+  expect(formatCountdown).not.toHaveBeenCalled();
+});
+
+it('becomes "Day 1 of 7" at midnight with no interaction', async () => {
+  await renderApp({ trips, now: '2027-04-01T23:59:58Z' });
+
+  await advanceTime(2000);
+
+  expect(screen.getByText('Day 1 of 7')).toBeOnTheScreen();
+});
+
+it('re-evaluates the status on foreground after days in the background', async () => {
+  const { services } = await renderApp({ trips });
+
+  jest.setSystemTime(new Date('2027-04-04T08:00:00Z'));
+  act(() => services.lifecycle.enterForeground());
+
+  expect(screen.getByText('Day 3 of 7')).toBeOnTheScreen();
+});
+
+it('re-evaluates the status on foreground after a time zone change', async () => {
+  const { services } = await renderApp({ trips, now: '2027-04-01T20:00:00Z' });
+
+  setTimeZone('Asia/Tokyo');
+  act(() => services.lifecycle.enterForeground());
+
+  expect(screen.getByText('Day 1 of 7')).toBeOnTheScreen();
+});

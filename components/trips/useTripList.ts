@@ -1,0 +1,42 @@
+import { useDeferredValue, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { countActiveFilters, filterTrips } from '@/lib/trips/filterTrips';
+import { buildSearchIndex, searchTrips } from '@/lib/trips/searchTrips';
+import { sortTrips, type SortOrder } from '@/lib/trips/sortTrips';
+import type { Trip } from '@/lib/trips/trip';
+import { useSettings, useToday, useTrips } from '@/store/hooks';
+import { useStores } from '@/store/StoreProvider';
+
+interface TripList {
+  matchingTrips: readonly Trip[];
+  sortOrder: SortOrder;
+  hasQueryOrFilters: boolean;
+}
+
+/** Sorts, searches and filters the trips. Sorting comes first, so a keystroke never sorts. */
+export function useTripList(): TripList {
+  const trips = useTrips();
+  const today = useToday();
+  const settings = useSettings();
+  const { query, filters, sortOverride } = useStore(useStores().tripListStore);
+  const deferredQuery = useDeferredValue(query);
+  const isSearching = deferredQuery.trim() !== '';
+  const sortOrder = sortOverride ?? settings.sort;
+
+  const sortedTrips = useMemo(() => sortTrips(trips, sortOrder), [trips, sortOrder]);
+  const searchIndex = useMemo(
+    () => (isSearching ? buildSearchIndex(sortedTrips) : null),
+    [isSearching, sortedTrips],
+  );
+  const matchingTrips = useMemo(() => {
+    const searchResults = searchIndex ? searchTrips(searchIndex, deferredQuery) : sortedTrips;
+    return filterTrips(searchResults, filters, today);
+  }, [searchIndex, deferredQuery, sortedTrips, filters, today]);
+
+  return {
+    matchingTrips,
+    sortOrder,
+    hasQueryOrFilters: isSearching || countActiveFilters(filters) > 0,
+  };
+}

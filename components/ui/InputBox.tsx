@@ -1,0 +1,71 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+
+import { SPACING } from '@/lib/theme/metrics';
+import { TYPOGRAPHY } from '@/lib/theme/typography';
+
+import { useFieldBoxStyles } from './Field';
+import { Icon, type IconName } from './Icon';
+import { createThemedStyles, useAppColorScheme, useColors } from './theme';
+
+export interface InputBoxProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  label: string;
+  value: string;
+  icon?: IconName;
+  isInvalid?: boolean;
+  trailingControl?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+/** The base of every text input: themed text in a box that shows focus. */
+export function InputBox({
+  label,
+  icon,
+  isInvalid,
+  trailingControl,
+  style,
+  ...inputProps
+}: InputBoxProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+  const boxStyles = useFieldBoxStyles();
+  const styles = useStyles();
+  const colors = useColors();
+  const colorScheme = useAppColorScheme();
+  return (
+    <View
+      style={[boxStyles.box, isFocused && boxStyles.focused, isInvalid && boxStyles.invalid, style]}
+    >
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} color="tertiaryLabel" />
+        </View>
+      )}
+      <TextInput
+        aria-label={label}
+        keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.tertiaryLabel}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, inputProps.multiline && styles.multilineInput]}
+        {...inputProps}
+      />
+      {trailingControl}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  icon: { marginLeft: 14, marginRight: -6 },
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    color: colors.label,
+  },
+  multilineInput: { minHeight: 104, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+}));

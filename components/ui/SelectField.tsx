@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { SPACING } from '@/lib/theme/metrics';
+
+import { AppText } from './AppText';
+import { Emoji } from './Emoji';
+import { Field, useFieldBoxStyles } from './Field';
+import { Icon, type IconName } from './Icon';
+import { layoutStyles } from './layout';
+import { Touchable } from './Touchable';
+
+interface SelectFieldProps {
+  label: string;
+  value: string | undefined;
+  onPress: () => void;
+  emoji?: string;
+  icon?: IconName;
+  error?: string;
+}
+
+/** A form field that opens a picker. */
+export function SelectField({
+  label,
+  value,
+  onPress,
+  emoji,
+  icon = 'chevron-down',
+  error,
+}: SelectFieldProps): ReactNode {
+  const boxStyles = useFieldBoxStyles();
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    onPress();
+  }
+
+  return (
+    <Field label={label} error={error}>
+      <Touchable
+        aria-label={`${label}: ${value ?? 'not chosen'}`}
+        onPress={openPicker}
+        style={[boxStyles.box, error !== undefined && boxStyles.invalid, styles.content]}
+      >
+        {emoji !== undefined && <Emoji emoji={emoji} size={16} />}
+        <AppText
+          color={value ? 'label' : 'tertiaryLabel'}
+          numberOfLines={1}
+          style={layoutStyles.fill}
+        >
+          {value ?? 'Choose'}
+        </AppText>
+        <Icon name={icon} size={18} />
+      </Touchable>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 6, paddingLeft: 14, paddingRight: SPACING.md },
+});

@@ -1,0 +1,144 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SIZE, SPACING } from '@/lib/theme/metrics';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { layoutStyles } from './layout';
+import { createThemedStyles } from './theme';
+import { useSheetTransition } from './useSheetTransition';
+
+const DISMISS_DRAG_DISTANCE = 80;
+
+interface SheetPanelProps {
+  title: string;
+  /** Called by the close button, the backdrop, a downward drag and Android's back button. */
+  onClose: () => void;
+  /** Fills the available height, as a virtualised list or a map requires. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+}
+
+interface SheetProps extends SheetPanelProps {
+  isVisible: boolean;
+  /**
+   * Called once the native modal is gone. Navigate or open another sheet here: iOS ignores a
+   * presentation that starts while a modal is still on screen.
+   */
+  onClosed?: () => void;
+}
+
+/** A bottom sheet. Render it inside its screen, so that it appears above a modal screen. */
+export function Sheet({ isVisible, onClosed, ...panelProps }: SheetProps): ReactNode {
+  const { isMounted, openFraction } = useSheetTransition(isVisible, onClosed);
+  if (!isMounted) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={panelProps.onClose}
+    >
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <SheetPanel openFraction={openFraction} {...panelProps} />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function SheetPanel({
+  title,
+  onClose,
+  isFullHeight,
+  openFraction,
+  children,
+}: SheetPanelProps & { openFraction: SharedValue<number> }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const dragDistance = useSharedValue(0);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: openFraction.get() }));
+  const panelStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - openFraction.get()) * height + dragDistance.get() }],
+  }));
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => dragDistance.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > DISMISS_DRAG_DISTANCE) onClose();
+      dragDistance.set(withTiming(0));
+    });
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={layoutStyles.fill} />
+      </Animated.View>
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.panel,
+          isFullHeight && layoutStyles.fill,
+          { marginTop: insets.top + SPACING.lg, paddingBottom: insets.bottom },
+          panelStyle,
+        ]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <View style={styles.dragHandle} />
+            <View style={styles.header}>
+              <AppText role="heading" variant="section" style={layoutStyles.fill}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </View>
+          </View>
+        </GestureDetector>
+        {children}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  backdrop: { backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZE.maxContentWidth,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.separator}`,
+  },
+  dragHandle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.separator,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+}));

@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+
+import { AppRoot } from '@/components/root/AppRoot';
+import type { AppServices } from '@/lib/services';
+import { appLifecycle } from '@/services/appLifecycle';
+
+const services: AppServices = {
+  lifecycle: appLifecycle,
+  storage: AsyncStorage,
+};
+
+function App(): ReactNode {
+  return <AppRoot services={services} />;
+}
+
+registerRootComponent(App);
