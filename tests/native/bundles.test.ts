@@ -1,0 +1,14 @@
+import { PLATFORMS, readBundleFile } from './buildOutput';
+
+describe.each(PLATFORMS)('the %s production bundle', (platform) => {
+  it('holds the app and no development or test module', () => {
+    const { sources } = JSON.parse(readBundleFile(platform, '.map').toString());
+
+    expect(sources).toContain('/store/tripStore.ts');
+    expect(sources.filter((source) => /^\/(dev|tests|bench)\//.test(source))).toEqual([]);
+  });
+
+  it('is under 9 MB of Hermes bytecode', () => {
+    expect(readBundleFile(platform, '.hbc').length).toBeLessThan(9_000_000);
+  });
+});
