@@ -8,4 +8,5 @@ interface Tab {
 
 export const TABS: readonly Tab[] = [
   { routeName: 'index', title: 'Trips', icon: 'airplane-outline' },
+  { routeName: 'settings', title: 'Settings', icon: 'settings-outline' },
 ];
