@@ -5,9 +5,11 @@ import type { ReactNode } from 'react';
 import { AppRoot } from '@/components/root/AppRoot';
 import type { AppServices } from '@/lib/services';
 import { appLifecycle } from '@/services/appLifecycle';
+import { networkMonitor } from '@/services/networkMonitor';
 
 const services: AppServices = {
   lifecycle: appLifecycle,
+  network: networkMonitor,
   storage: AsyncStorage,
 };
 

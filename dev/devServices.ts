@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import type { AppServices } from '@/lib/services';
 import { appLifecycle } from '@/services/appLifecycle';
+import { networkMonitor } from '@/services/networkMonitor';
 
 import { indexedDbStorage } from './indexedDbStorage';
 
@@ -10,5 +11,6 @@ const isBrowser = Platform.OS === 'web';
 
 export const devServices: AppServices = {
   lifecycle: appLifecycle,
+  network: networkMonitor,
   storage: isBrowser ? indexedDbStorage : AsyncStorage,
 };

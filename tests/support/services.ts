@@ -1,13 +1,31 @@
 import { createInMemoryStorage } from '@/dev/inMemoryStorage';
 
-function createFakeLifecycle() {
+function createEmitter() {
   const listeners = new Set();
   return {
-    subscribeToForeground(listener) {
+    addListener(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    enterForeground: () => listeners.forEach((listener) => listener()),
+    emitEvent: (event) => listeners.forEach((listener) => listener(event)),
+  };
+}
+
+function createFakeLifecycle() {
+  const { addListener, emitEvent } = createEmitter();
+  return { subscribeToForeground: addListener, enterForeground: emitEvent };
+}
+
+function createFakeNetworkMonitor() {
+  const { addListener, emitEvent } = createEmitter();
+  let isOnline = true;
+  return {
+    checkIsOnline: async () => isOnline,
+    subscribeToConnectivity: addListener,
+    setIsOnline(value) {
+      isOnline = value;
+      emitEvent(value);
+    },
   };
 }
 
@@ -15,6 +33,7 @@ function createFakeLifecycle() {
 export function createTestServices(overrides = {}) {
   return {
     lifecycle: createFakeLifecycle(),
+    network: createFakeNetworkMonitor(),
     storage: createInMemoryStorage(),
     ...overrides,
   };
