@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import type { Settings } from '@/lib/settings/settings';
+import { timestampSchema, tripContentSchema } from '@/lib/trips/trip';
+
+export const BACKUP_FORMAT_NAME = 'daybound-backup';
+export const BACKUP_FORMAT_VERSION = 1;
+
+/** Bounded so that a restored value is a valid `Date` and later edits can increment it. */
+export const backupTimestampSchema = timestampSchema.max(
+  Date.parse('9999-01-01'),
+  'Too far in the future',
+);
+
+export const backupTripSchema = tripContentSchema.safeExtend({
+  id: z.guid(),
+  createdAt: backupTimestampSchema,
+  updatedAt: backupTimestampSchema,
+});
+
+export type BackupTrip = z.infer<typeof backupTripSchema>;
+
+export interface Backup {
+  createdAt: number;
+  settings: Settings;
+  trips: readonly BackupTrip[];
+}

@@ -1,0 +1,86 @@
+import type { Backup } from '@/lib/backup/backupFormat';
+import {
+  BACKUP_STATUS_DOCUMENT,
+  getReminderCursor,
+  type BackupStatus,
+} from '@/lib/backup/backupStatus';
+import { createBackupFile } from '@/lib/backup/createBackupFile';
+import {
+  groupByRestoreOutcome,
+  mergeSettings,
+  planRestore,
+  type RestoreOutcomes,
+} from '@/lib/backup/restorePlan';
+import type { ProgressListener } from '@/lib/batches';
+import type { FileService } from '@/lib/files/fileService';
+import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
+
+import { createDocumentStore, type DocumentStore } from './documentStore';
+import type { SettingsStore } from './settingsStore';
+import type { TripStore } from './tripStore';
+
+export interface RestorePreview extends RestoreOutcomes {
+  hasNewerSettings: boolean;
+}
+
+export interface BackupStore extends DocumentStore<BackupStatus> {
+  /** Hands a backup of the trips and settings to the share sheet, then records its time. */
+  shareBackup(onProgress?: ProgressListener): Promise<void>;
+  previewRestore(backup: Backup): RestorePreview;
+  /** Idempotent, so an interrupted restore is completed by running it again. */
+  restoreBackup(backup: Backup, onProgress?: ProgressListener): Promise<void>;
+  dismissReminder(): Promise<void>;
+}
+
+export function createBackupStore(
+  storage: KeyValueStorage,
+  files: FileService,
+  tripStore: TripStore,
+  settingsStore: SettingsStore,
+): BackupStore {
+  const store = createDocumentStore(storage, BACKUP_STATUS_DOCUMENT);
+
+  async function shareBackup(onProgress?: ProgressListener): Promise<void> {
+    const { trips } = tripStore.getState();
+    const backup = { createdAt: Date.now(), settings: settingsStore.getState().value, trips };
+    await files.shareTextFile(await createBackupFile(backup, onProgress));
+    await store.updateDocument(() => ({
+      lastBackupAt: backup.createdAt,
+      reminderCursor: getReminderCursor(trips),
+    }));
+  }
+
+  function previewRestore({ trips, settings }: Backup): RestorePreview {
+    const { unreadableRecords } = tripStore.getState();
+    const settingsRecord = settingsStore.getState();
+    return {
+      ...groupByRestoreOutcome(trips, tripStore.getRecords(), unreadableRecords),
+      hasNewerSettings: mergeSettings(settingsRecord, settings) !== settingsRecord,
+    };
+  }
+
+  /** A restored file that holds every trip on the phone counts as the phone's last backup. */
+  function getRestoredStatus(status: BackupStatus, backup: Backup): BackupStatus {
+    const { trips } = tripStore.getState();
+    const updatedAtById = new Map(backup.trips.map(({ id, updatedAt }) => [id, updatedAt]));
+    const hasEveryTrip = trips.every(({ id, updatedAt }) => updatedAtById.get(id) === updatedAt);
+    if (!hasEveryTrip || backup.createdAt <= (status.lastBackupAt ?? 0)) return status;
+    return { lastBackupAt: backup.createdAt, reminderCursor: getReminderCursor(trips) };
+  }
+
+  async function restoreBackup(backup: Backup, onProgress?: ProgressListener): Promise<void> {
+    await tripStore.applyChanges(
+      (records, context) => planRestore(backup.trips, records, context),
+      onProgress,
+    );
+    await settingsStore.updateDocument((record) => mergeSettings(record, backup.settings));
+    await store.updateDocument((status) => getRestoredStatus(status, backup));
+  }
+
+  function dismissReminder(): Promise<void> {
+    const reminderCursor = getReminderCursor(tripStore.getState().trips);
+    return store.updateDocument((status) => ({ ...status, reminderCursor }));
+  }
+
+  return { ...store, shareBackup, previewRestore, restoreBackup, dismissReminder };
+}
