@@ -3,13 +3,19 @@ import { Platform } from 'react-native';
 
 import type { AppServices } from '@/lib/services';
 import { appLifecycle } from '@/services/appLifecycle';
+import { fileService } from '@/services/fileService';
+import { nativeAppearance } from '@/services/nativeAppearance';
 import { networkMonitor } from '@/services/networkMonitor';
 
+import { browserAppearance } from './browserAppearance';
+import { browserFileService } from './browserFileService';
 import { indexedDbStorage } from './indexedDbStorage';
 
 const isBrowser = Platform.OS === 'web';
 
 export const devServices: AppServices = {
+  appearance: isBrowser ? browserAppearance : nativeAppearance,
+  files: isBrowser ? browserFileService : fileService,
   lifecycle: appLifecycle,
   network: networkMonitor,
   storage: isBrowser ? indexedDbStorage : AsyncStorage,

@@ -1,4 +1,6 @@
+import type { FileService } from './files/fileService';
 import type { KeyValueStorage } from './storage/keyValueStorage';
+import type { NativeAppearance } from './theme/nativeAppearance';
 
 export type Unsubscribe = () => void;
 
@@ -13,6 +15,8 @@ export interface NetworkMonitor {
 
 /** The platform capabilities that an entry point supplies to the app. */
 export interface AppServices {
+  appearance: NativeAppearance;
+  files: FileService;
   lifecycle: AppLifecycle;
   network: NetworkMonitor;
   storage: KeyValueStorage;

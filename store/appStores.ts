@@ -1,7 +1,9 @@
+import { startExportCleanup } from '@/lib/files/exportCleanup';
 import type { AppServices, Unsubscribe } from '@/lib/services';
 import { ONBOARDING_DOCUMENT, type OnboardingState } from '@/lib/settings/onboardingDocument';
 import type { EditContext } from '@/lib/storage/localRecord';
 
+import { createBackupStore, type BackupStore } from './backupStore';
 import { createClockStore, type ClockStore } from './clockStore';
 import { createDocumentStore, type DocumentStore } from './documentStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
@@ -9,6 +11,7 @@ import { createTripListStore, type TripListStore } from './tripListStore';
 import { createTripStore, type TripStore } from './tripStore';
 
 export interface AppStores {
+  backupStore: BackupStore;
   clockStore: ClockStore;
   onboardingStore: DocumentStore<OnboardingState>;
   settingsStore: SettingsStore;
@@ -20,19 +23,23 @@ function getEditContext(): EditContext {
   return { ownerId: null, now: Date.now() };
 }
 
-export function createAppStores({ lifecycle, storage }: AppServices): AppStores {
+export function createAppStores({ files, lifecycle, storage }: AppServices): AppStores {
+  const settingsStore = createSettingsStore(storage, getEditContext);
+  const tripStore = createTripStore(storage, getEditContext);
   return {
+    backupStore: createBackupStore(storage, files, tripStore, settingsStore),
     clockStore: createClockStore(lifecycle),
     onboardingStore: createDocumentStore(storage, ONBOARDING_DOCUMENT),
-    settingsStore: createSettingsStore(storage, getEditContext),
+    settingsStore,
     tripListStore: createTripListStore(),
-    tripStore: createTripStore(storage, getEditContext),
+    tripStore,
   };
 }
 
 /** Reads all persisted state. Rejects if storage cannot be read; calling it again retries. */
 export async function loadAppStores(stores: AppStores): Promise<void> {
   await Promise.all([
+    stores.backupStore.loadDocument(),
     stores.onboardingStore.loadDocument(),
     stores.settingsStore.loadDocument(),
     stores.tripStore.loadTrips(),
@@ -40,7 +47,10 @@ export async function loadAppStores(stores: AppStores): Promise<void> {
 }
 
 /** Starts the work that runs without a screen. `stores` must be loaded. */
-export function startBackgroundTasks(stores: AppStores): Unsubscribe {
-  const stopFunctions = [stores.clockStore.startClock()];
+export function startBackgroundTasks(stores: AppStores, services: AppServices): Unsubscribe {
+  const stopFunctions = [
+    stores.clockStore.startClock(),
+    startExportCleanup(services.files, services.lifecycle),
+  ];
   return () => stopFunctions.forEach((stopTask) => stopTask());
 }

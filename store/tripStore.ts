@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { ProgressListener } from '@/lib/batches';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 import type { EditContext } from '@/lib/storage/localRecord';
 import type { UnreadableReason } from '@/lib/storage/storedValue';
@@ -29,7 +30,6 @@ interface TripState {
 }
 
 export type ChangePlanner = (records: TripRecords, context: EditContext) => TripChanges;
-export type ProgressListener = (completedCount: number, totalCount: number) => void;
 
 export interface TripStore extends StoreApi<TripState> {
   /** Returns a live view of all records, with their tombstones and pending markers. */

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { loadAppStores, startBackgroundTasks } from './appStores';
-import { useStores } from './StoreProvider';
+import { useServices, useStores } from './StoreProvider';
 
 interface Startup {
   status: 'loading' | 'ready' | 'failed';
@@ -10,6 +10,7 @@ interface Startup {
 
 /** Loads the stores, then runs the background tasks for as long as the caller is mounted. */
 export function useStartup(): Startup {
+  const services = useServices();
   const stores = useStores();
   const [status, setStatus] = useState<Startup['status']>('loading');
 
@@ -22,8 +23,8 @@ export function useStartup(): Startup {
   }, [status, stores]);
 
   useEffect(() => {
-    if (status === 'ready') return startBackgroundTasks(stores);
-  }, [status, stores]);
+    if (status === 'ready') return startBackgroundTasks(stores, services);
+  }, [services, status, stores]);
 
   return { status, retryLoad: () => setStatus('loading') };
 }

@@ -1,5 +1,7 @@
 import { createInMemoryStorage } from '@/dev/inMemoryStorage';
 
+import { createFakeFileService } from './fakeFileService';
+
 function createEmitter() {
   const listeners = new Set();
   return {
@@ -32,6 +34,8 @@ function createFakeNetworkMonitor() {
 /** Returns a fake for every service. None of them imports React Native. */
 export function createTestServices(overrides = {}) {
   return {
+    appearance: { setTheme: jest.fn(), setBackgroundColor: jest.fn() },
+    files: createFakeFileService(),
     lifecycle: createFakeLifecycle(),
     network: createFakeNetworkMonitor(),
     storage: createInMemoryStorage(),
