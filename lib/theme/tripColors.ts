@@ -1,3 +1,5 @@
+import { COLORS, type ColorScheme } from './colors';
+
 export const TRIP_COLORS = [
   { name: 'Terracotta', hex: '#B4532A' },
   { name: 'Red', hex: '#C93A3A' },
@@ -16,6 +18,7 @@ export const TRIP_COLORS = [
 /** Coprime with the palette size, so the sequence visits every colour and skips adjacent hues. */
 const PALETTE_STRIDE = 7;
 const GRADIENT_END_BRIGHTNESS = 0.58;
+const DARK_WIDGET_BRIGHTNESS = 0.44;
 
 export function getDefaultTripColor(tripIndex: number): string {
   return (TRIP_COLORS[(tripIndex * PALETTE_STRIDE) % TRIP_COLORS.length] ?? TRIP_COLORS[0]).hex;
@@ -32,4 +35,10 @@ export function darkenColor(color: string, brightness: number): `#${string}` {
 
 export function getTripGradient(color: string): [string, string] {
   return [color, darkenColor(color, GRADIENT_END_BRIGHTNESS)];
+}
+
+export function getWidgetGradient(color: string, colorScheme: ColorScheme): [string, string] {
+  return colorScheme === 'dark'
+    ? [darkenColor(color, DARK_WIDGET_BRIGHTNESS), COLORS.dark.background]
+    : getTripGradient(color);
 }

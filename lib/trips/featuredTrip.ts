@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@/lib/dates/calendarDate';
+import { addDays, type CalendarDate } from '@/lib/dates/calendarDate';
 import { compareStrings } from '@/lib/text/unicode';
 
 import type { Trip } from './trip';
@@ -41,4 +41,64 @@ export function findFeaturedTrip(trips: readonly Trip[], today: CalendarDate): T
 /** Returns the featured trip, or else the completed trip that ended last. */
 export function findHeroTrip(trips: readonly Trip[], today: CalendarDate): Trip | undefined {
   return findFeaturedTrip(trips, today) ?? findFirstTrip(trips, 'completed', today);
+}
+
+/** Returns trip `pinnedTripId` while it is upcoming or ongoing. */
+export function findPinnedTrip(
+  trips: readonly Trip[],
+  pinnedTripId: string | null,
+  today: CalendarDate,
+): Trip | undefined {
+  return trips.find(
+    (trip) => trip.id === pinnedTripId && getTripStatus(trip, today) !== 'completed',
+  );
+}
+
+/** `trip` is featured from `showFrom` until the next period starts or the trip ends. */
+export interface FeaturedPeriod {
+  trip: Trip;
+  showFrom: CalendarDate;
+}
+
+/** Returns the trips that have `status` on `date`, with the one that takes precedence last. */
+function buildTripStack(trips: readonly Trip[], status: TripStatus, date: CalendarDate): Trip[] {
+  return trips
+    .filter((trip) => getTripStatus(trip, date) === status)
+    .sort(PRECEDENCE[status])
+    .reverse();
+}
+
+/**
+ * Returns the successive results of `findFeaturedTrip` from `fromDate` on, at most `maxCount`.
+ * It sorts once and visits only the dates on which a trip starts or the featured trip is over.
+ */
+export function listFeaturedPeriods(
+  trips: readonly Trip[],
+  fromDate: CalendarDate,
+  maxCount: number,
+): FeaturedPeriod[] {
+  const ongoingStack = buildTripStack(trips, 'ongoing', fromDate);
+  const upcomingStack = buildTripStack(trips, 'upcoming', fromDate);
+  const periods: FeaturedPeriod[] = [];
+  let date = fromDate;
+
+  /** Removes and returns the top trips of `stack` that no longer have `status` on `date`. */
+  function popExpiredTrips(stack: Trip[], status: TripStatus): Trip[] {
+    return stack.splice(stack.findLastIndex((trip) => getTripStatus(trip, date) === status) + 1);
+  }
+
+  while (periods.length < maxCount) {
+    ongoingStack.push(...popExpiredTrips(upcomingStack, 'upcoming'));
+    popExpiredTrips(ongoingStack, 'ongoing');
+
+    const nextTrip = upcomingStack.at(-1);
+    const trip = ongoingStack.at(-1) ?? nextTrip;
+    if (!trip) break;
+    if (trip !== periods.at(-1)?.trip) periods.push({ trip, showFrom: date });
+    date =
+      nextTrip && nextTrip.startDate <= trip.endDate
+        ? nextTrip.startDate
+        : addDays(trip.endDate, 1);
+  }
+  return periods;
 }

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { KEY_PREFIX, type KeyValueStorage } from '@/lib/storage/keyValueStorage';
+import { readDocument, writeDocument, type StoredDocument } from '@/lib/storage/storedDocument';
+
+import { widgetSnapshotSchema, type WidgetSnapshot } from './widgetSnapshot';
+
+const SNAPSHOTS_DOCUMENT: StoredDocument<{ snapshots: readonly WidgetSnapshot[] }> = {
+  name: 'widgetSnapshots',
+  schema: z.object({ snapshots: z.array(widgetSnapshotSchema) }),
+  defaultValue: { snapshots: [] },
+};
+
+export async function readSnapshots(storage: KeyValueStorage): Promise<readonly WidgetSnapshot[]> {
+  return (await readDocument(storage, SNAPSHOTS_DOCUMENT)).snapshots;
+}
+
+/** Replaces the stored snapshots. An empty list removes the storage key. */
+export function writeSnapshots(
+  storage: KeyValueStorage,
+  snapshots: readonly WidgetSnapshot[],
+): Promise<void> {
+  return snapshots.length === 0
+    ? storage.multiRemove([KEY_PREFIX + SNAPSHOTS_DOCUMENT.name])
+    : writeDocument(storage, SNAPSHOTS_DOCUMENT, { snapshots });
+}
