@@ -38,6 +38,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withAsyncStorageSize.ts',
+    './plugins/withWidgets.ts',
     './plugins/withPrivacy.ts',
   ],
 };

@@ -8,6 +8,7 @@ import { appLifecycle } from '@/services/appLifecycle';
 import { fileService } from '@/services/fileService';
 import { nativeAppearance } from '@/services/nativeAppearance';
 import { networkMonitor } from '@/services/networkMonitor';
+import { initializeWidgets } from '@/widgets/initializeWidgets';
 
 const services: AppServices = {
   appearance: nativeAppearance,
@@ -15,6 +16,7 @@ const services: AppServices = {
   lifecycle: appLifecycle,
   network: networkMonitor,
   storage: AsyncStorage,
+  widgetPublisher: initializeWidgets(AsyncStorage),
 };
 
 function App(): ReactNode {

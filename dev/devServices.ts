@@ -10,6 +10,7 @@ import { networkMonitor } from '@/services/networkMonitor';
 import { browserAppearance } from './browserAppearance';
 import { browserFileService } from './browserFileService';
 import { indexedDbStorage } from './indexedDbStorage';
+import { stubWidgetPublisher } from './stubWidgetPublisher';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -19,4 +20,5 @@ export const devServices: AppServices = {
   lifecycle: appLifecycle,
   network: networkMonitor,
   storage: isBrowser ? indexedDbStorage : AsyncStorage,
+  widgetPublisher: stubWidgetPublisher,
 };

@@ -1,6 +1,7 @@
 import type { FileService } from './files/fileService';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 import type { NativeAppearance } from './theme/nativeAppearance';
+import type { WidgetPublisher } from './widgets/widgetPublisher';
 
 export type Unsubscribe = () => void;
 
@@ -20,4 +21,5 @@ export interface AppServices {
   lifecycle: AppLifecycle;
   network: NetworkMonitor;
   storage: KeyValueStorage;
+  widgetPublisher: WidgetPublisher;
 }

@@ -9,6 +9,7 @@ import { createDocumentStore, type DocumentStore } from './documentStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createTripListStore, type TripListStore } from './tripListStore';
 import { createTripStore, type TripStore } from './tripStore';
+import { startWidgetPublishing } from './widgetPublishing';
 
 export interface AppStores {
   backupStore: BackupStore;
@@ -51,6 +52,7 @@ export function startBackgroundTasks(stores: AppStores, services: AppServices): 
   const stopFunctions = [
     stores.clockStore.startClock(),
     startExportCleanup(services.files, services.lifecycle),
+    startWidgetPublishing(stores, services),
   ];
   return () => stopFunctions.forEach((stopTask) => stopTask());
 }

@@ -1,6 +1,7 @@
 import { createInMemoryStorage } from '@/dev/inMemoryStorage';
 
 import { createFakeFileService } from './fakeFileService';
+import { createFakeWidgetPublisher } from './fakeWidgetPublisher';
 
 function createEmitter() {
   const listeners = new Set();
@@ -39,6 +40,7 @@ export function createTestServices(overrides = {}) {
     lifecycle: createFakeLifecycle(),
     network: createFakeNetworkMonitor(),
     storage: createInMemoryStorage(),
+    widgetPublisher: createFakeWidgetPublisher(),
     ...overrides,
   };
 }
