@@ -7,6 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { layoutStyles } from '@/components/ui/layout';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { useIsKeyboardVisible } from '@/components/ui/useIsKeyboardVisible';
+import { useScrollReset } from '@/components/ui/useScrollReset';
 import { formatNumber } from '@/lib/text/formatCount';
 import { SPACING } from '@/lib/theme/metrics';
 import { findHeroTrip } from '@/lib/trips/featuredTrip';
@@ -30,13 +32,16 @@ export function TripTimeline(): ReactNode {
   const today = useToday();
   const { tripListStore } = useStores();
   const { matchingTrips, sortOrder, hasQueryOrFilters } = useTripList();
+  // Hides the cards above the search field, which would push it and its results under the keyboard.
+  const isSearching = useIsKeyboardVisible() || hasQueryOrFilters;
   const rows = useMemo(() => buildTimelineRows(matchingTrips, today), [matchingTrips, today]);
   const heroTrip = useMemo(
-    () => (hasQueryOrFilters ? undefined : findHeroTrip(trips, today)),
-    [hasQueryOrFilters, trips, today],
+    () => (isSearching ? undefined : findHeroTrip(trips, today)),
+    [isSearching, trips, today],
   );
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   useScrollToTop(listRef);
+  useScrollReset(listRef, isSearching);
 
   function renderRow({ item: row, index }: ListRenderItemInfo<TimelineRow>): ReactElement {
     return (
@@ -73,7 +78,7 @@ export function TripTimeline(): ReactNode {
         <View style={[layoutStyles.contentColumn, styles.row, styles.header]}>
           <UnreadableTripsBanner />
           {heroTrip && <TripHero trip={heroTrip} today={today} />}
-          {!hasQueryOrFilters && <AnniversaryCard />}
+          {!isSearching && <AnniversaryCard />}
           <TripListControls sortOrder={sortOrder} matchCount={matchingTrips.length} />
         </View>
       }

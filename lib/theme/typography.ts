@@ -1,5 +1,8 @@
 export const DISPLAY_FONT_FAMILY = 'BarlowCondensed_700Bold';
 
+/** The display font's ascent plus descent. iOS crops the top of a shorter line. */
+const DISPLAY_LINE_HEIGHT = 1.2;
+
 interface DisplayStyle {
   fontFamily: string;
   fontSize: number;
@@ -12,7 +15,7 @@ export function createDisplayStyle(fontSize: number): DisplayStyle {
   return {
     fontFamily: DISPLAY_FONT_FAMILY,
     fontSize,
-    lineHeight: Math.round(fontSize * 1.15),
+    lineHeight: Math.ceil(fontSize * DISPLAY_LINE_HEIGHT),
     fontVariant: ['tabular-nums'],
   };
 }

@@ -10,6 +10,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./FakeModal'));
 
 // The static icon set renders the same glyphs without loading its font asynchronously.
 jest.mock('@react-native-vector-icons/ionicons', () =>
