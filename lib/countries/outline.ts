@@ -2,7 +2,7 @@ import { geoCentroid, geoCircle, geoDistance, geoPath } from 'd3-geo';
 import { uniqWith } from 'es-toolkit';
 import type { MultiLineString, Polygon, Position } from 'geojson';
 
-import { selectMainPolygons } from './selectMainPolygons';
+import { getMainPolygons } from './mainPolygons';
 import { createLocalProjection, getSphericalPolygons } from './sphericalGeometry';
 
 export const OUTLINE_SIZE = 200;
@@ -11,8 +11,6 @@ export const OUTLINE_SIZE = 200;
 const PADDING = 2;
 /** The latitude along which the border data closes Antarctica. */
 const POLAR_CUT_LATITUDE = -85;
-/** The latitude between the contiguous United States and Alaska. */
-const ALASKA_MIN_LATITUDE = 50;
 /** In these countries every island is invisible to scale, so each is a circle of this radius. */
 const ISLET_RADIUS_DEGREES: Record<string, number> = { MH: 0.24, MP: 0.18, MV: 0.13, TV: 0.15 };
 const CIRCLE_STEP_DEGREES = 24;
@@ -30,18 +28,10 @@ function createIsletCircles(polygons: Polygon[], radiusDegrees: number): Polygon
 }
 
 function getOutlinePolygons(countryCode: string): Polygon[] {
-  const polygons = getSphericalPolygons(countryCode);
   const isletRadius = ISLET_RADIUS_DEGREES[countryCode];
-  if (isletRadius !== undefined) {
-    return createIsletCircles(polygons, isletRadius);
-  }
-  // Alaska is large enough for selectMainPolygons to keep, which would shrink the other states.
-  if (countryCode === 'US') {
-    return selectMainPolygons(
-      polygons.filter((polygon) => geoCentroid(polygon)[1] < ALASKA_MIN_LATITUDE),
-    );
-  }
-  return selectMainPolygons(polygons);
+  return isletRadius === undefined
+    ? getMainPolygons(countryCode)
+    : createIsletCircles(getSphericalPolygons(countryCode), isletRadius);
 }
 
 function isOnAntimeridian(position: Position | undefined): boolean {

@@ -1,7 +1,10 @@
-import { geoPath } from 'd3-geo';
+import { geoCentroid, geoPath } from 'd3-geo';
 import type { Polygon } from 'geojson';
 
-import { createLocalProjection } from './sphericalGeometry';
+import { createLocalProjection, getSphericalPolygons } from './sphericalGeometry';
+
+/** The latitude between the contiguous United States and Alaska. */
+const ALASKA_MIN_LATITUDE = 50;
 
 type Bounds = [[left: number, top: number], [right: number, bottom: number]];
 
@@ -29,7 +32,7 @@ function getPerimeter([[left, top], [right, bottom]]: Bounds): number {
  * Returns `polygons` without remote islands. In descending order of area, a polygon is selected
  * if the growth it causes in the bounds of the selection is in proportion to its own size.
  */
-export function selectMainPolygons(polygons: Polygon[]): Polygon[] {
+function selectMainPolygons(polygons: Polygon[]): Polygon[] {
   const path = geoPath(createLocalProjection(polygons));
   const [largest, ...candidates] = polygons
     .map((polygon) => ({ polygon, area: path.area(polygon), bounds: path.bounds(polygon) }))
@@ -49,4 +52,16 @@ export function selectMainPolygons(polygons: Polygon[]): Polygon[] {
     }
   }
   return selectedPolygons;
+}
+
+/** Returns the main landmass of `countryCode` and its nearby islands, in d3-geo's winding. */
+export function getMainPolygons(countryCode: string): Polygon[] {
+  const polygons = getSphericalPolygons(countryCode);
+  // Alaska is large enough for selectMainPolygons to keep, which would shrink the other states.
+  if (countryCode === 'US') {
+    return selectMainPolygons(
+      polygons.filter((polygon) => geoCentroid(polygon)[1] < ALASKA_MIN_LATITUDE),
+    );
+  }
+  return selectMainPolygons(polygons);
 }

@@ -1,0 +1,97 @@
+import { difference } from 'es-toolkit';
+
+import {
+  clampCamera,
+  getWorldSize,
+  getZoomForWorldSize,
+  getZoomRange,
+  type MapCamera,
+  type Viewport,
+} from './camera';
+import { projectCoordinate, unprojectPoint, type Coordinate, type Point } from './mercator';
+
+const WORLD_CAMERA: MapCamera = { center: { latitude: 25, longitude: 15 }, zoom: 0 };
+
+interface FitOptions {
+  viewport: Viewport;
+  /** The margin on each side, in points. It is limited to a quarter of the viewport. */
+  padding: Point;
+  maxZoom: number;
+}
+
+/** A range of one axis in world units, and the points inside it. */
+interface Interval {
+  points: Point[];
+  start: number;
+  length: number;
+}
+
+/**
+ * Returns the interval of at most `maxLength` that holds the most `points`, and the shortest of
+ * those. On the x axis it may cross the antimeridian.
+ */
+function findDensestInterval(points: Point[], axis: keyof Point, maxLength: number): Interval {
+  const worldOffsets = axis === 'x' ? [0, 1] : [0];
+  const sortedPoints = [...points].sort((first, second) => first[axis] - second[axis]);
+  const entries = worldOffsets.flatMap((offset) =>
+    sortedPoints.map((point) => ({ point, position: point[axis] + offset })),
+  );
+  const getPosition = (index: number): number => entries[index]?.position ?? Infinity;
+
+  let best = { startIndex: 0, count: 0, length: 0 };
+  let endIndex = 0;
+  for (let startIndex = 0; startIndex < points.length; startIndex += 1) {
+    while (getPosition(endIndex + 1) - getPosition(startIndex) <= maxLength) endIndex += 1;
+    const count = endIndex - startIndex + 1;
+    const length = getPosition(endIndex) - getPosition(startIndex);
+    if (count > best.count || (count === best.count && length < best.length)) {
+      best = { startIndex, count, length };
+    }
+  }
+  return {
+    points: entries.slice(best.startIndex, best.startIndex + best.count).map(({ point }) => point),
+    start: getPosition(best.startIndex),
+    length: best.length,
+  };
+}
+
+/** Returns the camera that shows the most `points`, and the points that it shows. */
+function fitLargestGroup(
+  points: Point[],
+  { viewport, padding, maxZoom }: FitOptions,
+): { camera: MapCamera; fittedPoints: Point[] } {
+  const width = Math.max(viewport.width - 2 * padding.x, viewport.width / 2);
+  const height = Math.max(viewport.height - 2 * padding.y, viewport.height / 2);
+  const minWorldSize = getWorldSize(getZoomRange(viewport).minZoom);
+  const horizontal = findDensestInterval(points, 'x', width / minWorldSize);
+  const vertical = findDensestInterval(horizontal.points, 'y', height / minWorldSize);
+
+  const center = unprojectPoint({
+    x: horizontal.start + horizontal.length / 2,
+    y: vertical.start + vertical.length / 2,
+  });
+  const worldSize = Math.min(width / horizontal.length, height / vertical.length);
+  const zoom = Math.min(getZoomForWorldSize(worldSize), maxZoom);
+  return { camera: clampCamera({ center, zoom }, viewport), fittedPoints: vertical.points };
+}
+
+/** Returns the camera that shows all `coordinates`, or as many as fit at the minimum zoom. */
+export function fitCamera(coordinates: readonly Coordinate[], options: FitOptions): MapCamera {
+  if (coordinates.length === 0) return clampCamera(WORLD_CAMERA, options.viewport);
+  return fitLargestGroup(coordinates.map(projectCoordinate), options).camera;
+}
+
+/** Returns cameras that together show all `coordinates`. The first equals that of `fitCamera`. */
+export function fitCameraSequence(
+  coordinates: readonly Coordinate[],
+  options: FitOptions,
+): MapCamera[] {
+  const cameras: MapCamera[] = [];
+  let remainingPoints = coordinates.map(projectCoordinate);
+  while (remainingPoints.length > 0) {
+    const { camera, fittedPoints } = fitLargestGroup(remainingPoints, options);
+    cameras.push(camera);
+    remainingPoints = difference(remainingPoints, fittedPoints);
+  }
+  return cameras;
+}

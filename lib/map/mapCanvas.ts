@@ -1,0 +1,46 @@
+import type { ComponentType } from 'react';
+
+import type { ColorScheme } from '@/lib/theme/colors';
+
+import type { MapCamera, Viewport } from './camera';
+import type { Coordinate } from './mercator';
+
+export interface MapMarker {
+  /** Markers with the same `id` must look the same, since a native map draws each only once. */
+  id: string;
+  coordinate: Coordinate;
+  color: string;
+  /** A marker for several trips shows this number. */
+  tripCount: number;
+  accessibilityLabel: string;
+}
+
+export interface MapPolygon {
+  id: string;
+  exterior: Coordinate[];
+  holes: Coordinate[][];
+}
+
+export interface MapCanvasProps {
+  viewport: Viewport;
+  /** The map animates to each new value, except those that it passed to `onCameraChange`. */
+  camera: MapCamera;
+  colorScheme: ColorScheme;
+  markers?: readonly MapMarker[];
+  /** Must not change while the canvas is mounted. */
+  polygons?: readonly MapPolygon[];
+  /** The position of a draggable pin. */
+  pin?: Coordinate | null;
+  onCameraMoveStart?: () => void;
+  /** Called when the camera comes to rest. */
+  onCameraChange: (camera: MapCamera) => void;
+  /** Called for a press that is not on a marker. */
+  onPress?: (coordinate: Coordinate) => void;
+  onMarkerPress?: (markerId: string) => void;
+  onPinDragEnd?: (coordinate: Coordinate) => void;
+  /** Called once tiles are drawn. Never called on a platform that cannot detect it. */
+  onTilesLoad?: () => void;
+}
+
+/** Draws a map that fills its parent and reports gestures. It holds no trip logic. */
+export type MapCanvasComponent = ComponentType<MapCanvasProps>;
