@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import type { MapMarker } from '@/lib/map/mapCanvas';
+import { formatNumber } from '@/lib/text/formatCount';
+import { COLORS } from '@/lib/theme/colors';
+import { RADIUS, SIZE, SPACING } from '@/lib/theme/metrics';
+
+/** The width and height of both icons, including the transparent margin that takes presses. */
+export const ICON_SIZE = SIZE.touchTarget;
+
+const PIN_HEAD_SIZE = 32;
+/** Puts the corner of the rotated head on the bottom edge of the icon. */
+const PIN_HEAD_OFFSET = ICON_SIZE / 2 - PIN_HEAD_SIZE / Math.SQRT2;
+const { primary, onPrimary } = COLORS.light;
+
+function formatTripCount(tripCount: number): string {
+  return tripCount < 1000 ? formatNumber(tripCount) : `${Math.floor(tripCount / 1000)}k`;
+}
+
+/** A dot for one trip or a numbered circle for several, centred on the coordinate. */
+export function MarkerIcon({ marker: { color, tripCount } }: { marker: MapMarker }): ReactNode {
+  const isCluster = tripCount > 1;
+  return (
+    <View collapsable={false} style={styles.icon}>
+      <View style={[styles.dot, isCluster && styles.cluster, { backgroundColor: color }]}>
+        {isCluster && (
+          <Text allowFontScaling={false} selectable={false} style={styles.tripCount}>
+            {formatTripCount(tripCount)}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** A pin whose tip is at the middle of the bottom edge. */
+export function PinIcon(): ReactNode {
+  return (
+    <View collapsable={false} style={styles.icon}>
+      <View style={[styles.dot, styles.pinHead]}>
+        <View style={styles.pinCenter} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { alignItems: 'center', justifyContent: 'center', width: ICON_SIZE, height: ICON_SIZE },
+  dot: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 22,
+    height: 22,
+    borderRadius: RADIUS.pill,
+    borderWidth: 3,
+    borderColor: onPrimary,
+  },
+  cluster: { minWidth: 34, height: 34, paddingHorizontal: SPACING.xs },
+  tripCount: { color: onPrimary, fontSize: 13, fontWeight: '800' },
+  pinHead: {
+    width: PIN_HEAD_SIZE,
+    height: PIN_HEAD_SIZE,
+    borderRadius: PIN_HEAD_SIZE / 2,
+    borderBottomRightRadius: 2,
+    backgroundColor: primary,
+    transform: [{ translateY: PIN_HEAD_OFFSET }, { rotate: '45deg' }],
+  },
+  pinCenter: { width: 10, height: 10, borderRadius: RADIUS.pill, backgroundColor: onPrimary },
+});

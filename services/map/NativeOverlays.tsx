@@ -1,0 +1,90 @@
+import { memo, useEffect, useState, type ReactNode } from 'react';
+import { Marker, Polygon, type MapMarkerProps } from 'react-native-maps';
+
+import type { MapMarker, MapPolygon } from '@/lib/map/mapCanvas';
+import type { Coordinate } from '@/lib/map/mercator';
+
+import { ICON_SIZE, MarkerIcon, PinIcon } from './MarkerIcons';
+
+/** Long enough for an icon to be laid out and drawn before its bitmap is frozen. */
+export const VIEW_TRACKING_DURATION_MS = 500;
+
+/** Google redraws a marker's bitmap continuously while `tracksViewChanges` is true. */
+function BitmapMarker(markerProps: MapMarkerProps): ReactNode {
+  const [isTracking, setIsTracking] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsTracking(false), VIEW_TRACKING_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Marker stopPropagation tracksViewChanges={isTracking} {...markerProps} />;
+}
+
+export const NativeMarker = memo(function NativeMarker({
+  marker,
+}: {
+  marker: MapMarker;
+}): ReactNode {
+  return (
+    <BitmapMarker
+      identifier={marker.id}
+      coordinate={marker.coordinate}
+      anchor={{ x: 0.5, y: 0.5 }}
+      accessibilityLabel={marker.accessibilityLabel}
+    >
+      <MarkerIcon marker={marker} />
+    </BitmapMarker>
+  );
+});
+
+interface NativePinProps {
+  coordinate: Coordinate;
+  onDragEnd?: (coordinate: Coordinate) => void;
+}
+
+export function NativePin({ coordinate, onDragEnd }: NativePinProps): ReactNode {
+  return (
+    <BitmapMarker
+      draggable
+      coordinate={coordinate}
+      // Google reads `anchor`, and Apple reads `centerOffset`.
+      anchor={{ x: 0.5, y: 1 }}
+      centerOffset={{ x: 0, y: -ICON_SIZE / 2 }}
+      onDragEnd={({ nativeEvent }) => onDragEnd?.(nativeEvent.coordinate)}
+    >
+      <PinIcon />
+    </BitmapMarker>
+  );
+}
+
+/** Returns one ring that reaches each hole, and returns from it, along a cut of zero width. */
+function mergeRings({ exterior, holes }: MapPolygon): Coordinate[] {
+  return [...exterior, ...holes.flatMap((hole) => [...hole, ...exterior.slice(0, 1)])];
+}
+
+interface NativePolygonsProps {
+  polygons: readonly MapPolygon[];
+  fillColor: string;
+  isGoogle: boolean;
+}
+
+export const NativePolygons = memo(function NativePolygons({
+  polygons,
+  fillColor,
+  isGoogle,
+}: NativePolygonsProps): ReactNode {
+  return polygons.map((polygon) => {
+    // The Apple polygon ignores `holes` unless they happen to be set before `coordinates`.
+    const shapeProps = isGoogle
+      ? { coordinates: polygon.exterior, holes: polygon.holes, strokeColor: fillColor }
+      : { coordinates: mergeRings(polygon), strokeColor: 'transparent' };
+    return (
+      <Polygon
+        key={polygon.id}
+        fillColor={fillColor}
+        strokeWidth={0.5}
+        tappable={false}
+        {...shapeProps}
+      />
+    );
+  });
+});
