@@ -1,0 +1,110 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetContent } from '@/components/ui/SheetContent';
+import { createThemedStyles } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import type { CalendarDate } from '@/lib/dates/calendarDate';
+import type { Viewport } from '@/lib/map/camera';
+import { createTripMarker } from '@/lib/map/markers';
+import { getTripCamera } from '@/lib/map/tripCameras';
+import { RADIUS, SPACING } from '@/lib/theme/metrics';
+import type { Trip } from '@/lib/trips/trip';
+import { formatDestination } from '@/lib/trips/tripText';
+
+import { AppMap, MapFrame } from './MapFrame';
+import { ZoomControls } from './ZoomControls';
+
+const INLINE_MAP_HEIGHT = 168;
+
+interface DetailMapProps {
+  trip: Trip;
+  today: CalendarDate;
+}
+
+interface SingleTripMapProps extends DetailMapProps {
+  viewport: Viewport;
+  /** If set, the map takes no gestures, and a press anywhere on it calls this. */
+  onExpand?: () => void;
+}
+
+function SingleTripMap({ trip, today, viewport, onExpand }: SingleTripMapProps): ReactNode {
+  const styles = useStyles();
+  const [camera, setCamera] = useState(() => getTripCamera(trip, viewport));
+  const cameraProps = { camera, viewport, onCameraChange: setCamera };
+  return (
+    <AppMap
+      markers={[createTripMarker(trip, today)]}
+      areGesturesDisabled={onExpand !== undefined}
+      {...cameraProps}
+    >
+      {onExpand && (
+        <Touchable
+          aria-label="Expand map"
+          onPress={onExpand}
+          style={[StyleSheet.absoluteFill, styles.expandButton]}
+        >
+          <View style={styles.expandBadge}>
+            <Icon name="expand-outline" size={16} />
+          </View>
+        </Touchable>
+      )}
+      <ZoomControls {...cameraProps} />
+    </AppMap>
+  );
+}
+
+/** A small map that leaves drags to the page's scroll view, and expands into one that pans. */
+export function DetailMap({ trip, today }: DetailMapProps): ReactNode {
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  // A new key recentres the map and redraws its marker.
+  const mapKey = `${trip.updatedAt}-${today}`;
+  return (
+    <View style={styles.inlineMap}>
+      <MapFrame height={INLINE_MAP_HEIGHT} renderFallback={(notice) => notice}>
+        {(viewport) => (
+          <SingleTripMap
+            key={mapKey}
+            trip={trip}
+            today={today}
+            viewport={viewport}
+            onExpand={() => setIsExpanded(true)}
+          />
+        )}
+      </MapFrame>
+      <Sheet
+        title={formatDestination(trip)}
+        isFullHeight
+        isVisible={isExpanded}
+        onClose={() => setIsExpanded(false)}
+      >
+        <MapFrame renderFallback={(notice) => <SheetContent>{notice}</SheetContent>}>
+          {(viewport) => (
+            <SingleTripMap key={mapKey} trip={trip} today={today} viewport={viewport} />
+          )}
+        </MapFrame>
+      </Sheet>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  inlineMap: { overflow: 'hidden', borderRadius: RADIUS.card },
+  expandButton: {
+    alignItems: 'flex-start',
+    padding: SPACING.sm,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.separator,
+  },
+  expandBadge: {
+    padding: 6,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layoutStyles } from '@/components/ui/layout';
+import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SPACING } from '@/lib/theme/metrics';
+import { useTrips } from '@/store/hooks';
+
+import { EmptyMapMessage } from './MapControls';
+import { MapFrame } from './MapFrame';
+import { MapTripList } from './MapTripList';
+import { TripsMap } from './TripsMap';
+
+export function MapScreen(): ReactNode {
+  const trips = useTrips();
+  const hasTrips = trips.length > 0;
+
+  function renderTripList(notice: ReactNode): ReactNode {
+    return (
+      <Screen>
+        <ScreenHeader title="Map" />
+        <View style={[layoutStyles.contentColumn, styles.notice]}>{notice}</View>
+        {hasTrips ? (
+          <MapTripList trips={trips} />
+        ) : (
+          <ScreenScrollView>
+            <EmptyMapMessage />
+          </ScreenScrollView>
+        )}
+      </Screen>
+    );
+  }
+
+  // The key resets the camera when the first trip is added.
+  return (
+    <MapFrame renderFallback={renderTripList}>
+      {(viewport) => <TripsMap key={String(hasTrips)} trips={trips} viewport={viewport} />}
+    </MapFrame>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { paddingBottom: SPACING.sm } });

@@ -1,0 +1,49 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TripLink } from '@/components/trips/TripLink';
+import { layoutStyles } from '@/components/ui/layout';
+import { SheetContent } from '@/components/ui/SheetContent';
+import { SPACING } from '@/lib/theme/metrics';
+import { sortTrips } from '@/lib/trips/sortTrips';
+import type { Trip } from '@/lib/trips/trip';
+import { useSettings, useToday } from '@/store/hooks';
+
+interface MapTripListProps {
+  trips: readonly Trip[];
+  /** Mounts every row and takes only their height, instead of filling the parent. */
+  isCompact?: boolean;
+  onOpen?: (tripId: string) => void;
+}
+
+/** Trip cards in the default sort order. */
+export function MapTripList({ trips, isCompact, onOpen }: MapTripListProps): ReactNode {
+  const today = useToday();
+  const { sort } = useSettings();
+  const sortedTrips = useMemo(() => sortTrips(trips, sort), [trips, sort]);
+
+  if (isCompact) {
+    return (
+      <SheetContent>
+        {sortedTrips.map((trip) => (
+          <TripLink key={trip.id} trip={trip} today={today} onOpen={onOpen} />
+        ))}
+      </SheetContent>
+    );
+  }
+  return (
+    <FlashList
+      data={sortedTrips}
+      keyExtractor={(trip) => trip.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item: trip }) => (
+        <View style={[layoutStyles.contentColumn, styles.row]}>
+          <TripLink trip={trip} today={today} onOpen={onOpen} />
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm } });

@@ -1,0 +1,130 @@
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { layoutStyles } from '@/components/ui/layout';
+import { SheetContent } from '@/components/ui/SheetContent';
+import { TextField } from '@/components/ui/TextField';
+import { clampCamera, isCoordinateVisible, type Viewport } from '@/lib/map/camera';
+import type { Coordinate } from '@/lib/map/mercator';
+import { getCountryCamera, getTripCamera } from '@/lib/map/tripCameras';
+import {
+  formatCoordinate,
+  getCountryCentroid,
+  getTripPin,
+  parseCoordinate,
+  type TripLocation,
+} from '@/lib/map/tripCoordinate';
+import { SPACING } from '@/lib/theme/metrics';
+
+import { AppMap, MapFrame } from './MapFrame';
+import { ZoomControls } from './ZoomControls';
+
+interface PinMapProps {
+  trip: TripLocation;
+  pin: Coordinate | null;
+  viewport: Viewport;
+  onPinChange: (pin: Coordinate) => void;
+}
+
+function PinMap({ trip, pin, viewport, onPinChange }: PinMapProps): ReactNode {
+  const [camera, setCamera] = useState(() =>
+    getTripPin(trip) ? getTripCamera(trip, viewport) : getCountryCamera(trip.countryCode, viewport),
+  );
+  const [previousPin, setPreviousPin] = useState(pin);
+  const cameraProps = { camera, viewport, onCameraChange: setCamera };
+
+  // Typed coordinates can put the pin outside the viewport.
+  if (pin && pin !== previousPin) {
+    setPreviousPin(pin);
+    if (!isCoordinateVisible(pin, camera, viewport)) {
+      setCamera(clampCamera({ ...camera, center: pin }, viewport));
+    }
+  }
+
+  return (
+    <AppMap pin={pin} onPress={onPinChange} onPinDragEnd={onPinChange} {...cameraProps}>
+      <Card style={styles.hint}>
+        <AppText variant="caption" color="secondaryLabel">
+          {pin ? 'Tap again, or hold and drag the pin' : 'Tap the map to drop a pin'}
+        </AppText>
+      </Card>
+      <ZoomControls {...cameraProps} />
+    </AppMap>
+  );
+}
+
+interface PinPickerProps {
+  trip: TripLocation;
+  /** `pin` is null when the traveller removed it or chose none. */
+  onConfirm: (pin: Coordinate | null) => void;
+}
+
+/** Chooses a pin on a map, or by its coordinates, which needs no map and no gesture. */
+export function PinPicker({ trip, onConfirm }: PinPickerProps): ReactNode {
+  const [pin, setPin] = useState(getTripPin(trip));
+  const [text, setText] = useState(pin ? formatCoordinate(pin) : '');
+  const [error, setError] = useState<string>();
+  const exampleText = formatCoordinate(getCountryCentroid(trip.countryCode));
+
+  function updateDraft(nextPin: Coordinate | null, nextText: string): void {
+    setPin(nextPin);
+    setText(nextText);
+    setError(undefined);
+  }
+
+  function movePin(coordinate: Coordinate): void {
+    Keyboard.dismiss();
+    updateDraft(coordinate, formatCoordinate(coordinate));
+  }
+
+  function confirmPin(): void {
+    if (pin || text.trim() === '') onConfirm(pin);
+    else
+      setError(`Enter a latitude (−90 to 90) and a longitude (−180 to 180), like ${exampleText}`);
+  }
+
+  return (
+    <>
+      <MapFrame renderFallback={(notice) => <SheetContent>{notice}</SheetContent>}>
+        {(viewport) => <PinMap trip={trip} pin={pin} viewport={viewport} onPinChange={movePin} />}
+      </MapFrame>
+      <View style={styles.footer}>
+        <TextField
+          label="Coordinates"
+          placeholder="Latitude, longitude"
+          value={text}
+          error={error}
+          autoCorrect={false}
+          keyboardType="numbers-and-punctuation"
+          returnKeyType="done"
+          onChangeText={(typedText) => updateDraft(parseCoordinate(typedText), typedText)}
+          onSubmitEditing={confirmPin}
+        />
+        <View style={layoutStyles.wrappingRow}>
+          {text !== '' && (
+            <Button
+              label="Remove pin"
+              variant="secondary"
+              onPress={() => onConfirm(null)}
+              style={layoutStyles.grow}
+            />
+          )}
+          <Button label="Done" onPress={confirmPin} style={layoutStyles.grow} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    alignSelf: 'center',
+    margin: SPACING.md,
+    paddingVertical: SPACING.sm,
+    pointerEvents: 'none',
+  },
+  footer: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
+});

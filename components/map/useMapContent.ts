@@ -1,0 +1,25 @@
+import { useMemo, useState } from 'react';
+
+import type { MapPolygon } from '@/lib/map/mapCanvas';
+import { buildClusterIndex, type ClusterIndex } from '@/lib/map/markers';
+import { buildShadedPolygons } from '@/lib/map/shading';
+import type { Trip } from '@/lib/trips/trip';
+import { useToday } from '@/store/hooks';
+
+interface MapContent {
+  clusterIndex: ClusterIndex;
+  polygons: MapPolygon[];
+  /** Increases whenever the content is rebuilt. */
+  revision: number;
+}
+
+/** Builds what the Map tab draws, once per change of `trips` or of the date. */
+export function useMapContent(trips: readonly Trip[]): MapContent {
+  const today = useToday();
+  const clusterIndex = useMemo(() => buildClusterIndex(trips, today), [trips, today]);
+  const polygons = useMemo(() => buildShadedPolygons(trips, today), [trips, today]);
+  const [latest, setLatest] = useState({ clusterIndex, revision: 0 });
+  if (latest.clusterIndex !== clusterIndex)
+    setLatest({ clusterIndex, revision: latest.revision + 1 });
+  return { ...latest, polygons };
+}
