@@ -37,6 +37,13 @@ const config: ExpoConfig = {
         dark: { image: './assets/brand/splash-dark.png', backgroundColor: COLORS.dark.background },
       },
     ],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY,
+        iosGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY,
+      },
+    ],
     './plugins/withAsyncStorageSize.ts',
     './plugins/withWidgets.ts',
     './plugins/withPrivacy.ts',

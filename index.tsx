@@ -6,6 +6,7 @@ import { AppRoot } from '@/components/root/AppRoot';
 import type { AppServices } from '@/lib/services';
 import { appLifecycle } from '@/services/appLifecycle';
 import { fileService } from '@/services/fileService';
+import { createMapCanvas } from '@/services/map/NativeMap';
 import { nativeAppearance } from '@/services/nativeAppearance';
 import { networkMonitor } from '@/services/networkMonitor';
 import { initializeWidgets } from '@/widgets/initializeWidgets';
@@ -14,6 +15,10 @@ const services: AppServices = {
   appearance: nativeAppearance,
   files: fileService,
   lifecycle: appLifecycle,
+  MapCanvas: createMapCanvas({
+    android: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY,
+    ios: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY,
+  }),
   network: networkMonitor,
   storage: AsyncStorage,
   widgetPublisher: initializeWidgets(AsyncStorage),

@@ -10,6 +10,7 @@ import { networkMonitor } from '@/services/networkMonitor';
 import { browserAppearance } from './browserAppearance';
 import { browserFileService } from './browserFileService';
 import { indexedDbStorage } from './indexedDbStorage';
+import { StandInMap } from './map/StandInMap';
 import { stubWidgetPublisher } from './stubWidgetPublisher';
 
 const isBrowser = Platform.OS === 'web';
@@ -18,6 +19,7 @@ export const devServices: AppServices = {
   appearance: isBrowser ? browserAppearance : nativeAppearance,
   files: isBrowser ? browserFileService : fileService,
   lifecycle: appLifecycle,
+  MapCanvas: StandInMap,
   network: networkMonitor,
   storage: isBrowser ? indexedDbStorage : AsyncStorage,
   widgetPublisher: stubWidgetPublisher,

@@ -1,4 +1,5 @@
 import type { FileService } from './files/fileService';
+import type { MapCanvasComponent } from './map/mapCanvas';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 import type { NativeAppearance } from './theme/nativeAppearance';
 import type { WidgetPublisher } from './widgets/widgetPublisher';
@@ -19,6 +20,8 @@ export interface AppServices {
   appearance: NativeAppearance;
   files: FileService;
   lifecycle: AppLifecycle;
+  /** Null when the build cannot show a map. */
+  MapCanvas: MapCanvasComponent | null;
   network: NetworkMonitor;
   storage: KeyValueStorage;
   widgetPublisher: WidgetPublisher;

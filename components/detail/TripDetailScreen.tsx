@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DetailMap } from '@/components/map/DetailMap';
 import { TripNotFoundScreen } from '@/components/root/NotFoundScreen';
 import { DELETE_FAILURE_MESSAGE, DeleteTripSheet } from '@/components/trips/DeleteTripSheet';
 import { Banner } from '@/components/ui/Banner';
@@ -58,6 +59,7 @@ export function TripDetailScreen(): ReactNode {
         <View style={[layoutStyles.contentColumn, styles.content]}>
           {deletion.error && <Banner message={DELETE_FAILURE_MESSAGE} />}
           <TripDates trip={trip} today={today} />
+          <DetailMap trip={trip} today={today} />
           <TripNotes trip={trip} />
         </View>
       </Animated.ScrollView>

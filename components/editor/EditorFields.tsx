@@ -9,6 +9,7 @@ import { DateFields } from './DateFields';
 import { EmojiField } from './EmojiField';
 import { FieldRow } from './FieldRow';
 import { HighlightsField } from './HighlightsField';
+import { PinField } from './PinField';
 import { TripPreview } from './TripPreview';
 import { useTripField } from './useTripField';
 
@@ -60,6 +61,7 @@ export function EditorFields({ isNewTrip, onSubmit }: EditorFieldsProps): ReactN
       <DateFields isNewTrip={isNewTrip} />
       <EmojiField />
       <ColorField />
+      <PinField />
       <TripTextField
         name="notes"
         label="Notes"

@@ -2,6 +2,7 @@ import { createInMemoryStorage } from '@/dev/inMemoryStorage';
 
 import { createFakeFileService } from './fakeFileService';
 import { createFakeWidgetPublisher } from './fakeWidgetPublisher';
+import { StubMapCanvas } from './StubMapCanvas';
 
 function createEmitter() {
   const listeners = new Set();
@@ -38,6 +39,7 @@ export function createTestServices(overrides = {}) {
     appearance: { setTheme: jest.fn(), setBackgroundColor: jest.fn() },
     files: createFakeFileService(),
     lifecycle: createFakeLifecycle(),
+    MapCanvas: StubMapCanvas,
     network: createFakeNetworkMonitor(),
     storage: createInMemoryStorage(),
     widgetPublisher: createFakeWidgetPublisher(),
