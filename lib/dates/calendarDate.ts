@@ -11,9 +11,19 @@ export const MILLISECONDS_PER_DAY = 86_400_000;
 export const MIN_YEAR = 1900;
 export const MAX_YEAR = 2199;
 
+const ZERO_CHARACTER_CODE = '0'.charCodeAt(0);
+
+/** Parses two digits at `index` without allocating a substring, as it runs for every trip. */
+function parseDigitPair(date: CalendarDate, index: number): number {
+  const tens = date.charCodeAt(index) - ZERO_CHARACTER_CODE;
+  const units = date.charCodeAt(index + 1) - ZERO_CHARACTER_CODE;
+  return tens * 10 + units;
+}
+
 /** Returns the number of days from 1970-01-01 to `date`. */
 export function toDayNumber(date: CalendarDate): number {
-  return Date.parse(date) / MILLISECONDS_PER_DAY;
+  const monthIndex = parseDigitPair(date, 5) - 1;
+  return Date.UTC(getYear(date), monthIndex, parseDigitPair(date, 8)) / MILLISECONDS_PER_DAY;
 }
 
 export function toCalendarDate(dayNumber: number): CalendarDate {
@@ -30,7 +40,7 @@ export function getDayDifference(fromDate: CalendarDate, toDate: CalendarDate): 
 }
 
 export function getYear(date: CalendarDate): number {
-  return Number(date.slice(0, 4));
+  return parseDigitPair(date, 0) * 100 + parseDigitPair(date, 2);
 }
 
 /** Returns every year that one of `ranges` touches, latest first. */

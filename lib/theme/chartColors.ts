@@ -1,0 +1,23 @@
+import type { SeasonName } from '@/lib/statistics/categories';
+
+import type { ColorScheme } from './colors';
+
+interface ChartColors {
+  bar: string;
+  /** The bars with the maximum value, and the trend line. */
+  highlight: string;
+  seasons: Record<SeasonName, string>;
+}
+
+export const CHART_COLORS: Record<ColorScheme, ChartColors> = {
+  light: {
+    bar: '#D2A48F',
+    highlight: '#AD5A33',
+    seasons: { Winter: '#4A7FA8', Spring: '#5A9160', Summer: '#C48718', Autumn: '#AD5A33' },
+  },
+  dark: {
+    bar: '#AD5A33',
+    highlight: '#E4A17F',
+    seasons: { Winter: '#79A9CE', Spring: '#80B386', Summer: '#E6B456', Autumn: '#CC7248' },
+  },
+};
