@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart, type barDataItem } from 'react-native-gifted-charts';
+
+import { useAppColorScheme, useColors } from '@/components/ui/theme';
+import { getMaxValue, type ChartPoint } from '@/lib/statistics/charts';
+import { formatNumber } from '@/lib/text/formatCount';
+import { CHART_COLORS } from '@/lib/theme/chartColors';
+import { createDisplayStyle } from '@/lib/theme/typography';
+
+import { ChartText, DIGIT_WIDTH_RATIO } from './ChartText';
+import { PLOT_BASELINE, PLOT_PROPS } from './plotLayout';
+
+const BAR_WIDTH_RATIO = 0.78;
+const MIN_BAR_HEIGHT = 3;
+const MAX_VALUE_FONT_SIZE = 14;
+
+interface ColumnChartProps {
+  points: readonly ChartPoint[];
+  width: number;
+  /** Fits a label to the width of one column. */
+  formatLabel: (label: string) => string;
+}
+
+export function ColumnChart({ points, width, formatLabel }: ColumnChartProps): ReactNode {
+  const colors = useColors();
+  const chartColors = CHART_COLORS[useAppColorScheme()];
+  const maxValue = getMaxValue(points);
+  const columnWidth = width / points.length;
+  const barWidth = columnWidth * BAR_WIDTH_RATIO;
+  const spacing = columnWidth - barWidth;
+  const fittedFontSize = (columnWidth - 2) / (formatNumber(maxValue).length * DIGIT_WIDTH_RATIO);
+  const valueStyle = createDisplayStyle(Math.min(MAX_VALUE_FONT_SIZE, fittedFontSize));
+
+  function createBar({ value }: ChartPoint): barDataItem {
+    if (value === 0) return { value, frontColor: colors.separator };
+    const isMaximum = value === maxValue;
+    return {
+      value,
+      frontColor: isMaximum ? chartColors.highlight : chartColors.bar,
+      topLabelComponent: () => (
+        <ChartText color={isMaximum ? 'label' : 'tertiaryLabel'} style={valueStyle}>
+          {formatNumber(value)}
+        </ChartText>
+      ),
+    };
+  }
+
+  return (
+    <View>
+      <View style={styles.plot}>
+        <BarChart
+          {...PLOT_PROPS}
+          data={points.map(createBar)}
+          width={width}
+          maxValue={maxValue}
+          barWidth={barWidth}
+          spacing={spacing}
+          initialSpacing={spacing / 2}
+          minHeight={MIN_BAR_HEIGHT}
+          barBorderRadius={5}
+          topLabelContainerStyle={[styles.valueLabel, { width: columnWidth, left: -spacing / 2 }]}
+          disablePress
+        />
+      </View>
+      <View style={styles.axis}>
+        {points.map(({ name, label, value }) => (
+          <ChartText
+            key={name}
+            color={value === maxValue ? 'label' : 'tertiaryLabel'}
+            style={[styles.axisLabel, value === maxValue && styles.maximumAxisLabel]}
+          >
+            {formatLabel(label)}
+          </ChartText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { height: PLOT_BASELINE },
+  valueLabel: { top: -22, height: 20 },
+  axis: { flexDirection: 'row', marginTop: 6 },
+  axisLabel: { flex: 1 },
+  maximumAxisLabel: { fontWeight: '700' },
+});

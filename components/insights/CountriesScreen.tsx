@@ -1,0 +1,92 @@
+import { FlashList } from '@shopify/flash-list';
+import { sumBy } from 'es-toolkit';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { z } from 'zod';
+
+import { AppText } from '@/components/ui/AppText';
+import { layoutStyles } from '@/components/ui/layout';
+import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { MAX_YEAR, MIN_YEAR } from '@/lib/dates/calendarDate';
+import { formatCount } from '@/lib/text/formatCount';
+import { SPACING } from '@/lib/theme/metrics';
+import { useStores } from '@/store/StoreProvider';
+
+import { CountryRow } from './CountryRow';
+import { EmptyInsights } from './EmptyInsights';
+import { OngoingTripCaption } from './OngoingTripCaption';
+import { useStatistics } from './useStatistics';
+
+/** A missing or invalid `year` parameter selects all years. */
+const yearParameterSchema = z.coerce
+  .number()
+  .int()
+  .min(MIN_YEAR)
+  .max(MAX_YEAR)
+  .nullable()
+  .catch(null);
+
+export function CountriesScreen(): ReactNode {
+  const year = yearParameterSchema.parse(useLocalSearchParams().year);
+  const { countries, travelDayCount, isTodayCounted } = useStatistics(year);
+  const { tripListStore } = useStores();
+  const { bottom } = useSafeAreaInsets();
+  const [topCountry] = countries;
+  const hasSharedDays = sumBy(countries, (country) => country.dayCount) > travelDayCount;
+
+  function openCountryTrips(countryCode: string): void {
+    tripListStore.clearQueryAndFilters();
+    tripListStore.updateFilters({ countryCode, year });
+    router.dismissTo('/');
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Countries" hasBackButton />
+      {topCountry ? (
+        <FlashList
+          data={countries}
+          keyExtractor={(country) => country.countryCode}
+          contentContainerStyle={{ paddingBottom: bottom + SPACING.sm }}
+          renderItem={({ item: country }) => (
+            <View style={[layoutStyles.contentColumn, styles.row]}>
+              <CountryRow
+                country={country}
+                maxDayCount={topCountry.dayCount}
+                onPress={() => openCountryTrips(country.countryCode)}
+              />
+            </View>
+          )}
+          ListHeaderComponent={
+            <View style={[layoutStyles.contentColumn, styles.header]}>
+              <SectionHeader
+                title={String(year ?? 'All years')}
+                detail={formatCount(countries.length, 'country', 'countries')}
+                trailingText={formatCount(travelDayCount, 'day')}
+              />
+              {hasSharedDays && (
+                <AppText variant="caption" color="tertiaryLabel">
+                  A day in several countries counts for each of them, and once in the total.
+                </AppText>
+              )}
+              {isTodayCounted && <OngoingTripCaption />}
+            </View>
+          }
+        />
+      ) : (
+        <ScreenScrollView>
+          <EmptyInsights year={year} />
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  row: { paddingBottom: SPACING.sm },
+});

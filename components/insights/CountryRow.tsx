@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Emoji } from '@/components/ui/Emoji';
+import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Touchable } from '@/components/ui/Touchable';
+import { getCountry } from '@/lib/countries/countries';
+import type { CountryStatistics } from '@/lib/statistics/countryStatistics';
+import { formatCount, formatNumber, pluralizeNoun } from '@/lib/text/formatCount';
+import { RADIUS, SPACING } from '@/lib/theme/metrics';
+
+interface CountryRowProps {
+  country: CountryStatistics;
+  /** The day count that fills the bar. */
+  maxDayCount: number;
+  onPress: () => void;
+}
+
+export function CountryRow({ country, maxDayCount, onPress }: CountryRowProps): ReactNode {
+  const { countryCode, dayCount, tripCount } = country;
+  const { name, flag } = getCountry(countryCode);
+  const tripCountText = formatCount(tripCount, 'trip');
+  return (
+    <Touchable
+      aria-label={`${name}: ${formatCount(dayCount, 'day')}, ${tripCountText}`}
+      onPress={onPress}
+      style={styles.link}
+    >
+      <Card style={styles.card}>
+        <View style={styles.row}>
+          <Emoji emoji={flag} size={28} />
+          <View style={layoutStyles.fill}>
+            <AppText variant="cardTitle">{name}</AppText>
+            <AppText variant="caption" color="tertiaryLabel">
+              {tripCountText}
+            </AppText>
+          </View>
+          <View style={styles.figure}>
+            <AppText variant="detailFigure">{formatNumber(dayCount)}</AppText>
+            <AppText variant="small" color="tertiaryLabel">
+              {pluralizeNoun(dayCount, 'day')}
+            </AppText>
+          </View>
+          <Icon name="chevron-forward" size={18} color="tertiaryLabel" />
+        </View>
+        <View aria-hidden>
+          <ProgressBar label={name} progress={dayCount / maxDayCount} />
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { borderRadius: RADIUS.card },
+  card: { gap: SPACING.sm, paddingTop: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  figure: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { layoutStyles } from '@/components/ui/layout';
+import { createThemedStyles, useIsLargeText } from '@/components/ui/theme';
+import { getMaxValue, type ChartPoint } from '@/lib/statistics/charts';
+import { formatNumber } from '@/lib/text/formatCount';
+import { SPACING } from '@/lib/theme/metrics';
+import { createDisplayStyle } from '@/lib/theme/typography';
+
+import { DIGIT_WIDTH_RATIO } from './ChartText';
+
+const VALUE_FONT_SIZE = 16;
+
+interface HorizontalBarChartProps {
+  points: readonly ChartPoint[];
+}
+
+/** Drawn with views, because the horizontal mode of gifted-charts clips its rows. */
+export function HorizontalBarChart({ points }: HorizontalBarChartProps): ReactNode {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
+  const maxValue = getMaxValue(points);
+  const digitWidth = VALUE_FONT_SIZE * DIGIT_WIDTH_RATIO * fontScale;
+  const valueWidth = formatNumber(maxValue).length * digitWidth + SPACING.xs;
+
+  return (
+    <View style={styles.chart}>
+      {points.map(({ name, label, value }) => (
+        <View key={name} style={!isLargeText && styles.row}>
+          <AppText variant="caption" style={[styles.label, !isLargeText && styles.labelColumn]}>
+            {label}
+          </AppText>
+          <View style={[styles.track, !isLargeText && layoutStyles.fill]}>
+            {value > 0 && <View style={[styles.bar, { flexGrow: value }]} />}
+            <AppText style={[styles.value, { minWidth: valueWidth }]}>
+              {formatNumber(value)}
+            </AppText>
+            <View style={{ flexGrow: maxValue - value }} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chart: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { fontWeight: '600' },
+  labelColumn: { width: 112 },
+  track: { flexDirection: 'row', alignItems: 'center' },
+  bar: {
+    minWidth: 3,
+    height: 16,
+    marginRight: SPACING.sm,
+    borderRadius: 5,
+    backgroundColor: colors.primary,
+  },
+  value: createDisplayStyle(VALUE_FONT_SIZE),
+}));

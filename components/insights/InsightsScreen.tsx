@@ -1,0 +1,67 @@
+import { useScrollToTop } from 'expo-router';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { layoutStyles } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { listYears } from '@/lib/dates/calendarDate';
+import { SPACING } from '@/lib/theme/metrics';
+import { useToday, useTrips } from '@/store/hooks';
+
+import { AchievementsLink } from './AchievementsLink';
+import { EmptyInsights } from './EmptyInsights';
+import { InsightCharts } from './InsightCharts';
+import { OngoingTripCaption } from './OngoingTripCaption';
+import { StatisticTiles } from './StatisticTiles';
+import { useContentWidth } from './useContentWidth';
+import { useFocusedValue } from './useFocusedValue';
+import { useStatistics } from './useStatistics';
+import { YearSelector } from './YearSelector';
+
+export function InsightsScreen(): ReactNode {
+  const trips = useFocusedValue(useTrips());
+  const today = useFocusedValue(useToday());
+  const years = useMemo(() => listYears(trips), [trips]);
+  const [year, setYear] = useState<number | null>(null);
+  if (year !== null && !years.includes(year)) setYear(null);
+
+  const statistics = useStatistics(year);
+  const { contentWidth, measureContainer } = useContentWidth();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+
+  return (
+    <Screen>
+      <ScreenHeader title="Insights" />
+      {years.length > 0 && <YearSelector years={years} selectedYear={year} onSelect={setYear} />}
+      <ScrollView
+        ref={scrollViewRef}
+        onLayout={measureContainer}
+        contentContainerStyle={layoutStyles.grow}
+      >
+        <View style={[layoutStyles.contentColumn, styles.column]}>
+          {statistics.tripCount === 0 ? (
+            <EmptyInsights year={year} />
+          ) : (
+            <>
+              <StatisticTiles statistics={statistics} width={contentWidth} />
+              {statistics.isTodayCounted && <OngoingTripCaption />}
+              <AchievementsLink />
+              <InsightCharts
+                statistics={statistics}
+                today={today}
+                year={year}
+                width={contentWidth}
+              />
+            </>
+          )}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.lg },
+});

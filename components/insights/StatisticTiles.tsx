@@ -1,0 +1,65 @@
+import { chunk, clamp, round } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Statistics } from '@/lib/statistics/computeStatistics';
+import { pluralizeNoun } from '@/lib/text/formatCount';
+import { SPACING } from '@/lib/theme/metrics';
+
+import { StatisticTile, type StatisticTileProps } from './StatisticTile';
+
+const MAX_COLUMN_COUNT = 3;
+/** The column widths that fit "99.9 days" and "3,650 days" at the default text size. */
+const MIN_COLUMN_WIDTH = { shortFigures: 108, longFigures: 140 };
+
+function createCountTile(value: number, singular: string, plural?: string): StatisticTileProps {
+  return { label: pluralizeNoun(value, singular, plural), value };
+}
+
+function listTiles(statistics: Statistics): StatisticTileProps[] {
+  const { longestTrip, longestTripDays } = statistics;
+  // The unit must agree with the displayed value: 1.04 reads "1 day".
+  const averageDays = round(statistics.averageTripDays, 1);
+  return [
+    createCountTile(statistics.travelDayCount, 'Travel day'),
+    {
+      label: 'Longest trip',
+      value: longestTripDays,
+      unit: pluralizeNoun(longestTripDays, 'day'),
+      trip: longestTrip,
+    },
+    { label: 'Average length', value: averageDays, unit: pluralizeNoun(averageDays, 'day') },
+    createCountTile(statistics.tripCount, 'Trip'),
+    createCountTile(statistics.countryCount, 'Country', 'Countries'),
+    createCountTile(statistics.continentCount, 'Continent'),
+  ];
+}
+
+interface StatisticTilesProps {
+  statistics: Statistics;
+  width: number;
+}
+
+export function StatisticTiles({ statistics, width }: StatisticTilesProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const hasLongFigures = statistics.longestTripDays >= 1000 || statistics.averageTripDays >= 100;
+  const minColumnWidth = MIN_COLUMN_WIDTH[hasLongFigures ? 'longFigures' : 'shortFigures'];
+  const columnCount = clamp(Math.floor(width / (minColumnWidth * fontScale)), 1, MAX_COLUMN_COUNT);
+
+  return (
+    <View style={styles.grid}>
+      {chunk(listTiles(statistics), columnCount).map((tiles, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {tiles.map((tile) => (
+            <StatisticTile key={tile.label} {...tile} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+});
