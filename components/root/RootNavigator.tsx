@@ -24,6 +24,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="trip/[id]" />
+          <Stack.Screen name="achievements" />
+          <Stack.Screen name="countries" />
           <Stack.Screen name="new-trip" options={{ presentation: 'modal' }} />
           <Stack.Screen name="edit-trip/[id]" options={{ presentation: 'modal' }} />
         </Stack.Protected>
