@@ -1,0 +1,74 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { SETTING_FAILURE_MESSAGE } from '@/components/settings/ChoiceRow';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import { isReminderDue } from '@/lib/backup/backupStatus';
+import { SPACING } from '@/lib/theme/metrics';
+import { useTrips } from '@/store/hooks';
+import { useStores } from '@/store/StoreProvider';
+
+import { BACKUP_FAILURE_MESSAGE } from './BackupRow';
+
+export function BackupReminderCard(): ReactNode {
+  const { backupStore } = useStores();
+  const status = useStore(backupStore);
+  const trips = useTrips();
+  const isDue = useMemo(() => isReminderDue(trips, status), [trips, status]);
+  const backup = useAsyncAction(() => backupStore.shareBackup());
+  const dismissal = useAsyncAction(backupStore.dismissReminder);
+  if (!isDue) return null;
+
+  return (
+    <>
+      <Card style={styles.card}>
+        <View style={styles.content}>
+          <View style={styles.text}>
+            <AppText variant="cardTitle">Keep a copy</AppText>
+            <AppText variant="caption" color="secondaryLabel">
+              Your latest changes are only on this phone.
+            </AppText>
+          </View>
+          <Button
+            label="Back up"
+            variant="secondary"
+            isCompact
+            isBusy={backup.isRunning}
+            onPress={backup.runAction}
+          />
+        </View>
+        <IconButton
+          icon="close"
+          label="Dismiss backup reminder"
+          variant="plain"
+          onPress={dismissal.runAction}
+        />
+      </Card>
+      {backup.error && <Banner message={BACKUP_FAILURE_MESSAGE} />}
+      {dismissal.error && <Banner message={SETTING_FAILURE_MESSAGE} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACING.md,
+    paddingRight: 0,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  text: { flexGrow: 1, flexBasis: 150 },
+});

@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+
+import {
+  FILE_FAILURE_MESSAGES,
+  type FailureMessage,
+} from '@/components/imports/fileFailureMessages';
+import { ImportMessage } from '@/components/imports/ImportMessage';
+import { ProgressMessage } from '@/components/imports/ProgressMessage';
+import { useProgressAction } from '@/components/imports/useProgressAction';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { parseBackup, type BackupFailureReason, type BackupResult } from '@/lib/backup/parseBackup';
+import { pickTextFile } from '@/lib/files/pickTextFile';
+import { useServices } from '@/store/StoreProvider';
+
+import { RestoreConfirmation } from './RestoreConfirmation';
+
+const FAILURE_MESSAGES: Record<BackupFailureReason, FailureMessage> = {
+  ...FILE_FAILURE_MESSAGES,
+  wrongFormat: {
+    title: 'This isn’t a Daybound backup',
+    description: 'Look for a file whose name starts with “daybound-backup”.',
+  },
+  corrupt: {
+    title: 'This backup is incomplete',
+    description: 'It was cut short or damaged. Download it again, or try another backup.',
+  },
+  newerFormat: {
+    title: 'This backup is from a newer Daybound',
+    description: 'Update the app, then choose this file again.',
+  },
+};
+
+function RestoreSteps(): ReactNode {
+  const { files } = useServices();
+  const [result, setResult] = useState<BackupResult | null>(null);
+  const selection = useProgressAction(async (onProgress) => {
+    const file = await pickTextFile(files);
+    if (file) setResult(await parseBackup(file, onProgress));
+  });
+
+  function renderFailure(message: FailureMessage): ReactNode {
+    return (
+      <ImportMessage icon="alert-circle-outline" {...message}>
+        <Button label="Choose another file" onPress={selection.runAction} />
+      </ImportMessage>
+    );
+  }
+
+  if (selection.isRunning) {
+    return <ProgressMessage title="Opening your backup" progress={selection.progress} />;
+  }
+  if (selection.error) return renderFailure(FILE_FAILURE_MESSAGES.readError);
+  if (result === null) {
+    return (
+      <ImportMessage
+        icon="folder-open-outline"
+        title="Bring your trips back"
+        description="Choose a Daybound backup file. You’ll see what will change first, and no trip on this phone is removed."
+      >
+        <Button label="Choose a file" onPress={selection.runAction} />
+      </ImportMessage>
+    );
+  }
+  if (!result.success) return renderFailure(FAILURE_MESSAGES[result.reason]);
+  return <RestoreConfirmation parsedBackup={result} onChooseFile={selection.runAction} />;
+}
+
+export function RestoreScreen(): ReactNode {
+  return (
+    <Screen>
+      <ScreenHeader title="Restore" hasBackButton />
+      <RestoreSteps />
+    </Screen>
+  );
+}

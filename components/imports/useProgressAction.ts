@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import type { ProgressListener } from '@/lib/batches';
+import { formatNumber } from '@/lib/text/formatCount';
+
+export interface Progress {
+  completedCount: number;
+  totalCount: number;
+}
+
+interface ProgressAction {
+  runAction: () => Promise<void>;
+  isRunning: boolean;
+  error: Error | null;
+  /** Null until the current run reports progress. */
+  progress: Progress | null;
+}
+
+export function formatProgress({ completedCount, totalCount }: Progress): string {
+  return `${formatNumber(completedCount)} of ${formatNumber(totalCount)}`;
+}
+
+/** A `useAsyncAction` that also tracks the progress that `action` reports. */
+export function useProgressAction(
+  action: (onProgress: ProgressListener) => Promise<void>,
+): ProgressAction {
+  const [progress, setProgress] = useState<Progress | null>(null);
+  const asyncAction = useAsyncAction(() => {
+    setProgress(null);
+    return action((completedCount, totalCount) => setProgress({ completedCount, totalCount }));
+  });
+  return { ...asyncAction, progress };
+}
