@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { BackupRow } from '@/components/backup/BackupRow';
+import { RestoreRow } from '@/components/backup/RestoreLinks';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+
+import { DeleteAllDataRow } from './DeleteAllDataRow';
+
+export function DataSection(): ReactNode {
+  return (
+    <RowGroup
+      title="Your data"
+      footnote="Your trips stay on this phone unless you sign in. The phone’s own backup won’t bring them back, so keep a backup file."
+    >
+      <BackupRow />
+      <RestoreRow />
+      <ListRow
+        icon="lock-closed-outline"
+        title="Privacy"
+        description="What’s stored, and where"
+        onPress={() => router.navigate('/privacy')}
+      />
+      <DeleteAllDataRow />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { useProgressAction } from '@/components/imports/useProgressAction';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { playDeletionHaptic } from '@/components/ui/haptics';
+import { ListRow } from '@/components/ui/ListRow';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetContent } from '@/components/ui/SheetContent';
+import { TextField } from '@/components/ui/TextField';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { deleteAllData } from '@/store/deleteAllData';
+import { useServices, useStores } from '@/store/StoreProvider';
+
+const CONFIRMATION_WORD = 'DELETE';
+const WARNING =
+  'This deletes every trip and setting on this phone and clears your widgets. It can’t be undone. Backup files you’ve saved are kept.';
+
+export function DeleteAllDataRow(): ReactNode {
+  const stores = useStores();
+  const services = useServices();
+  const [step, setStep] = useState<'closed' | 'confirming' | 'deleted'>('closed');
+  const [typedText, setTypedText] = useState('');
+  const deletion = useProgressAction(async (onProgress) => {
+    await deleteAllData(stores, services, onProgress);
+    playDeletionHaptic();
+    setStep('deleted');
+  });
+  useAnnouncement(step === 'deleted' ? 'All data deleted' : undefined);
+
+  function openSheet(): void {
+    setTypedText('');
+    setStep('confirming');
+  }
+
+  function closeSheet(): void {
+    if (!deletion.isRunning) setStep('closed');
+  }
+
+  function handleClosed(): void {
+    if (step === 'deleted') router.navigate('/');
+  }
+
+  // The field is in the footer, so that the keyboard never scrolls it out of view.
+  const form = (
+    <>
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        value={typedText}
+        onChangeText={setTypedText}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <Button
+        label="Delete everything"
+        variant="destructive"
+        isDisabled={typedText.trim() !== CONFIRMATION_WORD}
+        isBusy={deletion.isRunning}
+        onPress={deletion.runAction}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <ListRow icon="trash-outline" title="Delete all data" isDestructive onPress={openSheet} />
+      <Sheet
+        title="Delete all data?"
+        isVisible={step === 'confirming'}
+        onClose={closeSheet}
+        onClosed={handleClosed}
+      >
+        <SheetContent footer={form}>
+          {deletion.error && <Banner message="Some data couldn’t be deleted. Please try again." />}
+          {deletion.isRunning && deletion.progress && (
+            <ProgressBar
+              label="Deleting trips"
+              progress={deletion.progress.completedCount / deletion.progress.totalCount}
+            />
+          )}
+          <AppText color="secondaryLabel">{WARNING}</AppText>
+        </SheetContent>
+      </Sheet>
+    </>
+  );
+}
