@@ -26,6 +26,9 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="trip/[id]" />
           <Stack.Screen name="achievements" />
           <Stack.Screen name="countries" />
+          <Stack.Screen name="restore" />
+          <Stack.Screen name="privacy" />
+          <Stack.Screen name="credits" />
           <Stack.Screen name="new-trip" options={{ presentation: 'modal' }} />
           <Stack.Screen name="edit-trip/[id]" options={{ presentation: 'modal' }} />
         </Stack.Protected>

@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 
+import { AboutSection } from './AboutSection';
+import { AppearanceSection } from './AppearanceSection';
+import { DataSection } from './DataSection';
 import { TripsSection } from './TripsSection';
 
 export function SettingsScreen(): ReactNode {
@@ -10,7 +13,10 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <ScreenHeader title="Settings" />
       <ScreenScrollView>
+        <AppearanceSection />
         <TripsSection />
+        <DataSection />
+        <AboutSection />
       </ScreenScrollView>
     </Screen>
   );

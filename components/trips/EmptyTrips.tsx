@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { RestoreButton } from '@/components/backup/RestoreLinks';
 import { Button } from '@/components/ui/Button';
 import { openNewTrip } from '@/components/ui/navigation';
 import { ScreenScrollView } from '@/components/ui/Screen';
@@ -18,6 +19,7 @@ export function EmptyTrips(): ReactNode {
         description="Add one you’re looking forward to, or one you’ve already taken."
       >
         <Button label="Add your first trip" onPress={openNewTrip} />
+        <RestoreButton />
       </StateMessage>
     </ScreenScrollView>
   );

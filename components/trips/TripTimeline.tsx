@@ -3,6 +3,7 @@ import { useScrollToTop } from 'expo-router';
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BackupReminderCard } from '@/components/backup/BackupReminderCard';
 import { Button } from '@/components/ui/Button';
 import { layoutStyles } from '@/components/ui/layout';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -79,6 +80,7 @@ export function TripTimeline(): ReactNode {
           <UnreadableTripsBanner />
           {heroTrip && <TripHero trip={heroTrip} today={today} />}
           {!isSearching && <AnniversaryCard />}
+          {!hasQueryOrFilters && <BackupReminderCard />}
           <TripListControls sortOrder={sortOrder} matchCount={matchingTrips.length} />
         </View>
       }
