@@ -80,7 +80,7 @@ export function TripTimeline(): ReactNode {
           <UnreadableTripsBanner />
           {heroTrip && <TripHero trip={heroTrip} today={today} />}
           {!isSearching && <AnniversaryCard />}
-          {!hasQueryOrFilters && <BackupReminderCard />}
+          {!isSearching && <BackupReminderCard />}
           <TripListControls sortOrder={sortOrder} matchCount={matchingTrips.length} />
         </View>
       }
