@@ -49,7 +49,7 @@ function Countdown({ content, metrics }: SectionProps): ReactElement {
         <WidgetText
           text={`${content.unit} to go`}
           // Digits have no descender, so the caption moves up into that space.
-          style={{ fontSize: captionSize, fontWeight: '700', marginTop: -0.16 * figureSize }}
+          style={{ fontSize: captionSize, fontWeight: '700', marginTop: -0.1 * figureSize }}
         />
       )}
     </FlexWidget>

@@ -106,12 +106,6 @@ export function CountdownWidget(
     );
   }
 
-  function renderProgressBar(progress: number): ReactElement {
-    return (
-      <ProgressView value={progress} modifiers={[progressViewStyle('linear'), tint(foreground)]} />
-    );
-  }
-
   function renderInline(): ReactElement {
     if (!content) return <Text>✈ {emptyText}</Text>;
     return <Text>✈ {content.isOngoing ? content.figure : `${content.count} ${content.unit}`}</Text>;
@@ -147,7 +141,6 @@ export function CountdownWidget(
       >
         {renderText(content?.isOngoing ? 'Travelling now' : 'Next trip', 13, 'semibold')}
         {renderText(content?.isOngoing ? content.figure : (content?.statusLabel ?? emptyText), 21)}
-        {content?.isOngoing && renderProgressBar(content.progress)}
       </VStack>
     );
   }
@@ -206,7 +199,12 @@ export function CountdownWidget(
             {!isOngoing && renderText(`${content.unit} to go`, 13)}
           </VStack>
         </HStack>
-        {isOngoing && renderProgressBar(content.progress)}
+        {isOngoing && (
+          <ProgressView
+            value={content.progress}
+            modifiers={[progressViewStyle('linear'), tint(foreground)]}
+          />
+        )}
       </VStack>
     );
   }

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { useAsyncAction } from '@/components/ui/useAsyncAction';
+
+interface AddWidgetButtonProps {
+  requestPlacement: () => Promise<boolean>;
+}
+
+export function AddWidgetButton({ requestPlacement }: AddWidgetButtonProps): ReactNode {
+  const placement = useAsyncAction(async () => {
+    const isSupported = await requestPlacement();
+    if (!isSupported) throw new Error('requestPlacement is not supported by the launcher');
+  });
+  return (
+    <>
+      <Button label="Add to home screen" icon="add" onPress={placement.runAction} />
+      {placement.error && (
+        <Banner tone="info" message="This phone can’t add it from here. Follow the steps below." />
+      )}
+    </>
+  );
+}

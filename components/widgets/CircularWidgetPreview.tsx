@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { useColors } from '@/components/ui/theme';
+import { OVERLAY_COLORS } from '@/lib/theme/colors';
+import { RADIUS } from '@/lib/theme/metrics';
+import { getLockScreenText } from '@/lib/widgets/lockScreenText';
+import type { WidgetContent } from '@/lib/widgets/widgetContent';
+
+import { PreviewText } from './PreviewText';
+
+const DIAMETER = 68;
+const RING_WIDTH = 6;
+const RING_RADIUS = (DIAMETER - RING_WIDTH) / 2;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+const RING_PROPS = { cx: '50%', cy: '50%', r: RING_RADIUS, strokeWidth: RING_WIDTH, fill: 'none' };
+/** The product of font size and character count at which a line still fits inside the ring. */
+const MAX_LINE_EXTENT = 76;
+
+function ProgressRing({ progress }: { progress: number }): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={styles.ring}>
+      <Svg width={DIAMETER} height={DIAMETER}>
+        <Circle {...RING_PROPS} stroke={OVERLAY_COLORS.lighten} />
+        <Circle
+          {...RING_PROPS}
+          stroke={colors.onPrimary}
+          strokeLinecap="round"
+          strokeDasharray={[progress * RING_LENGTH, RING_LENGTH]}
+        />
+      </Svg>
+    </View>
+  );
+}
+
+interface CircularWidgetPreviewProps {
+  content: WidgetContent | undefined;
+}
+
+export function CircularWidgetPreview({ content }: CircularWidgetPreviewProps): ReactNode {
+  const [topText, bottomText] = getLockScreenText(content).circular;
+  const [topSize, bottomSize] = content?.isOngoing ? [10, 18] : [24, 11];
+  return (
+    <View style={[styles.widget, !content?.isOngoing && styles.disc]}>
+      {content?.isOngoing && <ProgressRing progress={content.progress} />}
+      <PreviewText size={Math.min(topSize, MAX_LINE_EXTENT / topText.length)}>
+        {topText}
+      </PreviewText>
+      <PreviewText
+        size={Math.min(bottomSize, MAX_LINE_EXTENT / bottomText.length)}
+        style={styles.bottomLine}
+      >
+        {bottomText}
+      </PreviewText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  widget: { width: DIAMETER, height: DIAMETER, alignItems: 'center', justifyContent: 'center' },
+  disc: { borderRadius: RADIUS.pill, backgroundColor: OVERLAY_COLORS.lighten },
+  ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  bottomLine: { marginTop: -2 },
+});

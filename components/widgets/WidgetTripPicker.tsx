@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SETTING_FAILURE_MESSAGE } from '@/components/settings/ChoiceRow';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { OptionRow } from '@/components/ui/ListRow';
+import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import { SPACING } from '@/lib/theme/metrics';
+import { sortTrips } from '@/lib/trips/sortTrips';
+import { getTripStatus } from '@/lib/trips/tripStatus';
+import { formatSchedule } from '@/lib/trips/tripText';
+import { useToday, useTrips } from '@/store/hooks';
+import { useStores } from '@/store/StoreProvider';
+
+import { usePinnedTrip } from './usePinnedTrip';
+
+/** Offers the automatic choice, then every ongoing and upcoming trip by date. */
+export function WidgetTripPicker({ onSaved }: { onSaved: () => void }): ReactNode {
+  const { settingsStore } = useStores();
+  const trips = useTrips();
+  const today = useToday();
+  const pinnedTrip = usePinnedTrip();
+  const selectableTrips = useMemo(() => {
+    const activeTrips = trips.filter((trip) => getTripStatus(trip, today) !== 'completed');
+    return sortTrips(activeTrips, 'dateAsc');
+  }, [trips, today]);
+  const selection = useAsyncAction(async (widgetTripId: string | null) => {
+    await settingsStore.updateSettings({ widgetTripId });
+    onSaved();
+  });
+
+  return (
+    <>
+      {selection.error && (
+        <View style={styles.banner}>
+          <Banner message={SETTING_FAILURE_MESSAGE} />
+        </View>
+      )}
+      <FlashList
+        data={selectableTrips}
+        keyExtractor={(trip) => trip.id}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <OptionRow
+            emoji="✨"
+            title="Automatic"
+            description="The trip you’re on, or the next one"
+            isSelected={!pinnedTrip}
+            onPress={() => selection.runAction(null)}
+          />
+        }
+        renderItem={({ item: trip }) => (
+          <OptionRow
+            emoji={trip.emoji}
+            title={trip.title}
+            description={formatSchedule(trip, today)}
+            isSelected={trip === pinnedTrip}
+            onPress={() => selection.runAction(trip.id)}
+          />
+        )}
+        ListFooterComponent={
+          <AppText variant="caption" color="tertiaryLabel" style={styles.footnote}>
+            {selectableTrips.length === 0
+              ? 'Add an upcoming trip and you can pin it here.'
+              : 'A pinned trip stays until it ends. Widgets then go back to Automatic.'}
+          </AppText>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.lg },
+  list: { padding: SPACING.xs },
+  footnote: { padding: 14 },
+});
