@@ -13,6 +13,7 @@ import { layoutStyles } from '@/components/ui/layout';
 import { navigateBack } from '@/components/ui/navigation';
 import { createThemedStyles } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import { ShowOnWidgetRow } from '@/components/widgets/ShowOnWidgetRow';
 import { SPACING } from '@/lib/theme/metrics';
 import type { Trip } from '@/lib/trips/trip';
 import { useToday, useTrip } from '@/store/hooks';
@@ -61,6 +62,7 @@ export function TripDetailScreen(): ReactNode {
           <TripDates trip={trip} today={today} />
           <DetailMap trip={trip} today={today} />
           <TripNotes trip={trip} />
+          <ShowOnWidgetRow trip={trip} />
         </View>
       </Animated.ScrollView>
       <DeleteTripSheet

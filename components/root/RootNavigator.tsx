@@ -24,6 +24,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="trip/[id]" />
+          <Stack.Screen name="widgets" />
           <Stack.Screen name="achievements" />
           <Stack.Screen name="countries" />
           <Stack.Screen name="restore" />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { WidgetsSection } from '@/components/widgets/WidgetsSection';
 
 import { AboutSection } from './AboutSection';
 import { AppearanceSection } from './AppearanceSection';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactNode {
       <ScreenScrollView>
         <AppearanceSection />
         <TripsSection />
+        <WidgetsSection />
         <DataSection />
         <AboutSection />
       </ScreenScrollView>
