@@ -25,7 +25,8 @@ export interface TripChanges {
   purgedIds: readonly string[];
 }
 
-export const tripRecordSchema = createLocalRecordSchema(z.union([tripSchema, tombstoneSchema]));
+export const tripValueSchema = z.union([tripSchema, tombstoneSchema]);
+export const tripRecordSchema = createLocalRecordSchema(tripValueSchema);
 
 export function listTrips(records: TripRecords): Trip[] {
   const trips: Trip[] = [];

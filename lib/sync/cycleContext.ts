@@ -1,0 +1,36 @@
+import type { Unsubscribe } from '@/lib/services';
+import type { Settings } from '@/lib/settings/settings';
+import type { LocalRecord } from '@/lib/storage/localRecord';
+import type { UnreadableReason } from '@/lib/storage/storedValue';
+import type { TripChanges, TripRecords } from '@/lib/storage/tripRecords';
+
+import type { CloudConnection } from './cloudService';
+import type { Session } from './sessionDocument';
+
+/** The device's side of a cycle. An update resolves once it is stored. */
+export interface LocalReplica {
+  getDeviceTime(): number;
+  getSession(): Session;
+  getSettings(): LocalRecord<Settings>;
+  getTripRecords(): TripRecords;
+  getUnreadableRecords(): ReadonlyMap<string, UnreadableReason>;
+  /** Calls `listener` after each change to a trip or the settings. */
+  subscribeToChanges(listener: () => void): Unsubscribe;
+  updateSession(changes: Partial<Session>): Promise<void>;
+  updateSettings(update: (record: LocalRecord<Settings>) => LocalRecord<Settings>): Promise<void>;
+  updateTrips(planChanges: (records: TripRecords) => TripChanges): Promise<void>;
+}
+
+/** Counts trips. A download has no `totalCount`, because pages are fetched until one is short. */
+export type SyncProgress =
+  | { direction: 'download'; completedCount: number }
+  | { direction: 'upload'; completedCount: number; totalCount: number };
+
+/** All the I/O of one cycle. */
+export interface CycleContext {
+  uid: string;
+  connection: CloudConnection;
+  replica: LocalReplica;
+  /** Called only for a transfer that takes several requests. */
+  onProgress(progress: SyncProgress): void;
+}

@@ -1,0 +1,60 @@
+import { CloudError } from './cloudError';
+import type { CycleContext, LocalReplica } from './cycleContext';
+import { planRestamp, restampRecord } from './merge';
+import { listPendingRecords } from './ownership';
+import { pullChangedTrips, pullSettings, pullUnreadableTrips } from './pull';
+import { pushSettings, pushTrips } from './push';
+import { advanceCursor, getClockOffsetMs } from './timing';
+
+/** A `full` cycle always refreshes the server time, and refetches the unreadable trips. */
+export type CycleKind = 'full' | 'incremental';
+
+export interface CycleResult {
+  /** True if the next pull would return documents that this cycle has already merged. */
+  needsFollowUp: boolean;
+}
+
+export function countPendingChanges(replica: LocalReplica, uid: string): number {
+  const settingsCount = replica.getSettings().pending ? 1 : 0;
+  return listPendingRecords(replica.getTripRecords(), uid).length + settingsCount;
+}
+
+/** Stores the clock offset, and returns the current server time. */
+async function measureClockOffset({ connection, replica }: CycleContext): Promise<number> {
+  const serverTime = await connection.fetchServerTime(true);
+  const clockOffsetMs = getClockOffsetMs(serverTime, replica.getDeviceTime());
+  await replica.updateSession({ clockOffsetMs });
+  return serverTime;
+}
+
+/** Must follow the pull, so that an edit is never restamped below the version that it replaces. */
+async function pushChanges(context: CycleContext): Promise<void> {
+  const { replica } = context;
+  const now = replica.getDeviceTime() + replica.getSession().clockOffsetMs;
+  await replica.updateTrips((records) => planRestamp(records, now));
+  await replica.updateSettings((record) => restampRecord(record, now));
+
+  const rejectedCount = (await pushTrips(context)) + (await pushSettings(context));
+  if (rejectedCount > 0) throw new CloudError('recordRejected');
+}
+
+/** Pulls, then pushes. A cycle that is interrupted at any step can be run again. */
+export async function runSyncCycle(context: CycleContext, kind: CycleKind): Promise<CycleResult> {
+  const { uid, connection, replica } = context;
+  // A push needs a refreshed token, which proves both the time and that the account still exists.
+  const shouldPush = countPendingChanges(replica, uid) > 0;
+  const serverTime =
+    shouldPush || kind === 'full'
+      ? await measureClockOffset(context)
+      : await connection.fetchServerTime(false);
+
+  if (kind === 'full') await pullUnreadableTrips(context);
+  const newestSyncedAt = await pullChangedTrips(context);
+  await pullSettings(context);
+  const cursor = advanceCursor(replica.getSession().cursor, Math.max(serverTime, newestSyncedAt));
+  await replica.updateSession({ cursor });
+
+  if (shouldPush) await pushChanges(context);
+  await replica.updateSession({ lastSyncedAt: replica.getDeviceTime() });
+  return { needsFollowUp: shouldPush || newestSyncedAt > cursor };
+}

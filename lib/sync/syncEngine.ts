@@ -1,0 +1,121 @@
+import type { AppLifecycle, NetworkMonitor } from '@/lib/services';
+
+import { throwIfAborted } from './abort';
+import { CloudError, getErrorCode, type CloudErrorCode } from './cloudError';
+import type { CloudConnection, CloudLoader } from './cloudService';
+import type { LocalReplica, SyncProgress } from './cycleContext';
+import { planOwnerAssignment } from './ownership';
+import type { Account } from './sessionDocument';
+import { countPendingChanges, runSyncCycle, type CycleKind, type CycleResult } from './syncCycle';
+import { createSyncScheduler } from './syncScheduler';
+
+export type SyncStatus = 'idle' | 'syncing' | 'offline' | 'error';
+
+export interface SyncState {
+  status: SyncStatus;
+  pendingCount: number;
+  /** The cause of status `offline` or `error`. */
+  errorCode: CloudErrorCode | null;
+  progress: SyncProgress | null;
+}
+
+interface EngineOptions {
+  account: Account;
+  lifecycle: AppLifecycle;
+  network: NetworkMonitor;
+  loadCloud: CloudLoader;
+  /** Returns a replica whose updates reject once `signal` is aborted. */
+  createReplica(signal: AbortSignal): LocalReplica;
+  onStateChange(changes: Partial<SyncState>): void;
+}
+
+export interface SyncEngine {
+  /** Resolves with whether a cycle that started after the call succeeded. */
+  syncNow(): Promise<boolean>;
+  /** From the call on, no response changes the replica or the state. */
+  stopSync(): Promise<void>;
+}
+
+function getSettledStatus(errorCode: CloudErrorCode | null): SyncStatus {
+  if (errorCode === null) return 'idle';
+  return errorCode === 'offline' ? 'offline' : 'error';
+}
+
+/** Keeps the replica in sync with `account`: owns the connection and the triggers of a cycle. */
+export function startSyncEngine(options: EngineOptions): SyncEngine {
+  const { account, lifecycle, network, loadCloud, createReplica, onStateChange } = options;
+  const { uid } = account;
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const replica = createReplica(signal);
+  const scheduler = createSyncScheduler({
+    runCycle,
+    signal,
+    onSettled: (errorCode) =>
+      onStateChange({ status: getSettledStatus(errorCode), errorCode, progress: null }),
+  });
+  let connection: CloudConnection | null = null;
+
+  async function getConnection(): Promise<CloudConnection> {
+    if (!(await network.checkIsOnline())) throw new CloudError('offline');
+    const cloud = await loadCloud();
+    throwIfAborted(signal);
+    if (!connection) {
+      connection = cloud.openConnection(account);
+      connection.watchChanges(scheduler.requestCycle);
+    }
+    return connection;
+  }
+
+  async function closeConnection(): Promise<void> {
+    const closingConnection = connection;
+    connection = null;
+    await closingConnection?.close();
+  }
+
+  function onProgress(progress: SyncProgress): void {
+    onStateChange({ progress });
+  }
+
+  async function runCycle(kind: CycleKind): Promise<CycleResult> {
+    try {
+      await replica.updateTrips((records) => planOwnerAssignment(records, uid));
+      const context = { uid, replica, onProgress, connection: await getConnection() };
+      onStateChange({ status: 'syncing', errorCode: null });
+      return await runSyncCycle(context, kind);
+    } catch (error) {
+      // A failed connection delays its own reconnection, and its unsent writes would hide the
+      // server's documents from the next pull.
+      if (getErrorCode(error) !== 'recordRejected') await closeConnection();
+      throw error;
+    }
+  }
+
+  function syncNow(): Promise<boolean> {
+    scheduler.resetBackoff();
+    return scheduler.requestCycle();
+  }
+
+  function handleLocalChange(): void {
+    const pendingCount = countPendingChanges(replica, uid);
+    onStateChange({ pendingCount });
+    if (pendingCount > 0) void scheduler.requestCycle();
+  }
+
+  const unsubscribeFunctions = [
+    replica.subscribeToChanges(handleLocalChange),
+    lifecycle.subscribeToForeground(syncNow),
+    network.subscribeToConnectivity(syncNow),
+  ];
+  onStateChange({ status: 'syncing', pendingCount: countPendingChanges(replica, uid) });
+  void syncNow();
+
+  return {
+    syncNow,
+    stopSync() {
+      abortController.abort();
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      return closeConnection();
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AppServices, Unsubscribe } from '@/lib/services';
+import { startSyncEngine, type SyncEngine, type SyncState } from '@/lib/sync/syncEngine';
+
+import { createLocalReplica, type ReplicaStores } from './localReplica';
+import { createSerialQueue } from './serialQueue';
+
+export interface SyncStore extends StoreApi<SyncState> {
+  /** Syncs the stored session, if there is one, until the returned function is called. */
+  startSync(): Unsubscribe;
+  /** Resolves with whether a complete pull and push succeeded. Resolves false while signed out. */
+  syncNow(): Promise<boolean>;
+  /** Stops sync, runs `task`, then syncs whichever session is stored, even if `task` rejects. */
+  runWhilePaused(task: () => Promise<void>): Promise<void>;
+}
+
+const INITIAL_STATE: SyncState = {
+  status: 'idle',
+  pendingCount: 0,
+  errorCode: null,
+  progress: null,
+};
+
+export function createSyncStore(
+  { lifecycle, loadCloud, network }: AppServices,
+  stores: ReplicaStores,
+  getDeviceTime: () => number,
+): SyncStore {
+  const store = createStore<SyncState>(() => INITIAL_STATE);
+  const enqueueTask = createSerialQueue();
+  let engine: SyncEngine | null = null;
+
+  function startEngine(): void {
+    store.setState(INITIAL_STATE);
+    const { account } = stores.sessionStore.getState();
+    if (!account || !loadCloud) return;
+    engine = startSyncEngine({
+      account,
+      lifecycle,
+      loadCloud,
+      network,
+      createReplica: (signal) => createLocalReplica(stores, getDeviceTime, signal),
+      onStateChange: store.setState,
+    });
+  }
+
+  async function stopEngine(): Promise<void> {
+    const stoppingEngine = engine;
+    engine = null;
+    await stoppingEngine?.stopSync();
+  }
+
+  return {
+    ...store,
+    startSync() {
+      startEngine();
+      return stopEngine;
+    },
+    syncNow: async () => engine?.syncNow() ?? false,
+    runWhilePaused: (task) =>
+      enqueueTask(async () => {
+        try {
+          await stopEngine();
+          await task();
+        } finally {
+          startEngine();
+        }
+      }),
+  };
+}
