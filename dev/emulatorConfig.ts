@@ -1,0 +1,11 @@
+import { emulators } from '@/firebase.json';
+
+/** The SDK never contacts a real service for a project id that starts with `demo-`. */
+export const EMULATOR_CONFIG = {
+  options: { projectId: 'demo-daybound', apiKey: 'demo-api-key' },
+  emulators: {
+    host: process.env.EXPO_PUBLIC_FIREBASE_EMULATOR_HOST ?? emulators.auth.host,
+    authPort: emulators.auth.port,
+    firestorePort: emulators.firestore.port,
+  },
+};

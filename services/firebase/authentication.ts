@@ -1,0 +1,63 @@
+import {
+  beforeAuthStateChanged,
+  createUserWithEmailAndPassword,
+  deleteUser,
+  EmailAuthProvider,
+  reauthenticateWithCredential,
+  sendPasswordResetEmail,
+  signInWithEmailAndPassword,
+  signOut,
+  type Auth,
+  type User,
+} from 'firebase/auth';
+
+import { CloudError } from '@/lib/sync/cloudError';
+import type { CloudService } from '@/lib/sync/cloudService';
+import type { Credentials } from '@/lib/sync/credentials';
+import type { Account } from '@/lib/sync/sessionDocument';
+
+import { runRequest } from './request';
+
+/** Rejects with `sessionExpired` unless the SDK's restored user is `uid`. */
+export async function getSignedInUser(auth: Auth, uid: string): Promise<User> {
+  await auth.authStateReady();
+  if (auth.currentUser?.uid !== uid) throw new CloudError('sessionExpired');
+  return auth.currentUser;
+}
+
+export function createAuthentication(auth: Auth): Omit<CloudService, 'openConnection'> {
+  let expectedEmail: string | null = null;
+
+  // A request cannot be cancelled, so a response can arrive after its attempt has timed out.
+  beforeAuthStateChanged(auth, (user) => {
+    if (user && user.email?.toLowerCase() !== expectedEmail) {
+      throw new Error(`sign-in response for uid ${user.uid} arrived after its timeout`);
+    }
+  });
+
+  async function authenticateUser(
+    sendCredentials: typeof signInWithEmailAndPassword,
+    { email, password }: Credentials,
+  ): Promise<Account> {
+    expectedEmail = email.toLowerCase();
+    try {
+      const { user } = await runRequest(() => sendCredentials(auth, email, password));
+      return { uid: user.uid, email };
+    } finally {
+      expectedEmail = null;
+    }
+  }
+
+  return {
+    signIn: (credentials) => authenticateUser(signInWithEmailAndPassword, credentials),
+    createAccount: (credentials) => authenticateUser(createUserWithEmailAndPassword, credentials),
+    sendPasswordReset: (email) => runRequest(() => sendPasswordResetEmail(auth, email)),
+    reauthenticate: ({ uid, email }, password) =>
+      runRequest(async () => {
+        const credential = EmailAuthProvider.credential(email, password);
+        await reauthenticateWithCredential(await getSignedInUser(auth, uid), credential);
+      }),
+    deleteUser: ({ uid }) => runRequest(async () => deleteUser(await getSignedInUser(auth, uid))),
+    signOut: () => signOut(auth),
+  };
+}

@@ -1,0 +1,177 @@
+import { randomUUID } from 'node:crypto';
+
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { omit } from 'es-toolkit';
+import {
+  collectionGroup,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  serverTimestamp,
+  setDoc,
+  Timestamp,
+  updateDoc,
+} from 'firebase/firestore';
+
+import { DEFAULT_SETTINGS, settingsSchema } from '@/lib/settings/settings';
+import { TRIP_LIMITS } from '@/lib/trips/trip';
+import { createTestTrip } from '@/tests/support/trips';
+
+import { getTestEnvironment } from './support/emulator';
+
+const TRIP = createTestTrip({ ownerId: 'alice', updatedAt: 1000 });
+const TRIP_PATH = `users/alice/trips/${TRIP.id}`;
+const SETTINGS = { ...DEFAULT_SETTINGS, updatedAt: 1000 };
+const SETTINGS_PATH = 'users/alice/settings/main';
+const TOMBSTONE = { updatedAt: 1000, deletedAt: 1000 };
+const DOCUMENTS = [
+  ['trip', TRIP_PATH, TRIP],
+  ['tombstone', TRIP_PATH, TOMBSTONE],
+  ['settings document', SETTINGS_PATH, SETTINGS],
+];
+
+let clients;
+
+function writeDocument(path, fields, client = clients.owner) {
+  return setDoc(doc(client, path), { syncedAt: serverTimestamp(), ...fields });
+}
+
+/** Returns a text one UTF-16 unit longer than the rules allow for `lengthLimit` code points. */
+function createOversizedText(lengthLimit) {
+  return 'x'.repeat(2 * lengthLimit + 1);
+}
+
+beforeAll(() => {
+  const environment = getTestEnvironment();
+  clients = {
+    owner: environment.authenticatedContext('alice').firestore(),
+    'another user': environment.authenticatedContext('bob').firestore(),
+    'a signed-out client': environment.unauthenticatedContext().firestore(),
+  };
+});
+
+beforeEach(() =>
+  Promise.all([TRIP_PATH, SETTINGS_PATH].map((path) => deleteDoc(doc(clients.owner, path)))),
+);
+
+describe.each(DOCUMENTS)('a %s', (_, path, fields) => {
+  describe.each([
+    ['create', (client) => writeDocument(path, fields, client)],
+    ['get', (client) => getDoc(doc(client, path))],
+    [
+      'update',
+      (client) => updateDoc(doc(client, path), { updatedAt: 2000, syncedAt: serverTimestamp() }),
+    ],
+    ['delete', (client) => deleteDoc(doc(client, path))],
+  ])('%s', (operation, sendRequest) => {
+    beforeEach(async () => {
+      if (operation !== 'create') await writeDocument(path, fields);
+    });
+
+    it('is allowed for the owner', () => assertSucceeds(sendRequest(clients.owner)));
+
+    it.each(['another user', 'a signed-out client'])('is denied for %s', (clientName) =>
+      assertFails(sendRequest(clients[clientName])),
+    );
+  });
+
+  it.each([
+    ['a role', { role: 'admin' }],
+    ['a paid feature', { isPremium: true }],
+    ['a client-chosen syncedAt', { syncedAt: Timestamp.fromMillis(1000) }],
+    ['a fractional updatedAt', { updatedAt: 1000.5 }],
+  ])('is denied with %s', (_, changes) =>
+    assertFails(writeDocument(path, { ...fields, ...changes })),
+  );
+
+  it('is denied a role in an update', async () => {
+    await writeDocument(path, fields);
+
+    await assertFails(writeDocument(path, { ...fields, updatedAt: 2000, role: 'admin' }));
+  });
+
+  it.each([999, 1000])('is denied a stale write of updatedAt %i over 1000', async (updatedAt) => {
+    await writeDocument(path, fields);
+
+    await assertFails(writeDocument(path, { ...fields, updatedAt }));
+  });
+
+  it('may be at most 5 minutes ahead of the server', async () => {
+    await assertSucceeds(writeDocument(path, { ...fields, updatedAt: Date.now() + 240_000 }));
+    await assertFails(writeDocument(path, { ...fields, updatedAt: Date.now() + 360_000 }));
+  });
+});
+
+describe('listing trips', () => {
+  const listTrips = (client) => getDocs(doc(client, TRIP_PATH).parent);
+
+  it('is allowed for the owner', () => assertSucceeds(listTrips(clients.owner)));
+
+  it.each(['another user', 'a signed-out client'])('is denied for %s', (clientName) =>
+    assertFails(listTrips(clients[clientName])),
+  );
+
+  it('is denied across accounts', () =>
+    assertFails(getDocs(collectionGroup(clients.owner, 'trips'))));
+});
+
+describe('trip fields', () => {
+  it.each([
+    ['a forged ownerId', { ownerId: 'bob' }],
+    ['an id that differs from the path', { id: randomUUID() }],
+    ['an empty title', { title: '' }],
+    ['an oversized title', { title: createOversizedText(TRIP_LIMITS.titleLength) }],
+    ['an oversized location', { location: createOversizedText(TRIP_LIMITS.locationLength) }],
+    ['oversized notes', { notes: createOversizedText(TRIP_LIMITS.notesLength) }],
+    ['an oversized emoji', { emoji: createOversizedText(16) }],
+    ['too many highlights', { highlights: Array(TRIP_LIMITS.highlightCount + 1).fill('x') }],
+    ['a map as a highlight', { highlights: [{ role: 'admin' }] }],
+    ['a map as notes', { notes: { role: 'admin' } }],
+    ['a three-letter country code', { countryCode: 'JPN' }],
+    ['a colour name', { color: 'red' }],
+    ['a malformed date', { startDate: '2 April' }],
+    ['an end before the start', { endDate: '2000-01-01' }],
+    ['a latitude out of range', { lat: 90.5, lng: 0 }],
+    ['a longitude out of range', { lat: 0, lng: -181 }],
+    ['half a pin', { lat: 10 }],
+    ['text as createdAt', { createdAt: 'today' }],
+    ['a deletion that keeps the content', { deletedAt: 1000 }],
+  ])('deny %s', (_, changes) => assertFails(writeDocument(TRIP_PATH, { ...TRIP, ...changes })));
+
+  it('deny a missing field', () => assertFails(writeDocument(TRIP_PATH, omit(TRIP, ['notes']))));
+
+  it('deny an oversized highlight at every index', async () => {
+    const oversizedText = createOversizedText(TRIP_LIMITS.highlightLength);
+    for (let index = 0; index < TRIP_LIMITS.highlightCount; index += 1) {
+      const highlights = [...Array(index).fill('x'), oversizedText];
+      await assertFails(writeDocument(TRIP_PATH, { ...TRIP, highlights }));
+    }
+  });
+});
+
+describe('settings fields', () => {
+  const choices = ['theme', 'sort', 'weekStart'].flatMap((field) =>
+    settingsSchema.shape[field].options.map((value) => [field, value]),
+  );
+
+  it.each([...choices, ['widgetTripId', TRIP.id]])('allow %s %s', (field, value) =>
+    assertSucceeds(writeDocument(SETTINGS_PATH, { ...SETTINGS, [field]: value })),
+  );
+
+  it.each(['theme', 'sort', 'weekStart', 'widgetTripId'])('deny an unknown %s', (field) =>
+    assertFails(writeDocument(SETTINGS_PATH, { ...SETTINGS, [field]: 'premium' })),
+  );
+});
+
+describe.each([
+  'users/alice',
+  'users/alice/settings/other',
+  'users/alice/entitlements/premium',
+  `${TRIP_PATH}/photos/first`,
+  'roles/alice',
+])('the unknown path %s', (path) => {
+  it('cannot be written', () => assertFails(writeDocument(path, SETTINGS)));
+
+  it('cannot be read', () => assertFails(getDoc(doc(clients.owner, path))));
+});
