@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { openAccount } from '@/components/account/openAccount';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -47,6 +48,7 @@ export function OnboardingScreen(): ReactNode {
           <Banner message="Daybound couldn’t save to this phone. Free up some space and try again." />
         )}
         <Button label="Continue without an account" onPress={completion.runAction} />
+        <Button label="Sign in" variant="secondary" onPress={openAccount} />
       </ScreenScrollView>
     </Screen>
   );

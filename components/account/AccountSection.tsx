@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { STATUS_LABELS } from '@/lib/sync/syncText';
+import { useStores } from '@/store/StoreProvider';
+import { useAccount } from '@/store/useAccount';
+
+import { openAccount } from './openAccount';
+import { STATUS_ICONS } from './SyncStatusCard';
+import { useLastSyncText } from './useLastSyncText';
+
+function SignedInRow({ email }: { email: string }): ReactNode {
+  const status = useStore(useStores().syncStore, (state) => state.status);
+  const lastSyncText = useLastSyncText();
+  return (
+    <ListRow
+      icon={STATUS_ICONS[status]}
+      title={email}
+      description={status === 'idle' ? lastSyncText : `${STATUS_LABELS[status]} · ${lastSyncText}`}
+      onPress={openAccount}
+    />
+  );
+}
+
+export function AccountSection(): ReactNode {
+  const account = useAccount();
+  return (
+    <RowGroup title="Account">
+      {account ? (
+        <SignedInRow email={account.email} />
+      ) : (
+        <ListRow
+          icon="person-outline"
+          title="Sign in"
+          description="Sync your trips across devices"
+          onPress={openAccount}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetContent } from '@/components/ui/SheetContent';
+import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import { formatPendingCount, getErrorMessage } from '@/lib/sync/syncText';
+import type { AccountActions, AccountSwitch } from '@/store/accountActions';
+
+interface AccountSwitchSheetProps {
+  actions: AccountActions;
+  /** Null hides the sheet. */
+  accountSwitch: AccountSwitch | null;
+  onClose: () => void;
+}
+
+export function AccountSwitchSheet({
+  actions,
+  accountSwitch,
+  onClose,
+}: AccountSwitchSheetProps): ReactNode {
+  const answer = useAsyncAction(async (confirmedSwitch: AccountSwitch | null) => {
+    await (confirmedSwitch ? actions.confirmSwitch(confirmedSwitch) : actions.cancelSwitch());
+    onClose();
+  });
+  const pendingCount = accountSwitch?.pendingCount ?? 0;
+
+  function cancelSignIn(): void {
+    if (!answer.isRunning) void answer.runAction(null);
+  }
+
+  return (
+    <Sheet
+      title="Remove the other account’s trips?"
+      isVisible={accountSwitch !== null}
+      onClose={cancelSignIn}
+    >
+      <SheetContent
+        footer={
+          <>
+            <Button
+              label="Remove and sign in"
+              variant="destructive"
+              isBusy={answer.isRunning}
+              onPress={() => answer.runAction(accountSwitch)}
+            />
+            <Button label="Cancel sign-in" variant="secondary" onPress={cancelSignIn} />
+          </>
+        }
+      >
+        <AppText color="secondaryLabel">
+          This phone holds trips from another account. To sign in, remove them from the phone.
+          Whatever has synced stays in that account.
+        </AppText>
+        {pendingCount > 0 && (
+          <Banner
+            message={`${formatPendingCount(pendingCount)} will be lost. To keep everything, cancel and sign in to that account first.`}
+          />
+        )}
+        {answer.error && <Banner message={getErrorMessage(answer.error)} />}
+      </SheetContent>
+    </Sheet>
+  );
+}

@@ -1,0 +1,115 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { layoutStyles } from '@/components/ui/layout';
+import { useColors } from '@/components/ui/theme';
+import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import type { Credentials } from '@/lib/sync/credentials';
+import { getErrorMessage } from '@/lib/sync/syncText';
+import type { AccountActions, AccountSwitch } from '@/store/accountActions';
+
+import { AccountHero } from './AccountHero';
+import { AccountSwitchSheet } from './AccountSwitchSheet';
+import { CredentialFields } from './CredentialFields';
+import { FORM_MODES, type FormMode } from './formModes';
+
+interface FormSetup {
+  mode: FormMode;
+  defaultValues: Credentials;
+}
+
+/** A change of mode remounts the form, which clears its messages and keeps the typed text. */
+export function SignInForm({ actions }: { actions: AccountActions }): ReactNode {
+  const [setup, setSetup] = useState<FormSetup>({
+    mode: 'signIn',
+    defaultValues: { email: '', password: '' },
+  });
+  return <CredentialsForm key={setup.mode} actions={actions} onModeChange={setSetup} {...setup} />;
+}
+
+interface CredentialsFormProps extends FormSetup {
+  actions: AccountActions;
+  onModeChange: (setup: FormSetup) => void;
+}
+
+function CredentialsForm({
+  actions,
+  mode,
+  defaultValues,
+  onModeChange,
+}: CredentialsFormProps): ReactNode {
+  const { icon, title, description, submitLabel, schema, alternative } = FORM_MODES[mode];
+  const colors = useColors();
+  const form = useForm<Credentials>({ defaultValues, resolver: zodResolver(schema) });
+  const [resetEmail, setResetEmail] = useState<string | null>(null);
+  const [accountSwitch, setAccountSwitch] = useState<AccountSwitch | null>(null);
+
+  const submission = useAsyncAction(async (credentials: Credentials) => {
+    Keyboard.dismiss();
+    setResetEmail(null);
+    if (mode === 'resetPassword') {
+      await actions.sendPasswordReset(credentials.email);
+      setResetEmail(credentials.email);
+    } else {
+      setAccountSwitch(await actions[mode](credentials));
+    }
+  });
+
+  function submitForm(): void {
+    if (submission.isRunning) return;
+    void form.handleSubmit((credentials) => submission.runAction(credentials))();
+  }
+
+  function changeMode(nextMode: FormMode): void {
+    onModeChange({ mode: nextMode, defaultValues: form.getValues() });
+  }
+
+  return (
+    <>
+      <AccountHero color={colors.primary} icon={icon} overline="Sync" title={title}>
+        <AppText color="onPrimary">{description}</AppText>
+      </AccountHero>
+      <CredentialFields form={form} mode={mode} onSubmit={submitForm} />
+      {submission.error && <Banner message={getErrorMessage(submission.error)} />}
+      {resetEmail !== null && (
+        <Banner
+          tone="info"
+          icon="mail-outline"
+          message={`If ${resetEmail} has an account, a reset link is on its way. Check your spam folder too.`}
+        />
+      )}
+      <Button label={submitLabel} isBusy={submission.isRunning} onPress={submitForm} />
+      {mode === 'signIn' && (
+        <Button
+          label="Forgot your password?"
+          variant="plain"
+          isCompact
+          isDisabled={submission.isRunning}
+          onPress={() => changeMode('resetPassword')}
+        />
+      )}
+      <View style={layoutStyles.grow} />
+      <Button
+        label={alternative.label}
+        variant="secondary"
+        isDisabled={submission.isRunning}
+        onPress={() => changeMode(alternative.mode)}
+      />
+      <AppText variant="caption" color="tertiaryLabel" style={styles.footnote}>
+        An account is optional. Without one, your trips stay on this phone.
+      </AppText>
+      <AccountSwitchSheet
+        actions={actions}
+        accountSwitch={accountSwitch}
+        onClose={() => setAccountSwitch(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ footnote: { textAlign: 'center' } });

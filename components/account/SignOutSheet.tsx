@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetContent } from '@/components/ui/SheetContent';
+import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import { formatPendingCount, getErrorMessage } from '@/lib/sync/syncText';
+import type { AccountActions } from '@/store/accountActions';
+import { useStores } from '@/store/StoreProvider';
+
+interface SignOutSheetProps {
+  actions: AccountActions;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function SignOutSheet({ actions, ...sheetProps }: SignOutSheetProps): ReactNode {
+  const pendingCount = useStore(useStores().syncStore, (state) => state.pendingCount);
+  const { runAction: signOut, isRunning, error } = useAsyncAction(actions.signOut);
+  return (
+    <Sheet title="Sign out?" {...sheetProps}>
+      <SheetContent
+        footer={
+          <>
+            <Button
+              label="Sign out and keep trips"
+              isDisabled={isRunning}
+              onPress={() => signOut('keepTrips')}
+            />
+            <Button
+              label="Sign out and remove trips"
+              variant="plainDestructive"
+              isDisabled={isRunning}
+              onPress={() => signOut('removeTrips')}
+            />
+          </>
+        }
+      >
+        <AppText color="secondaryLabel">
+          Keep your trips on this phone, or remove them from it. Whatever has synced stays in your
+          account.
+        </AppText>
+        {pendingCount > 0 && (
+          <Banner
+            message={`${formatPendingCount(pendingCount)} will be lost if you remove your trips.`}
+          />
+        )}
+        {error && <Banner message={getErrorMessage(error)} />}
+      </SheetContent>
+    </Sheet>
+  );
+}
