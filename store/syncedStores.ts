@@ -15,7 +15,10 @@ export interface SyncedStores extends AccountStores {
 }
 
 /** Creates the stores that signing in and syncing change. */
-export function createSyncedStores(services: AppServices, getDeviceTime = Date.now): SyncedStores {
+export function createSyncedStores(
+  services: AppServices,
+  getDeviceTime: () => number,
+): SyncedStores {
   const { loadCloud, storage } = services;
   const sessionStore = createDocumentStore(storage, SESSION_DOCUMENT);
 

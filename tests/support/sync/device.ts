@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { seedStorage } from '@/dev/seedStorage';
 import { createAppStores, loadAppStores } from '@/store/appStores';
-import { createSyncedStores } from '@/store/syncedStores';
 
 import { createTestServices } from '../services';
 
@@ -26,10 +25,7 @@ export async function launchDevice(client, { trips = [], clockSkewMs = 0 } = {})
     async restartApp() {
       await device.stopSync?.();
       const getDeviceTime = () => Date.now() + device.clockSkewMs;
-      device.stores = {
-        ...createAppStores(services),
-        ...createSyncedStores(services, getDeviceTime),
-      };
+      device.stores = createAppStores(services, getDeviceTime);
       await loadAppStores(device.stores);
       device.stopSync = device.stores.syncStore.startSync();
     },
