@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { AppRoot } from '@/components/root/AppRoot';
 import type { AppServices } from '@/lib/services';
 import { appLifecycle } from '@/services/appLifecycle';
+import { createCloudLoader, selectAsyncStoragePersistence } from '@/services/cloudLoader';
 import { fileService } from '@/services/fileService';
 import { createMapCanvas } from '@/services/map/NativeMap';
 import { nativeAppearance } from '@/services/nativeAppearance';
@@ -15,6 +16,13 @@ const services: AppServices = {
   appearance: nativeAppearance,
   files: fileService,
   lifecycle: appLifecycle,
+  loadCloud: createCloudLoader({
+    options: {
+      apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+      projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    },
+    selectPersistence: selectAsyncStoragePersistence,
+  }),
   MapCanvas: createMapCanvas({
     android: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY,
     ios: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY,

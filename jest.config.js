@@ -55,6 +55,7 @@ module.exports = {
     createNodeProject('logic', '{lib,store}'),
     createPhoneProject('ios'),
     createPhoneProject('android'),
+    createNodeProject('firebase', 'tests/firebase'),
     createNodeProject('native', 'tests/native'),
   ],
 };

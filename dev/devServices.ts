@@ -3,12 +3,14 @@ import { Platform } from 'react-native';
 
 import type { AppServices } from '@/lib/services';
 import { appLifecycle } from '@/services/appLifecycle';
+import { createCloudLoader, selectAsyncStoragePersistence } from '@/services/cloudLoader';
 import { fileService } from '@/services/fileService';
 import { nativeAppearance } from '@/services/nativeAppearance';
 import { networkMonitor } from '@/services/networkMonitor';
 
 import { browserAppearance } from './browserAppearance';
 import { browserFileService } from './browserFileService';
+import { EMULATOR_CONFIG } from './emulatorConfig';
 import { indexedDbStorage } from './indexedDbStorage';
 import { StandInMap } from './map/StandInMap';
 import { stubWidgetPublisher } from './stubWidgetPublisher';
@@ -19,6 +21,12 @@ export const devServices: AppServices = {
   appearance: isBrowser ? browserAppearance : nativeAppearance,
   files: isBrowser ? browserFileService : fileService,
   lifecycle: appLifecycle,
+  loadCloud: createCloudLoader({
+    ...EMULATOR_CONFIG,
+    selectPersistence: isBrowser
+      ? (authModule) => authModule.browserLocalPersistence
+      : selectAsyncStoragePersistence,
+  }),
   MapCanvas: StandInMap,
   network: networkMonitor,
   storage: isBrowser ? indexedDbStorage : AsyncStorage,

@@ -1,6 +1,7 @@
 import type { FileService } from './files/fileService';
 import type { MapCanvasComponent } from './map/mapCanvas';
 import type { KeyValueStorage } from './storage/keyValueStorage';
+import type { CloudLoader } from './sync/cloudService';
 import type { NativeAppearance } from './theme/nativeAppearance';
 import type { WidgetPublisher } from './widgets/widgetPublisher';
 
@@ -20,6 +21,8 @@ export interface AppServices {
   appearance: NativeAppearance;
   files: FileService;
   lifecycle: AppLifecycle;
+  /** Null in a build that has no Firebase settings. */
+  loadCloud: CloudLoader | null;
   /** Null when the build cannot show a map. */
   MapCanvas: MapCanvasComponent | null;
   network: NetworkMonitor;

@@ -1,39 +1,27 @@
 import { startExportCleanup } from '@/lib/files/exportCleanup';
 import type { AppServices, Unsubscribe } from '@/lib/services';
-import { ONBOARDING_DOCUMENT, type OnboardingState } from '@/lib/settings/onboardingDocument';
-import type { EditContext } from '@/lib/storage/localRecord';
 
 import { createBackupStore, type BackupStore } from './backupStore';
 import { createClockStore, type ClockStore } from './clockStore';
-import { createDocumentStore, type DocumentStore } from './documentStore';
-import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { createSyncedStores, type SyncedStores } from './syncedStores';
 import { createTripListStore, type TripListStore } from './tripListStore';
-import { createTripStore, type TripStore } from './tripStore';
 import { startWidgetPublishing } from './widgetPublishing';
 
-export interface AppStores {
+export interface AppStores extends SyncedStores {
   backupStore: BackupStore;
   clockStore: ClockStore;
-  onboardingStore: DocumentStore<OnboardingState>;
-  settingsStore: SettingsStore;
   tripListStore: TripListStore;
-  tripStore: TripStore;
 }
 
-function getEditContext(): EditContext {
-  return { ownerId: null, now: Date.now() };
-}
-
-export function createAppStores({ files, lifecycle, storage }: AppServices): AppStores {
-  const settingsStore = createSettingsStore(storage, getEditContext);
-  const tripStore = createTripStore(storage, getEditContext);
+export function createAppStores(services: AppServices, getDeviceTime = Date.now): AppStores {
+  const { files, lifecycle, storage } = services;
+  const syncedStores = createSyncedStores(services, getDeviceTime);
+  const { settingsStore, tripStore } = syncedStores;
   return {
+    ...syncedStores,
     backupStore: createBackupStore(storage, files, tripStore, settingsStore),
     clockStore: createClockStore(lifecycle),
-    onboardingStore: createDocumentStore(storage, ONBOARDING_DOCUMENT),
-    settingsStore,
     tripListStore: createTripListStore(),
-    tripStore,
   };
 }
 
@@ -42,6 +30,7 @@ export async function loadAppStores(stores: AppStores): Promise<void> {
   await Promise.all([
     stores.backupStore.loadDocument(),
     stores.onboardingStore.loadDocument(),
+    stores.sessionStore.loadDocument(),
     stores.settingsStore.loadDocument(),
     stores.tripStore.loadTrips(),
   ]);
@@ -51,6 +40,7 @@ export async function loadAppStores(stores: AppStores): Promise<void> {
 export function startBackgroundTasks(stores: AppStores, services: AppServices): Unsubscribe {
   const stopFunctions = [
     stores.clockStore.startClock(),
+    stores.syncStore.startSync(),
     startExportCleanup(services.files, services.lifecycle),
     startWidgetPublishing(stores, services),
   ];

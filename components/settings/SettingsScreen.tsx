@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AccountSection } from '@/components/account/AccountSection';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { WidgetsSection } from '@/components/widgets/WidgetsSection';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
         <AppearanceSection />
         <TripsSection />
         <WidgetsSection />
+        <AccountSection />
         <DataSection />
         <AboutSection />
       </ScreenScrollView>

@@ -3,6 +3,7 @@ import { createInMemoryStorage } from '@/dev/inMemoryStorage';
 import { createFakeFileService } from './fakeFileService';
 import { createFakeWidgetPublisher } from './fakeWidgetPublisher';
 import { StubMapCanvas } from './StubMapCanvas';
+import { createFakeClient } from './sync/fakeCloud';
 
 function createEmitter() {
   const listeners = new Set();
@@ -39,6 +40,7 @@ export function createTestServices(overrides = {}) {
     appearance: { setTheme: jest.fn(), setBackgroundColor: jest.fn() },
     files: createFakeFileService(),
     lifecycle: createFakeLifecycle(),
+    loadCloud: createFakeClient().loadCloud,
     MapCanvas: StubMapCanvas,
     network: createFakeNetworkMonitor(),
     storage: createInMemoryStorage(),
