@@ -11,6 +11,9 @@ export const MILLISECONDS_PER_DAY = 86_400_000;
 export const MIN_YEAR = 1900;
 export const MAX_YEAR = 2199;
 
+const EPOCH_YEAR = 1970;
+/** By month index, in a common year. */
+const DAYS_BEFORE_MONTH = [0, 31, 59, 90, 120, 151, 181, 212, 243, 273, 304, 334];
 const ZERO_CHARACTER_CODE = '0'.charCodeAt(0);
 
 /** Parses two digits at `index` without allocating a substring, as it runs for every trip. */
@@ -20,10 +23,22 @@ function parseDigitPair(date: CalendarDate, index: number): number {
   return tens * 10 + units;
 }
 
-/** Returns the number of days from 1970-01-01 to `date`. */
+/** Returns the number of leap years from year 1 to `lastYear`, inclusive. */
+function countLeapYears(lastYear: number): number {
+  return Math.floor(lastYear / 4) - Math.floor(lastYear / 100) + Math.floor(lastYear / 400);
+}
+
+/**
+ * Returns the number of days from 1970-01-01 to `date`. It avoids `Date`, whose parsing would be
+ * the largest cost of computing statistics.
+ */
 export function toDayNumber(date: CalendarDate): number {
-  const monthIndex = parseDigitPair(date, 5) - 1;
-  return Date.UTC(getYear(date), monthIndex, parseDigitPair(date, 8)) / MILLISECONDS_PER_DAY;
+  const year = getYear(date);
+  const month = parseDigitPair(date, 5);
+  const day = parseDigitPair(date, 8);
+  const leapDayCount = countLeapYears(month > 2 ? year : year - 1) - countLeapYears(EPOCH_YEAR);
+  const daysBeforeMonth = DAYS_BEFORE_MONTH[month - 1] ?? NaN;
+  return (year - EPOCH_YEAR) * 365 + leapDayCount + daysBeforeMonth + day - 1;
 }
 
 export function toCalendarDate(dayNumber: number): CalendarDate {

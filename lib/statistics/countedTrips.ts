@@ -1,4 +1,4 @@
-import { toDayNumber, type CalendarDate } from '@/lib/dates/calendarDate';
+import { MAX_YEAR, MIN_YEAR, toDayNumber, type CalendarDate } from '@/lib/dates/calendarDate';
 import type { Trip } from '@/lib/trips/trip';
 
 import { getRangeLength, type DayRange } from './dayRanges';
@@ -19,9 +19,8 @@ export function clipTrips(
   trips: readonly Trip[],
   { today, year }: StatisticsPeriod,
 ): CountedTrip[] {
-  const periodStartDay = year === null ? -Infinity : toDayNumber(`${year}-01-01`);
-  const yearEndDay = year === null ? Infinity : toDayNumber(`${year}-12-31`);
-  const periodEndDay = Math.min(yearEndDay, toDayNumber(today));
+  const periodStartDay = toDayNumber(`${year ?? MIN_YEAR}-01-01`);
+  const periodEndDay = Math.min(toDayNumber(`${year ?? MAX_YEAR}-12-31`), toDayNumber(today));
 
   const countedTrips: CountedTrip[] = [];
   for (const trip of trips) {
