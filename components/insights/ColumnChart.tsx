@@ -12,7 +12,9 @@ import { ChartText, DIGIT_WIDTH_RATIO } from './ChartText';
 import { PLOT_BASELINE, PLOT_PROPS } from './plotLayout';
 
 const BAR_WIDTH_RATIO = 0.78;
+const MAX_BAR_WIDTH = 48;
 const MIN_BAR_HEIGHT = 3;
+const MIN_VALUE_GAP = 4;
 const MAX_VALUE_FONT_SIZE = 14;
 
 interface ColumnChartProps {
@@ -27,9 +29,10 @@ export function ColumnChart({ points, width, formatLabel }: ColumnChartProps): R
   const chartColors = CHART_COLORS[useAppColorScheme()];
   const maxValue = getMaxValue(points);
   const columnWidth = width / points.length;
-  const barWidth = columnWidth * BAR_WIDTH_RATIO;
+  const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_RATIO);
   const spacing = columnWidth - barWidth;
-  const fittedFontSize = (columnWidth - 2) / (formatNumber(maxValue).length * DIGIT_WIDTH_RATIO);
+  const fittedFontSize =
+    (columnWidth - MIN_VALUE_GAP) / (formatNumber(maxValue).length * DIGIT_WIDTH_RATIO);
   const valueStyle = createDisplayStyle(Math.min(MAX_VALUE_FONT_SIZE, fittedFontSize));
 
   function createBar({ value }: ChartPoint): barDataItem {

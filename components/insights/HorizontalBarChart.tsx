@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Emoji } from '@/components/ui/Emoji';
 import { layoutStyles } from '@/components/ui/layout';
 import { createThemedStyles, useIsLargeText } from '@/components/ui/theme';
 import { getMaxValue, type ChartPoint } from '@/lib/statistics/charts';
@@ -12,6 +13,9 @@ import { createDisplayStyle } from '@/lib/theme/typography';
 import { DIGIT_WIDTH_RATIO } from './ChartText';
 
 const VALUE_FONT_SIZE = 16;
+const MAX_SHORT_LABEL_LENGTH = 9;
+/** The widths that fit a flag with "Argentina" and with "United Kingdom". */
+const LABEL_WIDTH = { short: 96, long: 130 };
 
 interface HorizontalBarChartProps {
   points: readonly ChartPoint[];
@@ -25,14 +29,19 @@ export function HorizontalBarChart({ points }: HorizontalBarChartProps): ReactNo
   const maxValue = getMaxValue(points);
   const digitWidth = VALUE_FONT_SIZE * DIGIT_WIDTH_RATIO * fontScale;
   const valueWidth = formatNumber(maxValue).length * digitWidth + SPACING.xs;
+  const hasLongLabel = points.some(({ label }) => label.length > MAX_SHORT_LABEL_LENGTH);
+  const labelWidth = LABEL_WIDTH[hasLongLabel ? 'long' : 'short'] * fontScale;
 
   return (
     <View style={styles.chart}>
-      {points.map(({ name, label, value }) => (
+      {points.map(({ name, label, emoji, value }) => (
         <View key={name} style={!isLargeText && styles.row}>
-          <AppText variant="caption" style={[styles.label, !isLargeText && styles.labelColumn]}>
-            {label}
-          </AppText>
+          <View style={[styles.labelRow, !isLargeText && { width: labelWidth }]}>
+            {emoji !== undefined && <Emoji emoji={emoji} size={15} />}
+            <AppText variant="caption" style={styles.label}>
+              {label}
+            </AppText>
+          </View>
           <View style={[styles.track, !isLargeText && layoutStyles.fill]}>
             {value > 0 && <View style={[styles.bar, { flexGrow: value }]} />}
             <AppText style={[styles.value, { minWidth: valueWidth }]}>
@@ -49,8 +58,8 @@ export function HorizontalBarChart({ points }: HorizontalBarChartProps): ReactNo
 const useStyles = createThemedStyles((colors) => ({
   chart: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { fontWeight: '600' },
-  labelColumn: { width: 112 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flex: 1, fontWeight: '600' },
   track: { flexDirection: 'row', alignItems: 'center' },
   bar: {
     minWidth: 3,

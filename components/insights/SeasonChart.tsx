@@ -19,6 +19,7 @@ import { ChartText } from './ChartText';
 const MAX_RADIUS = 80;
 const RADIUS_TO_WIDTH_RATIO = 0.23;
 const INNER_RADIUS_RATIO = 0.66;
+const TOTAL_FONT_SIZE_RATIO = 0.37;
 
 const LEGEND_ENTRIES: Record<SeasonName, { icon: IconName; months: string }> = {
   Winter: { icon: 'snow', months: 'Dec – Feb' },
@@ -54,7 +55,7 @@ export function SeasonChart({ points, width }: SeasonChartProps): ReactNode {
           strokeWidth={2}
         />
         <View style={[StyleSheet.absoluteFill, styles.total]}>
-          <ChartText color="label" style={createDisplayStyle(radius * 0.4)}>
+          <ChartText color="label" style={createDisplayStyle(radius * TOTAL_FONT_SIZE_RATIO)}>
             {formatNumber(dayCount)}
           </ChartText>
           <ChartText>{pluralizeNoun(dayCount, 'day')}</ChartText>

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   link: { borderRadius: RADIUS.card },
   card: { flexGrow: 1, padding: SPACING.md, paddingTop: SPACING.sm, paddingRight: SPACING.xs },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
-  unit: createDisplayStyle(18),
+  unit: createDisplayStyle(16),
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   label: { flexShrink: 1 },
 });

@@ -15,6 +15,7 @@ export interface ChartPoint<Name extends string = string> {
   name: Name;
   /** The category as drawn, such as "Aug". */
   label: string;
+  emoji?: string;
   value: number;
 }
 
@@ -65,7 +66,7 @@ function describeMaximum(
 export function buildCountryChart({ countries }: Statistics): Chart {
   const points = countries.map(({ countryCode, dayCount }) => {
     const { name, flag } = getCountry(countryCode);
-    return { name, label: `${flag} ${name}`, value: dayCount };
+    return { name, label: name, emoji: flag, value: dayCount };
   });
   const finding = describeMaximum(points, 'countries', (name, dayCountText) =>
     points.length === 1 ? `${dayCountText} in ${name}` : `${name} leads with ${dayCountText}`,
@@ -115,7 +116,9 @@ function describeDurations(points: readonly ChartPoint[], tripCount: number): st
   const names = listMaxNames(points);
   if (names.length > 1) return 'You like a mix of trip lengths';
   if (tripCount === 1) return `One trip of ${names[0]}`;
-  return `${formatNumber(getMaxValue(points))} of ${formatNumber(tripCount)} trips last ${names[0]}`;
+  const bucketTripCount = getMaxValue(points);
+  if (bucketTripCount === tripCount) return `Every trip lasts ${names[0]}`;
+  return `${formatNumber(bucketTripCount)} of ${formatNumber(tripCount)} trips last ${names[0]}`;
 }
 
 export function buildDurationChart({ tripsByDuration, tripCount }: Statistics): Chart {
