@@ -1,0 +1,40 @@
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { pressControl } from '@/tests/support/actions';
+import { renderApp } from '@/tests/support/renderApp';
+import { CHART_EDGE_CASES, createCountryTrip } from '@/tests/support/statisticsCases';
+
+function setFontScale(fontScale) {
+  act(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } }));
+}
+
+/** Serialises the geometry of `chart` and its descendants, keeping NaN and Infinity visible. */
+function serializeGeometry(chart) {
+  const geometry = chart
+    .findAll((element) => typeof element.type === 'string')
+    .map(({ props: { style, d, x1, x2, y1, y2 } }) => ({ style, d, x1, x2, y1, y2 }));
+  return JSON.stringify(geometry, (_, value) => (typeof value === 'number' ? `${value}` : value));
+}
+
+describe('charts', () => {
+  it.each(CHART_EDGE_CASES)('have finite geometry for $name', async ({ trips, year }) => {
+    setFontScale(1);
+    await renderApp({ trips, initialUrl: '/insights' });
+
+    await pressControl('radio', year);
+
+    const charts = screen.getAllByRole('img');
+    expect(charts).toHaveLength(5);
+    expect(charts.map(serializeGeometry).join()).not.toMatch(/NaN|Infinity/);
+  });
+
+  it('have labels that scale when the system text is large', async () => {
+    setFontScale(2);
+    await renderApp({ trips: [createCountryTrip('FR', '2026-08-01')], initialUrl: '/insights' });
+
+    const monthLabel = screen.getByText('Aug', { includeHiddenElements: true });
+
+    expect(monthLabel).not.toHaveProp('allowFontScaling', false);
+  });
+});

@@ -1,0 +1,56 @@
+import { act, screen } from '@testing-library/react-native';
+
+import * as statisticsModule from '@/lib/statistics/computeStatistics';
+import { pressControl } from '@/tests/support/actions';
+import { advanceTime, renderApp } from '@/tests/support/renderApp';
+import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
+
+const MINUTE_MS = 60_000;
+const ongoingTrip = createTestTrip(createRelativeDates(-2, 4));
+
+function renderBeforeMidnight() {
+  return renderApp({ trips: [ongoingTrip], initialUrl: '/insights', now: `${TODAY}T23:59:00Z` });
+}
+
+function extendTripToTenDays({ tripStore }) {
+  return act(() =>
+    tripStore.saveTrip(ongoingTrip.id, { ...ongoingTrip, ...createRelativeDates(-9, 4) }),
+  );
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('while Insights is visible', () => {
+  it('counts the new day at midnight', async () => {
+    await renderBeforeMidnight();
+    expect(screen.getByLabelText('Travel days: 3')).toBeOnTheScreen();
+
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getByLabelText('Travel days: 4')).toBeOnTheScreen();
+  });
+
+  it('updates after an edit', async () => {
+    const { stores } = await renderBeforeMidnight();
+
+    await extendTripToTenDays(stores);
+
+    expect(screen.getByLabelText('Travel days: 10')).toBeOnTheScreen();
+  });
+});
+
+describe('while Insights is hidden', () => {
+  it('defers the computation for an edit and for midnight until the tab is visible', async () => {
+    const { stores } = await renderBeforeMidnight();
+    await pressControl('tab', 'Trips');
+    const computeStatisticsSpy = jest.spyOn(statisticsModule, 'computeStatistics');
+
+    await extendTripToTenDays(stores);
+    await advanceTime(MINUTE_MS);
+    expect(computeStatisticsSpy).not.toHaveBeenCalled();
+
+    await pressControl('tab', 'Insights');
+    expect(computeStatisticsSpy).toHaveBeenCalled();
+    expect(screen.getByLabelText('Travel days: 11')).toBeOnTheScreen();
+  });
+});

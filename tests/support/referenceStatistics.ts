@@ -1,0 +1,84 @@
+import { getContinent } from '@/lib/countries/continents';
+import { getCountry } from '@/lib/countries/countries';
+
+const SEASON_MONTH_PATTERNS = [/-(12|01|02)-/, /-(03|04|05)-/, /-(06|07|08)-/, /-(09|10|11)-/];
+const DURATION_BOUNDS = [
+  [1, 3],
+  [4, 7],
+  [8, 14],
+  [15, 30],
+  [31, Infinity],
+];
+
+function listCountedDates({ startDate, endDate }, { today, year }) {
+  const dates = [];
+  const cursor = new Date(startDate);
+  while (cursor <= new Date(endDate)) {
+    dates.push(cursor.toISOString().slice(0, 10));
+    cursor.setUTCDate(cursor.getUTCDate() + 1);
+  }
+  return dates.filter((date) => date <= today && (year === null || date.startsWith(`${year}-`)));
+}
+
+function listDistinctDates(entries) {
+  return [...new Set(entries.flatMap((entry) => entry.dates))].sort();
+}
+
+function listCountries(entries) {
+  return [...new Set(entries.map(({ trip }) => trip.countryCode))]
+    .sort((first, second) => getCountry(first).name.localeCompare(getCountry(second).name, 'en'))
+    .map((countryCode) => {
+      const countryEntries = entries.filter(({ trip }) => trip.countryCode === countryCode);
+      const dates = listDistinctDates(countryEntries);
+      const tripCount = countryEntries.length;
+      return { countryCode, dayCount: dates.length, tripCount, firstDate: dates[0] };
+    })
+    .sort((first, second) => second.tripCount - first.tripCount)
+    .sort((first, second) => second.dayCount - first.dayCount);
+}
+
+function countDatesByYear(dates, lastYear) {
+  const totals = [];
+  for (let year = parseInt(dates[0]); year <= lastYear; year += 1) {
+    totals.push({ year, dayCount: dates.filter((date) => parseInt(date) === year).length });
+  }
+  return totals;
+}
+
+/** Enumerates every date of every trip. It shares no date logic with `computeStatistics`. */
+export function computeReferenceStatistics(trips, period) {
+  const entries = trips
+    .map((trip) => ({ trip, dates: listCountedDates(trip, period) }))
+    .filter((entry) => entry.dates.length > 0)
+    .sort((first, second) => first.trip.id.localeCompare(second.trip.id))
+    .sort((first, second) => second.dates[0].localeCompare(first.dates[0]))
+    .sort((first, second) => second.dates.length - first.dates.length);
+  const durations = entries.map((entry) => entry.dates.length);
+  const dates = listDistinctDates(entries);
+  const countries = listCountries(entries);
+  const continents = [...new Set(countries.map(({ countryCode }) => getContinent(countryCode)))];
+
+  return {
+    travelDayCount: dates.length,
+    longestTrip: entries[0]?.trip ?? null,
+    longestTripDays: Math.max(0, ...durations),
+    averageTripDays: entries.flatMap((entry) => entry.dates).length / Math.max(1, entries.length),
+    tripCount: entries.length,
+    countries,
+    countryCount: countries.length,
+    continents,
+    continentCount: continents.length,
+    daysByMonth: Array.from(
+      { length: 12 },
+      (_, monthIndex) => dates.filter((date) => Number(date.slice(5, 7)) === monthIndex + 1).length,
+    ),
+    daysBySeason: SEASON_MONTH_PATTERNS.map(
+      (pattern) => dates.filter((date) => pattern.test(date)).length,
+    ),
+    daysByYear: countDatesByYear(dates, period.year ?? parseInt(period.today)),
+    tripsByDuration: DURATION_BOUNDS.map(
+      ([min, max]) => durations.filter((duration) => duration >= min && duration <= max).length,
+    ),
+    isTodayCounted: dates.includes(period.today),
+  };
+}
