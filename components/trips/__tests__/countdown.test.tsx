@@ -18,6 +18,14 @@ it('ticks on the second', async () => {
   expect(screen.getByText('12d 04h 33m 58s')).toBeOnTheScreen();
 });
 
+it('shows the rounded-down time between two ticks', async () => {
+  await renderApp({ trips, now: '2027-03-20T19:26:00.400Z' });
+
+  await advanceTime(1000);
+
+  expect(screen.getByText('12d 04h 33m 58s')).toBeOnTheScreen();
+});
+
 it('shows "Next" instead of a day count on the card of the hero trip', async () => {
   await renderApp({ trips });
 
