@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layout';
+import { useIsLargeText } from '@/components/ui/theme';
 import { SPACING } from '@/lib/theme/metrics';
 
 interface EditorHeaderProps {
@@ -21,10 +23,21 @@ export function EditorHeader({
   onCancel,
   onSave,
 }: EditorHeaderProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View style={[layoutStyles.contentColumn, styles.header]}>
       <View style={styles.row}>
-        <Button label="Cancel" variant="plain" isCompact onPress={onCancel} style={styles.cancel} />
+        {isLargeText ? (
+          <IconButton icon="close" label="Cancel" onPress={onCancel} />
+        ) : (
+          <Button
+            label="Cancel"
+            variant="plain"
+            isCompact
+            onPress={onCancel}
+            style={styles.cancel}
+          />
+        )}
         <AppText
           role="heading"
           variant="section"
@@ -34,7 +47,11 @@ export function EditorHeader({
         >
           {title}
         </AppText>
-        <Button label="Save" isCompact onPress={onSave} />
+        {isLargeText ? (
+          <IconButton icon="checkmark" label="Save" variant="primary" onPress={onSave} />
+        ) : (
+          <Button label="Save" isCompact onPress={onSave} />
+        )}
       </View>
       {errorMessage !== undefined && <Banner message={errorMessage} />}
     </View>

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
@@ -6,9 +7,30 @@ import { createDisplayStyle } from '@/lib/theme/typography';
 
 const MAX_FONT_SIZE = 56;
 const UNIT_SCALE = 0.52;
-/** Upper bounds for the advance of one glyph, as a share of the figure's font size. */
-const DIGIT_WIDTH = 0.5;
-const UNIT_CHARACTER_WIDTH = 0.25;
+/** An upper bound for a glyph's average width with word spacing, as a share of its font size. */
+const GLYPH_WIDTH = 0.56;
+
+interface TextSegment {
+  text: string;
+  /** The segment's font size as a share of the figure's. */
+  scale: number;
+}
+
+/** Splits "12d 04h" into "12", "d", " 04" and "h", with the units at `UNIT_SCALE`. */
+function splitNumbersAndUnits(text: string): TextSegment[] {
+  return text
+    .split(/( ?[a-z]+)/)
+    .map((part) => ({ text: part, scale: /[a-z]/.test(part) ? UNIT_SCALE : 1 }));
+}
+
+/** Depends on character counts alone, so the size stays constant while a countdown ticks. */
+function fitFontSize(segments: TextSegment[], availableWidth: number): number {
+  const relativeWidth = sumBy(
+    segments,
+    ({ text, scale }) => text.trim().length * scale * GLYPH_WIDTH,
+  );
+  return Math.min(MAX_FONT_SIZE, Math.floor(availableWidth / relativeWidth));
+}
 
 interface DisplayFigureProps {
   text: string;
@@ -16,26 +38,23 @@ interface DisplayFigureProps {
   hasUnits?: boolean;
 }
 
-/**
- * One line of large figures on a trip colour, sized to fit its width. The size depends on the
- * character count alone, so it stays constant while a countdown ticks.
- */
+/** One line of large figures on a trip colour, sized to fit its width. */
 export function DisplayFigure({ text, hasUnits = false }: DisplayFigureProps): ReactNode {
   const [availableWidth, setAvailableWidth] = useState(Infinity);
-  // The capture group puts each unit at an odd index.
-  const segments = hasUnits ? text.split(/( ?[a-z]+)/) : [text];
-  const unitLength = segments.filter((_, index) => index % 2 === 1).join('').length;
-  const digitCount = text.replaceAll(' ', '').length - unitLength;
-  const relativeWidth =
-    digitCount * DIGIT_WIDTH + (text.length - digitCount) * UNIT_CHARACTER_WIDTH;
-  const fontSize = Math.min(MAX_FONT_SIZE, Math.floor(availableWidth / relativeWidth));
+  const segments = hasUnits ? splitNumbersAndUnits(text) : [{ text, scale: 1 }];
+  const fontSize = fitFontSize(segments, availableWidth);
 
   return (
     <View onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || Infinity)}>
-      <AppText color="onPrimary" allowFontScaling={false} style={createDisplayStyle(fontSize)}>
+      <AppText
+        color="onPrimary"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={createDisplayStyle(fontSize)}
+      >
         {segments.map((segment, index) => (
-          <Text key={index} style={index % 2 === 1 && { fontSize: fontSize * UNIT_SCALE }}>
-            {segment}
+          <Text key={index} style={{ fontSize: fontSize * segment.scale }}>
+            {segment.text}
           </Text>
         ))}
       </AppText>

@@ -43,11 +43,7 @@ export function SelectField({
         style={[boxStyles.box, error !== undefined && boxStyles.invalid, styles.content]}
       >
         {emoji !== undefined && <Emoji emoji={emoji} size={16} />}
-        <AppText
-          color={value ? 'label' : 'tertiaryLabel'}
-          numberOfLines={1}
-          style={layoutStyles.fill}
-        >
+        <AppText color={value ? 'label' : 'tertiaryLabel'} style={layoutStyles.fill}>
           {value ?? 'Choose'}
         </AppText>
         <Icon name={icon} size={18} />
@@ -57,5 +53,5 @@ export function SelectField({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 6, paddingLeft: 14, paddingRight: SPACING.md },
+  content: { gap: 6, paddingLeft: 14, paddingRight: SPACING.md, paddingVertical: SPACING.xs },
 });

@@ -1,0 +1,29 @@
+import { expect, test } from '@playwright/test';
+
+import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
+
+import { getButton, openApp } from '../app';
+
+async function expectNoTruncation(locator) {
+  await expect
+    .poll(() => locator.evaluate((element) => element.scrollWidth - element.clientWidth))
+    .toBe(0);
+}
+
+for (const startOffsetDays of [1, 1234]) {
+  test(`the countdown to day offset ${startOffsetDays} fits a width of 320`, async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    await openApp(page, { trips: [createTestTrip(createRelativeDates(startOffsetDays))] });
+
+    await expectNoTruncation(page.getByText(/^\d+d 04h 34m 00s$/));
+  });
+}
+
+test('a long country name fits its editor field', async ({ page }) => {
+  const trip = createTestTrip({ countryCode: 'AE' });
+
+  await openApp(page, { trips: [trip], path: `/edit-trip/${trip.id}` });
+
+  await expectNoTruncation(getButton(page, /^Country:/).getByText('United Arab Emirates'));
+});
