@@ -22,6 +22,7 @@ export function ConfirmSheet({
   message,
   confirmLabel,
   cancelLabel,
+  onClose,
   onConfirm,
   ...sheetProps
 }: ConfirmSheetProps): ReactNode {
@@ -29,7 +30,12 @@ export function ConfirmSheet({
 
   function confirmAndClose(): void {
     isConfirmed.current = true;
-    sheetProps.onClose();
+    onClose();
+  }
+
+  function declineAndClose(): void {
+    isConfirmed.current = false;
+    onClose();
   }
 
   function handleClosed(): void {
@@ -38,12 +44,12 @@ export function ConfirmSheet({
   }
 
   return (
-    <Sheet onClosed={handleClosed} {...sheetProps}>
+    <Sheet onClose={declineAndClose} onClosed={handleClosed} {...sheetProps}>
       <SheetContent
         footer={
           <>
             <Button label={confirmLabel} variant="destructive" onPress={confirmAndClose} />
-            <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
+            <Button label={cancelLabel} variant="secondary" onPress={declineAndClose} />
           </>
         }
       >

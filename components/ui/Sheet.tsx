@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -16,13 +17,16 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layout';
 import { createThemedStyles } from './theme';
-import { useSheetTransition } from './useSheetTransition';
+import { useAndroidModalDismiss, useSheetTransition } from './useSheetTransition';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
 interface SheetPanelProps {
   title: string;
-  /** Called by the close button, the backdrop, a downward drag and Android's back button. */
+  /**
+   * Called by the close button, the backdrop, a downward drag and Android's back button, and when
+   * another screen covers the sheet's screen.
+   */
   onClose: () => void;
   /** Fills the available height, as a virtualised list or a map requires. */
   isFullHeight?: boolean;
@@ -39,19 +43,33 @@ interface SheetProps extends SheetPanelProps {
 }
 
 /** A bottom sheet. Render it inside its screen, so that it appears above a modal screen. */
-export function Sheet({ isVisible, onClosed, ...panelProps }: SheetProps): ReactNode {
-  const { isMounted, openFraction } = useSheetTransition(isVisible, onClosed);
-  if (!isMounted) return null;
+export function Sheet({ isVisible, onClose, onClosed, ...panelProps }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const isScreenFocused = useIsFocused();
+  const { isModalVisible, openFraction } = useSheetTransition(isVisible);
+  useAndroidModalDismiss(isModalVisible, onClosed);
+
+  // A native modal would otherwise stay above the screen that an incoming link opens.
+  useEffect(() => {
+    if (isVisible && !isScreenFocused) onClose();
+  }, [isVisible, isScreenFocused, onClose]);
+
+  if (!isScreenFocused) return null;
   return (
     <Modal
+      visible={isModalVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={panelProps.onClose}
+      // The default is portrait only. iOS intersects this list with the app's orientations.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+      onDismiss={onClosed}
     >
-      <GestureHandlerRootView>
+      {/* A closing sheet ignores touches, which would hit whichever control slides past. */}
+      <GestureHandlerRootView style={[layoutStyles.fill, !isVisible && styles.closing]}>
         <SafeAreaProvider>
-          <SheetPanel openFraction={openFraction} {...panelProps} />
+          <SheetPanel openFraction={openFraction} onClose={onClose} {...panelProps} />
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
@@ -113,6 +131,7 @@ function SheetPanel({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  closing: { pointerEvents: 'none' },
   container: { flex: 1, justifyContent: 'flex-end' },
   backdrop: { backgroundColor: colors.scrim },
   panel: {

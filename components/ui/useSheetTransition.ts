@@ -1,35 +1,40 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { DURATION_MS } from '@/lib/theme/metrics';
 
 interface SheetTransition {
   /** Stays true until the closing animation has ended. */
-  isMounted: boolean;
+  isModalVisible: boolean;
   /** 0 when closed and 1 when open. Reanimated skips the animation under reduced motion. */
   openFraction: SharedValue<number>;
 }
 
-export function useSheetTransition(isVisible: boolean, onClosed?: () => void): SheetTransition {
-  const [isMounted, setIsMounted] = useState(isVisible);
+export function useSheetTransition(isVisible: boolean): SheetTransition {
+  const [isModalVisible, setIsModalVisible] = useState(isVisible);
   const openFraction = useSharedValue(0);
-  const wasMounted = useRef(isMounted);
-  const notifyClosed = useEffectEvent(() => onClosed?.());
-  if (isVisible && !isMounted) setIsMounted(true);
+  if (isVisible && !isModalVisible) setIsModalVisible(true);
 
   useEffect(() => {
-    if (!isMounted) return;
+    if (!isModalVisible) return;
     const duration = isVisible ? DURATION_MS.long : DURATION_MS.medium;
     openFraction.set(withTiming(isVisible ? 1 : 0, { duration, easing: Easing.out(Easing.cubic) }));
     if (isVisible) return;
-    const timer = setTimeout(() => setIsMounted(false), duration);
+    const timer = setTimeout(() => setIsModalVisible(false), duration);
     return () => clearTimeout(timer);
-  }, [isMounted, isVisible, openFraction]);
+  }, [isModalVisible, isVisible, openFraction]);
+
+  return { isModalVisible, openFraction };
+}
+
+/** Calls `onDismiss` when `isModalVisible` turns false on Android, where `Modal` never calls it. */
+export function useAndroidModalDismiss(isModalVisible: boolean, onDismiss?: () => void): void {
+  const wasModalVisible = useRef(isModalVisible);
+  const notifyDismissed = useEffectEvent(() => onDismiss?.());
 
   useEffect(() => {
-    if (wasMounted.current && !isMounted) notifyClosed();
-    wasMounted.current = isMounted;
-  }, [isMounted]);
-
-  return { isMounted, openFraction };
+    if (Platform.OS === 'android' && wasModalVisible.current && !isModalVisible) notifyDismissed();
+    wasModalVisible.current = isModalVisible;
+  }, [isModalVisible]);
 }
