@@ -1,10 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { OptionRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { useScrollReset } from '@/components/ui/useScrollReset';
+import type { Country } from '@/lib/countries/countries';
 import { searchCountries } from '@/lib/countries/searchCountries';
 import { SPACING } from '@/lib/theme/metrics';
 
@@ -16,6 +18,8 @@ interface CountryPickerProps {
 export function CountryPicker({ selectedCode, onSelect }: CountryPickerProps): ReactNode {
   const [query, setQuery] = useState('');
   const countries = searchCountries(query);
+  const listRef = useRef<FlashListRef<Country>>(null);
+  useScrollReset(listRef, query);
 
   function selectBestMatch(): void {
     if (query.trim() !== '' && countries[0]) onSelect(countries[0].code);
@@ -32,6 +36,7 @@ export function CountryPicker({ selectedCode, onSelect }: CountryPickerProps): R
         style={styles.search}
       />
       <FlashList
+        ref={listRef}
         data={countries}
         keyExtractor={(country) => country.code}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -36,22 +36,15 @@ export function EmojiField(): ReactNode {
   const { field, fieldState } = useTripField('emoji');
   const chipStyles = useChipStyles();
   const styles = useStyles();
-  const [inputMode, setInputMode] = useState<'hidden' | 'visible' | 'requested'>(
-    SUGGESTIONS.some(({ emoji }) => emoji === field.value) ? 'hidden' : 'visible',
-  );
-  // Kept apart from the form value, so that an empty input leaves the chosen suggestion in effect.
-  const [typedText, setTypedText] = useState(inputMode === 'visible' ? field.value : '');
-  const [suggestion, setSuggestion] = useState(typedText === '' ? field.value : DEFAULT_EMOJI);
+  const isSuggested = SUGGESTIONS.some(({ emoji }) => emoji === field.value);
+  const [isInputVisible, setIsInputVisible] = useState(!isSuggested);
+  // The form value for as long as the text input is empty.
+  const [suggestion, setSuggestion] = useState(isSuggested ? field.value : DEFAULT_EMOJI);
+  const typedText = field.value === suggestion ? '' : field.value;
 
   function selectSuggestion(emoji: string): void {
     setSuggestion(emoji);
-    setTypedText('');
     field.onChange(emoji);
-  }
-
-  function changeTypedText(text: string): void {
-    setTypedText(text);
-    field.onChange(text.trim() || suggestion);
   }
 
   return (
@@ -76,25 +69,25 @@ export function EmojiField(): ReactNode {
             </Touchable>
           ))}
         </ScrollView>
-        {inputMode === 'hidden' && (
+        {!isInputVisible && (
           <View style={styles.moreButton}>
             <IconButton
               icon="ellipsis-horizontal"
               label="Use another emoji"
-              onPress={() => setInputMode('requested')}
+              onPress={() => setIsInputVisible(true)}
             />
           </View>
         )}
       </View>
-      {inputMode !== 'hidden' && (
+      {isInputVisible && (
         <InputBox
           label="Your own emoji"
           placeholder="Type any emoji"
           value={typedText}
-          autoFocus={inputMode === 'requested'}
+          autoFocus={typedText === ''}
           autoCorrect={false}
           isInvalid={fieldState.invalid}
-          onChangeText={changeTypedText}
+          onChangeText={(text) => field.onChange(text.trim() || suggestion)}
         />
       )}
     </Field>

@@ -1,3 +1,4 @@
+import { dropRightWhile } from 'es-toolkit';
 import { useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 
@@ -16,11 +17,14 @@ export function HighlightsField({ onSubmit }: { onSubmit: () => void }): ReactNo
   const { value: highlights, onChange } = useTripField('highlights').field;
   const inputs = useRef<(TextInput | null)[]>([]);
   const isFull = highlights.length >= TRIP_LIMITS.highlightCount;
-  const lines = isFull || highlights.at(-1) === '' ? highlights : [...highlights, ''];
+  const lines = isFull ? highlights : [...highlights, ''];
+
+  function setLines(changedLines: string[]): void {
+    onChange(dropRightWhile(changedLines, (line) => line === ''));
+  }
 
   function changeLine(lineIndex: number, text: string): void {
-    const changedLines = lines.map((line, index) => (index === lineIndex ? text : line));
-    onChange(changedLines.at(-1) === '' ? changedLines.slice(0, -1) : changedLines);
+    setLines(lines.map((line, index) => (index === lineIndex ? text : line)));
   }
 
   function submitLine(lineIndex: number): void {
@@ -54,7 +58,7 @@ export function HighlightsField({ onSubmit }: { onSubmit: () => void }): ReactNo
                 icon="close"
                 label={`Remove highlight ${lineIndex + 1}`}
                 variant="plain"
-                onPress={() => onChange(highlights.filter((_, index) => index !== lineIndex))}
+                onPress={() => setLines(lines.filter((_, index) => index !== lineIndex))}
               />
             )
           }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -29,7 +29,7 @@ interface TripEditorProps {
 }
 
 export function TripEditor({ tripId, initialContent, isNewTrip }: TripEditorProps): ReactNode {
-  const { tripStore } = useStores();
+  const { tripListStore, tripStore } = useStores();
   const form = useForm<TripContent>({
     defaultValues: initialContent,
     resolver: zodResolver(tripInputSchema),
@@ -37,22 +37,18 @@ export function TripEditor({ tripId, initialContent, isNewTrip }: TripEditorProp
   const { errors, isDirty } = form.formState;
   const exitGuard = useExitGuard(isDirty);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const hasSaved = useRef(false);
 
   const saving = useAsyncAction(async (content: TripContent) => {
     await tripStore.saveTrip(tripId, content);
-    // A double tap saves the same trip twice, but must navigate once.
-    if (hasSaved.current) return;
-    hasSaved.current = true;
+    // An earlier query or filter could hide the new trip.
+    if (isNewTrip) tripListStore.clearQueryAndFilters();
     playSuccessHaptic();
-    exitGuard.allowExit();
-    navigateBack();
+    exitGuard.exitWithoutPrompt(navigateBack);
   });
   const deletion = useAsyncAction(async () => {
     await tripStore.deleteTrip(tripId);
     playDeletionHaptic();
-    exitGuard.allowExit();
-    dismissToTabs();
+    exitGuard.exitWithoutPrompt(dismissToTabs);
   });
 
   function submitForm(): void {

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -24,6 +24,11 @@ export function TripListControls({ sortOrder, matchCount }: TripListControlsProp
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
   const filterCount = countActiveFilters(filters);
 
+  function openFilterSheet(): void {
+    Keyboard.dismiss();
+    setIsFilterSheetVisible(true);
+  }
+
   function toggleSortOrder(): void {
     const nextOrder = NEXT_SORT_ORDER[sortOrder];
     tripListStore.setSortOverride(nextOrder);
@@ -43,7 +48,7 @@ export function TripListControls({ sortOrder, matchCount }: TripListControlsProp
           icon="options-outline"
           label={filterCount > 0 ? `Filters, ${filterCount} on` : 'Filters'}
           variant={filterCount > 0 ? 'active' : 'secondary'}
-          onPress={() => setIsFilterSheetVisible(true)}
+          onPress={openFilterSheet}
         />
         <IconButton
           icon="swap-vertical-outline"

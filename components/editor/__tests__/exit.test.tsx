@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import {
   chooseCountry,
@@ -75,6 +76,25 @@ describe('Cancel', () => {
     await pressButton('Cancel');
 
     expect(getPathname()).toMatch(/^\/trip\//);
+  });
+
+  it.each(['Title', 'Highlight 1'])('does not ask after %s is typed and erased', async (label) => {
+    const { getPathname } = await renderApp({ initialUrl: '/new-trip' });
+    await typeText(label, 'N');
+    await typeText(label, '');
+
+    await pressButton('Cancel');
+
+    expect(getPathname()).toBe('/');
+  });
+
+  it('dismisses the keyboard before asking', async () => {
+    await enterNewTrip();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressButton('Cancel');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   it('keeps the typed text on "Keep editing"', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import {
   chooseCountry,
@@ -66,6 +67,16 @@ describe('country', () => {
     await chooseCountry('Peru');
 
     expect(await saveTrip()).toMatchObject({ countryCode: 'PE', lat: null, lng: null });
+  });
+
+  it('scrolls to the best match when the query changes', async () => {
+    await openEditor();
+    await pressButton(/^Country:/);
+    ScrollView.prototype.scrollTo.mockClear();
+
+    await typeText('Search countries', 's');
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
   });
 
   it('keeps the pin when it is chosen again', async () => {
@@ -149,6 +160,17 @@ describe('emoji', () => {
     await typeText('Your own emoji', '👨‍👩‍👧‍👦');
 
     expect((await saveTrip()).emoji).toBe('👨‍👩‍👧‍👦');
+  });
+
+  it('returns to the chosen suggestion when the typed emoji is erased', async () => {
+    await openEditor();
+    await pressControl('radio', 'Blossom');
+    await pressButton('Use another emoji');
+    await typeText('Your own emoji', '🦙');
+
+    await typeText('Your own emoji', '');
+
+    expect((await saveTrip()).emoji).toBe('🌸');
   });
 
   it('refuses typed letters with a message', async () => {
