@@ -8,7 +8,7 @@ import { createDisplayStyle } from '@/lib/theme/typography';
 const MAX_FONT_SIZE = 56;
 const UNIT_SCALE = 0.52;
 /** An upper bound for a glyph's average width with word spacing, as a share of its font size. */
-const GLYPH_WIDTH = 0.56;
+const GLYPH_WIDTH = 0.57;
 
 interface TextSegment {
   text: string;
