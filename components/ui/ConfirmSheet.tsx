@@ -22,7 +22,6 @@ export function ConfirmSheet({
   message,
   confirmLabel,
   cancelLabel,
-  onClose,
   onConfirm,
   ...sheetProps
 }: ConfirmSheetProps): ReactNode {
@@ -30,12 +29,7 @@ export function ConfirmSheet({
 
   function confirmAndClose(): void {
     isConfirmed.current = true;
-    onClose();
-  }
-
-  function declineAndClose(): void {
-    isConfirmed.current = false;
-    onClose();
+    sheetProps.onClose();
   }
 
   function handleClosed(): void {
@@ -44,12 +38,12 @@ export function ConfirmSheet({
   }
 
   return (
-    <Sheet onClose={declineAndClose} onClosed={handleClosed} {...sheetProps}>
+    <Sheet onClosed={handleClosed} {...sheetProps}>
       <SheetContent
         footer={
           <>
             <Button label={confirmLabel} variant="destructive" onPress={confirmAndClose} />
-            <Button label={cancelLabel} variant="secondary" onPress={declineAndClose} />
+            <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
           </>
         }
       >

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -17,7 +17,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layout';
 import { createThemedStyles } from './theme';
-import { useAndroidModalDismiss, useSheetTransition } from './useSheetTransition';
+import { useModalHiddenEffect, useSheetTransition } from './useSheetTransition';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -47,12 +47,17 @@ export function Sheet({ isVisible, onClose, onClosed, ...panelProps }: SheetProp
   const styles = useStyles();
   const isScreenFocused = useIsFocused();
   const { isModalVisible, openFraction } = useSheetTransition(isVisible);
-  useAndroidModalDismiss(isModalVisible, onClosed);
+
+  // `Modal` does not call `onDismiss` on Android, or once it is unmounted.
+  useModalHiddenEffect(isModalVisible, () => {
+    if (Platform.OS === 'android' || !isScreenFocused) onClosed?.();
+  });
 
   // A native modal would otherwise stay above the screen that an incoming link opens.
+  const requestClose = useEffectEvent(onClose);
   useEffect(() => {
-    if (isVisible && !isScreenFocused) onClose();
-  }, [isVisible, isScreenFocused, onClose]);
+    if (isVisible && !isScreenFocused) requestClose();
+  }, [isVisible, isScreenFocused]);
 
   if (!isScreenFocused) return null;
   return (

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Platform } from 'react-native';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { DURATION_MS } from '@/lib/theme/metrics';
@@ -28,13 +27,13 @@ export function useSheetTransition(isVisible: boolean): SheetTransition {
   return { isModalVisible, openFraction };
 }
 
-/** Calls `onDismiss` when `isModalVisible` turns false on Android, where `Modal` never calls it. */
-export function useAndroidModalDismiss(isModalVisible: boolean, onDismiss?: () => void): void {
+/** Calls `onHidden` after the render in which `isModalVisible` turns false. */
+export function useModalHiddenEffect(isModalVisible: boolean, onHidden: () => void): void {
   const wasModalVisible = useRef(isModalVisible);
-  const notifyDismissed = useEffectEvent(() => onDismiss?.());
+  const notifyHidden = useEffectEvent(onHidden);
 
   useEffect(() => {
-    if (Platform.OS === 'android' && wasModalVisible.current && !isModalVisible) notifyDismissed();
+    if (wasModalVisible.current && !isModalVisible) notifyHidden();
     wasModalVisible.current = isModalVisible;
   }, [isModalVisible]);
 }

@@ -1,8 +1,47 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router, Stack } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import { useState } from 'react';
 
-import { pressButton } from '@/tests/support/actions';
+import { pressButton, waitForTransitions } from '@/tests/support/actions';
 import { renderApp } from '@/tests/support/renderApp';
 import { createTestTrip } from '@/tests/support/trips';
+
+import { Sheet } from '../Sheet';
+
+function renderOpenSheet(onClosed) {
+  function SheetScreen() {
+    const [isVisible, setIsVisible] = useState(true);
+    return (
+      <Sheet
+        title="Options"
+        isVisible={isVisible}
+        onClose={() => setIsVisible(false)}
+        onClosed={onClosed}
+      />
+    );
+  }
+  renderRouter({ _layout: () => <Stack />, index: SheetScreen, other: () => null });
+}
+
+it('calls onClosed once after Close', async () => {
+  const onClosed = jest.fn();
+  renderOpenSheet(onClosed);
+
+  await pressButton('Close');
+
+  expect(onClosed).toHaveBeenCalledTimes(1);
+});
+
+it('calls onClosed once when another screen covers its screen', async () => {
+  const onClosed = jest.fn();
+  renderOpenSheet(onClosed);
+
+  act(() => router.push('/other'));
+  await waitForTransitions();
+
+  expect(onClosed).toHaveBeenCalledTimes(1);
+});
 
 it('ignores a press during the closing animation', async () => {
   const trip = createTestTrip();
