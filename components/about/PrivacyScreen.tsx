@@ -29,7 +29,7 @@ const TOPICS: readonly PrivacyTopic[] = [
   {
     icon: 'grid-outline',
     title: 'Widgets',
-    text: 'Widgets get the title, emoji, flag, colour and dates of your current and upcoming trips, never notes or pins. Lock screen widgets show no title, flag or dates. On an iPhone or iPad, those few titles and dates are part of the device’s own backup.',
+    text: 'Widgets get the title, emoji, flag, colour and dates of your current and upcoming trips, never notes or pins. Lock screen widgets show no title, flag or dates. On an iPhone or iPad, those titles and dates are part of the device’s own backup.',
   },
   {
     icon: 'map-outline',

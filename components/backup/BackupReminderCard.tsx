@@ -8,6 +8,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { layoutStyles } from '@/components/ui/layout';
+import { useIsLargeText } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { isReminderDue } from '@/lib/backup/backupStatus';
 import { SPACING } from '@/lib/theme/metrics';
@@ -17,6 +19,7 @@ import { useStores } from '@/store/StoreProvider';
 import { BACKUP_FAILURE_MESSAGE } from './BackupRow';
 
 export function BackupReminderCard(): ReactNode {
+  const isLargeText = useIsLargeText();
   const { backupStore } = useStores();
   const status = useStore(backupStore);
   const trips = useTrips();
@@ -28,11 +31,11 @@ export function BackupReminderCard(): ReactNode {
   return (
     <>
       <Card style={styles.card}>
-        <View style={styles.content}>
-          <View style={styles.text}>
+        <View style={[styles.content, !isLargeText && styles.inlineContent]}>
+          <View style={!isLargeText && layoutStyles.fill}>
             <AppText variant="cardTitle">Keep a copy</AppText>
             <AppText variant="caption" color="secondaryLabel">
-              Your latest changes are only on this phone.
+              Your latest changes aren’t backed up yet.
             </AppText>
           </View>
           <Button
@@ -63,12 +66,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     paddingRight: 0,
   },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.sm,
-  },
-  text: { flexGrow: 1, flexBasis: 150 },
+  content: { flex: 1, gap: SPACING.sm },
+  inlineContent: { flexDirection: 'row', alignItems: 'center' },
 });
