@@ -1,0 +1,97 @@
+import { act, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
+import { pressButton } from '@/tests/support/actions';
+import { launchApp, renderApp } from '@/tests/support/renderApp';
+import { createTestTrip } from '@/tests/support/trips';
+
+const trips = range(5).map(() => createTestTrip());
+
+function queryReminder() {
+  return screen.queryByText('Keep a copy');
+}
+
+describe('Back up to a file', () => {
+  let services;
+
+  beforeEach(async () => {
+    ({ services } = await renderApp({ trips, initialUrl: '/settings' }));
+    await pressButton('Back up to a file, No backup yet');
+  });
+
+  it('shares one JSON file named by its date', () => {
+    expect(services.files.exportedFiles).toMatchObject([
+      { name: 'daybound-backup-2027-03-20.json', mimeType: 'application/json' },
+    ]);
+  });
+
+  it('shows the date of the last backup after a restart', async () => {
+    await launchApp(services, { now: '2027-05-01T12:00Z', initialUrl: '/settings' });
+
+    expect(screen.getByText('Last backup on 20 Mar 2027')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [9, 1],
+    [11, 0],
+  ])('on foreground %i minutes later, leaves %i exported files', async (minutes, fileCount) => {
+    jest.setSystemTime(Date.now() + minutes * 60_000);
+
+    await act(async () => services.lifecycle.enterForeground());
+
+    expect(services.files.exportedFiles).toHaveLength(fileCount);
+  });
+
+  it('deletes an expired export at launch', async () => {
+    await launchApp(services, { now: '2027-03-21T12:00Z' });
+
+    expect(services.files.exportedFiles).toEqual([]);
+  });
+
+  it('reports a failure', async () => {
+    jest.spyOn(services.files, 'shareTextFile').mockRejectedValue(new Error('disk full'));
+
+    await pressButton(/^Back up to a file/);
+
+    expect(screen.getByText(/^The backup didn’t finish/)).toBeOnTheScreen();
+  });
+});
+
+describe('the backup reminder', () => {
+  it('is absent with four changed trips', async () => {
+    await renderApp({ trips: trips.slice(1) });
+
+    expect(queryReminder()).toBeNull();
+  });
+
+  it('shares a backup with five changed trips', async () => {
+    const { services } = await renderApp({ trips });
+
+    await pressButton('Back up');
+
+    expect(services.files.exportedFiles).toHaveLength(1);
+  });
+
+  describe.each(['Back up', 'Dismiss backup reminder'])('after "%s"', (buttonName) => {
+    let app;
+
+    beforeEach(async () => {
+      app = await renderApp({ trips });
+      await pressButton(buttonName);
+    });
+
+    it('is absent after a restart', async () => {
+      await launchApp(app.services);
+
+      expect(queryReminder()).toBeNull();
+    });
+
+    it('returns once five trips have changed again', async () => {
+      await act(() =>
+        Promise.all(trips.map((trip) => app.stores.tripStore.saveTrip(trip.id, trip))),
+      );
+
+      expect(queryReminder()).toBeOnTheScreen();
+    });
+  });
+});
