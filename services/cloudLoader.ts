@@ -3,7 +3,9 @@ import { once } from 'es-toolkit';
 
 import type { CloudLoader } from '@/lib/sync/cloudService';
 
-import type { FirebaseConfig } from './firebase/firebaseCloud';
+import type * as FirebaseAdapter from './firebase/firebaseCloud';
+
+type FirebaseConfig = FirebaseAdapter.FirebaseConfig;
 
 export const selectAsyncStoragePersistence: FirebaseConfig['selectPersistence'] = (authModule) =>
   authModule.getReactNativePersistence(AsyncStorage);
@@ -15,7 +17,9 @@ export const selectAsyncStoragePersistence: FirebaseConfig['selectPersistence'] 
 export function createCloudLoader(config: FirebaseConfig): CloudLoader | null {
   if (!config.options.apiKey || !config.options.projectId) return null;
   return once(async () => {
-    const { createFirebaseCloud } = await import('./firebase/firebaseCloud');
-    return createFirebaseCloud(config);
+    // Metro's dev server cannot serve an `import()` chunk from outside the entry's directory.
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    const adapter: typeof FirebaseAdapter = require('./firebase/firebaseCloud');
+    return adapter.createFirebaseCloud(config);
   });
 }
