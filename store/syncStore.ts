@@ -6,6 +6,8 @@ import { startSyncEngine, type SyncEngine, type SyncState } from '@/lib/sync/syn
 import { createLocalReplica, type ReplicaStores } from './localReplica';
 import { createSerialQueue } from './serialQueue';
 
+export type SyncServices = Pick<AppServices, 'lifecycle' | 'loadCloud' | 'network' | 'storage'>;
+
 export interface SyncStore extends StoreApi<SyncState> {
   /** Syncs the stored session, if there is one, until the returned function is called. */
   startSync(): Unsubscribe;
@@ -23,7 +25,7 @@ const INITIAL_STATE: SyncState = {
 };
 
 export function createSyncStore(
-  { lifecycle, loadCloud, network }: AppServices,
+  { lifecycle, loadCloud, network }: SyncServices,
   stores: ReplicaStores,
   getDeviceTime: () => number,
 ): SyncStore {
@@ -62,6 +64,7 @@ export function createSyncStore(
       enqueueTask(async () => {
         try {
           await stopEngine();
+          store.setState({ status: 'syncing', errorCode: null, progress: null });
           await task();
         } finally {
           startEngine();

@@ -1,4 +1,3 @@
-import type { AppServices } from '@/lib/services';
 import { ONBOARDING_DOCUMENT } from '@/lib/settings/onboardingDocument';
 import type { EditContext } from '@/lib/storage/localRecord';
 import { SESSION_DOCUMENT } from '@/lib/sync/sessionDocument';
@@ -6,7 +5,7 @@ import { SESSION_DOCUMENT } from '@/lib/sync/sessionDocument';
 import { createAccountActions, type AccountActions, type AccountStores } from './accountActions';
 import { createDocumentStore } from './documentStore';
 import { createSettingsStore } from './settingsStore';
-import { createSyncStore } from './syncStore';
+import { createSyncStore, type SyncServices } from './syncStore';
 import { createTripStore } from './tripStore';
 
 export interface SyncedStores extends AccountStores {
@@ -16,7 +15,7 @@ export interface SyncedStores extends AccountStores {
 
 /** Creates the stores that signing in and syncing change. */
 export function createSyncedStores(
-  services: AppServices,
+  services: SyncServices,
   getDeviceTime: () => number,
 ): SyncedStores {
   const { loadCloud, storage } = services;
