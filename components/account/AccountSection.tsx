@@ -17,8 +17,8 @@ function SignedInRow({ email }: { email: string }): ReactNode {
   return (
     <ListRow
       icon={STATUS_ICONS[status]}
-      title={email}
-      description={status === 'idle' ? lastSyncText : `${STATUS_LABELS[status]} · ${lastSyncText}`}
+      title={STATUS_LABELS[status]}
+      description={`${email}\n${lastSyncText}`}
       onPress={openAccount}
     />
   );

@@ -71,7 +71,7 @@ function CredentialsForm({
 
   return (
     <>
-      <AccountHero color={colors.primary} icon={icon} overline="Sync" title={title}>
+      <AccountHero color={colors.primary} icon={icon} title={title}>
         <AppText color="onPrimary">{description}</AppText>
       </AccountHero>
       <CredentialFields form={form} mode={mode} onSubmit={submitForm} />
@@ -101,7 +101,7 @@ function CredentialsForm({
         onPress={() => changeMode(alternative.mode)}
       />
       <AppText variant="caption" color="tertiaryLabel" style={styles.footnote}>
-        An account is optional. Without one, your trips stay on this phone.
+        Without an account, trips stay on this phone.
       </AppText>
       <AccountSwitchSheet
         actions={actions}

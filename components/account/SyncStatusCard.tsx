@@ -46,7 +46,6 @@ export function SyncStatusCard(): ReactNode {
     <AccountHero
       color={STATUS_COLORS[status]}
       icon={STATUS_ICONS[status]}
-      overline="Sync"
       title={STATUS_LABELS[status]}
     >
       <AppText variant="cardTitle" color="onPrimary">

@@ -1,7 +1,7 @@
 import { CloudError } from './cloudError';
 import type { CycleContext, LocalReplica } from './cycleContext';
 import { planRestamp, restampRecord } from './merge';
-import { listPendingRecords } from './ownership';
+import { hasOtherOwner } from './ownership';
 import { pullChangedTrips, pullSettings, pullUnreadableTrips } from './pull';
 import { pushSettings, pushTrips } from './push';
 import { advanceCursor, getClockOffsetMs } from './timing';
@@ -14,9 +14,12 @@ export interface CycleResult {
   needsFollowUp: boolean;
 }
 
+/** Includes the trips that have yet to be assigned to account `uid`. */
 export function countPendingChanges(replica: LocalReplica, uid: string): number {
-  const settingsCount = replica.getSettings().pending ? 1 : 0;
-  return listPendingRecords(replica.getTripRecords(), uid).length + settingsCount;
+  const pendingTrips = [...replica.getTripRecords().values()].filter(
+    (record) => record.pending && !hasOtherOwner(record, uid),
+  );
+  return pendingTrips.length + (replica.getSettings().pending ? 1 : 0);
 }
 
 /** Stores the clock offset, and returns the current server time. */

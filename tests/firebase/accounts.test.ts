@@ -8,7 +8,7 @@ import {
   signInDevice,
   syncDevices,
 } from '@/tests/support/sync/device';
-import { interceptRequests } from '@/tests/support/sync/fakeDevices';
+import { interceptRequests } from '@/tests/support/sync/interceptRequests';
 import { createTestTrip } from '@/tests/support/trips';
 
 import { launchEmulatorDevice, readServerDocuments } from './support/emulator';
@@ -106,8 +106,9 @@ describe('signing out', () => {
 
   it('ignores a pull that completes afterwards', async () => {
     const tablet = await launchEmulatorDevice();
-    interceptRequests(tablet.client.cloud, 'fetchChangedTrips', async (send) => {
-      const page = await send();
+    const fetchChangedTrips = interceptRequests(tablet.client.cloud, 'fetchChangedTrips');
+    fetchChangedTrips.mockImplementation(async (sendRequest) => {
+      const page = await sendRequest();
       await tablet.signOut('removeTrips');
       return page;
     });

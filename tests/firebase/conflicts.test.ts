@@ -5,7 +5,7 @@ import {
   syncDevices,
   YEAR_MS,
 } from '@/tests/support/sync/device';
-import { interceptRequests } from '@/tests/support/sync/fakeDevices';
+import { interceptRequests } from '@/tests/support/sync/interceptRequests';
 import { createTestTrip } from '@/tests/support/trips';
 
 import { launchEmulatorDevice, launchSyncedPair } from './support/emulator';
@@ -31,13 +31,12 @@ describe('conflicting edits', () => {
     await disconnectDevice(phone);
     await phone.saveTrip(trip, { title: 'Older' });
     await phone.saveTrip(createTestTrip({ title: 'Unrelated' }));
-    const sendWrite = jest.fn((send) => send());
-    sendWrite.mockImplementationOnce(async (send) => {
+    const writeTrips = interceptRequests(phone.client.cloud, 'writeTrips');
+    writeTrips.mockImplementationOnce(async (sendRequest) => {
       await tablet.saveTrip(trip, { title: 'Newer' });
       await syncDevices(tablet);
-      return send();
+      return sendRequest();
     });
-    interceptRequests(phone.client.cloud, 'writeTrips', sendWrite);
 
     await reconnectDevice(phone);
     await syncDevices(tablet);

@@ -6,7 +6,7 @@ import {
   waitForState,
   waitForStatus,
 } from '@/tests/support/sync/device';
-import { interceptRequests } from '@/tests/support/sync/fakeDevices';
+import { interceptRequests } from '@/tests/support/sync/interceptRequests';
 import { createTestTrip } from '@/tests/support/trips';
 
 import { launchEmulatorDevice, launchSyncedPair, readServerDocuments } from './support/emulator';
@@ -79,12 +79,11 @@ it('keeps the cursor when a pull cannot reach Firestore', async () => {
 
 it('times out a write whose connection is cut, then retries it', async () => {
   const phone = await launchEmulatorDevice();
-  const sendWrite = jest.fn((send) => send());
-  interceptRequests(phone.client.cloud, 'writeTrips', sendWrite);
+  const writeTrips = interceptRequests(phone.client.cloud, 'writeTrips');
   await registerDevice(phone);
-  sendWrite.mockImplementationOnce((send) => {
+  writeTrips.mockImplementationOnce((sendRequest) => {
     phone.client.setIsConnected(false);
-    return send();
+    return sendRequest();
   });
 
   await phone.saveTrip(trip);

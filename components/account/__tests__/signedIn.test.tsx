@@ -1,0 +1,141 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { generateTrips } from '@/dev/generateTrips';
+import { getEditTripPath } from '@/lib/routes';
+import { CloudError } from '@/lib/sync/cloudError';
+import { pressButton, typeText } from '@/tests/support/actions';
+import { advanceTime, launchApp } from '@/tests/support/renderApp';
+import { CREDENTIALS, renderSignedIn, renderSignedOut } from '@/tests/support/sync/renderAccount';
+import { createTestTrip, NOW, TODAY } from '@/tests/support/trips';
+
+const trip = createTestTrip({ title: 'Kyoto' });
+
+async function saveTrip({ stores }) {
+  await act(() => stores.tripStore.saveTrip(trip.id, trip));
+  await advanceTime();
+}
+
+async function renderWithOfflineEdit() {
+  const app = await renderSignedIn();
+  app.services.network.setIsOnline(false);
+  await saveTrip(app);
+}
+
+async function writeRemoteTrip({ server, account }, changes) {
+  const fields = { ...trip, updatedAt: Date.now(), ...changes };
+  server.getDatabase(account.uid).writeDocuments('trips', [{ id: trip.id, fields }]);
+  await advanceTime();
+}
+
+describe('the sync status', () => {
+  it('shows the count of waiting changes while offline', async () => {
+    await renderWithOfflineEdit();
+
+    expect(screen.getByRole('heading', { name: 'Offline' })).toBeVisible();
+    expect(screen.getByText('1 change waiting to sync')).toBeVisible();
+  });
+
+  it('shows the reason for an error', async () => {
+    const app = await renderSignedIn();
+    app.writeTrips.mockRejectedValue(new CloudError('permissionDenied'));
+
+    await saveTrip(app);
+
+    expect(screen.getByText(/The server refused some of your changes/)).toBeVisible();
+  });
+
+  it('reports a server document that cannot be opened', async () => {
+    await writeRemoteTrip(await renderSignedIn(), { countryCode: 'ZZ' });
+
+    expect(screen.getByText(/^1 item in your account couldn’t be opened/)).toBeVisible();
+  });
+
+  it('shows the progress of a large first sync', async () => {
+    const { stores, writeTrips } = await renderSignedOut({
+      trips: generateTrips(250, { today: TODAY }),
+    });
+    writeTrips.mockResolvedValueOnce().mockReturnValueOnce(new Promise(jest.fn()));
+
+    await act(() => stores.accountActions.signIn(CREDENTIALS));
+    await advanceTime();
+
+    expect(screen.getByText('200 of 250 trips uploaded')).toBeVisible();
+  });
+
+  it('renews the last sync time on Sync now', async () => {
+    await renderSignedIn();
+    await advanceTime(5 * 60_000);
+    expect(screen.getByText('Last synced 5 minutes ago')).toBeVisible();
+
+    await pressButton('Sync now');
+
+    expect(screen.getByText('Last synced just now')).toBeVisible();
+  });
+
+  it('is shown in Settings after an offline restart', async () => {
+    const { services } = await renderSignedIn();
+    await act(async () => services.network.setIsOnline(false));
+
+    await launchApp(services, { initialUrl: '/settings', now: Date.parse(NOW) + 7_200_000 });
+
+    expect(screen.getByText('ada@daybound.test Last synced 2 hours ago')).toBeVisible();
+  });
+
+  it('offers to sign in again when the session has expired', async () => {
+    const app = await renderSignedIn();
+    app.server.deleteUser(app.account);
+    await saveTrip(app);
+
+    await pressButton('Sign in again');
+
+    expect(screen.getByLabelText('Email')).toBeVisible();
+    expect(app.stores.tripStore.getState().trips).toHaveLength(1);
+  });
+});
+
+describe('signing out', () => {
+  it.each([
+    ['Sign out and keep trips', 1],
+    ['Sign out and remove trips', 0],
+  ])('with "%s" leaves %i on the phone', async (answer, expectedCount) => {
+    const { stores } = await renderSignedIn({ trips: [trip] });
+    await pressButton('Sign out');
+
+    await pressButton(answer);
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
+    expect(stores.tripStore.getState().trips).toHaveLength(expectedCount);
+  });
+
+  it('warns with the count of unsynced changes', async () => {
+    await renderWithOfflineEdit();
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/^1 change waiting to sync will be lost/)).toBeVisible();
+  });
+});
+
+it.each([
+  ['', 'Enter your password'],
+  ['wrong', /don’t match/],
+  [CREDENTIALS.password, 'Create an account'],
+])('deleting the account with the password "%s" shows %s', async (password, expected) => {
+  await renderSignedIn();
+  await pressButton('Delete account');
+
+  await typeText('Password', password);
+  await pressButton('Delete my account');
+
+  expect(screen.getByText(expected)).toBeVisible();
+});
+
+it('keeps the text of an open editor when a remote change arrives', async () => {
+  const app = await renderSignedIn({ trips: [trip], initialUrl: getEditTripPath(trip.id) });
+  await typeText('Title', 'Half-typed');
+
+  await writeRemoteTrip(app, { title: 'Remote' });
+
+  expect(app.stores.tripStore.getState().trips).toMatchObject([{ title: 'Remote' }]);
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Half-typed');
+});

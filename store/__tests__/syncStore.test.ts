@@ -1,0 +1,178 @@
+import { generateTrips } from '@/dev/generateTrips';
+import { createPendingMarker } from '@/lib/storage/localRecord';
+import { getTripKey } from '@/lib/storage/tripStorage';
+import { CloudError } from '@/lib/sync/cloudError';
+import {
+  launchDevice,
+  registerDevice,
+  signInDevice,
+  syncDevices,
+} from '@/tests/support/sync/device';
+import { createFakeClient } from '@/tests/support/sync/fakeCloud';
+import { createFakeServer } from '@/tests/support/sync/fakeServer';
+import { interceptRequests } from '@/tests/support/sync/interceptRequests';
+import { createTestTrip, NOW, TODAY } from '@/tests/support/trips';
+
+const trip = createTestTrip({ title: 'Kyoto' });
+let server, phone, credentials, writeTrips, fetchChangedTrips;
+
+async function launchTablet() {
+  const tablet = await launchDevice(createFakeClient(server));
+  await signInDevice(tablet, credentials);
+  return tablet;
+}
+
+/** Queues `trips` on the phone with their own `ownerId` and `updatedAt`. */
+async function queueTrips(trips) {
+  const writes = trips.map((value) => ({ value, pending: createPendingMarker() }));
+  await phone.stores.tripStore.applyChanges(() => ({ writes, purgedIds: [] }));
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+function recordProgress(device, direction) {
+  const completedCounts = new Set();
+  device.stores.syncStore.subscribe(
+    ({ progress }) =>
+      progress?.direction === direction && completedCounts.add(progress.completedCount),
+  );
+  return completedCounts;
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(NOW) });
+  server = createFakeServer();
+  phone = await launchDevice(createFakeClient(server));
+  writeTrips = interceptRequests(phone.client.cloud, 'writeTrips');
+  fetchChangedTrips = interceptRequests(phone.client.cloud, 'fetchChangedTrips');
+  credentials = await registerDevice(phone);
+});
+
+it('syncs when the app enters the foreground', async () => {
+  jest.advanceTimersByTime(1000);
+
+  phone.services.lifecycle.enterForeground();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(phone.getSession().lastSyncedAt).toBe(Date.now());
+});
+
+it('saves an edit made during its own upload, and uploads it next', async () => {
+  writeTrips.mockImplementationOnce(async (sendRequest) => {
+    await phone.saveTrip(trip, { title: 'Second edit' });
+    return sendRequest();
+  });
+
+  await queueTrips([trip]);
+
+  expect((await launchTablet()).listTitles()).toEqual(['Second edit']);
+});
+
+it('stops rereading a trip after the follow-up cycle', async () => {
+  await queueTrips([trip]);
+  await jest.advanceTimersByTimeAsync(61_000);
+
+  await syncDevices(phone);
+
+  expect((await fetchChangedTrips.mock.results.at(-1).value).documents).toEqual([]);
+});
+
+it('drops a stale edit whose tombstone lies behind the cursor', async () => {
+  await queueTrips([trip]);
+  await phone.deleteTrip(trip);
+  await jest.runAllTimersAsync();
+
+  await queueTrips([trip]);
+
+  expect([phone.listTrips(), phone.getSyncState().status]).toEqual([[], 'idle']);
+});
+
+it('never uploads a record of another account', async () => {
+  await queueTrips([{ ...trip, ownerId: 'another-user' }]);
+
+  expect(writeTrips).not.toHaveBeenCalled();
+});
+
+it('pulls a trip again after storing it failed', async () => {
+  await queueTrips([trip]);
+  await jest.runAllTimersAsync();
+  const tablet = await launchDevice(createFakeClient(server));
+  interceptRequests(tablet.client.cloud, 'fetchChangedTrips').mockImplementationOnce(
+    (sendRequest) => {
+      jest.spyOn(tablet.services.storage, 'multiSet').mockRejectedValueOnce(new Error('disk full'));
+      return sendRequest();
+    },
+  );
+
+  await tablet.stores.accountActions.signIn(credentials);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(tablet.getSyncState().status).toBe('error');
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(tablet.listTitles()).toEqual(['Kyoto']);
+});
+
+it('receives an edit to a newer-format record once the record is readable again', async () => {
+  await queueTrips([trip]);
+  const { values } = phone.services.storage;
+  const readableText = values.get(getTripKey(trip.id));
+  values.set(getTripKey(trip.id), '{"formatVersion":2}');
+  await phone.restartApp();
+  await (await launchTablet()).saveTrip(trip, { title: 'Osaka' });
+  await jest.runAllTimersAsync();
+
+  values.set(getTripKey(trip.id), readableText);
+  await phone.restartApp();
+  await syncDevices(phone);
+
+  expect([phone.listTitles(), phone.getSession().skippedIds]).toEqual([['Osaka'], []]);
+});
+
+describe('a server that rejects every write', () => {
+  beforeEach(() => {
+    writeTrips.mockRejectedValue(new CloudError('permissionDenied'));
+  });
+
+  it('sets the status to error and keeps the queue', async () => {
+    await queueTrips([trip]);
+
+    expect(phone.getSyncState()).toMatchObject({
+      status: 'error',
+      errorCode: 'recordRejected',
+      pendingCount: 1,
+    });
+  });
+
+  it('receives the single-record retries of one batch only', async () => {
+    await queueTrips(generateTrips(1000, { today: TODAY }));
+
+    expect(writeTrips).toHaveBeenCalledTimes(1 + 200);
+  });
+});
+
+describe('a first sync of 1,000 trips', () => {
+  const trips = generateTrips(1000, { today: TODAY });
+
+  it('takes 5 write requests', async () => {
+    await queueTrips(trips);
+
+    expect(writeTrips).toHaveBeenCalledTimes(5);
+  });
+
+  it('reports upload progress', async () => {
+    const completedCounts = recordProgress(phone, 'upload');
+
+    await queueTrips(trips);
+
+    expect([...completedCounts]).toEqual([0, 200, 400, 600, 800]);
+  });
+
+  it('reports download progress', async () => {
+    await queueTrips(trips);
+    const tablet = await launchDevice(createFakeClient(server));
+    const completedCounts = recordProgress(tablet, 'download');
+
+    await signInDevice(tablet, credentials);
+
+    expect([...completedCounts]).toEqual([500, 1000]);
+  });
+});
