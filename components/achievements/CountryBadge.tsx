@@ -74,6 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
   unearnedInner: { opacity: 0.45 },
   tripCount: {
     position: 'absolute',
+    top: 0,
     right: '50%',
     marginRight: -BADGE_SIZE / 2 - SPACING.xs,
     paddingHorizontal: 6,

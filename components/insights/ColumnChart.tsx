@@ -51,7 +51,8 @@ export function ColumnChart({ points, width, formatLabel }: ColumnChartProps): R
 
   return (
     <View>
-      <View style={styles.plot}>
+      {/* A margin centres the bars, because gifted-charts applies `initialSpacing` twice. */}
+      <View style={[styles.plot, { marginLeft: spacing / 2 }]}>
         <BarChart
           {...PLOT_PROPS}
           data={points.map(createBar)}
@@ -59,7 +60,7 @@ export function ColumnChart({ points, width, formatLabel }: ColumnChartProps): R
           maxValue={maxValue}
           barWidth={barWidth}
           spacing={spacing}
-          initialSpacing={spacing / 2}
+          initialSpacing={0}
           minHeight={MIN_BAR_HEIGHT}
           barBorderRadius={5}
           topLabelContainerStyle={[styles.valueLabel, { width: columnWidth, left: -spacing / 2 }]}

@@ -11,7 +11,7 @@ const sampleTrips = createSampleTrips(TODAY);
 /** Extends the viewport so that one image holds every chart. */
 async function saveTallScreenshot(page, name) {
   const viewport = page.viewportSize();
-  await page.setViewportSize({ ...viewport, height: 1820 });
+  await page.setViewportSize({ ...viewport, height: 1900 });
   await saveScreenshot(page, name);
   await page.setViewportSize(viewport);
 }
