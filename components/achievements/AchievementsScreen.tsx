@@ -5,16 +5,17 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useContentWidth } from '@/components/insights/useContentWidth';
+import { useStatistics } from '@/components/insights/useStatistics';
 import { layoutStyles } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { computeAchievements } from '@/lib/achievements/computeAchievements';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { ContinentSection } from './ContinentSection';
 import { CountryBadge } from './CountryBadge';
 import { MilestoneSection } from './MilestoneSection';
-import { useAchievements } from './useAchievements';
 
 /** Fits the longest word of any country name at the default text size. */
 const MIN_COLUMN_WIDTH = 85;
@@ -22,7 +23,7 @@ const MIN_COLUMN_COUNT = 2;
 
 export function AchievementsScreen(): ReactNode {
   const { earnedBadges, unearnedBadges, visitedContinents, reachedMilestones, pendingMilestones } =
-    useAchievements();
+    computeAchievements(useStatistics(null));
   const { bottom } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const { contentWidth, measureContainer } = useContentWidth();

@@ -1,13 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useAchievements } from '@/components/achievements/useAchievements';
 import { LinkCard } from '@/components/ui/LinkCard';
-import { MILESTONE_COUNT } from '@/lib/achievements/computeAchievements';
+import { computeAchievements, MILESTONE_COUNT } from '@/lib/achievements/computeAchievements';
+import type { Statistics } from '@/lib/statistics/computeStatistics';
 import { formatCount } from '@/lib/text/formatCount';
 
-export function AchievementsLink(): ReactNode {
-  const { earnedBadges, reachedMilestones } = useAchievements();
+interface AchievementsLinkProps {
+  allYearsStatistics: Statistics;
+}
+
+export function AchievementsLink({ allYearsStatistics }: AchievementsLinkProps): ReactNode {
+  const { earnedBadges, reachedMilestones } = computeAchievements(allYearsStatistics);
   const badgeText = formatCount(earnedBadges.length, 'badge');
   return (
     <LinkCard

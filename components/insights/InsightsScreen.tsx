@@ -6,6 +6,7 @@ import { layoutStyles } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { listYears } from '@/lib/dates/calendarDate';
+import { computeStatistics } from '@/lib/statistics/computeStatistics';
 import { SPACING } from '@/lib/theme/metrics';
 import { useToday, useTrips } from '@/store/hooks';
 
@@ -26,7 +27,11 @@ export function InsightsScreen(): ReactNode {
   const [year, setYear] = useState<number | null>(null);
   if (year !== null && !years.includes(year)) setYear(null);
 
-  const statistics = useStatistics(year);
+  const allYearsStatistics = useStatistics(null);
+  const statistics = useMemo(
+    () => (year === null ? allYearsStatistics : computeStatistics(trips, { today, year })),
+    [allYearsStatistics, trips, today, year],
+  );
   const { contentWidth, measureContainer } = useContentWidth();
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
@@ -47,7 +52,7 @@ export function InsightsScreen(): ReactNode {
             <>
               <StatisticTiles statistics={statistics} width={contentWidth} />
               {statistics.isTodayCounted && <OngoingTripCaption />}
-              <AchievementsLink />
+              <AchievementsLink allYearsStatistics={allYearsStatistics} />
               <InsightCharts
                 statistics={statistics}
                 today={today}
