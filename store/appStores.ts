@@ -16,10 +16,10 @@ export interface AppStores extends SyncedStores {
 export function createAppStores(services: AppServices, getDeviceTime = Date.now): AppStores {
   const { files, lifecycle, storage } = services;
   const syncedStores = createSyncedStores(services, getDeviceTime);
-  const { settingsStore, tripStore } = syncedStores;
+  const { settingsStore, syncStore, tripStore } = syncedStores;
   return {
     ...syncedStores,
-    backupStore: createBackupStore(storage, files, tripStore, settingsStore),
+    backupStore: createBackupStore(storage, files, tripStore, settingsStore, syncStore),
     clockStore: createClockStore(lifecycle),
     tripListStore: createTripListStore(),
   };
