@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
@@ -60,7 +60,9 @@ export function MapControls({
         </>
       ) : (
         <Card style={styles.emptyCard}>
-          <EmptyMapMessage />
+          <ScrollView alwaysBounceVertical={false}>
+            <EmptyMapMessage />
+          </ScrollView>
         </Card>
       )}
     </View>
@@ -84,6 +86,7 @@ const styles = StyleSheet.create({
   fitRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   tripCount: { flexShrink: 1, paddingHorizontal: SPACING.md, paddingVertical: 6 },
   emptyCard: {
+    flexShrink: 1,
     alignSelf: 'center',
     maxWidth: '100%',
     marginTop: 'auto',

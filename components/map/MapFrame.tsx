@@ -32,7 +32,10 @@ export function AppMap({ areGesturesDisabled, children, ...canvasProps }: AppMap
   const { isMapShown, onTilesLoad } = use(MapFrameContext);
   return (
     <>
-      <View style={[StyleSheet.absoluteFill, (areGesturesDisabled || !isMapShown) && styles.inert]}>
+      <View
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, (areGesturesDisabled || !isMapShown) && styles.inert]}
+      >
         {MapCanvas && (
           <MapCanvas colorScheme={colorScheme} onTilesLoad={onTilesLoad} {...canvasProps} />
         )}
@@ -86,6 +89,8 @@ export function MapFrame({ height, renderFallback, children }: MapFrameProps): R
       <View
         testID="map-frame"
         aria-hidden={!isMapShown}
+        // View flattening would reparent the native map whenever `isMapShown` changes.
+        collapsable={false}
         onLayout={measureViewport}
         style={[styles.map, { height: height ?? '100%' }]}
       >

@@ -44,7 +44,12 @@ export function TripsMap({ trips, viewport }: TripsMapProps): ReactNode {
   }
 
   function openCluster(clusterId: number): void {
-    const expansionCamera = getClusterExpansionCamera(clusterIndex, clusterId, viewport);
+    const expansionCamera = getClusterExpansionCamera(
+      clusterIndex,
+      clusterId,
+      viewport,
+      camera.zoom,
+    );
     if (expansionCamera) {
       setCamera(expansionCamera);
       return;

@@ -63,8 +63,9 @@ function fitLargestGroup(
   const width = Math.max(viewport.width - 2 * padding.x, viewport.width / 2);
   const height = Math.max(viewport.height - 2 * padding.y, viewport.height / 2);
   const minWorldSize = getWorldSize(getZoomRange(viewport).minZoom);
-  const horizontal = findDensestInterval(points, 'x', width / minWorldSize);
-  const vertical = findDensestInterval(horizontal.points, 'y', height / minWorldSize);
+  const candidatePoints = findDensestInterval(points, 'x', width / minWorldSize).points;
+  const vertical = findDensestInterval(candidatePoints, 'y', height / minWorldSize);
+  const horizontal = findDensestInterval(vertical.points, 'x', width / minWorldSize);
 
   const center = unprojectPoint({
     x: horizontal.start + horizontal.length / 2,
@@ -72,7 +73,7 @@ function fitLargestGroup(
   });
   const worldSize = Math.min(width / horizontal.length, height / vertical.length);
   const zoom = Math.min(getZoomForWorldSize(worldSize), maxZoom);
-  return { camera: clampCamera({ center, zoom }, viewport), fittedPoints: vertical.points };
+  return { camera: clampCamera({ center, zoom }, viewport), fittedPoints: horizontal.points };
 }
 
 /** Returns the camera that shows all `coordinates`, or as many as fit at the minimum zoom. */

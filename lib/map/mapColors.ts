@@ -22,9 +22,9 @@ export const MAP_COLORS: Record<ColorScheme, typeof LIGHT_MAP_COLORS> = {
   light: LIGHT_MAP_COLORS,
   dark: {
     water: '#0F181B',
-    land: '#242925',
-    border: '#454D47',
-    road: '#363D38',
+    land: '#2A302B',
+    border: '#4F5852',
+    road: '#3D453F',
     shading: '#D9784866',
   },
 };

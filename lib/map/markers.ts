@@ -15,9 +15,9 @@ import { convertPosition } from './mercator';
 import { OVERVIEW_PADDING } from './tripCameras';
 import { getTripCoordinate } from './tripCoordinate';
 
-export const MAX_MARKER_COUNT = 200;
+const MAX_MARKER_COUNT = 200;
 
-/** Trips that still share a cluster at this zoom, within about 100 metres, count as one point. */
+/** Trips that still share a cluster at this zoom, at most 100 metres apart, count as one point. */
 const MAX_CLUSTER_ZOOM = 16;
 const CLUSTER_RADIUS = 40;
 /** The margin around the viewport in which markers are mounted ahead of a pan, in points. */
@@ -122,6 +122,7 @@ export function getClusterExpansionCamera(
   index: ClusterIndex,
   clusterId: number,
   viewport: Viewport,
+  currentZoom: number,
 ): MapCamera | null {
   const expansionZoom = index.clusters.getClusterExpansionZoom(clusterId);
   if (expansionZoom > MAX_CLUSTER_ZOOM) return null;
@@ -130,5 +131,6 @@ export function getClusterExpansionCamera(
     padding: OVERVIEW_PADDING,
     maxZoom: expansionZoom + 1,
   });
-  return { center, zoom: Math.max(zoom, expansionZoom) };
+  // MAX_MARKER_COUNT can keep a cluster together beyond its expansion zoom.
+  return { center, zoom: Math.max(zoom, expansionZoom, currentZoom + 1) };
 }

@@ -10,7 +10,7 @@ import type { MapPolygon } from './mapCanvas';
 import { convertPosition } from './mercator';
 
 /** Each polygon is a native view, and the 250 countries have about 1,800 between them. */
-export const MAX_POLYGON_COUNT = 500;
+const MAX_POLYGON_COUNT = 500;
 
 interface MeasuredPolygon extends MapPolygon {
   area: number;

@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit';
 
 import { getMainPolygons } from '@/lib/countries/mainPolygons';
 
-import { clampCamera, type MapCamera, type Viewport } from './camera';
+import { clampCamera, isCoordinateVisible, type MapCamera, type Viewport } from './camera';
 import { fitCamera, fitCameraSequence } from './fitCamera';
 import { convertPosition, wrapLongitude, type Coordinate } from './mercator';
 import {
@@ -19,16 +19,23 @@ const COUNTRY_FIT = { padding: { x: 16, y: 16 }, maxZoom: 14 };
 /** In a large country, the map shows the pin's region instead of the whole country. */
 const MIN_PIN_ZOOM = 5.5;
 
-const getMainlandCoordinates = memoize((countryCode: string): Coordinate[] => [
-  getCountryCentroid(countryCode),
-  ...getMainPolygons(countryCode).flatMap(({ coordinates }) =>
+const getMainlandCoordinates = memoize((countryCode: string): Coordinate[] =>
+  getMainPolygons(countryCode).flatMap(({ coordinates }) =>
     coordinates.flat().map(convertPosition),
   ),
-]);
+);
 
 /** Returns the camera that fits the country without its remote islands. */
 export function getCountryCamera(countryCode: string, viewport: Viewport): MapCamera {
-  return fitCamera(getMainlandCoordinates(countryCode), { viewport, ...COUNTRY_FIT });
+  const centroid = getCountryCentroid(countryCode);
+  const camera = fitCamera([centroid, ...getMainlandCoordinates(countryCode)], {
+    viewport,
+    ...COUNTRY_FIT,
+  });
+  // Antarctica is too wide to fit, and its densest part excludes the centroid.
+  return isCoordinateVisible(centroid, camera, viewport)
+    ? camera
+    : clampCamera({ ...camera, center: centroid }, viewport);
 }
 
 /** Returns a camera on the trip's pin or centroid, at a zoom that suits the country's size. */

@@ -15,14 +15,13 @@ import { useControlledCamera } from './useControlledCamera';
 
 const NO_MARKERS: readonly MapMarker[] = [];
 
-/** Keeps the map north-up and flat, and removes the controls that open Google's own app. */
+/** Keeps the map north-up and flat, as `MapCamera` assumes, and removes Google's own controls. */
 const FIXED_PROPS = {
-  moveOnMarkerPress: false,
   pitchEnabled: false,
   rotateEnabled: false,
   showsIndoors: false,
   showsMyLocationButton: false,
-  toolbarEnabled: false,
+  ...Platform.select({ android: { moveOnMarkerPress: false, toolbarEnabled: false } }),
 } satisfies MapViewProps;
 
 function NativeMap({
