@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+
+import { chooseCountry, pressButton } from '@/tests/support/actions';
+import { getMapProps, layOutMaps, listMountedMaps } from '@/tests/support/map';
+import { renderApp } from '@/tests/support/renderApp';
+import { createTestTrip } from '@/tests/support/trips';
+
+const trip = createTestTrip({ countryCode: 'JP', lat: 35.01, lng: 135.77 });
+
+function receivesTouches(element) {
+  if (!element) return true;
+  return (
+    StyleSheet.flatten(element.props.style)?.pointerEvents !== 'none' &&
+    receivesTouches(element.parent)
+  );
+}
+
+describe('Trip detail map', () => {
+  beforeEach(async () => {
+    await renderApp({ trips: [trip], initialUrl: `/trip/${trip.id}` });
+    layOutMaps();
+  });
+
+  it('centres on the pin', () => {
+    expect(getMapProps().camera.center).toEqual({ latitude: 35.01, longitude: 135.77 });
+  });
+
+  it('leaves touches to the scrolling page', () => {
+    expect(receivesTouches(screen.getByTestId('map-canvas'))).toBe(false);
+  });
+
+  it('zooms with its buttons', async () => {
+    const { zoom } = getMapProps().camera;
+
+    await pressButton('Zoom in');
+
+    expect(getMapProps().camera.zoom).toBe(zoom + 1);
+  });
+
+  it('expands into a map that takes gestures', async () => {
+    await pressButton('Expand map');
+    layOutMaps();
+
+    expect(listMountedMaps().map(receivesTouches)).toEqual([false, true]);
+  });
+
+  it('moves to the new country after an edit', async () => {
+    await pressButton(/^Edit/);
+    await chooseCountry('Fiji');
+    await pressButton('Save');
+
+    expect(getMapProps().camera.center.longitude).toBeCloseTo(178, 0);
+  });
+});

@@ -1,0 +1,161 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { STATUS_COLORS } from '@/lib/map/mapColors';
+import { pressButton, pressControl } from '@/tests/support/actions';
+import { emitMapEvent, getMapProps, layOutMaps } from '@/tests/support/map';
+import { advanceTime, renderApp } from '@/tests/support/renderApp';
+import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
+
+const amalfiTrip = createTestTrip({
+  title: 'Amalfi',
+  countryCode: 'IT',
+  ...createRelativeDates(-2, 4),
+});
+const lisbonTrip = createTestTrip({
+  title: 'Lisbon',
+  countryCode: 'PT',
+  ...createRelativeDates(-30),
+});
+const portoTrip = createTestTrip({
+  title: 'Porto',
+  countryCode: 'PT',
+  ...createRelativeDates(-60),
+});
+const PACIFIC_CAMERA = { center: { latitude: 0, longitude: -150 }, zoom: 6 };
+
+async function openMapTab(trips, options) {
+  const app = await renderApp({ trips, ...options });
+  await pressControl('tab', 'Map');
+  layOutMaps();
+  return app;
+}
+
+function pressFirstMarker() {
+  return emitMapEvent('onMarkerPress', getMapProps().markers[0].id);
+}
+
+describe('Map tab', () => {
+  it('mounts no map frame until it is opened', async () => {
+    await renderApp({ trips: [amalfiTrip] });
+
+    expect(screen.queryByTestId('map-frame', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('offers to add a trip when there is none', async () => {
+    const { getPathname } = await openMapTab([]);
+
+    await pressButton('Add a trip');
+
+    expect(getPathname()).toBe('/new-trip');
+  });
+
+  it('recolours the marker and shades the country when a trip completes at midnight', async () => {
+    await openMapTab([amalfiTrip], { now: `${amalfiTrip.endDate}T23:59:50Z` });
+
+    await advanceTime(11_000);
+
+    expect(getMapProps().markers).toMatchObject([{ color: STATUS_COLORS.completed }]);
+    expect(getMapProps().polygons[0].id).toMatch(/^IT/);
+  });
+
+  it('does not rebuild the polygons on a pan', async () => {
+    await openMapTab([lisbonTrip]);
+    const { polygons } = getMapProps();
+
+    await emitMapEvent('onCameraChange', PACIFIC_CAMERA);
+
+    expect(getMapProps().polygons).toBe(polygons);
+  });
+
+  it('says how many trips are in view when some are not', async () => {
+    await openMapTab([amalfiTrip, lisbonTrip]);
+
+    await emitMapEvent('onCameraChange', PACIFIC_CAMERA);
+
+    expect(screen.getByText('0 of 2 in view')).toBeOnTheScreen();
+  });
+
+  it('fits all trips after a pan', async () => {
+    await openMapTab([amalfiTrip, lisbonTrip]);
+    await emitMapEvent('onCameraChange', PACIFIC_CAMERA);
+
+    await pressButton('Fit all trips');
+
+    expect(getMapProps().markers).toHaveLength(2);
+  });
+
+  it('switches the open map to the dark scheme', async () => {
+    const { stores } = await openMapTab([amalfiTrip]);
+
+    await act(() => stores.settingsStore.updateSettings({ theme: 'dark' }));
+
+    expect(getMapProps().colorScheme).toBe('dark');
+  });
+
+  it('reaches a trip through the list, with no gesture', async () => {
+    const { getPathname } = await openMapTab([amalfiTrip, lisbonTrip]);
+
+    await pressButton('List all trips');
+    await pressButton(/^Lisbon, /);
+
+    expect(getPathname()).toBe(`/trip/${lisbonTrip.id}`);
+  });
+});
+
+describe('callout', () => {
+  const CALLOUT_TEXT = /^Day 3 of 7 · 18\s–\s24\sMar$/;
+
+  it('shows the status and dates of the pressed marker', async () => {
+    await openMapTab([amalfiTrip]);
+
+    await pressFirstMarker();
+
+    expect(screen.getByText(CALLOUT_TEXT)).toBeOnTheScreen();
+  });
+
+  it('opens Trip detail', async () => {
+    const { getPathname } = await openMapTab([amalfiTrip]);
+    await pressFirstMarker();
+
+    await pressButton(/^Amalfi, /);
+
+    expect(getPathname()).toBe(`/trip/${amalfiTrip.id}`);
+  });
+
+  it.each(['onPress', 'onCameraMoveStart'])('is hidden by %s', async (handlerName) => {
+    await openMapTab([amalfiTrip]);
+    await pressFirstMarker();
+
+    await emitMapEvent(handlerName);
+
+    expect(screen.queryByText(CALLOUT_TEXT)).toBeNull();
+  });
+
+  it('closes when its trip is deleted', async () => {
+    const { stores } = await openMapTab([amalfiTrip, lisbonTrip]);
+    await emitMapEvent('onMarkerPress', amalfiTrip.id);
+
+    await act(() => stores.tripStore.deleteTrip(amalfiTrip.id));
+
+    expect(screen.queryByText(CALLOUT_TEXT)).toBeNull();
+  });
+});
+
+describe('cluster', () => {
+  it('splits into its nearby trips when pressed', async () => {
+    await openMapTab([lisbonTrip, { ...portoTrip, lat: 39.6, lng: -8.1 }]);
+
+    await pressFirstMarker();
+
+    expect(getMapProps().markers).toMatchObject([{ tripCount: 1 }, { tripCount: 1 }]);
+  });
+
+  it('opens a list of the trips on one point', async () => {
+    const { getPathname } = await openMapTab([lisbonTrip, portoTrip]);
+
+    await pressFirstMarker();
+    await pressButton(/^Porto, /);
+
+    expect(getPathname()).toBe(`/trip/${portoTrip.id}`);
+  });
+});

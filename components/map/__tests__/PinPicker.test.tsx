@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+
+import { getCountryCamera } from '@/lib/map/tripCameras';
+import { pressButton, typeText } from '@/tests/support/actions';
+import { emitMapEvent, getMapProps, layOutMaps, MAP_VIEWPORT } from '@/tests/support/map';
+import { renderApp } from '@/tests/support/renderApp';
+import { createTestTrip } from '@/tests/support/trips';
+
+const KYOTO_PIN = { lat: 35.011636, lng: 135.768029 };
+const TOKYO = { latitude: 35.68, longitude: 139.69 };
+
+async function openPinPicker(tripFields, services) {
+  const trip = createTestTrip({ countryCode: 'JP', ...tripFields });
+  const { stores } = await renderApp({
+    trips: [trip],
+    initialUrl: `/edit-trip/${trip.id}`,
+    services,
+  });
+  await pressButton(/^(Drop a|Map) pin:/);
+  layOutMaps();
+  return stores;
+}
+
+async function saveTrip({ tripStore }) {
+  await pressButton('Save');
+  return tripStore.getState().trips[0];
+}
+
+describe('pin picker', () => {
+  it('is disabled until the trip has a country', async () => {
+    await renderApp({ initialUrl: '/new-trip' });
+
+    expect(
+      screen.getByRole('button', { name: 'Drop a pin: Choose a country first' }),
+    ).toBeDisabled();
+  });
+
+  it('opens on the country', async () => {
+    await openPinPicker();
+
+    expect(getMapProps().camera).toEqual(getCountryCamera('JP', MAP_VIEWPORT));
+  });
+
+  it.each(['onPress', 'onPinDragEnd'])('saves the pin set by %s', async (handlerName) => {
+    const stores = await openPinPicker(KYOTO_PIN);
+
+    await emitMapEvent(handlerName, TOKYO);
+    await pressButton('Done');
+
+    expect(await saveTrip(stores)).toMatchObject({ lat: 35.68, lng: 139.69 });
+  });
+
+  it('removes the pin', async () => {
+    const stores = await openPinPicker(KYOTO_PIN);
+
+    await pressButton('Remove pin');
+
+    expect(await saveTrip(stores)).toMatchObject({ lat: null, lng: null });
+  });
+
+  it('keeps the previous pin when closed without Done', async () => {
+    const stores = await openPinPicker(KYOTO_PIN);
+
+    await emitMapEvent('onPress', TOKYO);
+    await pressButton('Close');
+
+    expect(await saveTrip(stores)).toMatchObject(KYOTO_PIN);
+  });
+
+  it('does not round an untouched pin', async () => {
+    const stores = await openPinPicker(KYOTO_PIN);
+
+    await pressButton('Done');
+
+    expect(await saveTrip(stores)).toMatchObject(KYOTO_PIN);
+  });
+
+  it('saves typed coordinates in a build with no map', async () => {
+    const stores = await openPinPicker({}, { MapCanvas: null });
+
+    await typeText('Coordinates', '35.68, 139.69');
+    await pressButton('Done');
+
+    expect(await saveTrip(stores)).toMatchObject({ lat: 35.68, lng: 139.69 });
+  });
+
+  it('moves the map to typed coordinates that are out of view', async () => {
+    await openPinPicker();
+
+    await typeText('Coordinates', '48.86, 2.35');
+
+    expect(getMapProps().camera.center).toEqual({ latitude: 48.86, longitude: 2.35 });
+  });
+
+  it('keeps invalid coordinates and shows an error', async () => {
+    await openPinPicker();
+
+    await typeText('Coordinates', '135, 35');
+    await pressButton('Done');
+
+    expect(screen.getByText(/^Enter a latitude \(−90 to 90\)/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('135, 35');
+  });
+});

@@ -1,0 +1,147 @@
+import { range, sumBy } from 'es-toolkit';
+
+import { generatePinnedTrips } from '@/dev/generatePinnedTrips';
+import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
+
+import { MIXED_STATUS_COLOR, STATUS_COLORS } from '../mapColors';
+import {
+  buildClusterIndex,
+  getClusterExpansionCamera,
+  getClusterTrips,
+  queryMarkers,
+} from '../markers';
+import { getCountryCentroid } from '../tripCoordinate';
+
+const PHONE_VIEWPORT = { width: 390, height: 760 };
+const TABLET_VIEWPORT = { width: 1024, height: 1300 };
+const ORIGIN = { latitude: 0, longitude: 0 };
+const PARIS = { countryCode: 'FR', lat: 48.86, lng: 2.35 };
+const LYON = { countryCode: 'FR', lat: 45.76, lng: 4.84 };
+
+function indexTrips(tripFields) {
+  return buildClusterIndex(
+    tripFields.map((fields) => createTestTrip(fields)),
+    TODAY,
+  );
+}
+
+function queryWorld(index) {
+  return queryMarkers(index, { center: ORIGIN, zoom: 2 }, TABLET_VIEWPORT);
+}
+
+describe('queryMarkers', () => {
+  it('returns 3 markers for trips to SC, MV and VA', () => {
+    const index = indexTrips(['SC', 'MV', 'VA'].map((countryCode) => ({ countryCode })));
+
+    expect(queryWorld(index)).toHaveLength(3);
+  });
+
+  it('puts a marker on the pin', () => {
+    expect(queryWorld(indexTrips([PARIS]))[0].coordinate).toEqual({
+      latitude: 48.86,
+      longitude: 2.35,
+    });
+  });
+
+  it('treats 0, 0 as a pin', () => {
+    expect(queryWorld(indexTrips([{ lat: 0, lng: 0 }]))[0].coordinate).toEqual(ORIGIN);
+  });
+
+  it.each([
+    ['upcoming', 1],
+    ['ongoing', 0],
+    ['completed', -1],
+  ])('colours the marker of a trip that is %s', (status, offsetDays) => {
+    expect(queryWorld(indexTrips([createRelativeDates(offsetDays)]))[0].color).toBe(
+      STATUS_COLORS[status],
+    );
+  });
+
+  it('gives a cluster the colour of the status that its trips share', () => {
+    const index = indexTrips([createRelativeDates(1), createRelativeDates(2)]);
+
+    expect(queryWorld(index)).toMatchObject([{ tripCount: 2, color: STATUS_COLORS.upcoming }]);
+  });
+
+  it('gives a cluster of different statuses the neutral colour', () => {
+    const index = indexTrips([createRelativeDates(1), createRelativeDates(-1)]);
+
+    expect(queryWorld(index)).toMatchObject([{ tripCount: 2, color: MIXED_STATUS_COLOR }]);
+  });
+
+  it('returns the markers on both sides of the antimeridian, and no distant one', () => {
+    const index = indexTrips(['FJ', 'WS', 'FR'].map((countryCode) => ({ countryCode })));
+    const camera = { center: { latitude: -15, longitude: -178 }, zoom: 5 };
+
+    const markers = queryMarkers(index, camera, PHONE_VIEWPORT);
+
+    expect(markers.map(({ trip }) => trip.countryCode)).toEqual(['FJ', 'WS']);
+  });
+
+  it('keeps trips on one point in a cluster at the maximum zoom', () => {
+    const index = indexTrips([{ countryCode: 'PT' }, { countryCode: 'PT' }]);
+    const camera = { center: getCountryCentroid('PT'), zoom: 18 };
+
+    expect(queryMarkers(index, camera, PHONE_VIEWPORT)).toMatchObject([{ tripCount: 2 }]);
+  });
+
+  describe('with 10,000 pinned trips', () => {
+    const index = buildClusterIndex(generatePinnedTrips(10_000, TODAY), TODAY);
+
+    it('returns at most 200 markers at any zoom', () => {
+      const markerCounts = range(2, 19).map(
+        (zoom) => queryMarkers(index, { center: ORIGIN, zoom }, TABLET_VIEWPORT).length,
+      );
+
+      expect(Math.max(...markerCounts)).toBeLessThanOrEqual(200);
+    });
+
+    it('omits no trip to stay within the limit', () => {
+      expect(sumBy(queryWorld(index), ({ tripCount }) => tripCount)).toBe(10_000);
+    });
+  });
+});
+
+describe('getClusterExpansionCamera', () => {
+  it('returns a camera at which nearby trips have a marker each', () => {
+    const index = indexTrips([PARIS, LYON]);
+
+    const camera = getClusterExpansionCamera(
+      index,
+      queryWorld(index)[0].clusterId,
+      PHONE_VIEWPORT,
+      2,
+    );
+
+    expect(queryMarkers(index, camera, PHONE_VIEWPORT)).toHaveLength(2);
+  });
+
+  it('zooms in on a cluster that only the marker limit keeps together', () => {
+    const index = indexTrips([PARIS, LYON]);
+
+    const camera = getClusterExpansionCamera(
+      index,
+      queryWorld(index)[0].clusterId,
+      PHONE_VIEWPORT,
+      7,
+    );
+
+    expect(camera.zoom).toBe(8);
+  });
+
+  it('returns null for trips on one point', () => {
+    const index = indexTrips([PARIS, PARIS]);
+
+    expect(
+      getClusterExpansionCamera(index, queryWorld(index)[0].clusterId, PHONE_VIEWPORT, 2),
+    ).toBeNull();
+  });
+});
+
+describe('getClusterTrips', () => {
+  it('returns every trip of a large cluster', () => {
+    const index = indexTrips(range(300).map(() => PARIS));
+
+    expect(getClusterTrips(index, queryWorld(index)[0].clusterId)).toHaveLength(300);
+  });
+});

@@ -1,0 +1,68 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+
+import { getCountryBorder } from '@/lib/countries/borders';
+import { COUNTRIES, getCountry } from '@/lib/countries/countries';
+import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
+
+import { buildShadedPolygons } from '../shading';
+
+const ALL_COUNTRY_CODES = COUNTRIES.map(({ code }) => code);
+
+function shadeCountries(countryCodes) {
+  const trips = countryCodes.map((countryCode) =>
+    createTestTrip({ countryCode, ...createRelativeDates(-1) }),
+  );
+  return buildShadedPolygons(trips, TODAY);
+}
+
+function isCentroidShaded(polygons, countryCode) {
+  const { lat, lng } = getCountry(countryCode);
+  return polygons.some(({ exterior, holes }) => {
+    const coordinates = [exterior, ...holes].map((ring) =>
+      ring.map(({ latitude, longitude }) => [longitude, latitude]),
+    );
+    return booleanPointInPolygon([lng, lat], { type: 'Polygon', coordinates });
+  });
+}
+
+describe('buildShadedPolygons', () => {
+  it.each([
+    [
+      ['FR', 'NO', 'XK'],
+      ['GF', 'RS'],
+    ],
+    [['RU'], ['IS']],
+    [['ZA'], ['LS']],
+  ])('shades completed %j and not %j', (completedCodes, otherCodes) => {
+    const polygons = shadeCountries(completedCodes);
+
+    const shadedCodes = [...completedCodes, ...otherCodes].filter((code) =>
+      isCentroidShaded(polygons, code),
+    );
+
+    expect(shadedCodes).toEqual(completedCodes);
+  });
+
+  it.each([
+    ['starts tomorrow', createRelativeDates(1, 5)],
+    ['ends today', createRelativeDates(-5, 0)],
+  ])('shades nothing for a trip to Japan that %s', (_description, dates) => {
+    expect(buildShadedPolygons([createTestTrip({ countryCode: 'JP', ...dates })], TODAY)).toEqual(
+      [],
+    );
+  });
+
+  it('shades every island of a country once, however many trips it has', () => {
+    expect(shadeCountries(['GR', 'GR'])).toHaveLength(getCountryBorder('GR').coordinates.length);
+  });
+
+  it('returns 500 polygons for all 250 countries', () => {
+    expect(shadeCountries(ALL_COUNTRY_CODES)).toHaveLength(500);
+  });
+
+  it('keeps a polygon of every country when it omits islands', () => {
+    const shadedCodes = shadeCountries(ALL_COUNTRY_CODES).map(({ id }) => id.slice(0, 2));
+
+    expect(new Set(shadedCodes)).toEqual(new Set(ALL_COUNTRY_CODES));
+  });
+});
