@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit';
+
 import { addDays, type CalendarDate } from '@/lib/dates/calendarDate';
 import { compareStrings } from '@/lib/text/unicode';
 
@@ -60,12 +62,11 @@ export interface FeaturedPeriod {
   showFrom: CalendarDate;
 }
 
-/** Returns the trips that have `status` on `date`, with the one that takes precedence last. */
-function buildTripStack(trips: readonly Trip[], status: TripStatus, date: CalendarDate): Trip[] {
-  return trips
-    .filter((trip) => getTripStatus(trip, date) === status)
-    .sort(PRECEDENCE[status])
-    .reverse();
+/** Sorts by precedence. Grouping by start date saves comparisons when many trips share one. */
+function sortUpcomingTrips(trips: readonly Trip[]): Trip[] {
+  return Object.entries(groupBy(trips, (trip) => trip.startDate))
+    .sort(([firstDate], [secondDate]) => compareStrings(firstDate, secondDate))
+    .flatMap(([, tiedTrips]) => tiedTrips.sort(compareTiedTrips));
 }
 
 /**
@@ -77,8 +78,10 @@ export function listFeaturedPeriods(
   fromDate: CalendarDate,
   maxCount: number,
 ): FeaturedPeriod[] {
-  const ongoingStack = buildTripStack(trips, 'ongoing', fromDate);
-  const upcomingStack = buildTripStack(trips, 'upcoming', fromDate);
+  const { ongoing = [], upcoming = [] } = groupBy(trips, (trip) => getTripStatus(trip, fromDate));
+  // The last trip of each stack takes precedence.
+  const ongoingStack = ongoing.sort(PRECEDENCE.ongoing).reverse();
+  const upcomingStack = sortUpcomingTrips(upcoming).reverse();
   const periods: FeaturedPeriod[] = [];
   let date = fromDate;
 

@@ -64,5 +64,5 @@ export function getWidgetContent(
 
 /** Returns the deep link to the Trip detail of `snapshot`, or to the editor without one. */
 export function getWidgetUrl(snapshot?: WidgetSnapshot): string {
-  return `${URL_SCHEME}:/${snapshot ? getTripPath(snapshot.tripId) : NEW_TRIP_PATH}`;
+  return `${URL_SCHEME}://${snapshot ? getTripPath(snapshot.tripId) : NEW_TRIP_PATH}`;
 }

@@ -1,3 +1,4 @@
+import { takeWhile } from 'es-toolkit';
 import { z } from 'zod';
 
 import { getCountry } from '@/lib/countries/countries';
@@ -7,7 +8,7 @@ import { timestampSchema, type Trip } from '@/lib/trips/trip';
 import { getTripStatus, TRIP_STATUSES } from '@/lib/trips/tripStatus';
 
 /** Covers more than a year even if the displayed trip changes every day. */
-const MAX_SNAPSHOT_COUNT = 400;
+const MAX_SNAPSHOT_COUNT = 500;
 /** UTC offsets span 26 hours, so a time zone change moves the date back by at most two days. */
 const LOOKBACK_DAY_COUNT = 2;
 
@@ -73,6 +74,6 @@ export function findCurrentSnapshot(
   snapshots: readonly WidgetSnapshot[],
   today: CalendarDate,
 ): WidgetSnapshot | undefined {
-  const snapshot = snapshots.findLast(({ showFrom }) => showFrom <= today) ?? snapshots[0];
+  const snapshot = takeWhile(snapshots, ({ showFrom }) => showFrom <= today).at(-1) ?? snapshots[0];
   return snapshot && getTripStatus(snapshot, today) !== 'completed' ? snapshot : undefined;
 }

@@ -1,4 +1,4 @@
-import { memoize, range } from 'es-toolkit';
+import { memoize, range, takeWhile } from 'es-toolkit';
 
 import {
   addDays,
@@ -7,7 +7,7 @@ import {
   type CalendarDate,
 } from '@/lib/dates/calendarDate';
 import { formatDateRange } from '@/lib/dates/formatDate';
-import { getDeviceTimeZone } from '@/lib/dates/timeZone';
+import { getDeviceTimeZone, type TimeZone } from '@/lib/dates/timeZone';
 import type { ColorScheme } from '@/lib/theme/colors';
 import { getWidgetGradient } from '@/lib/theme/tripColors';
 import { getTripStatus } from '@/lib/trips/tripStatus';
@@ -54,28 +54,34 @@ function toTimelineSnapshot(snapshot: WidgetSnapshot): TimelineSnapshot {
   };
 }
 
+/** Returns the first instant of `date`. Only a day after a clock change needs the slower search. */
+function getNextMidnight(timeZone: TimeZone, previousMidnight: number, date: CalendarDate): number {
+  const midnight = previousMidnight + MILLISECONDS_PER_DAY;
+  const isExact = timeZone.getDate(new Date(midnight - 1)) !== timeZone.getDate(new Date(midnight));
+  return isExact ? midnight : timeZone.getStartOfDay(date).getTime();
+}
+
 /** Returns `now` and the later entry timestamps, up to the first midnight without a trip. */
 function listEntryTimestamps(snapshots: readonly WidgetSnapshot[], now: Date): number[] {
   const timeZone = getDeviceTimeZone();
   const timestamps = [now.getTime()];
+  let date = timeZone.getDate(now);
+  let midnight = timeZone.getStartOfDay(date).getTime();
   let frequentDayCount = 0;
 
-  for (
-    let date = timeZone.getDate(now);
-    timestamps.length < MAX_ENTRY_COUNT;
-    date = addDays(date, 1)
-  ) {
+  while (timestamps.length < MAX_ENTRY_COUNT) {
     const snapshot = findCurrentSnapshot(snapshots, date);
     const isTripDay = snapshot !== undefined && getTripStatus(snapshot, date) === 'ongoing';
     const isFrequentDay = isTripDay && frequentDayCount < FREQUENT_DAY_COUNT;
     if (isFrequentDay) frequentDayCount += 1;
 
-    const midnight = timeZone.getStartOfDay(date).getTime();
     for (const hour of isFrequentDay ? FREQUENT_DAY_HOURS : [0]) {
       const timestamp = midnight + hour * MILLISECONDS_PER_HOUR;
       if (timestamp > now.getTime()) timestamps.push(timestamp);
     }
     if (!snapshot) break;
+    date = addDays(date, 1);
+    midnight = getNextMidnight(timeZone, midnight, date);
   }
   return timestamps.slice(0, MAX_ENTRY_COUNT);
 }
@@ -103,7 +109,7 @@ function selectEntrySnapshots(
   if (endTimestamp === undefined) return remainingSnapshots;
 
   const latestDate = getDateAtOffset(endTimestamp - 1, MAX_UTC_OFFSET_HOURS);
-  return remainingSnapshots.filter(({ showFrom }) => showFrom <= latestDate);
+  return takeWhile(remainingSnapshots, ({ showFrom }) => showFrom <= latestDate);
 }
 
 /** Builds the WidgetKit timeline from `now` on. Each entry stores its own copy of its props. */

@@ -236,7 +236,7 @@ export function CountdownWidget(
     accessibilityLabel(
       (isMedium ? content?.accessibilityLabel : content?.statusLabel) ?? emptyText,
     ),
-    widgetURL(currentSnapshot?.url ?? 'daybound://new-trip'),
+    widgetURL(currentSnapshot?.url ?? 'daybound:///new-trip'),
     containerBackground(getBackground(), 'widget'),
   );
   return <ZStack modifiers={modifiers}>{renderFamily()}</ZStack>;

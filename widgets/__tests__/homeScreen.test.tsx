@@ -1,0 +1,54 @@
+import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
+import { createWidgetHost } from '@/tests/support/widgetHost';
+import { publishTrips } from '@/tests/support/widgets';
+
+const TRIP = createTestTrip({ title: 'Sakura', emoji: '🌸', ...createRelativeDates(13, 22) });
+
+let host;
+beforeEach(() => {
+  host = createWidgetHost();
+});
+
+describe('the home screen widget', () => {
+  it('shows the emoji and the days left when small', async () => {
+    await publishTrips(host, [TRIP]);
+
+    expect((await host.readWidget({ size: 'small' })).texts).toEqual(['🌸', '13', 'days to go']);
+  });
+
+  it('adds the flag, title and dates when medium', async () => {
+    await publishTrips(host, [TRIP]);
+
+    const { texts } = await host.readWidget({ size: 'medium' });
+
+    expect(texts).toEqual(['🌸', '🇯🇵', 'Sakura', '2 – 11 Apr', '13', 'days to go']);
+  });
+
+  it('describes the trip to a screen reader', async () => {
+    await publishTrips(host, [TRIP]);
+
+    const { accessibilityLabel } = await host.readWidget({ size: 'medium' });
+
+    expect(accessibilityLabel).toBe('Sakura, 2 to 11 Apr, 13 days to go');
+  });
+
+  it('shows a title with markup and quotes as plain text', async () => {
+    const title = '**${1}** `a` "b" \\n <c>';
+    await publishTrips(host, [{ ...TRIP, title }]);
+
+    expect((await host.readWidget({ size: 'medium' })).texts).toContain(title);
+  });
+
+  it('shows "Add a trip" before the first publish', async () => {
+    expect((await host.readWidget()).texts).toContain('Add a trip');
+  });
+
+  it('stores no trip after an empty publish', async () => {
+    await publishTrips(host, [TRIP]);
+    expect(await host.readStoredText()).toContain(TRIP.id);
+
+    await publishTrips(host, []);
+
+    expect(await host.readStoredText()).not.toContain(TRIP.id);
+  });
+});
