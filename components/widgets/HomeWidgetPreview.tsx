@@ -16,8 +16,8 @@ import { getWidgetMetrics, type WidgetMetrics, type WidgetSize } from '@/lib/wid
 
 import { PreviewText } from './PreviewText';
 
-/** The scale at which the system font is as wide as the condensed display font. */
-const SYSTEM_FONT_SCALE = 0.8;
+/** The scale at which the system font is no wider than the condensed display font. */
+const SYSTEM_FONT_SCALE = 0.76;
 
 /** The iOS widget sets its figure in the system font. */
 function getFigureStyle(figureSize: number): TextStyle {
