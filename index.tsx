@@ -7,6 +7,7 @@ import type { AppServices } from '@/lib/services';
 import { appLifecycle } from '@/services/appLifecycle';
 import { createCloudLoader, selectAsyncStoragePersistence } from '@/services/cloudLoader';
 import { fileService } from '@/services/fileService';
+import { nativeKeyboard } from '@/services/keyboard/nativeKeyboard';
 import { createMapCanvas } from '@/services/map/NativeMap';
 import { nativeAppearance } from '@/services/nativeAppearance';
 import { networkMonitor } from '@/services/networkMonitor';
@@ -15,6 +16,7 @@ import { initializeWidgets } from '@/widgets/initializeWidgets';
 const services: AppServices = {
   appearance: nativeAppearance,
   files: fileService,
+  keyboard: nativeKeyboard,
   lifecycle: appLifecycle,
   loadCloud: createCloudLoader({
     options: {

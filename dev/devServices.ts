@@ -10,9 +10,11 @@ import { networkMonitor } from '@/services/networkMonitor';
 
 import { browserAppearance } from './browserAppearance';
 import { browserFileService } from './browserFileService';
+import { browserKeyboard } from './browserKeyboard';
 import { EMULATOR_CONFIG } from './emulatorConfig';
 import { indexedDbStorage } from './indexedDbStorage';
 import { StandInMap } from './map/StandInMap';
+import { stubKeyboard } from './stubKeyboard';
 import { stubWidgetPublisher } from './stubWidgetPublisher';
 
 const isBrowser = Platform.OS === 'web';
@@ -20,6 +22,7 @@ const isBrowser = Platform.OS === 'web';
 export const devServices: AppServices = {
   appearance: isBrowser ? browserAppearance : nativeAppearance,
   files: isBrowser ? browserFileService : fileService,
+  keyboard: isBrowser ? browserKeyboard : stubKeyboard,
   lifecycle: appLifecycle,
   loadCloud: createCloudLoader({
     ...EMULATOR_CONFIG,

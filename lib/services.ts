@@ -1,4 +1,5 @@
 import type { FileService } from './files/fileService';
+import type { KeyboardService } from './keyboard/keyboardService';
 import type { MapCanvasComponent } from './map/mapCanvas';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 import type { CloudLoader } from './sync/cloudService';
@@ -20,6 +21,7 @@ export interface NetworkMonitor {
 export interface AppServices {
   appearance: NativeAppearance;
   files: FileService;
+  keyboard: KeyboardService;
   lifecycle: AppLifecycle;
   /** Null in a build that has no Firebase settings. */
   loadCloud: CloudLoader | null;

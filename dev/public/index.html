@@ -15,12 +15,9 @@
       #root {
         display: flex;
       }
-      /* A phone draws neither an outline inside a text field nor a permanent scroll bar. */
-      input,
-      textarea {
-        outline: none;
-      }
+      /* A phone draws neither a focus outline of its own nor a permanent scroll bar. */
       * {
+        outline: none;
         scrollbar-width: none;
       }
     </style>

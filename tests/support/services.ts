@@ -1,6 +1,7 @@
 import { createInMemoryStorage } from '@/dev/inMemoryStorage';
 
 import { createFakeFileService } from './fakeFileService';
+import { createFakeKeyboard } from './fakeKeyboard';
 import { createFakeWidgetPublisher } from './fakeWidgetPublisher';
 import { StubMapCanvas } from './StubMapCanvas';
 import { createFakeClient } from './sync/fakeCloud';
@@ -39,6 +40,7 @@ export function createTestServices(overrides = {}) {
   return {
     appearance: { setTheme: jest.fn(), setBackgroundColor: jest.fn() },
     files: createFakeFileService(),
+    keyboard: createFakeKeyboard(),
     lifecycle: createFakeLifecycle(),
     loadCloud: createFakeClient().loadCloud,
     MapCanvas: StubMapCanvas,
