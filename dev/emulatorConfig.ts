@@ -4,7 +4,7 @@ import { emulators } from '@/firebase.json';
 export const EMULATOR_CONFIG = {
   options: { projectId: 'demo-daybound', apiKey: 'demo-api-key' },
   emulators: {
-    host: process.env.EXPO_PUBLIC_FIREBASE_EMULATOR_HOST ?? emulators.auth.host,
+    host: emulators.auth.host,
     authPort: emulators.auth.port,
     firestorePort: emulators.firestore.port,
   },
