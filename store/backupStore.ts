@@ -17,6 +17,7 @@ import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 
 import { createDocumentStore, type DocumentStore } from './documentStore';
 import type { SettingsStore } from './settingsStore';
+import type { SyncStore } from './syncStore';
 import type { TripStore } from './tripStore';
 
 export interface RestorePreview extends RestoreOutcomes {
@@ -37,6 +38,7 @@ export function createBackupStore(
   files: FileService,
   tripStore: TripStore,
   settingsStore: SettingsStore,
+  syncStore: Pick<SyncStore, 'fetchAccountTripIds'>,
 ): BackupStore {
   const store = createDocumentStore(storage, BACKUP_STATUS_DOCUMENT);
 
@@ -69,8 +71,9 @@ export function createBackupStore(
   }
 
   async function restoreBackup(backup: Backup, onProgress?: ProgressListener): Promise<void> {
+    const accountTripIds = await syncStore.fetchAccountTripIds();
     await tripStore.applyChanges(
-      (records, context) => planRestore(backup.trips, records, context),
+      (records, context) => planRestore(backup.trips, records, context, accountTripIds),
       onProgress,
     );
     await settingsStore.updateDocument((record) => mergeSettings(record, backup.settings));

@@ -13,6 +13,8 @@ export interface SyncStore extends StoreApi<SyncState> {
   startSync(): Unsubscribe;
   /** Resolves with whether a complete pull and push succeeded. Resolves false while signed out. */
   syncNow(): Promise<boolean>;
+  /** Syncs, then returns the ids of the account's trips. Returns null if `syncNow` fails. */
+  fetchAccountTripIds(): Promise<ReadonlySet<string> | null>;
   /** Stops sync, runs `task`, then syncs whichever session is stored, even if `task` rejects. */
   runWhilePaused(task: () => Promise<void>): Promise<void>;
 }
@@ -53,13 +55,24 @@ export function createSyncStore(
     await stoppingEngine?.stopSync();
   }
 
+  async function syncNow(): Promise<boolean> {
+    return engine?.syncNow() ?? false;
+  }
+
+  async function fetchAccountTripIds(): Promise<ReadonlySet<string> | null> {
+    if (!(await syncNow())) return null;
+    const { skippedIds } = stores.sessionStore.getState();
+    return new Set([...stores.tripStore.getRecords().keys(), ...skippedIds]);
+  }
+
   return {
     ...store,
     startSync() {
       startEngine();
       return stopEngine;
     },
-    syncNow: async () => engine?.syncNow() ?? false,
+    syncNow,
+    fetchAccountTripIds,
     runWhilePaused: (task) =>
       enqueueTask(async () => {
         try {

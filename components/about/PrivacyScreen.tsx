@@ -39,7 +39,7 @@ const TOPICS: readonly PrivacyTopic[] = [
   {
     icon: 'cloud-upload-outline',
     title: 'If you sign in',
-    text: 'Your email address, your settings and your trips, with their notes, highlights and pins, are uploaded to your account, which is hosted on Google’s Firebase. No other traveller can see them.',
+    text: 'Your email address, your settings and your trips, with their notes, highlights and pins, are uploaded to your account, which is hosted on Google’s Firebase. No other traveller can see them, and deleting your account removes them from there.',
   },
 ];
 

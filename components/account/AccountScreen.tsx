@@ -5,15 +5,15 @@ import { useStore } from 'zustand';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
+import type { Account } from '@/lib/sync/sessionDocument';
 import { useStores } from '@/store/StoreProvider';
 import { useAccount } from '@/store/useAccount';
 
 import { AccountDetails } from './AccountDetails';
 import { SignInForm } from './SignInForm';
 
-function AccountContent(): ReactNode {
+function AccountContent({ account }: { account: Account | null }): ReactNode {
   const { accountActions } = useStores();
-  const account = useAccount();
   if (!accountActions) {
     return (
       <StateMessage
@@ -28,6 +28,7 @@ function AccountContent(): ReactNode {
 }
 
 export function AccountScreen(): ReactNode {
+  const account = useAccount();
   const isOnboarded = useStore(useStores().onboardingStore, (state) => state.isCompleted);
   const [isOpenedFromOnboarding] = useState(!isOnboarded);
   // Signing in completes onboarding, which leads to Trips.
@@ -35,8 +36,9 @@ export function AccountScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Account" hasBackButton />
-      <ScreenScrollView>
-        <AccountContent />
+      {/* The key resets the scroll position on signing in or out. */}
+      <ScreenScrollView key={account?.uid}>
+        <AccountContent account={account} />
       </ScreenScrollView>
     </Screen>
   );

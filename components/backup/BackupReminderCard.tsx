@@ -15,6 +15,7 @@ import { isReminderDue } from '@/lib/backup/backupStatus';
 import { SPACING } from '@/lib/theme/metrics';
 import { useTrips } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
+import { useAccount } from '@/store/useAccount';
 
 import { BACKUP_FAILURE_MESSAGE } from './BackupRow';
 
@@ -22,11 +23,12 @@ export function BackupReminderCard(): ReactNode {
   const isLargeText = useIsLargeText();
   const { backupStore } = useStores();
   const status = useStore(backupStore);
+  const account = useAccount();
   const trips = useTrips();
   const isDue = useMemo(() => isReminderDue(trips, status), [trips, status]);
   const backup = useAsyncAction(() => backupStore.shareBackup());
   const dismissal = useAsyncAction(backupStore.dismissReminder);
-  if (!isDue) return null;
+  if (account || !isDue) return null;
 
   return (
     <>

@@ -14,6 +14,8 @@ import { formatCount } from '@/lib/text/formatCount';
 import type { RestorePreview } from '@/store/backupStore';
 import { useStores } from '@/store/StoreProvider';
 
+import { UnsyncedRestoreBanner } from './UnsyncedRestoreBanner';
+
 function buildGroups({ added, updated, unchanged }: RestorePreview): PreviewGroup[] {
   return [
     { title: 'To add', trips: added },
@@ -69,6 +71,7 @@ export function RestoreConfirmation({
         preview.hasNewerSettings ? 'Your settings will be restored from this backup.' : undefined
       }
     >
+      <UnsyncedRestoreBanner />
       {restore.error && (
         <Banner message="The restore didn’t finish, and nothing was lost. Free up some space and try again." />
       )}

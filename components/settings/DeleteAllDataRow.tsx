@@ -14,12 +14,16 @@ import { TextField } from '@/components/ui/TextField';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { deleteAllData } from '@/store/deleteAllData';
 import { useServices, useStores } from '@/store/StoreProvider';
+import { useAccount } from '@/store/useAccount';
 
 const CONFIRMATION_WORD = 'DELETE';
-const WARNING =
+const SIGNED_IN_WARNING =
+  'This deletes every trip and setting from your account and from every device that’s signed in to it. It can’t be undone. Backup files you’ve saved are kept.';
+const SIGNED_OUT_WARNING =
   'This deletes every trip and setting on this phone and clears your widgets. It can’t be undone. Backup files you’ve saved are kept.';
 
 export function DeleteAllDataRow(): ReactNode {
+  const account = useAccount();
   const stores = useStores();
   const services = useServices();
   const [step, setStep] = useState<'closed' | 'confirming' | 'deleted'>('closed');
@@ -83,7 +87,9 @@ export function DeleteAllDataRow(): ReactNode {
               progress={deletion.progress.completedCount / deletion.progress.totalCount}
             />
           )}
-          <AppText color="secondaryLabel">{WARNING}</AppText>
+          <AppText color="secondaryLabel">
+            {account ? SIGNED_IN_WARNING : SIGNED_OUT_WARNING}
+          </AppText>
         </SheetContent>
       </Sheet>
     </>

@@ -1,5 +1,10 @@
 import type { Settings } from '@/lib/settings/settings';
-import { createPendingMarker, type EditContext, type LocalRecord } from '@/lib/storage/localRecord';
+import {
+  createPendingMarker,
+  stampEdit,
+  type EditContext,
+  type LocalRecord,
+} from '@/lib/storage/localRecord';
 import type { UnreadableReason } from '@/lib/storage/storedValue';
 import type { TripChanges, TripRecord, TripRecords } from '@/lib/storage/tripRecords';
 
@@ -22,15 +27,23 @@ function createRestoredRecord(
   return { value: { ...trip, ownerId, deletedAt: null }, pending: createPendingMarker(previous) };
 }
 
-/** Merges `trips` by id. The newer `updatedAt` wins, and nothing is removed. */
+/**
+ * Merges `trips` by id. The newer `updatedAt` wins, and nothing is removed. If `accountTripIds` is
+ * known, a trip that the account lacks is saved as a new edit, which undoes its deletion.
+ */
 export function planRestore(
   trips: readonly BackupTrip[],
   records: TripRecords,
   context: EditContext,
+  accountTripIds: ReadonlySet<string> | null,
 ): TripChanges {
   const writes = trips
     .filter((trip) => isNewerThanRecord(trip, records))
-    .map((trip) => createRestoredRecord(trip, records.get(trip.id), context));
+    .map((trip) => {
+      const record = createRestoredRecord(trip, records.get(trip.id), context);
+      const isNewEdit = accountTripIds !== null && !accountTripIds.has(trip.id);
+      return isNewEdit ? stampEdit(record.value, record, context.now) : record;
+    });
   return { writes, purgedIds: [] };
 }
 

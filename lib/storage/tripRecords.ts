@@ -70,3 +70,15 @@ export function planDeletion(
   }
   return { writes, purgedIds };
 }
+
+/** Writes a tombstone of the current account for each valid id, with or without a local record. */
+export function planTombstones(
+  records: TripRecords,
+  ids: readonly string[],
+  { ownerId, now }: EditContext,
+): TripChanges {
+  const writes = ids
+    .filter((id) => tombstoneSchema.shape.id.safeParse(id).success)
+    .map((id) => stampEdit({ id, ownerId, deletedAt: now }, records.get(id), now));
+  return { writes, purgedIds: [] };
+}

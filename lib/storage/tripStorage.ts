@@ -2,7 +2,7 @@ import { KEY_PREFIX, type KeyValueStorage } from './keyValueStorage';
 import { parseStoredValue, serializeStoredValue, type UnreadableReason } from './storedValue';
 import { tripRecordSchema, type TripRecord } from './tripRecords';
 
-const TRIP_KEY_PREFIX = `${KEY_PREFIX}trip:`;
+export const TRIP_KEY_PREFIX = `${KEY_PREFIX}trip:`;
 
 export interface StoredTrips {
   records: Map<string, TripRecord>;

@@ -56,3 +56,13 @@ it('loads the owners, tombstones and pending markers of storage format 1', async
     { value: { deletedAt: 1_804_000_000_000 }, pending: { serverUpdatedAt: 1_800_000_000_000 } },
   ]);
 });
+
+it('loads the session of storage format 1', async () => {
+  const { sessionStore } = await loadStorageFixture();
+
+  expect(sessionStore.getState()).toMatchObject({
+    account: { uid: 'account-1', email: 'ada@example.com' },
+    cursor: 1_804_600_000_000,
+    clockOffsetMs: -45_000,
+  });
+});

@@ -1,6 +1,7 @@
 import { omit } from 'es-toolkit';
 import { registerRootComponent } from 'expo';
 
+import { pressButton, typeText } from '@/tests/support/actions';
 import { advanceTime } from '@/tests/support/renderApp';
 import { renderRoute, ROUTE_PATHS } from '@/tests/support/routes';
 
@@ -57,4 +58,16 @@ it.each(ROUTE_PATHS)('sends no request and loads no Firebase module on %s', asyn
   expect(sendRequest).not.toHaveBeenCalled();
   expect(loadCloud).not.toHaveBeenCalled();
   expect(mockLoadFirebaseModule).not.toHaveBeenCalled();
+});
+
+// Must be the last test, because a loaded module stays loaded.
+it('loads Firebase once a sign-in is submitted', async () => {
+  await renderRoute('/account', { loadCloud: productionServices.loadCloud });
+  await typeText('Email', 'ada@daybound.test');
+  await typeText('Password', 'correct horse');
+  expect(mockLoadFirebaseModule).not.toHaveBeenCalled();
+
+  await pressButton('Sign in');
+
+  expect(mockLoadFirebaseModule).toHaveBeenCalledWith('firebase/auth');
 });

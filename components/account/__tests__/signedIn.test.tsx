@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { generateTrips } from '@/dev/generateTrips';
 import { getEditTripPath } from '@/lib/routes';
 import { CloudError } from '@/lib/sync/cloudError';
+import backupFixture from '@/tests/fixtures/backup-format-1.json';
 import { pressButton, typeText } from '@/tests/support/actions';
 import { advanceTime, launchApp } from '@/tests/support/renderApp';
 import { CREDENTIALS, renderSignedIn, renderSignedOut } from '@/tests/support/sync/renderAccount';
@@ -138,4 +139,33 @@ it('keeps the text of an open editor when a remote change arrives', async () => 
 
   expect(app.stores.tripStore.getState().trips).toMatchObject([{ title: 'Remote' }]);
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Half-typed');
+});
+
+describe('the other screens', () => {
+  it('say that Delete all data affects every device', async () => {
+    await renderSignedIn({ initialUrl: '/settings' });
+
+    await pressButton('Delete all data');
+
+    expect(screen.getByText(/from every device/)).toBeVisible();
+  });
+
+  it.each([
+    ['signed out', renderSignedOut, 1],
+    ['signed in', renderSignedIn, 0],
+  ])('show the backup reminder only while signed out: %s', async (_, render, expectedCount) => {
+    await render({ initialUrl: '/', trips: generateTrips(5, { today: TODAY }) });
+
+    expect(screen.queryAllByText('Keep a copy')).toHaveLength(expectedCount);
+  });
+
+  it('warn that an offline restore cannot undo a deletion', async () => {
+    const { services } = await renderSignedIn({ initialUrl: '/restore' });
+    services.files.selectFile(JSON.stringify(backupFixture));
+    services.network.setIsOnline(false);
+
+    await pressButton('Choose a file');
+
+    expect(screen.getByText(/deleted from your account/)).toBeVisible();
+  });
 });

@@ -32,7 +32,7 @@ test('signed in', async ({ page, context }) => {
   await waitForHeading(page, 'Up to date');
   await getButton(page, 'Back').click();
   await saveScreenshot(page, 'account-settings');
-  await getButton(page, /^ada/).click();
+  await getButton(page, /@daybound/).click();
   await saveScreenshot(page, 'account');
   await getButton(page, 'Delete account').click();
   await saveScreenshot(page, 'account-delete');
