@@ -1,6 +1,7 @@
 /** Packages that ship untranspiled or ESM-only code. */
 const TRANSFORMED_PACKAGES = [
   '@expo',
+  '@firebase/util',
   '@react-native',
   '@shopify/flash-list',
   'd3-',
