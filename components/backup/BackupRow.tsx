@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
+import { RowBanner } from '@/components/imports/RowBanner';
 import { formatProgress, useProgressAction } from '@/components/imports/useProgressAction';
-import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
 import { useColors } from '@/components/ui/theme';
 import { formatLastBackup } from '@/lib/backup/backupStatus';
-import { SPACING } from '@/lib/theme/metrics';
 import { useToday, useTrips } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
 
@@ -46,20 +45,10 @@ export function BackupRow(): ReactNode {
         trailing={backup.isRunning && <ActivityIndicator color={colors.primaryLabel} />}
         onPress={backup.runAction}
       />
-      {backup.error && (
-        <View style={styles.message}>
-          <Banner message={BACKUP_FAILURE_MESSAGE} />
-        </View>
-      )}
+      {backup.error && <RowBanner message={BACKUP_FAILURE_MESSAGE} />}
       {isShared && status.lastBackupAt !== null && (
-        <View style={styles.message}>
-          <Banner tone="info" icon="information-circle-outline" message={SHARED_MESSAGE} />
-        </View>
+        <RowBanner tone="info" icon="information-circle-outline" message={SHARED_MESSAGE} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { paddingHorizontal: 14, paddingBottom: SPACING.md },
-});

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 
 import { BackupRow } from '@/components/backup/BackupRow';
 import { RestoreRow } from '@/components/backup/RestoreLinks';
+import { ExportRow } from '@/components/csv/ExportRow';
+import { ImportRow } from '@/components/csv/ImportLinks';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 
@@ -16,6 +18,8 @@ export function DataSection(): ReactNode {
     >
       <BackupRow />
       <RestoreRow />
+      <ImportRow />
+      <ExportRow />
       <ListRow
         icon="lock-closed-outline"
         title="Privacy"

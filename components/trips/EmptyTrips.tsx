@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RestoreButton } from '@/components/backup/RestoreLinks';
+import { ImportButton } from '@/components/csv/ImportLinks';
 import { Button } from '@/components/ui/Button';
 import { openNewTrip } from '@/components/ui/navigation';
 import { ScreenScrollView } from '@/components/ui/Screen';
@@ -19,6 +20,7 @@ export function EmptyTrips(): ReactNode {
         description="Add one you’re looking forward to, or one you’ve already taken."
       >
         <Button label="Add your first trip" onPress={openNewTrip} />
+        <ImportButton />
         <RestoreButton />
       </StateMessage>
     </ScreenScrollView>

@@ -1,0 +1,93 @@
+import dayjs from 'dayjs';
+import { range } from 'es-toolkit';
+import { z } from 'zod';
+
+import { addDays, type CalendarDate } from '@/lib/dates/calendarDate';
+
+export type DateOrder = 'dayFirst' | 'monthFirst';
+
+/** The date that `text` denotes in each order, or null where it is invalid. */
+export interface DateCell extends Record<DateOrder, CalendarDate | null> {
+  text: string;
+}
+
+/** Two-digit years below this value are in the 2000s, and the others in the 1900s. */
+const CENTURY_PIVOT = 50;
+/** The date of serial number 0 in Excel, Google Sheets and LibreOffice. */
+const SERIAL_EPOCH = '1899-12-30';
+/** Requires five digits, so that a year on its own is not read as a serial number. */
+const SERIAL_NUMBER = /^\d{5}(?:[.,]\d+)?$/;
+const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
+const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
+const ORDINAL_DAY = /(\d)(?:st|nd|rd|th)\b(?: of\b)?/i;
+/** A single hyphen denotes a range, so "March 14-22" is not a date in 2022. */
+const DAY_RANGE = /^[^-]*-[^-]*$/;
+const DATE_PART = /\d+|[^\d\s,./-]+/g;
+
+const CLOCK_TIME = /\d\d?(?::\d\d){1,2}(?:[.,]\d+)?(?:\s?[ap]\.?m\.?)?|\d\d?\s?[ap]m/;
+const TIME_ZONE = /(?:\s?[a-z]{1,5})?(?:\s?[+-]\d\d?(?::?\d\d)?)?/;
+const TIME_SUFFIX = new RegExp(
+  `(?:^|T|\\sat\\s|\\s)(?:${CLOCK_TIME.source})${TIME_ZONE.source}$`,
+  'i',
+);
+
+const MONTH_NUMBERS_BY_NAME = new Map([
+  ...range(12).flatMap((monthIndex) =>
+    ['MMM', 'MMMM'].map((template): [string, string] => [
+      dayjs().month(monthIndex).format(template).toLowerCase(),
+      String(monthIndex + 1),
+    ]),
+  ),
+  ['sept', '9'],
+]);
+
+/** Discards the time and its zone without converting, so the date stays as written. */
+export function removeTime(text: string): string {
+  return text.replace(TIME_SUFFIX, '');
+}
+
+function isNumeric(part: string): boolean {
+  return /^\d+$/.test(part);
+}
+
+function expandYear(year: string): string {
+  if (year.length !== 2) return year;
+  return Number(year) < CENTURY_PIVOT ? `20${year}` : `19${year}`;
+}
+
+/** Avoids the strict parser of dayjs, which would take most of the time of an import. */
+function createDate(year: string, month: string, day: string): CalendarDate | null {
+  const monthNumber = MONTH_NUMBERS_BY_NAME.get(month.toLowerCase()) ?? month;
+  const date = `${expandYear(year)}-${monthNumber.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  return z.regexes.date.test(date) ? date : null;
+}
+
+function splitDate(text: string): string[] {
+  const dateText = removeTime(text)
+    .replace(WEEKDAY_PREFIX, '')
+    .replace(ORDINAL_DAY, '$1')
+    .replace(COMPACT_DATE, '$1-$2-$3');
+  return DAY_RANGE.test(dateText) ? [] : (dateText.match(DATE_PART) ?? []);
+}
+
+function createOrderIndependentCell(text: string, date: CalendarDate | null): DateCell {
+  return { text, dayFirst: date, monthFirst: date };
+}
+
+export function parseDateCell(text: string): DateCell {
+  if (SERIAL_NUMBER.test(text)) {
+    return createOrderIndependentCell(text, addDays(SERIAL_EPOCH, parseInt(text, 10)));
+  }
+  const [first, second, third, extraPart] = splitDate(text);
+  if (!first || !second || !third || extraPart) return createOrderIndependentCell(text, null);
+  if (/^\d{4}$/.test(first)) {
+    return createOrderIndependentCell(text, createDate(first, second, third));
+  }
+  if (!isNumeric(first)) return createOrderIndependentCell(text, createDate(third, first, second));
+  if (!isNumeric(second)) return createOrderIndependentCell(text, createDate(third, second, first));
+  return {
+    text,
+    dayFirst: createDate(third, second, first),
+    monthFirst: createDate(third, first, second),
+  };
+}
