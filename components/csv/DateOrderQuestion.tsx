@@ -35,7 +35,7 @@ export function DateOrderQuestion({ example, onAnswer }: DateOrderQuestionProps)
     <ImportMessage
       icon="calendar-outline"
       title={`Which date is ${example}?`}
-      description="The dates in your file could be day first or month first. Your answer applies to all of them."
+      description="Your dates could be day first or month first. Your answer applies to the whole file."
     >
       <View style={styles.answers}>{DATE_ORDERS.map(renderAnswer)}</View>
     </ImportMessage>

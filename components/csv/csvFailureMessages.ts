@@ -9,7 +9,7 @@ const SAVE_INSTRUCTIONS =
 
 export const CSV_FAILURE_MESSAGES: Record<CsvFileFailureReason, FailureMessage> = {
   ...FILE_FAILURE_MESSAGES,
-  workbook: { title: 'This looks like a workbook, not a CSV file', description: SAVE_INSTRUCTIONS },
+  workbook: { title: 'Save this workbook as CSV first', description: SAVE_INSTRUCTIONS },
   utf16: { title: 'This file is saved as UTF-16', description: SAVE_INSTRUCTIONS },
   notUtf8: { title: 'This file isn’t saved as CSV UTF-8', description: SAVE_INSTRUCTIONS },
 };

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { RestoreButton } from '@/components/backup/RestoreLinks';
 import { ImportButton } from '@/components/csv/ImportLinks';
@@ -6,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { openNewTrip } from '@/components/ui/navigation';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { SPACING } from '@/lib/theme/metrics';
 
 import { SuitcaseIllustration } from './SuitcaseIllustration';
 import { UnreadableTripsBanner } from './UnreadableTripsBanner';
@@ -19,10 +21,24 @@ export function EmptyTrips(): ReactNode {
         title="No trips yet"
         description="Add one you’re looking forward to, or one you’ve already taken."
       >
-        <Button label="Add your first trip" onPress={openNewTrip} />
-        <ImportButton />
-        <RestoreButton />
+        <Button label="Add your first trip" onPress={openNewTrip} style={styles.addButton} />
+        <View style={styles.links}>
+          <ImportButton />
+          <RestoreButton />
+        </View>
       </StateMessage>
     </ScreenScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  addButton: { alignSelf: 'center' },
+  // Extends into the message's padding, so that both links fit one row at 320 points.
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    width: 320,
+    marginHorizontal: -SPACING.xxl,
+  },
+});

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { unparse } from 'papaparse';
 
 import { getCountry } from '@/lib/countries/countries';
@@ -11,31 +12,31 @@ import { CSV_FIELDS, EXPORT_HEADERS, type CsvField } from './headers';
 
 /** Without it, Excel decodes the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
+/** Joining each batch releases its intermediate strings, which shortens garbage collection. */
+const BATCH_SIZE = 100;
 
-type CellValue = string | number | null;
-
-function listCells(values: Record<CsvField, CellValue>): CellValue[] {
-  return CSV_FIELDS.map((field) => values[field]);
+/** `escapeFormulae` skips numbers, so a negative coordinate stays numeric. */
+function formatLine(values: Record<CsvField, string | number | null>): string {
+  const cells = CSV_FIELDS.map((field) => values[field]);
+  return unparse([cells], { escapeFormulae: FORMULA_PREFIX });
 }
 
-function listTripCells(trip: Trip): CellValue[] {
+function formatTripLine(trip: Trip): string {
   const country = getCountry(trip.countryCode).name;
-  return listCells({ ...trip, country, highlights: joinHighlights(trip.highlights) });
+  return formatLine({ ...trip, country, highlights: joinHighlights(trip.highlights) });
 }
 
 /** Writes one row for each trip, earliest first. */
 export function createCsvFile(trips: readonly Trip[], today: CalendarDate): TextFile {
-  const tripRows = [...trips]
-    .sort((first, second) => compareStrings(first.startDate, second.startDate))
-    .map(listTripCells);
-  // `escapeFormulae` skips numbers, so a negative coordinate stays numeric.
-  const text = unparse([listCells(EXPORT_HEADERS), ...tripRows], {
-    escapeFormulae: FORMULA_PREFIX,
-    newline: '\n',
-  });
+  const sortedTrips = [...trips].sort((first, second) =>
+    compareStrings(first.startDate, second.startDate),
+  );
+  const blocks = chunk(sortedTrips, BATCH_SIZE).map((batch) =>
+    batch.map(formatTripLine).join('\n'),
+  );
   return {
     name: `daybound-trips-${today}.csv`,
     mimeType: 'text/csv',
-    text: `${BYTE_ORDER_MARK}${text}\n`,
+    text: `${BYTE_ORDER_MARK}${[formatLine(EXPORT_HEADERS), ...blocks].join('\n')}\n`,
   };
 }

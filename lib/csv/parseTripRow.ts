@@ -52,9 +52,8 @@ export function parseTripRow(
     return { rowNumber: row.rowNumber, label, reason };
   }
 
-  function createContent(country: Country, dates: DateRange): TripContent {
+  function createContent(country: Country, { startDate, endDate }: DateRange): TripContent {
     return {
-      ...dates,
       title: getText('title') || getDefaultTitle(getText('location'), country),
       countryCode: country.code,
       location: getText('location'),
@@ -62,6 +61,8 @@ export function parseTripRow(
       lng: parseCoordinate(getValue('lng')),
       emoji: getValue('emoji') || DEFAULT_EMOJI,
       color: getValue('color') || getDefaultTripColor(tripIndex),
+      startDate,
+      endDate,
       notes: getText('notes'),
       highlights: splitHighlights(getText('highlights')),
     };

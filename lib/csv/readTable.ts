@@ -53,7 +53,7 @@ function normalizeLineEndings(text: string): string {
  * Returns the delimiter and row that yield the most known headers. Papa Parse's own detection
  * compares row lengths, which title rows and decimal commas distort.
  */
-function findHeader(text: string): HeaderPosition {
+function findHeader(text: string): HeaderPosition | null {
   const prefix = text.slice(0, HEADER_SEARCH_LENGTH);
   const candidates = DELIMITERS.flatMap((delimiter) => {
     const config = { delimiter, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT } as const;
@@ -63,25 +63,36 @@ function findHeader(text: string): HeaderPosition {
       fieldCount: countRecognizedFields(cells),
     }));
   });
-  return maxBy(candidates, ({ fieldCount }) => fieldCount) ?? { delimiter: ',', rowNumber: 1 };
+  const header = maxBy(candidates, ({ fieldCount }) => fieldCount);
+  return header && header.fieldCount > 0 ? header : null;
 }
 
+/** Papa Parse would read `a, "b, c"` as three cells. Spaces inside quoted text are kept. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  if (!text.includes(' "')) return text;
+  return text.replace(new RegExp(`("[^"]*")|([${delimiter}]) +(?=")`, 'g'), '$1$2');
+}
+
+/** The table is empty if the file has no known header. */
 export function readTable(fileText: string): CsvTable | CsvError {
   const text = normalizeLineEndings(fileText).replace(SEPARATOR_LINE, '');
   const header = findHeader(text);
   const table: CsvTable = { headers: [], rows: [] };
+  if (!header) return table;
+
+  const { delimiter, rowNumber: headerRowNumber } = header;
   let fileError: CsvError | undefined;
   let rowNumber = 0;
 
   function collectRow(cells: string[]): void {
     // Concatenated files repeat the header.
     const hasData = cells.some((cell, index) => cell !== '' && cell !== table.headers[index]);
-    if (rowNumber === header.rowNumber) table.headers = cells;
-    else if (rowNumber > header.rowNumber && hasData) table.rows.push({ rowNumber, cells });
+    if (rowNumber === headerRowNumber) table.headers = cells;
+    else if (rowNumber > headerRowNumber && hasData) table.rows.push({ rowNumber, cells });
   }
 
-  parse<string[]>(text, {
-    delimiter: header.delimiter,
+  parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
+    delimiter,
     newline: '\n',
     // Fast mode would split the whole text before the row limit could apply.
     fastMode: false,

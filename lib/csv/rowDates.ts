@@ -19,7 +19,8 @@ export type DateExamples = Partial<Record<DateOrder | 'ambiguous', string>>;
 
 export function parseRowDates(row: CsvRow, columns: ColumnMap): DatedRow {
   return {
-    ...row,
+    rowNumber: row.rowNumber,
+    cells: row.cells,
     start: parseDateCell(normalizeValueCell(getCell(row, columns.startDate))),
     end: parseDateCell(normalizeValueCell(getCell(row, columns.endDate))),
   };

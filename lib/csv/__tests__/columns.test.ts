@@ -3,6 +3,7 @@ import { listDateRanges, parseLines, parseRow } from '@/tests/support/csv';
 it.each([
   ['Title,Start date', 'This file has no “Country” column'],
   ['Country,End date', 'This file has no “Start date” column'],
+  ['{"format":1,"trips":[', 'This file has no “Country” or “Start date” column'],
   ['Peru,2025-01-01', 'This file has no “Country” or “Start date” column'],
 ])('names the required column that the header "%s" lacks', (header, label) => {
   expect(parseLines([header, 'Japan,2026-03-14'])).toMatchObject({

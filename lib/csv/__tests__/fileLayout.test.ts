@@ -71,6 +71,12 @@ it.each(['\n', '\r\n', '\r'])('reads quoted commas, quotes and %j line breaks', 
   expect(parseTripCsv(text).trips).toMatchObject([{ notes: 'Tea, "matcha"\nTemples' }]);
 });
 
+it('reads a quoted cell that follows a delimiter and a space', () => {
+  const { trips } = parseLines([`${HEADER}, Notes, Highlights`, `${FIRST_ROW}, "Tea, temples"`]);
+
+  expect(trips).toMatchObject([{ notes: 'Tea, temples', highlights: [] }]);
+});
+
 describe('row numbers', () => {
   const INVALID_ROW = 'Lost,Atlantis,,2026-01-01,';
 
