@@ -28,6 +28,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="achievements" />
           <Stack.Screen name="countries" />
           <Stack.Screen name="restore" />
+          <Stack.Screen name="import" />
           <Stack.Screen name="privacy" />
           <Stack.Screen name="credits" />
           <Stack.Screen name="new-trip" options={{ presentation: 'modal' }} />
