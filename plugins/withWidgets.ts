@@ -1,5 +1,9 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
 import {
   withEntitlementsPlist,
+  withFinalizedMod,
   withInfoPlist,
   withPlugins,
   type ConfigPlugin,
@@ -61,6 +65,24 @@ const withoutUnusedCapabilities: ConfigPlugin = (config) => {
   });
 };
 
+/**
+ * Android 16 offers every widget on the lock screen unless it opts out, and the medium layout shows
+ * the title and dates. The library has no option for the category.
+ */
+const withoutAndroidLockScreen: ConfigPlugin = (config) =>
+  withFinalizedMod(config, [
+    'android',
+    async (modConfig) => {
+      const providerPath = path.join(
+        modConfig.modRequest.platformProjectRoot,
+        `app/src/main/res/xml/widgetprovider_${WIDGET_NAME.toLowerCase()}.xml`,
+      );
+      const xml = await readFile(providerPath, 'utf8');
+      await writeFile(providerPath, xml.replace('"home_screen"', '"home_screen|not_keyguard"'));
+      return modConfig;
+    },
+  ]);
+
 const withWidgets: ConfigPlugin = (config) => {
   const appIdentifier = config.ios?.bundleIdentifier;
   if (!appIdentifier)
@@ -76,6 +98,7 @@ const withWidgets: ConfigPlugin = (config) => {
     withoutUnusedCapabilities,
     ['expo-widgets', iosOptions],
     ['react-native-android-widget', ANDROID_OPTIONS],
+    withoutAndroidLockScreen,
   ]);
 };
 

@@ -7,6 +7,8 @@ import { PLATFORMS, readBundleFile, readOutputFile } from './buildOutput';
 
 const APP_GROUP = '<string>group.app.daybound</string>';
 const ANDROID_DIRECTORY = 'android/app/src/main';
+const LIBRARY_SOURCE_DIRECTORY =
+  'node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget';
 
 describe('the iOS project', () => {
   it('has a widget extension target', () => {
@@ -52,6 +54,7 @@ describe('the Android project', () => {
   it.each([
     'android:resizeMode="horizontal|vertical"',
     'android:updatePeriodMillis="1800000"',
+    'android:widgetCategory="home_screen|not_keyguard"',
     'android:previewImage="@drawable/tripcountdown_preview"',
   ])('configures the widget with %s', (attribute) => {
     expect(
@@ -78,12 +81,11 @@ describe('the Android project', () => {
     expect(packageNames).not.toContain('expo-widgets');
   });
 
-  it('builds the widget library with the patch for random image names', () => {
-    const javaDirectory = 'node_modules/react-native-android-widget/android/src/main/java';
-
-    expect(readOutputFile(`${javaDirectory}/com/reactnativeandroidwidget/RNWidget.java`)).toContain(
-      'UUID.randomUUID()',
-    );
+  it.each([
+    ['random image names', 'RNWidget.java', 'UUID.randomUUID()'],
+    ['the portrait size on phones', 'RNWidgetUtil.java', 'isLauncherPortrait(context)'],
+  ])('builds the widget library with the patch for %s', (_, fileName, expectedCode) => {
+    expect(readOutputFile(`${LIBRARY_SOURCE_DIRECTORY}/${fileName}`)).toContain(expectedCode);
   });
 });
 
