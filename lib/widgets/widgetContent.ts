@@ -30,7 +30,7 @@ export interface WidgetContent {
   dateText: string;
   /** "13 days to go" or "Day 3 of 7". It identifies no trip, so lock screen forms may use it. */
   statusLabel: string;
-  /** The title, dates and status. */
+  /** The title, dates and status, for the medium layout only. */
   accessibilityLabel: string;
 }
 

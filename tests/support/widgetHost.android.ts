@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { AppRegistry } from 'react-native';
 import { AndroidWidget } from 'react-native-android-widget/lib/commonjs/AndroidWidget';
 
@@ -25,9 +26,11 @@ function getDrawnWidget(colorScheme = 'light') {
   const { accessibilityLabel, backgroundColor, backgroundGradient, clickAction, clickActionData } =
     root.props;
   const nodes = listNodes(root);
+  const textNodes = nodes.filter(({ type }) => type === 'TextWidget');
   return {
     nodes,
-    texts: nodes.filter(({ type }) => type === 'TextWidget').map(({ props }) => props.text),
+    texts: textNodes.map(({ props }) => props.text),
+    textColors: uniq(textNodes.map(({ props }) => props.color)),
     url: clickAction === 'OPEN_URI' ? clickActionData.uri : undefined,
     accessibilityLabel,
     backgroundColors: backgroundGradient
@@ -37,25 +40,30 @@ function getDrawnWidget(colorScheme = 'light') {
 }
 
 /** Runs the real publisher and headless task against a mock of the native module. */
-export function createWidgetHost() {
-  const storage = createInMemoryStorage();
+export function createWidgetHost(storage = createInMemoryStorage()) {
   const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
   AndroidWidget.drawWidgetById.mockClear();
   AndroidWidget.getWidgetInfo.mockResolvedValue([createWidgetInfo('small')]);
 
-  /** Each update starts a new process, as after a reboot, so only `storage` carries over. */
-  async function readWidget({ size = 'small', colorScheme, ...taskData } = {}) {
+  /** Runs the headless task that was registered last. */
+  async function runTask({ size = 'small', colorScheme, ...taskData } = {}) {
     AndroidWidget.drawWidgetById.mockClear();
-    initializeWidgets(storage);
     const [, getTask] = registerTask.mock.lastCall;
     await getTask()({ widgetAction: 'WIDGET_UPDATE', ...createWidgetInfo(size), ...taskData });
     return getDrawnWidget(colorScheme);
+  }
+
+  /** Each update starts a new process, as after a reboot, so only `storage` carries over. */
+  function readWidget(taskOptions) {
+    initializeWidgets(storage);
+    return runTask(taskOptions);
   }
 
   return {
     services: { storage, widgetPublisher: initializeWidgets(storage) },
     getDrawnWidget,
     readWidget,
+    runTask,
     readStoredText: async () => JSON.stringify(await storage.multiGet(await storage.getAllKeys())),
   };
 }

@@ -29,6 +29,7 @@ function describeTree(root) {
     texts: nodes.filter(({ type }) => type === 'TextView').map(({ props }) => props.text),
     url: findModifier(root, 'widgetURL').url,
     accessibilityLabel: findModifier(root, 'accessibilityLabel').label,
+    textColors: [findModifier(root, 'foregroundStyle').style.color],
     backgroundColors: colors ?? [color],
   };
 }
@@ -37,13 +38,13 @@ function describeTree(root) {
 export function createWidgetHost() {
   let renderLayout;
   let entries = [];
-  let publishTimestamp;
+  let reloadTimestamp;
   ExpoWidgetsModule.Widget.mockImplementation((name, layout) => {
     renderLayout = loadWidgetLayout(layout);
     return {
       updateTimeline(newEntries) {
         entries = JSON.parse(JSON.stringify(newEntries));
-        publishTimestamp = Date.now();
+        reloadTimestamp = Date.now();
       },
     };
   });
@@ -61,7 +62,7 @@ export function createWidgetHost() {
         timestamp: entry.timestamp,
         ...environment,
       },
-      isExhausted ? Date.now() : publishTimestamp,
+      isExhausted ? Date.now() : reloadTimestamp,
     );
     return describeTree(root);
   }
@@ -69,6 +70,10 @@ export function createWidgetHost() {
   return {
     services: { widgetPublisher: initializeWidgets() },
     readWidget,
+    /** Renders the stored timeline again, as WidgetKit does after a reboot. */
+    reloadTimeline() {
+      reloadTimestamp = Date.now();
+    },
     readStoredText: async () => JSON.stringify(entries),
   };
 }

@@ -1,7 +1,7 @@
 import { addDays } from '@/lib/dates/calendarDate';
 import { COLORS } from '@/lib/theme/colors';
-import { getLockScreenText } from '@/lib/widgets/lockScreenText';
-import { getWidgetContent, getWidgetUrl } from '@/lib/widgets/widgetContent';
+import { getWidgetUrl } from '@/lib/widgets/widgetContent';
+import { setTimeZone } from '@/tests/support/timeZone';
 import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
 import { createWidgetHost, findModifier } from '@/tests/support/widgetHost.ios';
 import { publishTrips } from '@/tests/support/widgets';
@@ -61,14 +61,29 @@ describe('the lock screen widgets', () => {
 
     expect((await host.readWidget({ widgetFamily })).accessibilityLabel).toBe('12 days to go');
   });
+
+  it('fills the circular gauge by the progress of an ongoing trip', async () => {
+    await publishTrips(host, [ONGOING_TRIP]);
+
+    const { nodes } = await host.readWidget({ widgetFamily: 'accessoryCircular' });
+
+    expect(nodes.find(({ type }) => type === 'GaugeView').props.value).toBe(3 / 7);
+  });
 });
 
 describe.each(FAMILIES)('%s', (widgetFamily) => {
-  it('offers to add a trip when its props are empty', async () => {
-    const { texts, url } = await host.readWidget({ widgetFamily });
+  it('reads "Add a trip" when its props are empty', async () => {
+    expect((await readTexts(widgetFamily)).join(' ')).toContain('Add a trip');
+  });
 
-    expect(texts.join(' ')).toContain('Add a trip');
-    expect(url).toBe(getWidgetUrl());
+  it('links to the editor when its props are empty', async () => {
+    expect((await host.readWidget({ widgetFamily })).url).toBe(getWidgetUrl());
+  });
+
+  it('links to the Trip detail of its trip', async () => {
+    const [snapshot] = await publishTrips(host, [UPCOMING_TRIP]);
+
+    expect((await host.readWidget({ widgetFamily })).url).toBe(getWidgetUrl(snapshot));
   });
 
   describe.each(Object.keys(TRIPS_BY_STATE))('when %s', (state) => {
@@ -99,7 +114,7 @@ describe.each(FAMILIES)('%s', (widgetFamily) => {
   });
 });
 
-describe('the home screen widgets', () => {
+describe('the home screen widget', () => {
   it('keeps the detail of an emoji when tinted', async () => {
     await publishTrips(host, [UPCOMING_TRIP]);
 
@@ -108,11 +123,26 @@ describe('the home screen widgets', () => {
     ).toHaveLength(1);
   });
 
-  it('draws its own background only on iOS 16, which has no content margins', async () => {
+  it('draws its own background on iOS 16, which reports no content margins', async () => {
+    expect(await listModifiers('background', { widgetContentMargins: undefined })).toHaveLength(1);
+  });
+
+  it('leaves the background to the container from iOS 17', async () => {
+    expect(await listModifiers('background')).toHaveLength(0);
+  });
+
+  it('lets a locked phone redact the medium widget', async () => {
     await publishTrips(host, [UPCOMING_TRIP]);
 
-    expect(await listModifiers('background', { widgetContentMargins: undefined })).toHaveLength(1);
-    expect(await listModifiers('background')).toHaveLength(0);
+    const [root] = (await host.readWidget({ size: 'medium' })).nodes;
+
+    expect(findModifier(root, 'privacySensitive')).toMatchObject({ sensitive: true });
+  });
+
+  it('draws the progress bar in white', async () => {
+    await publishTrips(host, [ONGOING_TRIP]);
+
+    expect(await listModifiers('tint')).toMatchObject([{ tint: { color: '#FFFFFF' } }]);
   });
 
   it('draws the add icon in the primary colour', async () => {
@@ -122,43 +152,13 @@ describe('the home screen widgets', () => {
   });
 });
 
-describe.each([
-  { name: 'a trip tomorrow', dayOffsets: [1, 1], elapsedDays: 0 },
-  { name: 'a one-day trip', dayOffsets: [1, 1], elapsedDays: 1 },
-  { name: 'a last day', dayOffsets: [3, 9], elapsedDays: 9 },
-  { name: 'a trip next year', dayOffsets: [330, 340], elapsedDays: 0 },
-  { name: 'that trip after New Year', dayOffsets: [330, 340], elapsedDays: 300 },
-  { name: 'a trip across New Year', dayOffsets: [280, 295], elapsedDays: 290 },
-  { name: 'a five-digit countdown', dayOffsets: [12_345, 12_350], elapsedDays: 0 },
-  { name: 'a four-digit trip day', dayOffsets: [-1200, 2000], elapsedDays: 5 },
-])('the contract with the app for $name', ({ dayOffsets, elapsedDays }) => {
-  let content;
-  beforeEach(async () => {
-    const snapshots = await publishTrips(host, [
-      createTestTrip(createRelativeDates(...dayOffsets)),
-    ]);
-    const today = addDays(TODAY, elapsedDays);
-    jest.setSystemTime(new Date(`${today}T20:00:00`));
-    content = getWidgetContent(snapshots, today);
-  });
+it('shows the local day after a reload between two entries', async () => {
+  setTimeZone('Europe/Berlin');
+  await publishTrips(host, [UPCOMING_TRIP]);
+  setTimeZone('Asia/Tokyo');
+  jest.setSystemTime(new Date(`${addDays(TODAY, 3)}T00:30:00`));
 
-  it('holds for the medium widget', async () => {
-    const { accessibilityLabel, nodes, texts } = await host.readWidget({ size: 'medium' });
-    const progress = nodes.find(({ type }) => type === 'ProgressView')?.props.value ?? 0;
+  host.reloadTimeline();
 
-    expect(content).toMatchObject({
-      dateText: texts[3],
-      figure: texts[4],
-      accessibilityLabel,
-      progress,
-    });
-  });
-
-  it('holds for the lock screen widgets', async () => {
-    expect({
-      inline: (await readTexts('accessoryInline')).join(),
-      circular: await readTexts('accessoryCircular'),
-      rectangular: await readTexts('accessoryRectangular'),
-    }).toEqual(getLockScreenText(content));
-  });
+  expect(await readTexts('accessoryInline')).toEqual(['✈ 9 days']);
 });

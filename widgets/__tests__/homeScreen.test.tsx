@@ -24,12 +24,21 @@ describe('the home screen widget', () => {
     expect(texts).toEqual(['🌸', '🇯🇵', 'Sakura', '2 – 11 Apr', '13', 'days to go']);
   });
 
-  it('describes the trip to a screen reader', async () => {
+  it.each([
+    ['small', '13 days to go'],
+    ['medium', 'Sakura, 2 to 11 Apr, 13 days to go'],
+  ])('announces only what it shows when %s', async (size, expectedLabel) => {
     await publishTrips(host, [TRIP]);
 
-    const { accessibilityLabel } = await host.readWidget({ size: 'medium' });
+    expect((await host.readWidget({ size })).accessibilityLabel).toBe(expectedLabel);
+  });
 
-    expect(accessibilityLabel).toBe('Sakura, 2 to 11 Apr, 13 days to go');
+  it.each(['light', 'dark'])('draws a trip in white text in %s mode', async (colorScheme) => {
+    await publishTrips(host, [TRIP]);
+
+    const { textColors } = await host.readWidget({ size: 'medium', colorScheme });
+
+    expect(textColors).toEqual(['#FFFFFF']);
   });
 
   it('shows a title with markup and quotes as plain text', async () => {

@@ -1,3 +1,4 @@
+import { COLORS } from '@/lib/theme/colors';
 import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
 import { createWidgetHost } from '@/tests/support/widgetHost.android';
 import { publishTrips } from '@/tests/support/widgets';
@@ -37,6 +38,17 @@ describe('the Android widget', () => {
     await host.services.storage.multiSet([['daybound:widgetSnapshots', '{"snapshots']]);
 
     expect((await host.readWidget()).texts).toContain('Add a trip');
+  });
+
+  it.each(['light', 'dark'])('draws "Add a trip" in the %s label colour', async (colorScheme) => {
+    await publishTrips(host, []);
+
+    const { nodes } = await host.readWidget({ colorScheme });
+
+    expect(nodes.at(-1).props).toMatchObject({
+      text: 'Add a trip',
+      color: COLORS[colorScheme].label,
+    });
   });
 
   it('leaves no storage key after an empty publish', async () => {

@@ -87,7 +87,7 @@ export function TripWidget({
   const [from, to] = getWidgetGradient(snapshot.color, colorScheme) as [HexColor, HexColor];
   return (
     <OverlapWidget
-      accessibilityLabel={content.accessibilityLabel}
+      accessibilityLabel={isMedium ? content.accessibilityLabel : content.statusLabel}
       clickAction="OPEN_URI"
       clickActionData={{ uri: getWidgetUrl(snapshot) }}
       style={{

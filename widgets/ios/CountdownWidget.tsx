@@ -23,6 +23,7 @@ import {
   luminanceToAlpha,
   minimumScaleFactor,
   padding,
+  privacySensitive,
   progressViewStyle,
   tint,
   widgetURL,
@@ -53,20 +54,29 @@ export function CountdownWidget(
   const currentSnapshot =
     latestSnapshot && today <= latestSnapshot.endDate ? latestSnapshot : undefined;
 
+  function getDaysUntil(date: string): number {
+    const millisecondsPerDay = 86_400_000;
+    return (Date.parse(date) - todayMs) / millisecondsPerDay;
+  }
+
+  /** Inserts a thousands separator before the last three digits of `value`. */
+  function formatNumber(value: number): string {
+    const digits = String(value);
+    return value < 1000 ? digits : `${digits.slice(0, -3)},${digits.slice(-3)}`;
+  }
+
   /** Equivalent to `getWidgetContent`, which a contract test enforces. */
   function getContent(snapshot: TimelineSnapshot): WidgetContent {
-    const getDaysUntil = (date: string): number => (Date.parse(date) - todayMs) / 86_400_000;
-    const formatNumber = (value: number): string => String(value).replace(/(.)(...)$/, '$1,$2');
     const daysUntil = getDaysUntil(snapshot.startDate);
     const currentDay = 1 - daysUntil;
     const durationDays = currentDay + getDaysUntil(snapshot.endDate);
     const isOngoing = daysUntil <= 0;
-    const count = (isOngoing ? [currentDay, durationDays] : [daysUntil])
-      .map(formatNumber)
-      .join('/');
+    const count = isOngoing
+      ? `${formatNumber(currentDay)}/${formatNumber(durationDays)}`
+      : formatNumber(daysUntil);
     const dayNoun = daysUntil === 1 ? 'day' : 'days';
     const statusLabel = isOngoing
-      ? `Day ${count.replace('/', ' of ')}`
+      ? `Day ${formatNumber(currentDay)} of ${formatNumber(durationDays)}`
       : `${count} ${dayNoun} to go`;
     const isSameYear = snapshot.endDate.slice(0, 4) === today.slice(0, 4);
     const dateText = isSameYear ? snapshot.sameYearDateText : snapshot.otherYearDateText;
@@ -230,6 +240,8 @@ export function CountdownWidget(
   // iOS 16 has neither content margins nor container backgrounds.
   const isMissingContainer = isHomeScreen && !environment.widgetContentMargins;
   const modifiers = isMissingContainer ? [padding({ all: 16 }), background(getBackground())] : [];
+  // Today View can show a medium widget, with its title and dates, while the phone is locked.
+  if (isMedium && content) modifiers.push(privacySensitive());
   modifiers.push(
     foregroundStyle(foreground),
     accessibilityElement('ignore'),

@@ -160,8 +160,15 @@ describe('"Show on widget" in Trip detail', () => {
 
     await pressSwitch();
 
-    expect(screen.getByRole('switch', { name: 'Show on widget' })).toBeChecked();
     expect(getPublishedTitle(services)).toBe('Ring Road');
+  });
+
+  it('is checked once the trip is pinned', async () => {
+    await renderDetail(LATER_TRIP);
+
+    await pressSwitch();
+
+    expect(screen.getByRole('switch', { name: 'Show on widget' })).toBeChecked();
   });
 
   it('unpins the trip on a second press', async () => {
