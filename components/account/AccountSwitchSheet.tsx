@@ -52,7 +52,8 @@ export function AccountSwitchSheet({
       >
         <AppText color="secondaryLabel">
           This phone holds trips from another account. To sign in, remove them from the phone.
-          Whatever has synced stays in that account.
+          Whatever has synced stays in that account. If it was deleted, cancel and back up to a file
+          first.
         </AppText>
         {pendingCount > 0 && (
           <Banner

@@ -1,3 +1,4 @@
+import { createPendingMarker } from '@/lib/storage/localRecord';
 import { getTripKey } from '@/lib/storage/tripStorage';
 import { TRIP_LIMITS } from '@/lib/trips/trip';
 import { signInDevice, syncDevices, waitForState } from '@/tests/support/sync/device';
@@ -61,6 +62,18 @@ describe('trips', () => {
 
     expect(tablet.listTitles()).toEqual(['Kyoto']);
     expect(tablet.getSession().skippedIds).toEqual([invalidTrip.id]);
+  });
+
+  it('sync past a record that the rules refuse, which stays queued with status error', async () => {
+    const { phone, uid } = await launchSyncedPair();
+    const refusedTrip = createTestTrip({ title: 'x'.repeat(500) });
+    const writes = [refusedTrip, trip].map((value) => ({ value, pending: createPendingMarker() }));
+
+    await phone.stores.tripStore.applyChanges(() => ({ writes, purgedIds: [] }));
+    await phone.stores.syncStore.syncNow();
+
+    expect(phone.getSyncState()).toMatchObject({ status: 'error', pendingCount: 1 });
+    expect(await readServerDocuments(uid)).toMatchObject([{ title: 'Kyoto' }]);
   });
 
   it('are repaired from the server when the local record is corrupt', async () => {

@@ -12,6 +12,7 @@ import { startProxy } from './proxy';
 
 const { options, emulators } = EMULATOR_CONFIG;
 const cleanupTasks = [];
+const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
 let testEnvironment;
 
 beforeAll(async () => {
@@ -27,7 +28,11 @@ afterEach(async () => {
   while (cleanupTasks.length > 0) await cleanupTasks.pop()();
 });
 
-afterAll(() => testEnvironment.cleanup());
+afterAll(async () => {
+  await testEnvironment.cleanup();
+  // The Auth SDK leaves a 30 s timer behind each failed request, which would keep Jest running.
+  for (const { value: timer } of setTimeoutSpy.mock.results) clearTimeout(timer);
+});
 
 export function getTestEnvironment() {
   return testEnvironment;
