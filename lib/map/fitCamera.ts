@@ -5,12 +5,11 @@ import {
   getWorldSize,
   getZoomForWorldSize,
   getZoomRange,
+  isCoordinateVisible,
   type MapCamera,
   type Viewport,
 } from './camera';
 import { projectCoordinate, unprojectPoint, type Coordinate, type Point } from './mercator';
-
-const WORLD_CAMERA: MapCamera = { center: { latitude: 25, longitude: 15 }, zoom: 0 };
 
 interface FitOptions {
   viewport: Viewport;
@@ -76,23 +75,36 @@ function fitLargestGroup(
   return { camera: clampCamera({ center, zoom }, viewport), fittedPoints: horizontal.points };
 }
 
-/** Returns the camera that shows all `coordinates`, or as many as fit at the minimum zoom. */
+/**
+ * Returns the camera that shows all `coordinates`, or as many as fit at the minimum zoom.
+ * `coordinates` must not be empty.
+ */
 export function fitCamera(coordinates: readonly Coordinate[], options: FitOptions): MapCamera {
-  if (coordinates.length === 0) return clampCamera(WORLD_CAMERA, options.viewport);
   return fitLargestGroup(coordinates.map(projectCoordinate), options).camera;
 }
 
-/** Returns cameras that together show all `coordinates`. The first equals that of `fitCamera`. */
-export function fitCameraSequence(
+/**
+ * Yields cameras that together show all `coordinates`. If one camera cannot fit them, every camera
+ * is at the minimum zoom, and the largest group comes first.
+ */
+export function* fitCameraSequence(
   coordinates: readonly Coordinate[],
   options: FitOptions,
-): MapCamera[] {
-  const cameras: MapCamera[] = [];
+): Generator<MapCamera> {
+  const { viewport, padding } = options;
+  // A point in the inner half of the side padding is visible enough to need no further camera.
+  const innerViewport = {
+    width: viewport.width - padding.x,
+    height: viewport.height - 2 * padding.y,
+  };
   let remainingPoints = coordinates.map(projectCoordinate);
   while (remainingPoints.length > 0) {
-    const { camera, fittedPoints } = fitLargestGroup(remainingPoints, options);
-    cameras.push(camera);
-    remainingPoints = difference(remainingPoints, fittedPoints);
+    const { camera: groupCamera, fittedPoints } = fitLargestGroup(remainingPoints, options);
+    const isOnlyGroup = fittedPoints.length === coordinates.length;
+    const camera = isOnlyGroup ? groupCamera : clampCamera({ ...groupCamera, zoom: 0 }, viewport);
+    yield camera;
+    remainingPoints = difference(remainingPoints, fittedPoints).filter(
+      (point) => !isCoordinateVisible(unprojectPoint(point), camera, innerViewport),
+    );
   }
-  return cameras;
 }

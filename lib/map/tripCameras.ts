@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize, minBy } from 'es-toolkit';
 
 import { getMainPolygons } from '@/lib/countries/mainPolygons';
 
@@ -14,10 +14,13 @@ import {
 
 /** Keeps markers clear of the status bar, the legend and the floating controls. */
 export const OVERVIEW_PADDING = { x: 32, y: 130 };
-const OVERVIEW_FIT = { padding: OVERVIEW_PADDING, maxZoom: 5 };
+const MAX_OVERVIEW_ZOOM = 5;
+const WORLD_CAMERA: MapCamera = { center: { latitude: 25, longitude: 15 }, zoom: 0 };
 const COUNTRY_FIT = { padding: { x: 16, y: 16 }, maxZoom: 14 };
 /** In a large country, the map shows the pin's region instead of the whole country. */
 const MIN_PIN_ZOOM = 5.5;
+/** A native map applies limits of its own, so it reports a camera near the requested one. */
+const CAMERA_TOLERANCE = { degrees: 5, zoom: 1.5 };
 
 const getMainlandCoordinates = memoize((countryCode: string): Coordinate[] =>
   getMainPolygons(countryCode).flatMap(({ coordinates }) =>
@@ -45,17 +48,44 @@ export function getTripCamera(trip: TripLocation, viewport: Viewport): MapCamera
   return clampCamera({ center: getTripCoordinate(trip), zoom }, viewport);
 }
 
-/** Returns the camera that shows all `trips`, or as many as fit at the minimum zoom. */
-export function getOverviewCamera(trips: readonly TripLocation[], viewport: Viewport): MapCamera {
-  return fitCamera(trips.map(getTripCoordinate), { viewport, ...OVERVIEW_FIT });
+/** An unpinned trip represents its whole country, so one country alone is shown in full. */
+function getMaxOverviewZoom(trips: readonly TripLocation[], viewport: Viewport): number {
+  const unpinnedTrip = trips.find((trip) => getTripPin(trip) === null);
+  if (!unpinnedTrip || trips.some((trip) => trip.countryCode !== unpinnedTrip.countryCode)) {
+    return MAX_OVERVIEW_ZOOM;
+  }
+  return Math.min(MAX_OVERVIEW_ZOOM, getCountryCamera(unpinnedTrip.countryCode, viewport).zoom);
 }
 
-/** Tolerates small differences, since a native map applies limits of its own to a camera. */
+function generateOverviewCameras(
+  trips: readonly TripLocation[],
+  viewport: Viewport,
+): Iterable<MapCamera> {
+  return fitCameraSequence(trips.map(getTripCoordinate), {
+    viewport,
+    padding: OVERVIEW_PADDING,
+    maxZoom: getMaxOverviewZoom(trips, viewport),
+  });
+}
+
+/** Returns the camera that shows all `trips`, or as many as fit at the minimum zoom. */
+export function getOverviewCamera(trips: readonly TripLocation[], viewport: Viewport): MapCamera {
+  const [firstCamera] = generateOverviewCameras(trips, viewport);
+  return firstCamera ?? clampCamera(WORLD_CAMERA, viewport);
+}
+
+/** Returns the distance between the two centres, in degrees. */
+function getCenterDistance({ center: first }: MapCamera, { center: second }: MapCamera): number {
+  return Math.hypot(
+    wrapLongitude(first.longitude - second.longitude),
+    first.latitude - second.latitude,
+  );
+}
+
 function isSimilarCamera(first: MapCamera, second: MapCamera): boolean {
   return (
-    Math.abs(wrapLongitude(first.center.longitude - second.center.longitude)) < 1 &&
-    Math.abs(first.center.latitude - second.center.latitude) < 5 &&
-    Math.abs(first.zoom - second.zoom) < 1.5
+    getCenterDistance(first, second) < CAMERA_TOLERANCE.degrees &&
+    Math.abs(first.zoom - second.zoom) < CAMERA_TOLERANCE.zoom
   );
 }
 
@@ -68,7 +98,11 @@ export function getNextOverviewCamera(
   viewport: Viewport,
   currentCamera: MapCamera,
 ): MapCamera {
-  const cameras = fitCameraSequence(trips.map(getTripCoordinate), { viewport, ...OVERVIEW_FIT });
-  const currentIndex = cameras.findLastIndex((camera) => isSimilarCamera(camera, currentCamera));
-  return cameras[currentIndex + 1] ?? getOverviewCamera(trips, viewport);
+  const cameras = [...generateOverviewCameras(trips, viewport)];
+  const matchingCamera = minBy(
+    cameras.filter((camera) => isSimilarCamera(camera, currentCamera)),
+    (camera) => getCenterDistance(camera, currentCamera),
+  );
+  const nextIndex = matchingCamera ? cameras.indexOf(matchingCamera) + 1 : 0;
+  return cameras[nextIndex] ?? getOverviewCamera(trips, viewport);
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { COUNTRIES } from '@/lib/countries/countries';
+import { PROPERTY_OPTIONS } from '@/tests/support/arbitraries';
 
 import { isCoordinateVisible } from '../camera';
 import {
@@ -80,12 +81,51 @@ describe('getOverviewCamera', () => {
     );
   });
 
+  it('zooms out fully when trips are too far apart to fit', () => {
+    const trips = ['CA', 'JP'].map(createUnpinnedTrip);
+
+    expect(getOverviewCamera(trips, TAB_VIEWPORT).zoom).toBe(2);
+  });
+
+  it('shows Canada from coast to coast for an unpinned trip there', () => {
+    const coastalPins = [
+      { lat: 49.28, lng: -123.12 },
+      { lat: 44.65, lng: -63.58 },
+    ];
+
+    const camera = getOverviewCamera([createUnpinnedTrip('CA')], TAB_VIEWPORT);
+
+    expect(filterVisibleTrips(coastalPins, camera)).toEqual(coastalPins);
+  });
+
   it('zooms out fully when there are no trips', () => {
     expect(getOverviewCamera([], TAB_VIEWPORT).zoom).toBe(2);
   });
 });
 
 describe('getNextOverviewCamera', () => {
+  it('adds no camera for a trip that is already in view near the edge', () => {
+    const trips = ['MX', 'MX', 'DE', 'IT'].map(createUnpinnedTrip);
+    const camera = getOverviewCamera(trips, TAB_VIEWPORT);
+
+    expect(getNextOverviewCamera(trips, TAB_VIEWPORT, camera)).toEqual(camera);
+  });
+
+  it('does not skip the camera between two that have similar centres', () => {
+    const viewport = { width: 320, height: 505 };
+    const northernPin = { lat: 32, lng: -70 };
+    const trips = [
+      northernPin,
+      { lat: -54, lng: -103 },
+      { lat: -73, lng: -59 },
+      { lat: -84, lng: -81 },
+    ];
+
+    const camera = getNextOverviewCamera(trips, viewport, getOverviewCamera(trips, viewport));
+
+    expect(isCoordinateVisible(getTripCoordinate(northernPin), camera, viewport)).toBe(true);
+  });
+
   it('shows every trip over repeated calls', () => {
     const pinArbitrary = fc.record({
       lat: fc.integer({ min: -84, max: 84 }),
@@ -103,6 +143,7 @@ describe('getNextOverviewCamera', () => {
 
         expect(shownTrips.size).toBe(trips.length);
       }),
+      PROPERTY_OPTIONS,
     );
   });
 });
