@@ -88,7 +88,7 @@ export function TrendChart({ points, width }: TrendChartProps): ReactNode {
             {value}
           </ChartText>
         ))}
-        {selectLabelIndexes(points.length, spacing, LABEL_WIDTH).map((index) => (
+        {selectLabelIndexes(points.length, spacing, LABEL_WIDTH, maxIndex).map((index) => (
           <ChartText key={index} style={[styles.pointLabel, { left: getX(index) }]}>
             {points[index]?.label}
           </ChartText>

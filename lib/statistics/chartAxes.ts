@@ -18,12 +18,13 @@ export function buildValueAxis(maxDataValue: number): ValueAxis {
   return { stepValue, sectionCount, maxValue: stepValue * sectionCount };
 }
 
-/** Returns evenly spaced point indexes at least `labelWidth` apart, ending at the last point. */
+/** Returns evenly spaced point indexes at least `labelWidth` apart, including `anchorIndex`. */
 export function selectLabelIndexes(
   pointCount: number,
   pointSpacing: number,
   labelWidth: number,
+  anchorIndex: number,
 ): number[] {
   const stride = Math.ceil(labelWidth / pointSpacing);
-  return range((pointCount - 1) % stride, pointCount, stride);
+  return range(anchorIndex % stride, pointCount, stride);
 }

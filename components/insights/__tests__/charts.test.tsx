@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { pressControl } from '@/tests/support/actions';
@@ -27,6 +27,19 @@ describe('charts', () => {
     const charts = screen.getAllByRole('img');
     expect(charts).toHaveLength(5);
     expect(charts.map(serializeGeometry).join()).not.toMatch(/NaN|Infinity/);
+  });
+
+  it('label the highlighted year when most year labels are skipped', async () => {
+    setFontScale(1);
+    const trips = [
+      createCountryTrip('FR', '1998-08-01'),
+      createCountryTrip('PE', '2026-08-01', '2026-08-07'),
+    ];
+    await renderApp({ trips, initialUrl: '/insights' });
+
+    const chart = within(screen.getByRole('img', { name: /^Yearly trend/ }));
+
+    expect(chart.getByText('2026', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   it('have labels that scale when the system text is large', async () => {
