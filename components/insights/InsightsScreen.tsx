@@ -2,13 +2,13 @@ import { useScrollToTop } from 'expo-router';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useFocusedTrips } from '@/components/trips/useFocusedTrips';
 import { layoutStyles } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { listYears } from '@/lib/dates/calendarDate';
 import { computeStatistics } from '@/lib/statistics/computeStatistics';
 import { SPACING } from '@/lib/theme/metrics';
-import { useToday, useTrips } from '@/store/hooks';
 
 import { AchievementsLink } from './AchievementsLink';
 import { EmptyInsights } from './EmptyInsights';
@@ -16,13 +16,11 @@ import { InsightCharts } from './InsightCharts';
 import { OngoingTripCaption } from './OngoingTripCaption';
 import { StatisticTiles } from './StatisticTiles';
 import { useContentWidth } from './useContentWidth';
-import { useFocusedValue } from './useFocusedValue';
 import { useStatistics } from './useStatistics';
 import { YearSelector } from './YearSelector';
 
 export function InsightsScreen(): ReactNode {
-  const trips = useFocusedValue(useTrips());
-  const today = useFocusedValue(useToday());
+  const { trips, today } = useFocusedTrips();
   const years = useMemo(() => listYears(trips), [trips]);
   const [year, setYear] = useState<number | null>(null);
   if (year !== null && !years.includes(year)) setYear(null);

@@ -1,49 +1,39 @@
+import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { openNewTrip } from '@/components/ui/navigation';
-import { StateMessage } from '@/components/ui/StateMessage';
+import type { MapMarker } from '@/lib/map/mapCanvas';
 import { formatNumber } from '@/lib/text/formatCount';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
+import { EmptyMapMessage } from './EmptyMapMessage';
 import { MapLegend } from './MapLegend';
-
-export function EmptyMapMessage(): ReactNode {
-  return (
-    <StateMessage
-      title="Your map is waiting"
-      description="Every trip gets a marker, and the countries you’ve been to are shaded."
-    >
-      <Button label="Add a trip" onPress={openNewTrip} />
-    </StateMessage>
-  );
-}
 
 interface MapControlsProps {
   tripCount: number;
-  visibleTripCount: number;
+  visibleMarkers: readonly MapMarker[];
   onListTrips: () => void;
   onFitTrips: () => void;
 }
 
-/** What floats over the Map tab. The bottom leading corner stays free for the provider's logo. */
+/** The overlay of the Map tab. The bottom leading corner stays free for the provider's logo. */
 export function MapControls({
   tripCount,
-  visibleTripCount,
+  visibleMarkers,
   onListTrips,
   onFitTrips,
 }: MapControlsProps): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
+  const visibleTripCount = sumBy(visibleMarkers, (marker) => marker.tripCount);
   return (
     <View style={[styles.overlay, { top, left, right }]}>
       {tripCount > 0 ? (
         <>
-          <MapLegend />
+          <MapLegend markers={visibleMarkers} />
           <View style={styles.buttons}>
             <IconButton icon="list-outline" label="List all trips" onPress={onListTrips} />
             <View style={styles.fitRow}>

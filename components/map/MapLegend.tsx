@@ -3,21 +3,32 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { STATUS_COLORS } from '@/lib/map/mapColors';
+import type { MapMarker } from '@/lib/map/mapCanvas';
+import { MIXED_STATUS_COLOR, STATUS_COLORS } from '@/lib/map/mapColors';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
-import type { TripStatus } from '@/lib/trips/tripStatus';
 import { STATUS_LABELS } from '@/lib/trips/tripText';
 
-const LEGEND_STATUSES: readonly TripStatus[] = ['upcoming', 'ongoing', 'completed'];
+const STATUS_ENTRIES = [
+  { label: STATUS_LABELS.upcoming, color: STATUS_COLORS.upcoming },
+  { label: STATUS_LABELS.ongoing, color: STATUS_COLORS.ongoing },
+  { label: STATUS_LABELS.completed, color: STATUS_COLORS.completed },
+];
+const MIXED_ENTRY = { label: 'Mixed', color: MIXED_STATUS_COLOR };
 
-export function MapLegend(): ReactNode {
+interface MapLegendProps {
+  markers: readonly MapMarker[];
+}
+
+export function MapLegend({ markers }: MapLegendProps): ReactNode {
+  const hasMixedCluster = markers.some(({ color }) => color === MIXED_STATUS_COLOR);
+  const entries = hasMixedCluster ? [...STATUS_ENTRIES, MIXED_ENTRY] : STATUS_ENTRIES;
   return (
     <Card style={styles.legend}>
-      {LEGEND_STATUSES.map((status) => (
-        <View key={status} style={styles.entry}>
-          <View style={[styles.dot, { backgroundColor: STATUS_COLORS[status] }]} />
+      {entries.map(({ label, color }) => (
+        <View key={label} style={styles.entry}>
+          <View style={[styles.dot, { backgroundColor: color }]} />
           <AppText variant="small" color="secondaryLabel" style={styles.label}>
-            {STATUS_LABELS[status]}
+            {label}
           </AppText>
         </View>
       ))}
@@ -30,10 +41,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignSelf: 'flex-start',
-    columnGap: SPACING.md,
+    columnGap: SPACING.sm,
+    paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
   },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  dot: { width: 9, height: 9, borderRadius: RADIUS.pill },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
   label: { fontWeight: '700' },
 });

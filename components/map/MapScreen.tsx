@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFocusedTrips } from '@/components/trips/useFocusedTrips';
 import { layoutStyles } from '@/components/ui/layout';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SPACING } from '@/lib/theme/metrics';
-import { useTrips } from '@/store/hooks';
 
-import { EmptyMapMessage } from './MapControls';
+import { EmptyMapMessage } from './EmptyMapMessage';
 import { MapFrame } from './MapFrame';
 import { MapTripList } from './MapTripList';
 import { TripsMap } from './TripsMap';
 
 export function MapScreen(): ReactNode {
-  const trips = useTrips();
+  const { trips, today } = useFocusedTrips();
   const hasTrips = trips.length > 0;
 
   function renderTripList(notice: ReactNode): ReactNode {
@@ -35,7 +35,9 @@ export function MapScreen(): ReactNode {
   // The key resets the camera when the first trip is added.
   return (
     <MapFrame renderFallback={renderTripList}>
-      {(viewport) => <TripsMap key={String(hasTrips)} trips={trips} viewport={viewport} />}
+      {(viewport) => (
+        <TripsMap key={String(hasTrips)} trips={trips} today={today} viewport={viewport} />
+      )}
     </MapFrame>
   );
 }

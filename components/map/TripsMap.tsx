@@ -1,6 +1,6 @@
-import { sumBy } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 
+import type { CalendarDate } from '@/lib/dates/calendarDate';
 import {
   getScreenPoint,
   isCoordinateVisible,
@@ -20,11 +20,12 @@ import { useMapContent } from './useMapContent';
 
 interface TripsMapProps {
   trips: readonly Trip[];
+  today: CalendarDate;
   viewport: Viewport;
 }
 
-export function TripsMap({ trips, viewport }: TripsMapProps): ReactNode {
-  const { clusterIndex, polygons, revision } = useMapContent(trips);
+export function TripsMap({ trips, today, viewport }: TripsMapProps): ReactNode {
+  const { clusterIndex, polygons, revision } = useMapContent(trips, today);
   const [camera, setCamera] = useState(() => getOverviewCamera(trips, viewport));
   const [isCameraMoving, setIsCameraMoving] = useState(false);
   const [selectedMarkerId, setSelectedMarkerId] = useState<string>();
@@ -71,7 +72,7 @@ export function TripsMap({ trips, viewport }: TripsMapProps): ReactNode {
   return (
     <>
       <AppMap
-        // Android's map loses changes to its children while another screen covers it.
+        // A mounted canvas cannot change its polygons or redraw a marker.
         key={revision}
         viewport={viewport}
         camera={camera}
@@ -84,7 +85,7 @@ export function TripsMap({ trips, viewport }: TripsMapProps): ReactNode {
       >
         <MapControls
           tripCount={trips.length}
-          visibleTripCount={sumBy(visibleMarkers, (marker) => marker.tripCount)}
+          visibleMarkers={visibleMarkers}
           onListTrips={() => setListedGroup({ title: 'All trips', trips })}
           onFitTrips={() => setCamera(getNextOverviewCamera(trips, viewport, camera))}
         />

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 
+import type { CalendarDate } from '@/lib/dates/calendarDate';
 import type { MapPolygon } from '@/lib/map/mapCanvas';
 import { buildClusterIndex, type ClusterIndex } from '@/lib/map/markers';
 import { buildShadedPolygons } from '@/lib/map/shading';
 import type { Trip } from '@/lib/trips/trip';
-import { useToday } from '@/store/hooks';
 
 interface MapContent {
   clusterIndex: ClusterIndex;
@@ -13,9 +13,8 @@ interface MapContent {
   revision: number;
 }
 
-/** Builds what the Map tab draws, once per change of `trips` or of the date. */
-export function useMapContent(trips: readonly Trip[]): MapContent {
-  const today = useToday();
+/** Builds what the Map tab draws, once per change of `trips` or `today`. */
+export function useMapContent(trips: readonly Trip[], today: CalendarDate): MapContent {
   const clusterIndex = useMemo(() => buildClusterIndex(trips, today), [trips, today]);
   const polygons = useMemo(() => buildShadedPolygons(trips, today), [trips, today]);
   const [latest, setLatest] = useState({ clusterIndex, revision: 0 });

@@ -8,7 +8,7 @@ export const STATUS_COLORS: Record<TripStatus, string> = {
 };
 
 /** The colour of a cluster whose trips differ in status. */
-export const MIXED_STATUS_COLOR = '#4F5752';
+export const MIXED_STATUS_COLOR = '#636C66';
 
 const LIGHT_MAP_COLORS = {
   water: '#DCE7EA',

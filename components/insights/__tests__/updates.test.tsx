@@ -39,18 +39,28 @@ describe('while Insights is visible', () => {
   });
 });
 
-describe('while Insights is hidden', () => {
-  it('defers the computation for an edit and for midnight until the tab is visible', async () => {
+describe('after an edit and midnight while Insights is hidden', () => {
+  beforeEach(async () => {
     const { stores } = await renderBeforeMidnight();
     await pressControl('tab', 'Trips');
-    const computeStatisticsSpy = jest.spyOn(statisticsModule, 'computeStatistics');
-
+    jest.spyOn(statisticsModule, 'computeStatistics');
     await extendTripToTenDays(stores);
     await advanceTime(MINUTE_MS);
-    expect(computeStatisticsSpy).not.toHaveBeenCalled();
+  });
 
+  it('computes nothing', () => {
+    expect(statisticsModule.computeStatistics).not.toHaveBeenCalled();
+  });
+
+  it('computes once when the tab is visible', async () => {
     await pressControl('tab', 'Insights');
-    expect(computeStatisticsSpy).toHaveBeenCalled();
+
+    expect(statisticsModule.computeStatistics).toHaveBeenCalledTimes(1);
+  });
+
+  it('shows the current figures when the tab is visible', async () => {
+    await pressControl('tab', 'Insights');
+
     expect(screen.getByLabelText('Travel days: 11')).toBeOnTheScreen();
   });
 });

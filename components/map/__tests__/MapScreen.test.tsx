@@ -49,15 +49,6 @@ describe('Map tab', () => {
     expect(getPathname()).toBe('/new-trip');
   });
 
-  it('recolours the marker and shades the country when a trip completes at midnight', async () => {
-    await openMapTab([amalfiTrip], { now: `${amalfiTrip.endDate}T23:59:50Z` });
-
-    await advanceTime(11_000);
-
-    expect(getMapProps().markers).toMatchObject([{ color: STATUS_COLORS.completed }]);
-    expect(getMapProps().polygons[0].id).toMatch(/^IT/);
-  });
-
   it('does not rebuild the polygons on a pan', async () => {
     await openMapTab([lisbonTrip]);
     const { polygons } = getMapProps();
@@ -99,6 +90,57 @@ describe('Map tab', () => {
     await pressButton(/^Lisbon, /);
 
     expect(getPathname()).toBe(`/trip/${lisbonTrip.id}`);
+  });
+});
+
+describe('when a trip completes at midnight', () => {
+  beforeEach(async () => {
+    await openMapTab([amalfiTrip], { now: `${amalfiTrip.endDate}T23:59:50Z` });
+    await advanceTime(11_000);
+  });
+
+  it('recolours its marker', () => {
+    expect(getMapProps().markers).toMatchObject([{ color: STATUS_COLORS.completed }]);
+  });
+
+  it('shades its country', () => {
+    expect(getMapProps().polygons[0].id).toMatch(/^IT/);
+  });
+});
+
+describe('when trips change while the Map tab is hidden', () => {
+  it('does not rebuild the map', async () => {
+    const { stores } = await openMapTab([amalfiTrip, lisbonTrip]);
+    const { markers } = getMapProps();
+    await pressControl('tab', 'Trips');
+
+    await act(() => stores.tripStore.deleteTrip(amalfiTrip.id));
+
+    expect(getMapProps().markers).toBe(markers);
+  });
+
+  it('shows the change once the tab is visible', async () => {
+    const { stores } = await openMapTab([amalfiTrip, lisbonTrip]);
+    await pressControl('tab', 'Trips');
+    await act(() => stores.tripStore.deleteTrip(amalfiTrip.id));
+
+    await pressControl('tab', 'Map');
+
+    expect(getMapProps().markers).toMatchObject([{ id: lisbonTrip.id }]);
+  });
+});
+
+describe('legend', () => {
+  it('explains the colour of a cluster whose trips differ in status', async () => {
+    await openMapTab([lisbonTrip, { ...portoTrip, ...createRelativeDates(10) }]);
+
+    expect(screen.getByText('Mixed')).toBeOnTheScreen();
+  });
+
+  it('omits that entry when no such cluster is in view', async () => {
+    await openMapTab([lisbonTrip, portoTrip]);
+
+    expect(screen.queryByText('Mixed')).toBeNull();
   });
 });
 

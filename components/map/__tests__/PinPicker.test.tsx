@@ -92,13 +92,21 @@ describe('pin picker', () => {
     expect(getMapProps().camera.center).toEqual({ latitude: 48.86, longitude: 2.35 });
   });
 
-  it('keeps invalid coordinates and shows an error', async () => {
+  it('shows an error for invalid coordinates', async () => {
     await openPinPicker();
 
     await typeText('Coordinates', '135, 35');
     await pressButton('Done');
 
     expect(screen.getByText(/^Enter a latitude \(−90 to 90\)/)).toBeOnTheScreen();
+  });
+
+  it('keeps invalid coordinates in the field', async () => {
+    await openPinPicker();
+
+    await typeText('Coordinates', '135, 35');
+    await pressButton('Done');
+
     expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('135, 35');
   });
 });

@@ -18,7 +18,7 @@ async function dragElement(page, element, distanceX) {
   await page.mouse.up();
 }
 
-test('pans the map, then opens a trip from its marker', async ({ page }) => {
+test('fits the trips again after a pan', async ({ page }) => {
   await openApp(page, { trips: [trip], path: '/map' });
   const marker = page.getByRole('img', { name: /Sakura/ });
   const getMarkerX = async () => Math.round((await marker.boundingBox())?.x ?? Infinity);
@@ -28,7 +28,12 @@ test('pans the map, then opens a trip from its marker', async ({ page }) => {
   await expect.poll(getMarkerX).toBeGreaterThan(initialX + 20);
   await getButton(page, 'Fit all trips').click();
   await expect.poll(getMarkerX).toBe(initialX);
-  await marker.click();
+});
+
+test('opens a trip from its marker', async ({ page }) => {
+  await openApp(page, { trips: [trip], path: '/map' });
+
+  await page.getByRole('img', { name: /Sakura/ }).click();
   await getButton(page, /^Sakura, /).click();
 
   await expect(page).toHaveURL(`/trip/${trip.id}`);
