@@ -9,12 +9,13 @@ import { DateFields } from './DateFields';
 import { EmojiField } from './EmojiField';
 import { FieldRow } from './FieldRow';
 import { HighlightsField } from './HighlightsField';
+import { NotesField } from './NotesField';
 import { PinField } from './PinField';
 import { TripPreview } from './TripPreview';
 import { useTripField } from './useTripField';
 
 interface TripTextFieldProps extends Omit<TextFieldProps, 'value'> {
-  name: 'title' | 'location' | 'notes';
+  name: 'title' | 'location';
 }
 
 function TripTextField({ name, ...textFieldProps }: TripTextFieldProps): ReactNode {
@@ -62,13 +63,7 @@ export function EditorFields({ isNewTrip, onSubmit }: EditorFieldsProps): ReactN
       <EmojiField />
       <ColorField />
       <PinField />
-      <TripTextField
-        name="notes"
-        label="Notes"
-        placeholder="Anything to remember"
-        multiline
-        lengthLimit={TRIP_LIMITS.notesLength}
-      />
+      <NotesField />
       <HighlightsField onSubmit={onSubmit} />
     </>
   );

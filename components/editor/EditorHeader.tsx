@@ -61,6 +61,6 @@ export function EditorHeader({
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm, paddingVertical: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center' },
-  cancel: { paddingLeft: 0 },
+  cancel: { marginLeft: -SPACING.md, marginRight: SPACING.sm, paddingHorizontal: SPACING.md },
   title: { flex: 1, textAlign: 'center' },
 });

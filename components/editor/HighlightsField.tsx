@@ -14,7 +14,7 @@ import { useTripField } from './useTripField';
  * line calls `onSubmit`.
  */
 export function HighlightsField({ onSubmit }: { onSubmit: () => void }): ReactNode {
-  const { value: highlights, onChange } = useTripField('highlights').field;
+  const { ref: registerInput, value: highlights, onChange } = useTripField('highlights').field;
   const inputs = useRef<(TextInput | null)[]>([]);
   const isFull = highlights.length >= TRIP_LIMITS.highlightCount;
   const lines = isFull ? highlights : [...highlights, ''];
@@ -42,6 +42,7 @@ export function HighlightsField({ onSubmit }: { onSubmit: () => void }): ReactNo
           key={lineIndex}
           ref={(input) => {
             inputs.current[lineIndex] = input;
+            if (lineIndex === 0) registerInput(input);
           }}
           label={`Highlight ${lineIndex + 1}`}
           isLabelHidden

@@ -3,8 +3,11 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useAppColorScheme } from '@/components/ui/theme';
+import { useIsMotionReduced } from '@/components/ui/useIsMotionReduced';
 import { COLORS, type Colors, type ColorScheme } from '@/lib/theme/colors';
 import { useStores } from '@/store/StoreProvider';
+
+import { ScreenKeyboardScope } from './ScreenKeyboardScope';
 
 function createNavigationTheme(baseTheme: Theme, { background }: Colors): Theme {
   return { ...baseTheme, colors: { ...baseTheme.colors, background } };
@@ -17,10 +20,18 @@ const NAVIGATION_THEMES: Record<ColorScheme, Theme> = {
 
 export function RootNavigator(): ReactNode {
   const colorScheme = useAppColorScheme();
+  const isMotionReduced = useIsMotionReduced();
   const isOnboarded = useStore(useStores().onboardingStore, (state) => state.isCompleted);
   return (
     <ThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        screenLayout={({ options, children }) => (
+          <ScreenKeyboardScope hasShortcuts={isOnboarded && options.presentation !== 'modal'}>
+            {children}
+          </ScreenKeyboardScope>
+        )}
+      >
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="trip/[id]" />

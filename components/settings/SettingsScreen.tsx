@@ -8,6 +8,7 @@ import { WidgetsSection } from '@/components/widgets/WidgetsSection';
 import { AboutSection } from './AboutSection';
 import { AppearanceSection } from './AppearanceSection';
 import { DataSection } from './DataSection';
+import { KeyboardSection } from './KeyboardSection';
 import { TripsSection } from './TripsSection';
 
 export function SettingsScreen(): ReactNode {
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactNode {
         <WidgetsSection />
         <AccountSection />
         <DataSection />
+        <KeyboardSection />
         <AboutSection />
       </ScreenScrollView>
     </Screen>

@@ -12,6 +12,7 @@ import { useStores } from '@/store/StoreProvider';
 
 import { ActiveFilterChips } from './ActiveFilterChips';
 import { FilterSheet } from './FilterSheet';
+import { useSearchFocusRequest } from './useSearchFocusRequest';
 
 interface TripListControlsProps {
   sortOrder: SortOrder;
@@ -23,6 +24,7 @@ export function TripListControls({ sortOrder, matchCount }: TripListControlsProp
   const { query, filters } = useStore(tripListStore);
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
   const filterCount = countActiveFilters(filters);
+  const searchRef = useSearchFocusRequest();
 
   function openFilterSheet(): void {
     Keyboard.dismiss();
@@ -39,6 +41,7 @@ export function TripListControls({ sortOrder, matchCount }: TripListControlsProp
     <View style={styles.controls}>
       <View style={styles.row}>
         <SearchField
+          ref={searchRef}
           label="Search trips"
           value={query}
           onChangeText={tripListStore.setQuery}

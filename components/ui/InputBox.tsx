@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/lib/theme/metrics';
@@ -6,6 +6,7 @@ import { TYPOGRAPHY } from '@/lib/theme/typography';
 
 import { useFieldBoxStyles } from './Field';
 import { Icon, type IconName } from './Icon';
+import { useFocusScope } from './KeyboardScope';
 import { createThemedStyles, useAppColorScheme, useColors } from './theme';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -25,6 +26,7 @@ export function InputBox({
   isInvalid,
   trailingControl,
   style,
+  ref,
   ...inputProps
 }: InputBoxProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
@@ -32,6 +34,15 @@ export function InputBox({
   const styles = useStyles();
   const colors = useColors();
   const colorScheme = useAppColorScheme();
+  const focusScope = useFocusScope();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    focusScope?.setFocusedControl({ restoreFocus: () => inputRef.current?.focus() });
+  }
+
   return (
     <View
       style={[boxStyles.box, isFocused && boxStyles.focused, isInvalid && boxStyles.invalid, style]}
@@ -42,11 +53,12 @@ export function InputBox({
         </View>
       )}
       <TextInput
+        ref={inputRef}
         aria-label={label}
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.tertiaryLabel}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, inputProps.multiline && styles.multilineInput]}
         {...inputProps}

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -15,6 +15,7 @@ import { RADIUS, SIZE, SPACING } from '@/lib/theme/metrics';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { KeyboardScope } from './KeyboardScope';
 import { layoutStyles } from './layout';
 import { createThemedStyles } from './theme';
 import { useModalHiddenEffect, useSheetTransition } from './useSheetTransition';
@@ -24,8 +25,8 @@ const DISMISS_DRAG_DISTANCE = 80;
 interface SheetPanelProps {
   title: string;
   /**
-   * Called by the close button, the backdrop, a downward drag and Android's back button, and when
-   * another screen covers the sheet's screen.
+   * Called by the close button, the backdrop, a downward drag, Escape and Android's back button,
+   * and when another screen covers the sheet's screen.
    */
   onClose: () => void;
   /** Fills the available height, as a virtualised list or a map requires. */
@@ -74,7 +75,9 @@ export function Sheet({ isVisible, onClose, onClosed, ...panelProps }: SheetProp
       {/* A closing sheet ignores touches, which would hit whichever control slides past. */}
       <GestureHandlerRootView style={[layoutStyles.fill, !isVisible && styles.closing]}>
         <SafeAreaProvider>
-          <SheetPanel openFraction={openFraction} onClose={onClose} {...panelProps} />
+          <KeyboardScope isActive={isVisible} onEscape={onClose}>
+            <SheetPanel openFraction={openFraction} onClose={onClose} {...panelProps} />
+          </KeyboardScope>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
@@ -106,9 +109,12 @@ function SheetPanel({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={layoutStyles.fill} />
-      </Animated.View>
+      {/* Not a `Pressable`, which would take keyboard focus. */}
+      <Animated.View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}
+      />
       <Animated.View
         onAccessibilityEscape={onClose}
         style={[

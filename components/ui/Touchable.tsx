@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { omit, pick } from 'es-toolkit';
+import { useRef, useState, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,24 +8,91 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import type { FocusHandle } from '@/lib/keyboard/keyboardService';
+import { useServices } from '@/store/StoreProvider';
+
+import { FocusRing } from './FocusRing';
+import { useFocusScope } from './KeyboardScope';
+import { layoutStyles } from './layout';
+
+/** The styles that size and position a control in its parent, and so belong on its wrapper. */
+const WRAPPER_STYLE_KEYS = [
+  'alignSelf',
+  'flex',
+  'flexBasis',
+  'flexGrow',
+  'flexShrink',
+  'width',
+  'maxWidth',
+  'height',
+  'margin',
+  'marginHorizontal',
+  'marginVertical',
+  'marginTop',
+  'marginRight',
+  'marginBottom',
+  'marginLeft',
+  'position',
+  'top',
+  'right',
+  'bottom',
+  'left',
+] as const;
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   'aria-label': string;
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** The base of every control: a role, a required label, and pressed and disabled states. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+/** The base of every control: a role, a required label, and pressed, focused and disabled states. */
+export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactNode {
+  const { FocusTarget } = useServices().keyboard;
+  const focusScope = useFocusScope();
+  const targetRef = useRef<FocusHandle>(null);
+  const [hasFocusRing, setHasFocusRing] = useState(false);
+  const flatStyle = StyleSheet.flatten([style]);
+  const isDisabled = pressableProps.disabled ?? false;
+
+  function handleFocusChange(isFocused: boolean): void {
+    setHasFocusRing(isFocused);
+    if (!isFocused) return;
+    focusScope?.setFocusedControl({
+      restoreFocus: () => targetRef.current?.focus(),
+      hideFocusRing: () => setHasFocusRing(false),
+    });
+  }
+
+  function handlePress(): void {
+    // A control keeps keyboard focus while its sheet closes.
+    if (hasFocusRing && focusScope?.isSuspended()) return;
+    // A screen reader presses without a touch event, and must not return to an earlier text input.
+    if (!hasFocusRing) focusScope?.clearFocusedControl();
+    onPress();
+  }
+
   return (
-    <Pressable
-      role="button"
-      style={({ pressed }) => [
-        style,
-        pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
-      ]}
-      {...pressableProps}
-    />
+    <FocusTarget
+      ref={targetRef}
+      isDisabled={isDisabled}
+      style={pick(flatStyle, WRAPPER_STYLE_KEYS)}
+      onFocusChange={handleFocusChange}
+      onActivate={handlePress}
+    >
+      <Pressable
+        role="button"
+        onPress={handlePress}
+        style={({ pressed }) => [
+          omit(flatStyle, WRAPPER_STYLE_KEYS),
+          layoutStyles.grow,
+          pressed && styles.pressed,
+          isDisabled && styles.disabled,
+        ]}
+        {...pressableProps}
+      />
+      {hasFocusRing && <FocusRing borderRadius={flatStyle.borderRadius} />}
+    </FocusTarget>
   );
 }
 

@@ -3,8 +3,10 @@ import { router, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { useState } from 'react';
 
+import { StoreProvider } from '@/store/StoreProvider';
 import { pressButton, waitForTransitions } from '@/tests/support/actions';
 import { renderApp } from '@/tests/support/renderApp';
+import { createTestServices } from '@/tests/support/services';
 import { createTestTrip } from '@/tests/support/trips';
 
 import { Sheet } from '../Sheet';
@@ -21,7 +23,14 @@ function renderOpenSheet(onClosed) {
       />
     );
   }
-  renderRouter({ _layout: () => <Stack />, index: SheetScreen, other: () => null });
+  renderRouter(
+    { _layout: () => <Stack />, index: SheetScreen, other: () => null },
+    {
+      wrapper: ({ children }) => (
+        <StoreProvider services={createTestServices()}>{children}</StoreProvider>
+      ),
+    },
+  );
 }
 
 it('calls onClosed once after Close', async () => {

@@ -1,0 +1,115 @@
+import { expect, test } from '@playwright/test';
+
+import { createTestTrip } from '@/tests/support/trips';
+
+import { getButton, openApp } from '../app';
+import { activateWithKeyboard, focusWithTab } from '../keyboard';
+
+const trip = createTestTrip({ title: 'Sakura', notes: '', highlights: [] });
+const FIELD_ORDER = [
+  'Title',
+  'Country',
+  'Location',
+  'Start date',
+  'End date',
+  'Aeroplane',
+  'Terracotta',
+  'Drop a pin',
+  'Notes',
+  'Highlight 1',
+];
+
+test('a trip is added, found, edited and deleted by keyboard alone', async ({ page }) => {
+  const { keyboard } = page;
+  await openApp(page, { trips: [trip], now: null });
+
+  await test.step('add', async () => {
+    await keyboard.press('Control+n');
+    await focusWithTab(page.getByLabel('Title'));
+    await keyboard.type('Fado nights');
+    await activateWithKeyboard(getButton(page, /^Country:/));
+    await expect(page.getByLabel('Search countries')).toBeFocused();
+    await keyboard.type('portu\n');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await activateWithKeyboard(page.getByRole('radio', { name: 'Teal' }), 'Space');
+    await expect(page.getByRole('radio', { name: 'Teal' })).toBeChecked();
+    await focusWithTab(page.getByLabel('Highlight 1'));
+    await keyboard.type('Tram 28\n');
+    await expect(page.getByLabel('Highlight 2')).toBeFocused();
+    await keyboard.press('Enter');
+    await expect(getButton(page, /^Fado nights, Portugal/)).toBeVisible();
+  });
+
+  await test.step('find', async () => {
+    await keyboard.press('Control+f');
+    await expect(page.getByLabel('Search trips')).toBeFocused();
+    await keyboard.type('fado');
+    await expect(getButton(page, /^Sakura,/)).toBeHidden();
+    await activateWithKeyboard(getButton(page, /^Fado nights,/));
+    await expect(page.getByText('Tram 28')).toBeVisible();
+  });
+
+  await test.step('edit', async () => {
+    await activateWithKeyboard(getButton(page, 'Edit trip'));
+    await focusWithTab(page.getByLabel('Location'));
+    await keyboard.type('Lisbon');
+    await activateWithKeyboard(page.getByLabel('Highlight 2'));
+    await expect(page.getByLabel('Lisbon, Portugal', { exact: true })).toBeVisible();
+  });
+
+  await test.step('delete', async () => {
+    await activateWithKeyboard(getButton(page, 'Delete trip'));
+    await activateWithKeyboard(getButton(page, 'Delete'));
+    await expect(page.getByText('No trips match')).toBeVisible();
+  });
+});
+
+for (const [key, expectedOrder] of [
+  ['Tab', FIELD_ORDER],
+  ['Shift+Tab', [...FIELD_ORDER].reverse()],
+]) {
+  test(`${key} moves through the editor's fields in order`, async ({ page }) => {
+    await openApp(page, { trips: [trip], path: `/edit-trip/${trip.id}` });
+    await focusWithTab(page.getByLabel(expectedOrder[0]));
+    const labels = [expectedOrder[0]];
+
+    while (labels.at(-1) !== expectedOrder.at(-1)) {
+      await page.keyboard.press(key);
+      labels.push(await page.evaluate(() => document.activeElement.ariaLabel?.split(':')[0]));
+    }
+
+    expect(labels.filter((label) => FIELD_ORDER.includes(label))).toEqual(expectedOrder);
+  });
+}
+
+test('Escape in a sheet returns focus to its opener', async ({ page }) => {
+  await openApp(page, { trips: [], path: '/new-trip' });
+  await activateWithKeyboard(getButton(page, /^Country:/));
+  await expect(page.getByLabel('Search countries')).toBeFocused();
+
+  await page.keyboard.press('Escape');
+
+  await expect(getButton(page, /^Country:/)).toBeFocused();
+});
+
+test('Escape in a text field asks before discarding', async ({ page }) => {
+  await openApp(page, { trips: [], path: '/new-trip' });
+  await focusWithTab(page.getByLabel('Title'));
+  await page.keyboard.type('Fado');
+
+  await page.keyboard.press('Escape');
+  await activateWithKeyboard(getButton(page, 'Discard'));
+
+  await expect(getButton(page, 'Add your first trip')).toBeVisible();
+});
+
+test('a press on the backdrop closes a sheet and shows no focus ring', async ({ page }) => {
+  await openApp(page, { trips: [], path: '/new-trip' });
+  await getButton(page, /^Start date:/).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.mouse.click(195, 20);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByTestId('focus-ring')).toHaveCount(0);
+});
