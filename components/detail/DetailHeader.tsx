@@ -10,7 +10,11 @@ import { layoutStyles } from '@/components/ui/layout';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 import type { Trip } from '@/lib/trips/trip';
-import { formatDestination, formatDestinationWithFlag } from '@/lib/trips/tripText';
+import {
+  formatDestination,
+  formatDestinationWithFlag,
+  formatTripStatus,
+} from '@/lib/trips/tripText';
 
 import { TOOLBAR_HEIGHT } from './DetailToolbar';
 
@@ -35,7 +39,10 @@ export function DetailHeader({ trip, today }: DetailHeaderProps): ReactNode {
         <AppText variant="label" color="onPrimary" aria-label={formatDestination(trip)}>
           {formatDestinationWithFlag(trip)}
         </AppText>
-        <LiveStatus trip={trip} today={today} />
+        {/* The label changes daily, so the countdown is not announced every second. */}
+        <View accessible aria-label={formatTripStatus(trip, today)}>
+          <LiveStatus trip={trip} today={today} />
+        </View>
       </View>
     </TripGradient>
   );

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -10,6 +10,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
 import { TABS } from './tabs';
+
+/** iOS has no trait for `tab` or `tablist`. VoiceOver reads the children of a `tabbar` as tabs. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
@@ -26,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}>
-      <View role="tablist" style={[layoutStyles.contentColumn, styles.tabs]}>
+      <View accessibilityRole={TAB_BAR_ROLE} style={[layoutStyles.contentColumn, styles.tabs]}>
         {TABS.map(({ routeName, title, icon }) => {
           const isSelected = routeName === activeRoute?.name;
           const color = isSelected ? 'primaryLabel' : 'tertiaryLabel';
@@ -60,7 +63,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 const useStyles = createThemedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.separator, backgroundColor: colors.card },
   tabs: { flexDirection: 'row', paddingHorizontal: 0 },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm, paddingBottom: 2 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   title: { fontWeight: '700' },
   underline: { width: 18, height: 3, borderRadius: RADIUS.pill },
   selectedUnderline: { backgroundColor: colors.primaryLabel },

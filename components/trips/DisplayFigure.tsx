@@ -38,7 +38,7 @@ interface DisplayFigureProps {
   hasUnits?: boolean;
 }
 
-/** One line of large figures on a trip colour, sized to fit its width. */
+/** One line of large figures on a trip colour, sized to fit. An ancestor supplies its label. */
 export function DisplayFigure({ text, hasUnits = false }: DisplayFigureProps): ReactNode {
   const [availableWidth, setAvailableWidth] = useState(Infinity);
   const segments = hasUnits ? splitNumbersAndUnits(text) : [{ text, scale: 1 }];
@@ -47,6 +47,9 @@ export function DisplayFigure({ text, hasUnits = false }: DisplayFigureProps): R
   return (
     <View onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || Infinity)}>
       <AppText
+        accessible={false}
+        // Android otherwise sends an accessibility event for every change of the text.
+        importantForAccessibility="no"
         color="onPrimary"
         numberOfLines={1}
         allowFontScaling={false}

@@ -23,13 +23,13 @@ interface LiveStatusProps {
   today: CalendarDate;
 }
 
-/** The countdown, the current day or the days since. Its label changes daily, not every second. */
+/** The countdown, the current day or the days since. An ancestor supplies its accessible label. */
 export function LiveStatus({ trip, today }: LiveStatusProps): ReactNode {
   const colors = useColors();
   const status = getTripStatus(trip, today);
   const statusText = formatTripStatus(trip, today);
   return (
-    <View accessible role="timer" aria-label={statusText} style={styles.container}>
+    <View style={styles.container}>
       {status === 'upcoming' ? (
         <Countdown startDate={trip.startDate} />
       ) : (

@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useColors } from '@/components/ui/theme';
 import { buildOutlinePath, OUTLINE_SIZE } from '@/lib/countries/outline';
+import { OVERLAY_COLORS } from '@/lib/theme/colors';
 import { getTripGradient } from '@/lib/theme/tripColors';
 
 interface TripGradientProps {
@@ -35,8 +36,7 @@ export function CountryOutline({ countryCode }: { countryCode: string }): ReactN
       <Svg width="100%" height="100%" viewBox={`0 0 ${OUTLINE_SIZE} ${OUTLINE_SIZE}`}>
         <Path
           d={outlinePath}
-          fill={colors.onPrimary}
-          fillOpacity={0.14}
+          fill={OVERLAY_COLORS.outline}
           stroke={colors.onPrimary}
           strokeOpacity={0.28}
           strokeWidth={OUTLINE_SIZE / 250}

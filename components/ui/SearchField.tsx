@@ -14,7 +14,8 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactNo
   const { label, value, onChangeText } = inputProps;
   return (
     <InputBox
-      role="searchbox"
+      // iOS has no trait for `role="searchbox"`.
+      accessibilityRole="search"
       icon="search-outline"
       placeholder={label}
       autoCapitalize="none"

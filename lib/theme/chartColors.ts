@@ -11,8 +11,8 @@ interface ChartColors {
 
 export const CHART_COLORS: Record<ColorScheme, ChartColors> = {
   light: {
-    bar: '#D2A48F',
-    highlight: '#AD5A33',
+    bar: '#C1856A',
+    highlight: '#984F2F',
     seasons: { Winter: '#4A7FA8', Spring: '#5A9160', Summer: '#C48718', Autumn: '#AD5A33' },
   },
   dark: {

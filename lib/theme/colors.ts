@@ -43,4 +43,8 @@ const DARK_COLORS: Colors = {
 export const COLORS: Record<ColorScheme, Colors> = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
 /** Translucent fills for elements on a trip colour, equal in both schemes. */
-export const OVERLAY_COLORS = { lighten: '#FFFFFF38', darken: '#00000042' } as const;
+export const OVERLAY_COLORS = {
+  lighten: '#FFFFFF38',
+  darken: '#00000042',
+  outline: '#FFFFFF24',
+} as const;
