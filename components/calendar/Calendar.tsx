@@ -100,6 +100,7 @@ export function Calendar(dayGridProps: CalendarProps): ReactNode {
           <MonthGrid
             months={view === 'months' ? listMonthsOfYear(month) : listMonthInNearbyYears(month)}
             labelTemplate={view === 'months' ? 'MMMM' : 'YYYY'}
+            shortTemplate={view === 'months' ? 'MMM' : 'YYYY'}
             selectedMonth={month}
             onSelect={selectMonth}
           />

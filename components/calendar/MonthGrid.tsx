@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { createThemedStyles } from '@/components/ui/theme';
+import { createThemedStyles, useIsLargeText } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CalendarMonth } from '@/lib/dates/calendarMonth';
 import { formatDate } from '@/lib/dates/formatDate';
@@ -12,6 +12,8 @@ interface MonthGridProps {
   months: CalendarMonth[];
   /** The dayjs template that labels each month, by its name or by its year. */
   labelTemplate: string;
+  /** The template of the visible text at a large text size. */
+  shortTemplate: string;
   selectedMonth: CalendarMonth;
   onSelect: (month: CalendarMonth) => void;
 }
@@ -19,10 +21,12 @@ interface MonthGridProps {
 export function MonthGrid({
   months,
   labelTemplate,
+  shortTemplate,
   selectedMonth,
   onSelect,
 }: MonthGridProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" style={styles.grid}>
       {months.map((month) => {
@@ -43,7 +47,7 @@ export function MonthGrid({
               numberOfLines={1}
               adjustsFontSizeToFit
             >
-              {label}
+              {isLargeText ? formatDate(month, shortTemplate) : label}
             </AppText>
           </Touchable>
         );

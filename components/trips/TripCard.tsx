@@ -41,10 +41,14 @@ export function TripCard({ trip, today, isNext = false }: TripCardProps): ReactN
           <Emoji emoji={trip.emoji} size={28} />
         </View>
         <View style={styles.summary}>
-          <AppText variant="cardTitle" numberOfLines={3}>
+          <AppText variant="cardTitle" numberOfLines={isLargeText ? undefined : 3}>
             {trip.title}
           </AppText>
-          <AppText variant="caption" color="secondaryLabel" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            color="secondaryLabel"
+            numberOfLines={isLargeText ? undefined : 2}
+          >
             {trip.countryCode === '' ? 'Where to?' : formatDestinationWithFlag(trip)}
           </AppText>
           <AppText variant="caption" color="tertiaryLabel">

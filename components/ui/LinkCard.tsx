@@ -6,7 +6,7 @@ import { RADIUS, SPACING } from '@/lib/theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { layoutStyles } from './layout';
-import { createThemedStyles } from './theme';
+import { createThemedStyles, useIsLargeText } from './theme';
 import { Touchable } from './Touchable';
 
 interface LinkCardProps {
@@ -19,9 +19,10 @@ interface LinkCardProps {
 /** A card in the accent colour that opens another screen. */
 export function LinkCard({ icon, title, description, onPress }: LinkCardProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable aria-label={`${title}: ${description}`} onPress={onPress} style={styles.card}>
-      <Icon name={icon} size={26} color="primaryLabel" />
+      {!isLargeText && <Icon name={icon} size={26} color="primaryLabel" />}
       <View style={layoutStyles.fill}>
         <AppText variant="cardTitle" color="primaryLabel">
           {title}

@@ -5,6 +5,7 @@ import { RADIUS, SIZE } from '@/lib/theme/metrics';
 
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
+import { useIsLargeText } from './theme';
 
 interface SearchFieldProps extends InputBoxProps {
   onChangeText: (text: string) => void;
@@ -12,12 +13,13 @@ interface SearchFieldProps extends InputBoxProps {
 
 export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactNode {
   const { label, value, onChangeText } = inputProps;
+  const isLargeText = useIsLargeText();
   return (
     <InputBox
       // iOS has no trait for `role="searchbox"`.
       accessibilityRole="search"
       icon="search-outline"
-      placeholder={label}
+      placeholder={isLargeText ? 'Search' : label}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
