@@ -1,6 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform, Pressable } from 'react-native';
 
+import { SHORTCUTS } from '@/lib/keyboard/shortcuts';
+
 import { nativeKeyboard } from '../nativeKeyboard';
 
 const { FocusTarget, KeyListener } = nativeKeyboard;
@@ -29,7 +31,7 @@ describe('KeyListener', () => {
     render(<KeyListener onKeyStroke={onKeyStroke} />);
   });
 
-  it.each(['f', 'n', '1', '2', '3', '4', 'Escape'])('reports %s once', (key) => {
+  it.each([...SHORTCUTS.map(({ key }) => key), 'Escape'])('reports %s once', (key) => {
     pressKey(key);
 
     expect(onKeyStroke.mock.calls).toEqual([[{ key, isControlPressed: false }]]);
