@@ -45,6 +45,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withAsyncStorageSize.ts',
+    './plugins/withIosSourceMap.ts',
     './plugins/withWidgets.ts',
     './plugins/withPrivacy.ts',
   ],

@@ -1,4 +1,4 @@
-import { PLATFORMS, readBundleFile } from './buildOutput';
+import { PLATFORMS, readBundleFile, readOutputFile } from './buildOutput';
 
 describe.each(PLATFORMS)('the %s production bundle', (platform) => {
   it('holds the app and no development or test module', () => {
@@ -11,4 +11,8 @@ describe.each(PLATFORMS)('the %s production bundle', (platform) => {
   it('is under 9 MB of Hermes bytecode', () => {
     expect(readBundleFile(platform, '.hbc').length).toBeLessThan(9_000_000);
   });
+});
+
+it('the iOS release build writes a source map, as the measured export does', () => {
+  expect(readOutputFile('ios/Daybound.xcodeproj/project.pbxproj')).toContain('SOURCEMAP_FILE = ');
 });
