@@ -7,6 +7,7 @@ import { Emoji } from '@/components/ui/Emoji';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useIsLargeText } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { getCountry } from '@/lib/countries/countries';
 import type { CountryStatistics } from '@/lib/statistics/countryStatistics';
@@ -24,6 +25,8 @@ export function CountryRow({ country, maxDayCount, onPress }: CountryRowProps): 
   const { countryCode, dayCount, tripCount } = country;
   const { name, flag } = getCountry(countryCode);
   const tripCountText = formatCount(tripCount, 'trip');
+  const isLargeText = useIsLargeText();
+  const title = <AppText variant="cardTitle">{name}</AppText>;
   return (
     <Touchable
       aria-label={`${name}: ${formatCount(dayCount, 'day')}, ${tripCountText}`}
@@ -31,10 +34,11 @@ export function CountryRow({ country, maxDayCount, onPress }: CountryRowProps): 
       style={styles.link}
     >
       <Card style={styles.card}>
+        {isLargeText && title}
         <View style={styles.row}>
           <Emoji emoji={flag} size={28} />
           <View style={layoutStyles.fill}>
-            <AppText variant="cardTitle">{name}</AppText>
+            {!isLargeText && title}
             <AppText variant="caption" color="tertiaryLabel">
               {tripCountText}
             </AppText>

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import type { MapMarker } from '@/lib/map/mapCanvas';
 import { MIXED_STATUS_COLOR, STATUS_COLORS } from '@/lib/map/mapColors';
+import { MARKER_SHAPES } from '@/lib/map/markerShape';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 import { STATUS_LABELS } from '@/lib/trips/tripText';
 
@@ -26,7 +27,7 @@ export function MapLegend({ markers }: MapLegendProps): ReactNode {
     <Card style={styles.legend}>
       {entries.map(({ label, color }) => (
         <View key={label} style={styles.entry}>
-          <View style={[styles.dot, { backgroundColor: color }]} />
+          <View style={[styles.dot, MARKER_SHAPES[color], { backgroundColor: color }]} />
           <AppText variant="small" color="secondaryLabel" style={styles.label}>
             {label}
           </AppText>

@@ -22,6 +22,9 @@ import { SPACING } from '@/lib/theme/metrics';
 import { AppMap, MapFrame } from './MapFrame';
 import { ZoomControls } from './ZoomControls';
 
+/** A larger hint covers the pin on a small phone. */
+const MAX_HINT_FONT_SCALE = 1.2;
+
 interface PinMapProps {
   trip: TripLocation;
   pin: Coordinate | null;
@@ -47,7 +50,11 @@ function PinMap({ trip, pin, viewport, onPinChange }: PinMapProps): ReactNode {
   return (
     <AppMap pin={pin} onPress={onPinChange} onPinDragEnd={onPinChange} {...cameraProps}>
       <Card style={styles.hint}>
-        <AppText variant="caption" color="secondaryLabel">
+        <AppText
+          variant="caption"
+          color="secondaryLabel"
+          maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
+        >
           {pin ? 'Tap again, or hold and drag the pin' : 'Tap the map to drop a pin'}
         </AppText>
       </Card>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { MapMarker } from '@/lib/map/mapCanvas';
+import { MARKER_SHAPES } from '@/lib/map/markerShape';
 import { formatNumber } from '@/lib/text/formatCount';
 import { COLORS } from '@/lib/theme/colors';
 import { RADIUS, SIZE, SPACING } from '@/lib/theme/metrics';
@@ -23,7 +24,14 @@ export function MarkerIcon({ marker: { color, tripCount } }: { marker: MapMarker
   const isCluster = tripCount > 1;
   return (
     <View collapsable={false} style={styles.icon}>
-      <View style={[styles.dot, isCluster && styles.cluster, { backgroundColor: color }]}>
+      <View
+        style={[
+          styles.dot,
+          isCluster && styles.cluster,
+          MARKER_SHAPES[color],
+          { backgroundColor: color },
+        ]}
+      >
         {isCluster && (
           <Text allowFontScaling={false} selectable={false} style={styles.tripCount}>
             {formatTripCount(tripCount)}
