@@ -1,9 +1,3 @@
-/**
- * Matches text that an export prefixes with an apostrophe, so that a spreadsheet does not evaluate
- * it. Text that already looks escaped is included, which makes the escaping reversible.
- */
-export const FORMULA_PREFIX = /^'*[=+\-@]/;
-
 const EMPTY_VALUE_MARKER = /^(?:[-–—]+|#?n\/?a|nan|none|null)$/i;
 const DECIMAL_NUMBER = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 
@@ -11,10 +5,6 @@ const DECIMAL_NUMBER = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 const HIGHLIGHT = /(?:\\[\\|;\n]|[^|;\n])+/g;
 const RESERVED_CHARACTER = /[\\|;\n]/g;
 const ESCAPED_CHARACTER = /\\([\\|;\n])/g;
-
-export function unescapeFormula(cell: string): string {
-  return cell.startsWith("'") && FORMULA_PREFIX.test(cell) ? cell.slice(1) : cell;
-}
 
 /** For a cell that is not free text: drops a leading apostrophe, and empties "N/A" and the like. */
 export function normalizeValueCell(cell: string): string {

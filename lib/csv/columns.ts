@@ -78,7 +78,7 @@ export function findMissingColumnError(columns: ColumnMap): CsvError | null {
 
 /** Returns whether the dates are headed Arrival and Departure, either of which can be the start. */
 export function hasReversibleDates({ startDate, endDate }: ColumnMap): boolean {
-  return ARRIVAL_KEYS.includes(startDate?.key ?? '') && DEPARTURE_KEYS.includes(endDate?.key ?? '');
+  return DEPARTURE_KEYS.includes(startDate?.key ?? '') && ARRIVAL_KEYS.includes(endDate?.key ?? '');
 }
 
 /** Returns the names of the columns that hold data but map to no field. */

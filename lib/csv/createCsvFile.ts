@@ -7,23 +7,33 @@ import type { TextFile } from '@/lib/files/fileService';
 import { compareStrings } from '@/lib/text/unicode';
 import type { Trip } from '@/lib/trips/trip';
 
-import { FORMULA_PREFIX, joinHighlights } from './cells';
+import { joinHighlights } from './cells';
 import { CSV_FIELDS, EXPORT_HEADERS, type CsvField } from './headers';
+import { escapeTextCell } from './textCell';
 
 /** Without it, Excel decodes the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 /** Joining each batch releases its intermediate strings, which shortens garbage collection. */
 const BATCH_SIZE = 100;
 
-/** `escapeFormulae` skips numbers, so a negative coordinate stays numeric. */
+/** A spreadsheet may split unquoted text at semicolons and tabs as well as at commas. */
+function hasOtherDelimiter(value: unknown): boolean {
+  return /[;\t]/.test(String(value));
+}
+
 function formatLine(values: Record<CsvField, string | number | null>): string {
-  const cells = CSV_FIELDS.map((field) => values[field]);
-  return unparse([cells], { escapeFormulae: FORMULA_PREFIX });
+  return unparse([CSV_FIELDS.map((field) => values[field])], { quotes: hasOtherDelimiter });
 }
 
 function formatTripLine(trip: Trip): string {
-  const country = getCountry(trip.countryCode).name;
-  return formatLine({ ...trip, country, highlights: joinHighlights(trip.highlights) });
+  return formatLine({
+    ...trip,
+    title: escapeTextCell(trip.title),
+    country: getCountry(trip.countryCode).name,
+    location: escapeTextCell(trip.location),
+    notes: escapeTextCell(trip.notes),
+    highlights: escapeTextCell(joinHighlights(trip.highlights)),
+  });
 }
 
 /** Writes one row for each trip, earliest first. */

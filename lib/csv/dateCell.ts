@@ -20,8 +20,8 @@ const SERIAL_NUMBER = /^\d{5}(?:[.,]\d+)?$/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
 const ORDINAL_DAY = /(\d)(?:st|nd|rd|th)\b(?: of\b)?/i;
-/** A single hyphen denotes a range, so "March 14-22" is not a date in 2022. */
-const DAY_RANGE = /^[^-]*-[^-]*$/;
+/** A single hyphen or slash denotes a range, so "March 14-22" is not a date in 2022. */
+const DAY_RANGE = /^[^-/]*[-/][^-/]*$/;
 const DATE_PART = /\d+|[^\d\s,./-]+/g;
 
 const CLOCK_TIME = /\d\d?(?::\d\d){1,2}(?:[.,]\d+)?(?:\s?[ap]\.?m\.?)?|\d\d?\s?[ap]m/;
@@ -44,6 +44,10 @@ const MONTH_NUMBERS_BY_NAME = new Map([
 /** Discards the time and its zone without converting, so the date stays as written. */
 export function removeTime(text: string): string {
   return text.replace(TIME_SUFFIX, '');
+}
+
+export function isMonthName(word: string): boolean {
+  return MONTH_NUMBERS_BY_NAME.has(word.toLowerCase());
 }
 
 function isNumeric(part: string): boolean {

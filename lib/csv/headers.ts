@@ -33,13 +33,14 @@ export const HEADER_KEYS: Record<CsvField, readonly string[]> = {
   country: ['country', 'countryname', 'countrycode', 'destinationcountry', 'countryregion', 'iso'],
   startDate: [
     ...listDateKeys('start', 'tripstart', 'from', 'begin', 'entry', 'checkin', 'firstday'),
-    ...ARRIVAL_KEYS,
+    ...listDateKeys('starts', 'started', 'starting'),
     ...DEPARTURE_KEYS,
+    ...ARRIVAL_KEYS,
     ...['date', 'dates', 'tripdate', 'traveldate', 'when'],
   ],
   endDate: [
     ...listDateKeys('end', 'tripend', 'to', 'until', 'return', 'exit', 'checkout', 'lastday'),
-    ...listDateKeys('finish', 'leave', 'left'),
+    ...listDateKeys('ends', 'ended', 'ending', 'till', 'returned', 'finish', 'leave', 'left'),
     ...DEPARTURE_KEYS,
     ...ARRIVAL_KEYS,
   ],
@@ -53,9 +54,23 @@ export const HEADER_KEYS: Record<CsvField, readonly string[]> = {
   id: ['dayboundid'],
 };
 
-/** Returns `header` without case, accents, spacing, punctuation or a remark in brackets. */
+const KNOWN_KEYS = new Set(Object.values(HEADER_KEYS).flat());
+const BRACKETED_REMARK = /\([^()]*\)|\[[^[\]]*\]/g;
+
+/** A trailing "#" is spelled out, so that "Trip #" does not match "Trip". */
+function createHeaderKey(header: string): string {
+  return normalizeSearchText(header)
+    .replace(/#$/, 'number')
+    .replace(/[^a-z0-9]/g, '');
+}
+
+/**
+ * Returns `header` without case, accents, spacing or punctuation. A remark in brackets is dropped,
+ * unless it completes a known header, as in "Date (to)".
+ */
 export function normalizeHeader(header: string): string {
-  return normalizeSearchText(header).replace(/\([^()]*\)|\[[^[\]]*\]|[^a-z0-9]/g, '');
+  const key = createHeaderKey(header);
+  return KNOWN_KEYS.has(key) ? key : createHeaderKey(header.replace(BRACKETED_REMARK, ''));
 }
 
 export function countRecognizedFields(cells: readonly string[]): number {

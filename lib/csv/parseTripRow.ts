@@ -8,13 +8,14 @@ import { getDefaultTripColor } from '@/lib/theme/tripColors';
 import { TRIP_LIMITS, type TripContent } from '@/lib/trips/trip';
 import { DEFAULT_EMOJI, tripInputSchema } from '@/lib/trips/tripInput';
 
-import { normalizeValueCell, parseCoordinate, splitHighlights, unescapeFormula } from './cells';
+import { normalizeValueCell, parseCoordinate, splitHighlights } from './cells';
 import { getCell, type ColumnMap } from './columns';
 import { parseCountryCell } from './countryCell';
 import { quoteCell, type CsvError } from './csvErrors';
 import type { DateOrder } from './dateCell';
 import type { CsvField } from './headers';
 import { describeDateError, resolveDate, type DatedRow, type DateExamples } from './rowDates';
+import { unescapeTextCell } from './textCell';
 
 /** What is decided once for the whole file. */
 interface FileLayout {
@@ -43,7 +44,7 @@ export function parseTripRow(
   { columns, columnCount, dateOrder, dateExamples }: FileLayout,
   tripIndex: number,
 ): TripContent | CsvError {
-  const getText = (field: CsvField): string => unescapeFormula(getCell(row, columns[field]));
+  const getText = (field: CsvField): string => unescapeTextCell(getCell(row, columns[field]));
   const getValue = (field: CsvField): string => normalizeValueCell(getCell(row, columns[field]));
 
   function createRowError(reason: string): CsvError {

@@ -67,10 +67,14 @@ function findHeader(text: string): HeaderPosition | null {
   return header && header.fieldCount > 0 ? header : null;
 }
 
-/** Papa Parse would read `a, "b, c"` as three cells. Spaces inside quoted text are kept. */
+/**
+ * Papa Parse would read `a, "b, c"` as three cells. Each match spans a whole quoted cell, so the
+ * text inside one is never changed.
+ */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   if (!text.includes(' "')) return text;
-  return text.replace(new RegExp(`("[^"]*")|([${delimiter}]) +(?=")`, 'g'), '$1$2');
+  const quotedCell = new RegExp(`(^|[\\n${delimiter}]) *((?:"[^"]*")+)`, 'g');
+  return text.replace(quotedCell, '$1$2');
 }
 
 /** The table is empty if the file has no known header. */

@@ -29,6 +29,10 @@ it('uses the preferred of two columns for one field, and lists the other', () =>
   });
 });
 
+it('does not read a "Trip #" column as the title', () => {
+  expect(parseRow({ 'Trip #': '1', Name: 'Sakura' }).trips).toMatchObject([{ title: 'Sakura' }]);
+});
+
 describe('From and To columns that hold places', () => {
   it('yield the location, while another column yields the dates', () => {
     const { trips } = parseLines(['From,To,Country,Date', 'London,Kyoto,Japan,2026-03-14']);
@@ -63,6 +67,15 @@ describe('Arrival and Departure', () => {
     const result = parseLines(['Country,Departure,Arrival', 'JP,2026-03-14,']);
 
     expect(listDateRanges(result)).toEqual([['2026-03-14', '2026-03-14']]);
+  });
+
+  it('start at Departure when a Return column holds the end date', () => {
+    const result = parseLines([
+      'Country,Departure,Arrival,Return',
+      'JP,2026-03-14,2026-03-15,2026-03-22',
+    ]);
+
+    expect(listDateRanges(result)).toEqual([['2026-03-14', '2026-03-22']]);
   });
 
   it('reject a row whose order contradicts the other rows', () => {

@@ -14,7 +14,7 @@ import { parseTripCsv } from '../parseTripCsv';
 const textArbitrary = fc
   .string({
     unit: fc.oneof(
-      { weight: 3, arbitrary: fc.constantFrom(...'=+-@\'",;|\\\t\r\n a') },
+      { weight: 3, arbitrary: fc.constantFrom(...'=+-@\'",;|\\\t\r\n a1e') },
       { weight: 1, arbitrary: fc.string({ unit: 'grapheme', maxLength: 2 }) },
     ),
   })
@@ -79,6 +79,21 @@ it.each(['=1+1', '+44 20', '-5 degrees', '@home', '- Boots\n- Hat', "'=1+1"])(
     expect(row).toMatchObject({ Title: `'${text}`, Location: `'${text}`, Notes: `'${text}` });
   },
 );
+
+it.each(['March 2024', '007', '1/2', '12:30 pm', '1e5', '(5)'])(
+  'prefixes %j, which a spreadsheet would convert to a number or date',
+  (title) => {
+    expect(exportRow({ title }).Title).toBe(`'${title}`);
+  },
+);
+
+it.each(['Japan 2024', 'May', '東京 2024', "'98 reunion"])('writes %j unchanged', (title) => {
+  expect(exportRow({ title }).Title).toBe(title);
+});
+
+it.each(['Tea;=1+1', 'Tea\t=1+1'])('quotes %j, which holds another delimiter', (notes) => {
+  expect(createCsvFile([createTestTrip({ notes })], TODAY).text).toContain(`,"${notes}",`);
+});
 
 it('prefixes highlights that start with a formula', () => {
   expect(exportRow({ highlights: ['=A1', '=B1'] }).Highlights).toBe("'=A1 | =B1");

@@ -58,6 +58,9 @@ it.each([
   'Trip name,Country/Region,Place,Check-in,Check-out',
   'Title,Country*,City,Start (yyyy-mm-dd),End [optional]',
   'Title,Country,City,Date of entry,Date of exit',
+  'Title,Country,City,Date (from),Date (to)',
+  'Title,Country,City,Starts,Ends',
+  'Title,Country,City,Departed,Returned',
   'Title,Country,City,Departure,Return',
   'Title,Country,City,Arrival,Departure',
   'Title,Country,City,Departure,Arrival',
@@ -75,6 +78,16 @@ it('reads a quoted cell that follows a delimiter and a space', () => {
   const { trips } = parseLines([`${HEADER}, Notes, Highlights`, `${FIRST_ROW}, "Tea, temples"`]);
 
   expect(trips).toMatchObject([{ notes: 'Tea, temples', highlights: [] }]);
+});
+
+it('keeps quoted text unchanged after a cell with an inch mark', () => {
+  const { trips } = parseLines([
+    `${HEADER},Notes`,
+    `${FIRST_ROW},12" pizza`,
+    `${SECOND_ROW},"She said, ""olá"""`,
+  ]);
+
+  expect(trips).toMatchObject([{ notes: '12" pizza' }, { notes: 'She said, "olá"' }]);
 });
 
 describe('row numbers', () => {
