@@ -25,8 +25,12 @@ export interface RestorePreview extends RestoreOutcomes {
 }
 
 export interface BackupStore extends DocumentStore<BackupStatus> {
-  /** Hands a backup of the trips and settings to the share sheet, then records its time. */
-  shareBackup(onProgress?: ProgressListener): Promise<void>;
+  /**
+   * Hands a backup to the share sheet, which does not report whether the file was saved. Pass the
+   * result to `recordBackup` once the traveller confirms that it was.
+   */
+  shareBackup(onProgress?: ProgressListener): Promise<BackupStatus>;
+  recordBackup(status: BackupStatus): Promise<void>;
   previewRestore(backup: Backup): RestorePreview;
   /** Idempotent, so an interrupted restore is completed by running it again. */
   restoreBackup(backup: Backup, onProgress?: ProgressListener): Promise<void>;
@@ -42,14 +46,15 @@ export function createBackupStore(
 ): BackupStore {
   const store = createDocumentStore(storage, BACKUP_STATUS_DOCUMENT);
 
-  async function shareBackup(onProgress?: ProgressListener): Promise<void> {
+  async function shareBackup(onProgress?: ProgressListener): Promise<BackupStatus> {
     const { trips } = tripStore.getState();
     const backup = { createdAt: Date.now(), settings: settingsStore.getState().value, trips };
     await files.shareTextFile(await createBackupFile(backup, onProgress));
-    await store.updateDocument(() => ({
-      lastBackupAt: backup.createdAt,
-      reminderCursor: getReminderCursor(trips),
-    }));
+    return { lastBackupAt: backup.createdAt, reminderCursor: getReminderCursor(trips) };
+  }
+
+  function recordBackup(status: BackupStatus): Promise<void> {
+    return store.updateDocument(() => status);
   }
 
   function previewRestore({ trips, settings }: Backup): RestorePreview {
@@ -85,5 +90,5 @@ export function createBackupStore(
     return store.updateDocument((status) => ({ ...status, reminderCursor }));
   }
 
-  return { ...store, shareBackup, previewRestore, restoreBackup, dismissReminder };
+  return { ...store, shareBackup, recordBackup, previewRestore, restoreBackup, dismissReminder };
 }

@@ -17,7 +17,8 @@ import { useTrips } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
 import { useAccount } from '@/store/useAccount';
 
-import { BACKUP_FAILURE_MESSAGE } from './BackupRow';
+import { BackupSavedQuestion } from './BackupSavedQuestion';
+import { useBackup } from './useBackup';
 
 export function BackupReminderCard(): ReactNode {
   const isLargeText = useIsLargeText();
@@ -26,10 +27,20 @@ export function BackupReminderCard(): ReactNode {
   const account = useAccount();
   const trips = useTrips();
   const isDue = useMemo(() => isReminderDue(trips, status), [trips, status]);
-  const backup = useAsyncAction(() => backupStore.shareBackup());
+  const backup = useBackup();
   const dismissal = useAsyncAction(backupStore.dismissReminder);
   if (account || !isDue) return null;
 
+  if (backup.unconfirmedStatus) {
+    return (
+      <Card>
+        <BackupSavedQuestion
+          status={backup.unconfirmedStatus}
+          onAnswered={backup.clearUnconfirmedStatus}
+        />
+      </Card>
+    );
+  }
   return (
     <>
       <Card style={styles.card}>
@@ -45,7 +56,7 @@ export function BackupReminderCard(): ReactNode {
             variant="secondary"
             isCompact
             isBusy={backup.isRunning}
-            onPress={backup.runAction}
+            onPress={backup.startBackup}
           />
         </View>
         <IconButton
@@ -55,7 +66,7 @@ export function BackupReminderCard(): ReactNode {
           onPress={dismissal.runAction}
         />
       </Card>
-      {backup.error && <Banner message={BACKUP_FAILURE_MESSAGE} />}
+      {backup.errorMessage !== null && <Banner message={backup.errorMessage} />}
       {dismissal.error && <Banner message={SETTING_FAILURE_MESSAGE} />}
     </>
   );

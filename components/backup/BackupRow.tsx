@@ -1,33 +1,25 @@
-import { useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RowBanner } from '@/components/imports/RowBanner';
-import { formatProgress, useProgressAction } from '@/components/imports/useProgressAction';
+import { formatProgress } from '@/components/imports/useProgressAction';
 import { ListRow } from '@/components/ui/ListRow';
 import { useColors } from '@/components/ui/theme';
 import { formatLastBackup } from '@/lib/backup/backupStatus';
+import { SPACING } from '@/lib/theme/metrics';
 import { useToday, useTrips } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
 
-export const BACKUP_FAILURE_MESSAGE = 'The backup didn’t finish. Free up some space and try again.';
-
-// The share sheet does not report whether the file was saved.
-const SHARED_MESSAGE =
-  'Keep the file somewhere other than this phone. If you didn’t save or send it, back up again.';
+import { BackupSavedQuestion } from './BackupSavedQuestion';
+import { useBackup } from './useBackup';
 
 export function BackupRow(): ReactNode {
   const colors = useColors();
-  const { backupStore } = useStores();
-  const status = useStore(backupStore);
+  const status = useStore(useStores().backupStore);
   const today = useToday();
   const hasTrips = useTrips().length > 0;
-  const [isShared, setIsShared] = useState(false);
-  const backup = useProgressAction(async (onProgress) => {
-    setIsShared(false);
-    await backupStore.shareBackup(onProgress);
-    setIsShared(true);
-  });
+  const backup = useBackup();
 
   function getDescription(): string {
     if (!hasTrips) return 'No trips to back up yet';
@@ -43,12 +35,20 @@ export function BackupRow(): ReactNode {
         description={getDescription()}
         isDisabled={!hasTrips || backup.isRunning}
         trailing={backup.isRunning && <ActivityIndicator color={colors.primaryLabel} />}
-        onPress={backup.runAction}
+        onPress={backup.startBackup}
       />
-      {backup.error && <RowBanner message={BACKUP_FAILURE_MESSAGE} />}
-      {isShared && status.lastBackupAt !== null && (
-        <RowBanner tone="info" icon="information-circle-outline" message={SHARED_MESSAGE} />
+      {backup.errorMessage !== null && <RowBanner message={backup.errorMessage} />}
+      {backup.unconfirmedStatus && (
+        <BackupSavedQuestion
+          status={backup.unconfirmedStatus}
+          onAnswered={backup.clearUnconfirmedStatus}
+          style={styles.question}
+        />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  question: { padding: 14, paddingTop: SPACING.xs },
+});

@@ -1,14 +1,14 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { SPACING } from '@/lib/theme/metrics';
 
-/** A banner inside a `RowGroup`, below the row whose outcome it reports. */
-export function RowBanner(props: ComponentProps<typeof Banner>): ReactNode {
+/** A banner inside a `RowGroup`, below the row whose failure it reports. */
+export function RowBanner({ message }: { message: string }): ReactNode {
   return (
     <View style={styles.container}>
-      <Banner {...props} />
+      <Banner message={message} />
     </View>
   );
 }

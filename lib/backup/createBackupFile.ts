@@ -3,6 +3,7 @@ import { pick } from 'es-toolkit';
 import { processInBatches, type ProgressListener } from '@/lib/batches';
 import { getDeviceTimeZone } from '@/lib/dates/timeZone';
 import type { TextFile } from '@/lib/files/fileService';
+import { MAX_FILE_SIZE_BYTES } from '@/lib/files/pickTextFile';
 
 import {
   BACKUP_FORMAT_NAME,
@@ -12,6 +13,9 @@ import {
 } from './backupFormat';
 
 const TRIP_FIELDS = backupTripSchema.keyof().options;
+
+/** The backup exceeds the file size that a restore accepts. */
+export class BackupTooLargeError extends Error {}
 
 /** Writes one trip per line. `format` comes first, so that a truncated file is recognisable. */
 export async function createBackupFile(
@@ -34,6 +38,12 @@ ${tripLines.join(',\n')}
   ]
 }
 `;
+  const sizeBytes = new TextEncoder().encode(text).length;
+  if (sizeBytes > MAX_FILE_SIZE_BYTES) {
+    throw new BackupTooLargeError(
+      `sizeBytes must be at most ${MAX_FILE_SIZE_BYTES}, received ${sizeBytes}`,
+    );
+  }
   const date = getDeviceTimeZone().getDate(new Date(createdAt));
   return { name: `${BACKUP_FORMAT_NAME}-${date}.json`, mimeType: 'application/json', text };
 }

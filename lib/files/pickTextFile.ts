@@ -3,6 +3,7 @@ import { attempt } from 'es-toolkit';
 import type { FileService, PickedFile } from './fileService';
 
 export const MAX_FILE_SIZE_MB = 100;
+export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1e6;
 
 export type TextFileResult =
   | { success: true; fileName: string; text: string }
@@ -10,7 +11,7 @@ export type TextFileResult =
   | { success: false; reason: 'notUtf8'; bytes: Uint8Array };
 
 async function readTextFile(file: PickedFile): Promise<TextFileResult> {
-  if (file.sizeBytes > MAX_FILE_SIZE_MB * 1e6) return { success: false, reason: 'tooLarge' };
+  if (file.sizeBytes > MAX_FILE_SIZE_BYTES) return { success: false, reason: 'tooLarge' };
 
   const bytes = await file.readBytes();
   const [, text] = attempt(() => new TextDecoder('utf-8', { fatal: true }).decode(bytes));

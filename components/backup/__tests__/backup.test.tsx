@@ -25,7 +25,29 @@ describe('Back up to a file', () => {
     ]);
   });
 
-  it('shows the date of the last backup after a restart', async () => {
+  it('records no backup while the question is unanswered', async () => {
+    await launchApp(services, { initialUrl: '/settings' });
+
+    expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+  });
+
+  it('records no backup if the file was not saved', async () => {
+    await pressButton('Not yet');
+
+    expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+  });
+
+  it('reports a failure to record the backup', async () => {
+    jest.spyOn(services.storage, 'multiSet').mockRejectedValueOnce(new Error('disk full'));
+
+    await pressButton('Yes, saved');
+
+    expect(screen.getByText(/^That change couldn’t be saved/)).toBeOnTheScreen();
+  });
+
+  it('shows the date of a confirmed backup after a restart', async () => {
+    await pressButton('Yes, saved');
+
     await launchApp(services, { now: '2027-05-01T12:00Z', initialUrl: '/settings' });
 
     expect(screen.getByText('Last backup on 20 Mar 2027')).toBeOnTheScreen();
@@ -48,7 +70,7 @@ describe('Back up to a file', () => {
     expect(services.files.exportedFiles).toEqual([]);
   });
 
-  it('reports a failure', async () => {
+  it('reports a failure to share the file', async () => {
     jest.spyOn(services.files, 'shareTextFile').mockRejectedValue(new Error('disk full'));
 
     await pressButton(/^Back up to a file/);
@@ -72,12 +94,24 @@ describe('the backup reminder', () => {
     expect(services.files.exportedFiles).toHaveLength(1);
   });
 
-  describe.each(['Back up', 'Dismiss backup reminder'])('after "%s"', (buttonName) => {
+  it('stays if the file was not saved', async () => {
+    await renderApp({ trips });
+
+    await pressButton('Back up');
+    await pressButton('Not yet');
+
+    expect(queryReminder()).toBeOnTheScreen();
+  });
+
+  describe.each([
+    ['a confirmed backup', ['Back up', 'Yes, saved']],
+    ['a dismissal', ['Dismiss backup reminder']],
+  ])('after %s', (_, buttonNames) => {
     let app;
 
     beforeEach(async () => {
       app = await renderApp({ trips });
-      await pressButton(buttonName);
+      for (const buttonName of buttonNames) await pressButton(buttonName);
     });
 
     it('is absent after a restart', async () => {

@@ -59,9 +59,18 @@ describe('after the deletion', () => {
     expect(services.files.exportedFiles).toEqual([]);
   });
 
-  it('shows the empty Trips screen without a warning', () => {
+  it('shows the empty Trips screen', () => {
     expect(screen.getByText('No trips yet')).toBeOnTheScreen();
+  });
+
+  it('shows no warning about unreadable trips', () => {
     expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('no longer asks whether the backup was saved', async () => {
+    await pressControl('tab', 'Settings');
+
+    expect(screen.queryByText('Did you save the backup?')).toBeNull();
   });
 
   it('shows the default settings', async () => {

@@ -15,9 +15,16 @@ test('settings', async ({ page }) => {
   await openApp(page, { trips });
   await getButton(page, 'Back up').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'backup-reminder');
+  await getButton(page, 'Back up').click();
+  await getButton(page, 'Not yet').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'backup-question');
+  await getButton(page, 'Not yet').click();
   await page.getByRole('tab', { name: 'Settings' }).click();
   await saveScreenshot(page, 'settings');
   await getButton(page, /^Back up to a file/).click();
+  await getButton(page, 'Yes, saved').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'settings-backup-question');
+  await getButton(page, 'Yes, saved').click();
   await getButton(page, /^Credits/).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'settings-end');
   await getButton(page, 'Delete all data').click();

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { useProgressAction, type Progress } from '@/components/imports/useProgressAction';
+import type { BackupStatus } from '@/lib/backup/backupStatus';
+import { BackupTooLargeError } from '@/lib/backup/createBackupFile';
+import { MAX_FILE_SIZE_MB } from '@/lib/files/pickTextFile';
+import { useTrips } from '@/store/hooks';
+import { useStores } from '@/store/StoreProvider';
+
+interface BackupAction {
+  startBackup: () => Promise<void>;
+  isRunning: boolean;
+  progress: Progress | null;
+  errorMessage: string | null;
+  /** The result of the latest share, until the traveller says whether the file was saved. */
+  unconfirmedStatus: BackupStatus | null;
+  clearUnconfirmedStatus: () => void;
+}
+
+function describeBackupError(error: Error): string {
+  return error instanceof BackupTooLargeError
+    ? `Your trips take up more than the ${MAX_FILE_SIZE_MB} MB that a backup can hold. Use Export trips in Settings to keep a copy.`
+    : 'The backup didn’t finish. Free up some space and try again.';
+}
+
+export function useBackup(): BackupAction {
+  const { backupStore } = useStores();
+  const hasTrips = useTrips().length > 0;
+  const [unconfirmedStatus, setUnconfirmedStatus] = useState<BackupStatus | null>(null);
+  const { runAction, isRunning, progress, error } = useProgressAction(async (onProgress) => {
+    setUnconfirmedStatus(null);
+    setUnconfirmedStatus(await backupStore.shareBackup(onProgress));
+  });
+
+  // Delete all data also discards an unanswered question.
+  if (!hasTrips && unconfirmedStatus) setUnconfirmedStatus(null);
+
+  return {
+    startBackup: runAction,
+    isRunning,
+    progress,
+    errorMessage: error && describeBackupError(error),
+    unconfirmedStatus,
+    clearUnconfirmedStatus: () => setUnconfirmedStatus(null),
+  };
+}
