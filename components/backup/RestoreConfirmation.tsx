@@ -1,13 +1,6 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { ImportMessage } from '@/components/imports/ImportMessage';
-import { ImportPreview } from '@/components/imports/ImportPreview';
-import { ProgressMessage } from '@/components/imports/ProgressMessage';
-import { useProgressAction } from '@/components/imports/useProgressAction';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { playSuccessHaptic } from '@/components/ui/haptics';
+import { SaveSteps } from '@/components/imports/SaveSteps';
 import type { ParsedBackup } from '@/lib/backup/parseBackup';
 import type { PreviewGroup } from '@/lib/imports/previewRows';
 import { formatCount } from '@/lib/text/formatCount';
@@ -28,6 +21,12 @@ function buildGroups({ added, updated, unchanged }: RestorePreview): PreviewGrou
   ];
 }
 
+function describeResult(subject: string, rejectedCount: number): string {
+  const summary = `Daybound restored ${subject} from your backup.`;
+  if (rejectedCount === 0) return summary;
+  return `${summary} Keep the file, as ${formatCount(rejectedCount, 'trip')} in it couldn’t be added.`;
+}
+
 interface RestoreConfirmationProps {
   parsedBackup: ParsedBackup;
   onChooseFile: () => void;
@@ -38,55 +37,31 @@ export function RestoreConfirmation({
   parsedBackup: { fileName, backup, rejectedEntries },
   onChooseFile,
 }: RestoreConfirmationProps): ReactNode {
-  const { backupStore, tripListStore } = useStores();
+  const { backupStore } = useStores();
   const [preview] = useState(() => backupStore.previewRestore(backup));
-  const [isRestored, setIsRestored] = useState(false);
-  const restore = useProgressAction(async (onProgress) => {
-    await backupStore.restoreBackup(backup, onProgress);
-    tripListStore.clearQueryAndFilters();
-    playSuccessHaptic();
-    setIsRestored(true);
-  });
   const tripCount = preview.added.length + preview.updated.length;
   const subject = tripCount > 0 ? formatCount(tripCount, 'trip') : 'your settings';
-
-  if (isRestored) {
-    return (
-      <ImportMessage
-        icon="checkmark"
-        title="Restore complete"
-        description={`Daybound restored ${subject} from your backup.`}
-      >
-        <Button label="See your trips" onPress={() => router.dismissTo('/')} />
-      </ImportMessage>
-    );
-  }
-  if (restore.isRunning) return <ProgressMessage title="Restoring" progress={restore.progress} />;
   return (
-    <ImportPreview
+    <SaveSteps
       fileName={fileName}
       groups={buildGroups(preview)}
       rejectedEntries={rejectedEntries}
       footnote={
         preview.hasNewerSettings ? 'Your settings will be restored from this backup.' : undefined
       }
-    >
-      <UnsyncedRestoreBanner />
-      {restore.error && (
-        <Banner message="The restore didn’t finish, and nothing was lost. Free up some space and try again." />
-      )}
-      {tripCount > 0 || preview.hasNewerSettings ? (
-        <Button label={`Restore ${subject}`} onPress={restore.runAction} />
-      ) : (
-        <>
-          <Banner
-            tone="info"
-            icon="information-circle-outline"
-            message="This backup has nothing new to restore."
-          />
-          <Button label="Choose another file" variant="secondary" onPress={onChooseFile} />
-        </>
-      )}
-    </ImportPreview>
+      labels={{
+        saveButton: `Restore ${subject}`,
+        noChanges: 'This backup has nothing new to restore.',
+        progressTitle: 'Restoring',
+        failure:
+          'The restore didn’t finish, and nothing was lost. Free up some space and try again.',
+        successTitle: 'Restore complete',
+        successDescription: describeResult(subject, rejectedEntries.length),
+      }}
+      hasChanges={tripCount > 0 || preview.hasNewerSettings}
+      notice={<UnsyncedRestoreBanner />}
+      onSave={(onProgress) => backupStore.restoreBackup(backup, onProgress)}
+      onChooseFile={onChooseFile}
+    />
   );
 }

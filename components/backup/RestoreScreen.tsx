@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { FileFailure } from '@/components/imports/FileFailure';
 import {
   FILE_FAILURE_MESSAGES,
   type FailureMessage,
@@ -40,18 +41,14 @@ function RestoreSteps(): ReactNode {
     if (file) setResult(await parseBackup(file, onProgress));
   });
 
-  function renderFailure(message: FailureMessage): ReactNode {
-    return (
-      <ImportMessage icon="alert-circle-outline" {...message}>
-        <Button label="Choose another file" onPress={selection.runAction} />
-      </ImportMessage>
-    );
-  }
-
   if (selection.isRunning) {
     return <ProgressMessage title="Opening your backup" progress={selection.progress} />;
   }
-  if (selection.error) return renderFailure(FILE_FAILURE_MESSAGES.readError);
+  if (selection.error) {
+    return (
+      <FileFailure message={FILE_FAILURE_MESSAGES.readError} onChooseFile={selection.runAction} />
+    );
+  }
   if (result === null) {
     return (
       <ImportMessage
@@ -63,7 +60,11 @@ function RestoreSteps(): ReactNode {
       </ImportMessage>
     );
   }
-  if (!result.success) return renderFailure(FAILURE_MESSAGES[result.reason]);
+  if (!result.success) {
+    return (
+      <FileFailure message={FAILURE_MESSAGES[result.reason]} onChooseFile={selection.runAction} />
+    );
+  }
   return <RestoreConfirmation parsedBackup={result} onChooseFile={selection.runAction} />;
 }
 

@@ -1,13 +1,8 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { ImportMessage } from '@/components/imports/ImportMessage';
-import { ImportPreview } from '@/components/imports/ImportPreview';
-import { ProgressMessage } from '@/components/imports/ProgressMessage';
-import { useProgressAction } from '@/components/imports/useProgressAction';
-import { Banner } from '@/components/ui/Banner';
+import { SaveSteps } from '@/components/imports/SaveSteps';
 import { Button } from '@/components/ui/Button';
-import { playSuccessHaptic } from '@/components/ui/haptics';
+import type { ProgressListener } from '@/lib/batches';
 import { quoteCell } from '@/lib/csv/csvErrors';
 import { groupByImportOutcome, planImport, type ImportOutcomes } from '@/lib/csv/importPlan';
 import type { TripCsv } from '@/lib/csv/parseTripCsv';
@@ -52,54 +47,40 @@ export function ImportConfirmation({
   onChooseFile,
   onChangeDateOrder,
 }: ImportConfirmationProps): ReactNode {
-  const { tripStore, tripListStore } = useStores();
+  const { tripStore } = useStores();
   const [outcomes] = useState(() => groupByImportOutcome(csv, tripStore.getState().trips));
-  const [isImported, setIsImported] = useState(false);
-  const save = useProgressAction(async (onProgress) => {
-    await tripStore.applyChanges(
+  const addedCount = outcomes.added.length;
+
+  function saveTrips(onProgress: ProgressListener): Promise<void> {
+    return tripStore.applyChanges(
       (records, context) => planImport(outcomes.added, records, context),
       onProgress,
     );
-    tripListStore.clearQueryAndFilters();
-    playSuccessHaptic();
-    setIsImported(true);
-  });
-  const addedCount = outcomes.added.length;
-
-  if (isImported) {
-    const description = describeResult(addedCount, csv.errors.length);
-    return (
-      <ImportMessage icon="checkmark" title="Import complete" description={description}>
-        <Button label="See your trips" onPress={() => router.dismissTo('/')} />
-      </ImportMessage>
-    );
   }
-  if (save.isRunning) return <ProgressMessage title="Importing" progress={save.progress} />;
+
   return (
-    <ImportPreview
+    <SaveSteps
       fileName={fileName}
       groups={buildGroups(outcomes)}
       rejectedEntries={csv.errors}
       footnote={describeIgnoredColumns(csv.ignoredColumns)}
-    >
-      {save.error && (
-        <Banner message="The import didn’t finish, and nothing was lost. Free up some space and try again." />
-      )}
-      {addedCount > 0 ? (
-        <Button label={`Import ${formatCount(addedCount, 'trip')}`} onPress={save.runAction} />
-      ) : (
-        <>
-          <Banner
-            tone="info"
-            icon="information-circle-outline"
-            message="This file has no new trips to add."
-          />
-          <Button label="Choose another file" variant="secondary" onPress={onChooseFile} />
-        </>
-      )}
-      {onChangeDateOrder && !save.error && (
-        <Button label="Change date order" variant="plain" isCompact onPress={onChangeDateOrder} />
-      )}
-    </ImportPreview>
+      labels={{
+        saveButton: `Import ${formatCount(addedCount, 'trip')}`,
+        noChanges: 'This file has no new trips to add.',
+        progressTitle: 'Importing',
+        failure:
+          'The import didn’t finish, and nothing was lost. Free up some space and try again.',
+        successTitle: 'Import complete',
+        successDescription: describeResult(addedCount, csv.errors.length),
+      }}
+      hasChanges={addedCount > 0}
+      secondaryAction={
+        onChangeDateOrder && (
+          <Button label="Change date order" variant="plain" isCompact onPress={onChangeDateOrder} />
+        )
+      }
+      onSave={saveTrips}
+      onChooseFile={onChooseFile}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import { delay } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
+import { FileFailure } from '@/components/imports/FileFailure';
 import {
   FILE_FAILURE_MESSAGES,
   type FailureMessage,
@@ -60,18 +61,14 @@ function ImportSteps(): ReactNode {
     setStep(nextStep.type === 'preview' ? { ...nextStep, question } : nextStep);
   });
 
-  function renderFailure(message: FailureMessage): ReactNode {
-    return (
-      <ImportMessage icon="alert-circle-outline" {...message}>
-        <Button label="Choose another file" onPress={selection.runAction} />
-      </ImportMessage>
-    );
-  }
-
   if (selection.isRunning || answer.isRunning) {
     return <ProgressMessage title="Reading your file" progress={null} />;
   }
-  if (selection.error) return renderFailure(FILE_FAILURE_MESSAGES.readError);
+  if (selection.error) {
+    return (
+      <FileFailure message={FILE_FAILURE_MESSAGES.readError} onChooseFile={selection.runAction} />
+    );
+  }
   switch (step.type) {
     case 'start':
       return (
@@ -84,7 +81,7 @@ function ImportSteps(): ReactNode {
         </ImportMessage>
       );
     case 'failure':
-      return renderFailure(step.message);
+      return <FileFailure message={step.message} onChooseFile={selection.runAction} />;
     case 'question':
       return (
         <DateOrderQuestion

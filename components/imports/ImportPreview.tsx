@@ -12,7 +12,7 @@ import { SPACING } from '@/lib/theme/metrics';
 import { PreviewListRow } from './PreviewListRow';
 import { PreviewSummary, type PreviewSummaryProps } from './PreviewSummary';
 
-interface ImportPreviewProps extends PreviewSummaryProps {
+export interface ImportPreviewProps extends PreviewSummaryProps {
   rejectedEntries: readonly RejectedEntry[];
   /** The main action and its error, which stay visible below the list. */
   children: ReactNode;

@@ -45,18 +45,33 @@ it('stays on the first step when the picker is cancelled', async () => {
   expect(screen.getByText('Bring your trips back')).toBeOnTheScreen();
 });
 
-it.each([
+describe.each([
   ['This file is empty', '', {}],
   ['This isn’t a Daybound backup', 'Title,Country', {}],
   ['This backup is incomplete', '{"format":"daybound-backup","formatV', {}],
   ['This backup is from a newer Daybound', '{"format":"daybound-backup","formatVersion":2}', {}],
   ['This file is too large', '{}', { sizeBytes: 100_000_001 }],
   ['This file couldn’t be opened', '{}', { readBytes: () => Promise.reject(new Error('I/O')) }],
-])('shows "%s" and changes nothing', async (expectedTitle, content, fileOverrides) => {
-  const { services, initialValues } = await openFile(content, { trips: [sakura], fileOverrides });
+])('the refusal "%s"', (expectedTitle, content, fileOverrides) => {
+  it('is shown', async () => {
+    await openFile(content, { fileOverrides });
 
-  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
-  expect(services.storage.values).toEqual(initialValues);
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('leaves storage unchanged', async () => {
+    const { services, initialValues } = await openFile(content, { trips: [sakura], fileOverrides });
+
+    expect(services.storage.values).toEqual(initialValues);
+  });
+});
+
+it('counts the invalid trips in the result', async () => {
+  await openFile(await createBackupText([sakura, { ...safari, endDate: '2020-01-01' }]));
+
+  await pressButton('Restore 1 trip');
+
+  expect(screen.getByText(/1 trip in it couldn’t be added/)).toBeOnTheScreen();
 });
 
 describe('the preview', () => {

@@ -65,10 +65,15 @@ it.each([
   ['a missing column', 'This file has no “Country” column', 'Trip,Date\nSakura,2026-03-14'],
   ['a file over 100 MB', 'This file is too large', FILE_TEXT, { sizeBytes: 100_000_001 }],
   ['a read error', /couldn’t be opened/, '', { readBytes: () => Promise.reject(new Error('I/O')) }],
-])('explains %s and changes nothing', async (_, expectedText, content, fileOverrides = {}) => {
-  const { services, initialValues } = await openFile(content, fileOverrides);
+])('explains %s', async (_, expectedText, content, fileOverrides = {}) => {
+  await openFile(content, fileOverrides);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('writes none of the valid rows of a refused file', async () => {
+  const { services, initialValues } = await openFile(`${FILE_TEXT}\n"Unclosed quote`);
+
   expect(services.storage.values).toEqual(initialValues);
 });
 
