@@ -19,7 +19,7 @@ const TOPICS: readonly PrivacyTopic[] = [
   {
     icon: 'phone-portrait-outline',
     title: 'On this phone',
-    text: 'Your trips and settings are stored inside Daybound, where other apps can’t read them. They’re left out of iCloud and Google backups, so deleting the app or losing the phone loses them too.',
+    text: 'Your trips and settings are stored inside Daybound, where other apps can’t read them. They’re left out of iCloud and Google backups, so without a backup file or an account, deleting the app or losing the phone loses them too.',
   },
   {
     icon: 'archive-outline',
@@ -29,7 +29,7 @@ const TOPICS: readonly PrivacyTopic[] = [
   {
     icon: 'grid-outline',
     title: 'Widgets',
-    text: 'Widgets get the title, emoji, flag, colour and dates of your current and upcoming trips, never notes or pins. Lock screen widgets show no title, flag or dates. On an iPhone or iPad, those titles and dates are part of the device’s own backup.',
+    text: 'Widgets get the title, emoji, flag, colour and dates of your current and upcoming trips, never notes or pins. On an iPhone or iPad, those details are part of the device’s own backup, even if you haven’t added a widget. Lock screen widgets show no title, flag or dates.',
   },
   {
     icon: 'map-outline',
@@ -39,7 +39,7 @@ const TOPICS: readonly PrivacyTopic[] = [
   {
     icon: 'cloud-upload-outline',
     title: 'If you sign in',
-    text: 'Your email address, your settings and your trips, with their notes, highlights and pins, are uploaded to your account, which is hosted on Google’s Firebase. No other traveller can see them, and deleting your account removes them from there.',
+    text: 'Your email address, your settings and your trips, with their notes, highlights and pins, are uploaded to your account, which is hosted on Google’s Firebase. No other traveller can see them, but they aren’t end-to-end encrypted, so the people who run Daybound could. Deleting your account removes them from there.',
   },
 ];
 
