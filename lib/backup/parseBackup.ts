@@ -33,6 +33,7 @@ const SIGNATURE_LENGTH = 64;
 
 const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT_NAME) });
 const newerVersionSchema = z.object({ formatVersion: z.number().gt(BACKUP_FORMAT_VERSION) });
+const compiledTripSchema = z.compile(backupTripSchema);
 const titledEntrySchema = z.object({ title: z.string().trim().min(1) });
 
 /** Invalid metadata falls back to values that change nothing, so the trips are still restored. */
@@ -55,7 +56,7 @@ function getEntryLabel(entry: unknown, index: number): string {
 }
 
 function parseEntry(entry: unknown): { trip: BackupTrip } | { reason: string } {
-  const fields = backupTripSchema.safeParse(entry);
+  const fields = compiledTripSchema.safeParse(entry);
   if (!fields.success) return { reason: describeTripError(fields.error) };
   const content = tripInputSchema.safeParse(fields.data);
   if (!content.success) return { reason: describeTripError(content.error) };

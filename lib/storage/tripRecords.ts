@@ -26,7 +26,8 @@ export interface TripChanges {
 }
 
 export const tripValueSchema = z.union([tripSchema, tombstoneSchema]);
-export const tripRecordSchema = createLocalRecordSchema(tripValueSchema);
+/** Compiled, because validating every record is the largest cost of a launch. */
+export const tripRecordSchema = z.compile(createLocalRecordSchema(tripValueSchema));
 
 export function listTrips(records: TripRecords): Trip[] {
   const trips: Trip[] = [];
