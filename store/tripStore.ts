@@ -2,13 +2,14 @@ import { chunk } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ProgressListener } from '@/lib/batches';
+import { getEditedFields } from '@/lib/storage/editedFields';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 import type { EditContext } from '@/lib/storage/localRecord';
 import type { UnreadableReason } from '@/lib/storage/storedValue';
 import {
-  createEditedRecord,
   listTrips,
   planDeletion,
+  planSave,
   type TripChanges,
   type TripRecords,
 } from '@/lib/storage/tripRecords';
@@ -19,7 +20,6 @@ import {
   type StoredTrips,
 } from '@/lib/storage/tripStorage';
 import type { Trip, TripContent } from '@/lib/trips/trip';
-import { tripInputSchema } from '@/lib/trips/tripInput';
 
 import { createSerialQueue } from './serialQueue';
 
@@ -37,6 +37,11 @@ export interface TripStore extends StoreApi<TripState> {
   loadTrips(): Promise<void>;
   /** Creates or replaces trip `id`. Rejects if `content` is invalid or the write fails. */
   saveTrip(id: string, content: TripContent): Promise<void>;
+  /**
+   * Saves only the fields of `content` that differ from `initialContent`, so that a concurrent change
+   * to another field survives. Writes nothing if none differs. Rejects as `saveTrip` does.
+   */
+  updateTrip(id: string, initialContent: TripContent, content: TripContent): Promise<void>;
   deleteTrip(id: string): Promise<void>;
   /**
    * The only write path. `planChanges` runs once all earlier writes have settled, so it sees
@@ -109,10 +114,16 @@ export function createTripStore(
         publishState();
       }),
     saveTrip: (id, content) =>
-      applyChanges((records, context) => ({
-        writes: [createEditedRecord(records, id, tripInputSchema.parse(content), context)],
-        purgedIds: [],
-      })),
+      applyChanges((records, context) => planSave(records, id, content, context)),
+    async updateTrip(id, initialContent, content) {
+      const editedFields = getEditedFields(initialContent, content);
+      if (Object.keys(editedFields).length === 0) return;
+      await applyChanges((records, context) => {
+        const current = records.get(id)?.value;
+        const baseContent = current?.deletedAt === null ? current : initialContent;
+        return planSave(records, id, { ...baseContent, ...editedFields }, context);
+      });
+    },
     deleteTrip: (id) => applyChanges((records, context) => planDeletion(records, [id], context)),
   };
 }

@@ -39,9 +39,13 @@ export function TripEditor({ tripId, initialContent, isNewTrip }: TripEditorProp
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   const saving = useAsyncAction(async (content: TripContent) => {
-    await tripStore.saveTrip(tripId, content);
-    // An earlier query or filter could hide the new trip.
-    if (isNewTrip) tripListStore.clearQueryAndFilters();
+    if (isNewTrip) {
+      await tripStore.saveTrip(tripId, content);
+      // An earlier query or filter could hide the new trip.
+      tripListStore.clearQueryAndFilters();
+    } else {
+      await tripStore.updateTrip(tripId, initialContent, content);
+    }
     playSuccessHaptic();
     exitGuard.exitWithoutPrompt(navigateBack);
   });

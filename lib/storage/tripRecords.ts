@@ -7,6 +7,7 @@ import {
   type Trip,
   type TripContent,
 } from '@/lib/trips/trip';
+import { tripInputSchema } from '@/lib/trips/tripInput';
 
 import {
   createLocalRecordSchema,
@@ -53,6 +54,17 @@ export function createEditedRecord(
     deletedAt: null,
   };
   return stampEdit(trip, previous, now);
+}
+
+/** Normalises `content` and saves it as trip `id`. Throws if `content` is invalid. */
+export function planSave(
+  records: TripRecords,
+  id: string,
+  content: TripContent,
+  context: EditContext,
+): TripChanges {
+  const record = createEditedRecord(records, id, tripInputSchema.parse(content), context);
+  return { writes: [record], purgedIds: [] };
 }
 
 /** An account's trip becomes a tombstone, so that the deletion syncs. Any other trip is purged. */

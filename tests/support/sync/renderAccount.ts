@@ -24,3 +24,10 @@ export async function renderSignedIn(options) {
   await advanceTime();
   return app;
 }
+
+/** Writes `value` to the fake server as another device would, and waits for the pull. */
+export async function writeRemoteTrip({ server, account }, value) {
+  const fields = { ...value, updatedAt: Date.now() };
+  server.getDatabase(account.uid).writeDocuments('trips', [{ id: value.id, fields }]);
+  await advanceTime();
+}
