@@ -1,10 +1,10 @@
 import type { OnboardingState } from '@/lib/settings/onboardingDocument';
 import { SETTINGS_DOCUMENT } from '@/lib/settings/settingsDocument';
-import { createPendingMarker } from '@/lib/storage/localRecord';
+import { markPending } from '@/lib/storage/localRecord';
 import type { TripRecord } from '@/lib/storage/tripRecords';
 import type { CloudLoader, CloudService } from '@/lib/sync/cloudService';
 import type { Credentials } from '@/lib/sync/credentials';
-import { hasOtherOwner, planOwnerRemoval, planPurge } from '@/lib/sync/ownership';
+import { hasOtherOwner, planFullUpload, planOwnerRemoval, planPurge } from '@/lib/sync/ownership';
 import { SIGNED_OUT_SESSION, type Account } from '@/lib/sync/sessionDocument';
 
 import type { DocumentStore } from './documentStore';
@@ -62,6 +62,10 @@ export function createAccountActions(
     return sessionStore.updateDocument(() => SIGNED_OUT_SESSION);
   }
 
+  function resetCursor(): Promise<void> {
+    return sessionStore.updateDocument((session) => ({ ...session, cursor: 0 }));
+  }
+
   /** Also resets the settings, which belong to the same account as the records. */
   async function removeRecords(predicate: (record: TripRecord) => boolean): Promise<void> {
     await settingsStore.updateDocument(() => SETTINGS_DOCUMENT.defaultValue);
@@ -87,7 +91,7 @@ export function createAccountActions(
   async function signOut(retention: TripRetention): Promise<void> {
     if (retention === 'removeTrips') {
       // With the cursor reset first, an interrupted removal is undone by the next pull.
-      await sessionStore.updateDocument((session) => ({ ...session, cursor: 0 }));
+      await resetCursor();
       await removeRecords(() => true);
     }
     await (await loadCloud()).signOut();
@@ -95,18 +99,16 @@ export function createAccountActions(
   }
 
   async function deleteAccount(cloud: CloudService, account: Account): Promise<void> {
-    // With everything queued first, an interrupted deletion is undone by the next push.
-    await tripStore.applyChanges(planOwnerRemoval);
+    // After an interruption, the next cycle pulls the remaining documents and pushes the others.
+    await resetCursor();
+    await tripStore.applyChanges(planFullUpload);
     await settingsStore.updateDocument((record) =>
-      record.value.updatedAt > 0 ? { ...record, pending: createPendingMarker() } : record,
+      record.value.updatedAt > 0 ? markPending(record) : record,
     );
+
     await deleteAllDocuments(cloud, account);
     await cloud.deleteUser(account);
-    await tripStore.applyChanges((records) =>
-      planPurge(records, ({ value }) => value.deletedAt !== null),
-    );
     await clearSession();
-    // A trip that was added during the deletion still names the account.
     await tripStore.applyChanges(planOwnerRemoval);
   }
 
@@ -121,6 +123,8 @@ export function createAccountActions(
     async deleteAccount(account, password) {
       const cloud = await loadCloud();
       await cloud.reauthenticate(account, password);
+      // The device is about to hold the only copy. A sync error must not block the deletion.
+      await syncStore.syncNow();
       await runWhilePaused(() => deleteAccount(cloud, account));
     },
   };

@@ -35,6 +35,12 @@ export function createPendingMarker(previous?: LocalRecord<{ updatedAt: number }
   return previous?.pending ?? { serverUpdatedAt: previous?.value.updatedAt ?? 0 };
 }
 
+export function markPending<Value extends { updatedAt: number }>(
+  record: LocalRecord<Value>,
+): LocalRecord<Value> {
+  return { value: record.value, pending: createPendingMarker(record) };
+}
+
 /**
  * Returns the pending record for a local edit. Its `updatedAt` exceeds that of `previous`, even if
  * the clock has moved backwards.

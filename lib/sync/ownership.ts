@@ -1,4 +1,4 @@
-import { createPendingMarker } from '@/lib/storage/localRecord';
+import { createPendingMarker, markPending } from '@/lib/storage/localRecord';
 import {
   listTrips,
   type TripChanges,
@@ -20,9 +20,16 @@ export function planOwnerAssignment(records: TripRecords, uid: string): TripChan
   return planOwnerChange(unownedTrips, uid);
 }
 
+/** Marks every record as pending. Owners and `updatedAt` do not change. */
+export function planFullUpload(records: TripRecords): TripChanges {
+  return { writes: [...records.values()].map(markPending), purgedIds: [] };
+}
+
+/** Removes the owner of every trip, and purges the tombstones. */
 export function planOwnerRemoval(records: TripRecords): TripChanges {
-  const ownedTrips = listTrips(records).filter(({ ownerId }) => ownerId !== null);
-  return planOwnerChange(ownedTrips, null);
+  const { writes } = planOwnerChange(listTrips(records), null);
+  const { purgedIds } = planPurge(records, ({ value }) => value.deletedAt !== null);
+  return { writes, purgedIds };
 }
 
 /** Removes the records that match `predicate` from the device only, leaving no tombstone. */

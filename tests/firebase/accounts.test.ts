@@ -162,7 +162,7 @@ describe('deleting the account', () => {
     expect(await readServerDocuments(account.uid)).toHaveLength(1);
   });
 
-  it('deletes the documents and the user', async () => {
+  it('deletes the documents', async () => {
     await phone.stores.settingsStore.updateSettings({ theme: 'dark' });
     await syncDevices(phone);
 
@@ -170,6 +170,11 @@ describe('deleting the account', () => {
 
     expect(await readServerDocuments(account.uid)).toEqual([]);
     expect(await readServerDocuments(account.uid, 'settings')).toEqual([]);
+  });
+
+  it('deletes the user', async () => {
+    await actions.deleteAccount(account, credentials.password);
+
     await expect(actions.signIn(credentials)).rejects.toMatchObject({ code: 'invalidCredential' });
   });
 

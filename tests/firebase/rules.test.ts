@@ -97,10 +97,11 @@ describe.each(DOCUMENTS)('a %s', (_, path, fields) => {
     await assertFails(writeDocument(path, { ...fields, updatedAt }));
   });
 
-  it('may be at most 5 minutes ahead of the server', async () => {
-    await assertSucceeds(writeDocument(path, { ...fields, updatedAt: Date.now() + 240_000 }));
-    await assertFails(writeDocument(path, { ...fields, updatedAt: Date.now() + 360_000 }));
-  });
+  it('is allowed 4 minutes ahead of the server', () =>
+    assertSucceeds(writeDocument(path, { ...fields, updatedAt: Date.now() + 240_000 })));
+
+  it('is denied 6 minutes ahead of the server', () =>
+    assertFails(writeDocument(path, { ...fields, updatedAt: Date.now() + 360_000 })));
 });
 
 describe('listing trips', () => {
