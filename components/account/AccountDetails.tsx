@@ -48,9 +48,10 @@ function SyncButton({ actions }: { actions: AccountActions }): ReactNode {
 interface AccountDetailsProps {
   account: Account;
   actions: AccountActions;
+  onDeleted: () => void;
 }
 
-export function AccountDetails({ account, actions }: AccountDetailsProps): ReactNode {
+export function AccountDetails({ account, actions, onDeleted }: AccountDetailsProps): ReactNode {
   const [openSheet, setOpenSheet] = useState<'signOut' | 'deleteAccount' | null>(null);
   return (
     <>
@@ -79,7 +80,7 @@ export function AccountDetails({ account, actions }: AccountDetailsProps): React
         isVisible={openSheet === 'deleteAccount'}
         onClose={() => setOpenSheet(null)}
       >
-        <DeleteAccountForm account={account} actions={actions} />
+        <DeleteAccountForm account={account} actions={actions} onDeleted={onDeleted} />
       </Sheet>
     </>
   );

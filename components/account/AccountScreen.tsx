@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { Banner } from '@/components/ui/Banner';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
@@ -12,7 +13,12 @@ import { useAccount } from '@/store/useAccount';
 import { AccountDetails } from './AccountDetails';
 import { SignInForm } from './SignInForm';
 
-function AccountContent({ account }: { account: Account | null }): ReactNode {
+interface AccountContentProps {
+  account: Account | null;
+  onDeleted: () => void;
+}
+
+function AccountContent({ account, onDeleted }: AccountContentProps): ReactNode {
   const { accountActions } = useStores();
   if (!accountActions) {
     return (
@@ -24,13 +30,15 @@ function AccountContent({ account }: { account: Account | null }): ReactNode {
     );
   }
   if (!account) return <SignInForm actions={accountActions} />;
-  return <AccountDetails account={account} actions={accountActions} />;
+  return <AccountDetails account={account} actions={accountActions} onDeleted={onDeleted} />;
 }
 
 export function AccountScreen(): ReactNode {
   const account = useAccount();
   const isOnboarded = useStore(useStores().onboardingStore, (state) => state.isCompleted);
   const [isOpenedFromOnboarding] = useState(!isOnboarded);
+  const [isAccountDeleted, setIsAccountDeleted] = useState(false);
+  if (account && isAccountDeleted) setIsAccountDeleted(false);
   // Signing in completes onboarding, which leads to Trips.
   if (isOpenedFromOnboarding && isOnboarded) return <Redirect href="/" />;
   return (
@@ -38,7 +46,14 @@ export function AccountScreen(): ReactNode {
       <ScreenHeader title="Account" hasBackButton />
       {/* The key resets the scroll position on signing in or out. */}
       <ScreenScrollView key={account?.uid}>
-        <AccountContent account={account} />
+        {isAccountDeleted && (
+          <Banner
+            tone="info"
+            icon="checkmark-circle-outline"
+            message="Your account has been deleted. Your trips are still on this phone."
+          />
+        )}
+        <AccountContent account={account} onDeleted={() => setIsAccountDeleted(true)} />
       </ScreenScrollView>
     </Screen>
   );

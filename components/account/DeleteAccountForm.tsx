@@ -18,10 +18,15 @@ import { PasswordField } from './PasswordField';
 interface DeleteAccountFormProps {
   account: Account;
   actions: AccountActions;
+  onDeleted: () => void;
 }
 
 /** The content of a sheet, so closing the sheet discards the password. */
-export function DeleteAccountForm({ account, actions }: DeleteAccountFormProps): ReactNode {
+export function DeleteAccountForm({
+  account,
+  actions,
+  onDeleted,
+}: DeleteAccountFormProps): ReactNode {
   const { control, handleSubmit } = useForm({
     defaultValues: { password: '' },
     resolver: zodResolver(reauthenticationSchema),
@@ -33,6 +38,7 @@ export function DeleteAccountForm({ account, actions }: DeleteAccountFormProps):
   const deletion = useAsyncAction(async (password: string) => {
     await actions.deleteAccount(account, password);
     playDeletionHaptic();
+    onDeleted();
   });
 
   return (

@@ -18,7 +18,7 @@ interface SignOutSheetProps {
 }
 
 export function SignOutSheet({ actions, ...sheetProps }: SignOutSheetProps): ReactNode {
-  const pendingCount = useStore(useStores().syncStore, (state) => state.pendingCount);
+  const { errorCode, pendingCount } = useStore(useStores().syncStore);
   const { runAction: signOut, isRunning, error } = useAsyncAction(actions.signOut);
   return (
     <Sheet title="Sign out?" {...sheetProps}>
@@ -47,6 +47,9 @@ export function SignOutSheet({ actions, ...sheetProps }: SignOutSheetProps): Rea
           <Banner
             message={`${formatPendingCount(pendingCount)} will be lost if you remove your trips.`}
           />
+        )}
+        {errorCode === 'sessionExpired' && (
+          <Banner message="Your sign-in has expired. If the account was deleted, this phone may hold the only copy of your trips." />
         )}
         {error && <Banner message={getErrorMessage(error)} />}
       </SheetContent>
