@@ -15,6 +15,8 @@ export interface SyncStore extends StoreApi<SyncState> {
   syncNow(): Promise<boolean>;
   /** Syncs, then returns the ids of the account's trips. Returns null if `syncNow` fails. */
   fetchAccountTripIds(): Promise<ReadonlySet<string> | null>;
+  /** Makes the next pull delete the trips that are in the account now but not on the device. */
+  queueRemoteDeletion(): Promise<void>;
   /** Stops sync, runs `task`, then syncs whichever session is stored, even if `task` rejects. */
   runWhilePaused(task: () => Promise<void>): Promise<void>;
 }
@@ -73,6 +75,11 @@ export function createSyncStore(
     },
     syncNow,
     fetchAccountTripIds,
+    queueRemoteDeletion: () =>
+      stores.sessionStore.updateDocument((session) => ({
+        ...session,
+        deletionCutoff: getDeviceTime(),
+      })),
     runWhilePaused: (task) =>
       enqueueTask(async () => {
         try {

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
-import type { LocalRecord } from '@/lib/storage/localRecord';
+import { stampEdit, type LocalRecord } from '@/lib/storage/localRecord';
 import type { TripChanges, TripRecord, TripRecords } from '@/lib/storage/tripRecords';
 import type { Tombstone, Trip } from '@/lib/trips/trip';
 
@@ -53,6 +53,23 @@ export function planMerge(
     else if (merged !== local) writes.push(merged);
   }
   return { writes, purgedIds };
+}
+
+/**
+ * Queues a tombstone for each trip in `serverValues` that has no local record. Its `updatedAt` is
+ * 1 ms above the server's, so that any other edit of that trip wins.
+ */
+export function planRemoteDeletion(
+  records: TripRecords,
+  serverValues: readonly (Trip | Tombstone)[],
+): TripChanges {
+  const writes = serverValues
+    .filter(({ id, deletedAt }) => deletedAt === null && !records.has(id))
+    .map((value) => {
+      const { id, ownerId, updatedAt } = value;
+      return stampEdit({ id, ownerId, deletedAt: updatedAt }, { value, pending: null }, updatedAt);
+    });
+  return { writes, purgedIds: [] };
 }
 
 export function planRestamp(records: TripRecords, now: number): TripChanges {

@@ -4,7 +4,7 @@ import { settingsSchema } from '@/lib/settings/settings';
 
 import type { RemoteDocument } from './cloudService';
 import type { CycleContext, LocalReplica } from './cycleContext';
-import { mergeRecord, planMerge } from './merge';
+import { mergeRecord, planMerge, planRemoteDeletion } from './merge';
 import { parseTripDocument } from './tripDocument';
 
 /** Adds `fetchedIds` to the session's `skippedIds`, except `mergedIds`, which it removes. */
@@ -32,12 +32,27 @@ async function mergeTripDocuments(
   );
 }
 
+/** Extends Delete all data to the `documents` that were on the server at `deletionCutoff`. */
+async function applyDeletionCutoff(
+  { uid, replica }: CycleContext,
+  documents: readonly RemoteDocument[],
+): Promise<void> {
+  const { clockOffsetMs, deletionCutoff } = replica.getSession();
+  // A cutoff in the future came from a wrong clock, and would match trips that were added later.
+  if (deletionCutoff === null || deletionCutoff > replica.getDeviceTime()) return;
+  const values = documents
+    .filter(({ syncedAt }) => syncedAt <= deletionCutoff + clockOffsetMs)
+    .flatMap((document) => parseTripDocument(document, uid) ?? []);
+  await replica.updateTrips((records) => planRemoteDeletion(records, values));
+}
+
 /** Merges the trips written after the cursor. Returns their newest `syncedAt`, or 0 for none. */
 export async function pullChangedTrips(context: CycleContext): Promise<number> {
   let page = await context.connection.fetchChangedTrips(context.replica.getSession().cursor);
   let newestSyncedAt = 0;
   let completedCount = 0;
   while (true) {
+    await applyDeletionCutoff(context, page.documents);
     await mergeTripDocuments(context, page.documents);
     newestSyncedAt = page.documents.at(-1)?.syncedAt ?? newestSyncedAt;
     if (!page.fetchNextPage) return newestSyncedAt;

@@ -12,6 +12,8 @@ const sessionSchema = z.object({
   cursor: timestampSchema,
   /** Server time minus device time. */
   clockOffsetMs: z.int(),
+  /** The device time of a Delete all data that has yet to be applied to a complete pull. */
+  deletionCutoff: timestampSchema.nullable().default(null),
   /** The device time of the last complete cycle. */
   lastSyncedAt: timestampSchema.nullable(),
   /** The ids of the server documents that this app version could not read or store. */
@@ -25,6 +27,7 @@ export const SIGNED_OUT_SESSION: Session = {
   account: null,
   cursor: 0,
   clockOffsetMs: 0,
+  deletionCutoff: null,
   lastSyncedAt: null,
   skippedIds: [],
 };

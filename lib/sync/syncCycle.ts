@@ -4,7 +4,7 @@ import { planRestamp, restampRecord } from './merge';
 import { hasOtherOwner } from './ownership';
 import { pullChangedTrips, pullSettings, pullUnreadableTrips } from './pull';
 import { pushSettings, pushTrips } from './push';
-import { advanceCursor, getClockOffsetMs } from './timing';
+import { advanceCursor, getClockOffsetMs, REQUEST_TIMEOUT_MS } from './timing';
 
 /** A `full` cycle always refreshes the server time, and refetches the unreadable trips. */
 export type CycleKind = 'full' | 'incremental';
@@ -24,9 +24,12 @@ export function countPendingChanges(replica: LocalReplica, uid: string): number 
 
 /** Stores the clock offset, and returns the current server time. */
 async function measureClockOffset({ connection, replica }: CycleContext): Promise<number> {
+  const requestTime = replica.getDeviceTime();
   const serverTime = await connection.fetchServerTime(true);
-  const clockOffsetMs = getClockOffsetMs(serverTime, replica.getDeviceTime());
-  await replica.updateSession({ clockOffsetMs });
+  const responseTime = replica.getDeviceTime();
+  // Timers stop while the app is suspended, so a response can be much older than its timeout.
+  if (responseTime - requestTime > REQUEST_TIMEOUT_MS) throw new CloudError('offline');
+  await replica.updateSession({ clockOffsetMs: getClockOffsetMs(serverTime, responseTime) });
   return serverTime;
 }
 
@@ -51,11 +54,16 @@ export async function runSyncCycle(context: CycleContext, kind: CycleKind): Prom
       ? await measureClockOffset(context)
       : await connection.fetchServerTime(false);
 
+  const { deletionCutoff } = replica.getSession();
   if (kind === 'full') await pullUnreadableTrips(context);
   const newestSyncedAt = await pullChangedTrips(context);
   await pullSettings(context);
   const cursor = advanceCursor(replica.getSession().cursor, Math.max(serverTime, newestSyncedAt));
   await replica.updateSession({ cursor });
+  // A cutoff that was set during this pull remains for the next one.
+  if (deletionCutoff !== null && deletionCutoff === replica.getSession().deletionCutoff) {
+    await replica.updateSession({ deletionCutoff: null });
+  }
 
   if (shouldPush) await pushChanges(context);
   await replica.updateSession({ lastSyncedAt: replica.getDeviceTime() });

@@ -86,6 +86,21 @@ it('drops a stale edit whose tombstone lies behind the cursor', async () => {
   expect([phone.listTrips(), phone.getSyncState().status]).toEqual([[], 'idle']);
 });
 
+it('stores no clock offset from a request during which the app was suspended', async () => {
+  const tablet = await launchDevice(createFakeClient(server));
+  const fetchServerTime = interceptRequests(tablet.client.cloud, 'fetchServerTime');
+  fetchServerTime.mockImplementationOnce(async (sendRequest) => {
+    const serverTime = await sendRequest();
+    jest.setSystemTime(Date.now() + 3_600_000);
+    return serverTime;
+  });
+
+  await tablet.stores.accountActions.signIn(credentials);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(tablet.getSession().clockOffsetMs).toBe(0);
+});
+
 it('never uploads a record of another account', async () => {
   await queueTrips([{ ...trip, ownerId: 'another-user' }]);
 
