@@ -35,9 +35,10 @@ function purgeAllTrips({ tripStore }: AppStores, onProgress?: ProgressListener):
 
 /** Queues the default settings, and a tombstone for every trip, readable or not. */
 async function deleteAccountData(
-  { sessionStore, settingsStore, tripStore }: AppStores,
+  { sessionStore, settingsStore, syncStore, tripStore }: AppStores,
   onProgress?: ProgressListener,
 ): Promise<void> {
+  await syncStore.queueRemoteDeletion();
   const unreadableIds = [
     ...tripStore.getState().unreadableRecords.keys(),
     ...sessionStore.getState().skippedIds,
