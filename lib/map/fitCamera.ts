@@ -30,12 +30,11 @@ interface Interval {
  * those. On the x axis it may cross the antimeridian.
  */
 function findDensestInterval(points: Point[], axis: keyof Point, maxLength: number): Interval {
-  const worldOffsets = axis === 'x' ? [0, 1] : [0];
   const sortedPoints = [...points].sort((first, second) => first[axis] - second[axis]);
-  const entries = worldOffsets.flatMap((offset) =>
-    sortedPoints.map((point) => ({ point, position: point[axis] + offset })),
-  );
-  const getPosition = (index: number): number => entries[index]?.position ?? Infinity;
+  const sortedPositions = sortedPoints.map((point) => point[axis]);
+  const nextWorldPositions = axis === 'x' ? sortedPositions.map((position) => position + 1) : [];
+  const positions = sortedPositions.concat(nextWorldPositions);
+  const getPosition = (index: number): number => positions[index] ?? Infinity;
 
   let best = { startIndex: 0, count: 0, length: 0 };
   let endIndex = 0;
@@ -48,7 +47,7 @@ function findDensestInterval(points: Point[], axis: keyof Point, maxLength: numb
     }
   }
   return {
-    points: entries.slice(best.startIndex, best.startIndex + best.count).map(({ point }) => point),
+    points: sortedPoints.concat(sortedPoints).slice(best.startIndex, best.startIndex + best.count),
     start: getPosition(best.startIndex),
     length: best.length,
   };

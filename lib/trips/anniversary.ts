@@ -23,13 +23,14 @@ export function findAnniversary(
 ): Anniversary | undefined {
   const monthAndDay = today.slice(5);
   let anniversary: Anniversary | undefined;
+  let latestMatchDate = '';
   for (const trip of trips) {
-    if (getTripStatus(trip, today) !== 'completed') continue;
+    if (trip.endDate <= latestMatchDate || getTripStatus(trip, today) !== 'completed') continue;
     for (let year = getYear(trip.startDate); year <= getYear(trip.endDate); year += 1) {
-      const yearCount = getYear(today) - year;
-      const isMoreRecent = !anniversary || yearCount < anniversary.yearCount;
-      if (isMoreRecent && coversDate(trip, `${year}-${monthAndDay}`)) {
-        anniversary = { trip, yearCount };
+      const date = `${year}-${monthAndDay}`;
+      if (date > latestMatchDate && coversDate(trip, date)) {
+        anniversary = { trip, yearCount: getYear(today) - year };
+        latestMatchDate = date;
       }
     }
   }

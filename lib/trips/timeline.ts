@@ -13,8 +13,12 @@ export function buildTimelineRows(trips: readonly Trip[], today: CalendarDate): 
   for (const trip of trips) {
     tripRows[getTripStatus(trip, today)].push({ type: 'trip', key: trip.id, trip });
   }
-  return TRIP_STATUSES.filter((status) => tripRows[status].length > 0).flatMap((status) => [
-    { type: 'section', key: status, status, tripCount: tripRows[status].length },
-    ...tripRows[status],
-  ]);
+  // This runs on each keystroke, and `concat` copies long arrays much faster than `flatMap`.
+  let rows: TimelineRow[] = [];
+  for (const status of TRIP_STATUSES) {
+    const tripCount = tripRows[status].length;
+    if (tripCount === 0) continue;
+    rows = rows.concat({ type: 'section', key: status, status, tripCount }, tripRows[status]);
+  }
+  return rows;
 }

@@ -24,8 +24,11 @@ function normalizeTripContent(content: TripContent): TripContent {
   };
 }
 
-/** Normalises typed or imported text, then validates it. Text over a limit is never truncated. */
-export const tripInputSchema = z.transform(normalizeTripContent).pipe(tripContentSchema);
+/**
+ * Normalises typed or imported text, then validates it. Text over a limit is never truncated.
+ * It is compiled, because an import or a restore runs it for every trip.
+ */
+export const tripInputSchema = z.compile(z.transform(normalizeTripContent).pipe(tripContentSchema));
 
 export function createTripId(): string {
   return uuid.v4();
