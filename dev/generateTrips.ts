@@ -29,7 +29,7 @@ export function createSeededRandom(seed: number): (upperBound: number) => number
   };
 }
 
-interface GenerationOptions {
+export interface GenerationOptions {
   today: CalendarDate;
   seed?: number;
   pastYearCount?: number;
