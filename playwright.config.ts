@@ -30,6 +30,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'tests/e2e/journeys' },
+    { name: 'benchmark', testDir: 'bench/interface' },
     ...SCREENSHOT_VIEWPORTS.flatMap((viewport) =>
       COLOR_SCHEMES.map((colorScheme) => ({
         name: `screenshots-${viewport.width}-${colorScheme}`,
