@@ -20,6 +20,14 @@
         outline: none;
         scrollbar-width: none;
       }
+      /*
+       * A covered screen keeps its layout, as on a phone. Under display: none, FlashList measures
+       * every row as 0 high and mounts them all.
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
