@@ -22,6 +22,8 @@ const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
 const ORDINAL_DAY = /(\d)(?:st|nd|rd|th)\b(?: of\b)?/i;
 /** A single hyphen or slash denotes a range, so "March 14-22" is not a date in 2022. */
 const DAY_RANGE = /^[^-/]*[-/][^-/]*$/;
+/** "24-03-14" has the year first in Sweden and Canada, and last in India and the Netherlands. */
+const AMBIGUOUS_YEAR = /^\d\d-\d\d-\d\d$/;
 const DATE_PART = /\d+|[^\d\s,./-]+/g;
 
 const CLOCK_TIME = /\d\d?(?::\d\d){1,2}(?:[.,]\d+)?(?:\s?[ap]\.?m\.?)?|\d\d?\s?[ap]m/;
@@ -44,6 +46,10 @@ const MONTH_NUMBERS_BY_NAME = new Map([
 /** Discards the time and its zone without converting, so the date stays as written. */
 export function removeTime(text: string): string {
   return text.replace(TIME_SUFFIX, '');
+}
+
+export function hasAmbiguousYear(text: string): boolean {
+  return AMBIGUOUS_YEAR.test(removeTime(text));
 }
 
 export function isMonthName(word: string): boolean {
@@ -71,7 +77,8 @@ function splitDate(text: string): string[] {
     .replace(WEEKDAY_PREFIX, '')
     .replace(ORDINAL_DAY, '$1')
     .replace(COMPACT_DATE, '$1-$2-$3');
-  return DAY_RANGE.test(dateText) ? [] : (dateText.match(DATE_PART) ?? []);
+  if (DAY_RANGE.test(dateText) || hasAmbiguousYear(text)) return [];
+  return dateText.match(DATE_PART) ?? [];
 }
 
 function createOrderIndependentCell(text: string, date: CalendarDate | null): DateCell {

@@ -6,7 +6,7 @@ import { compareStrings } from '@/lib/text/unicode';
 import { normalizeValueCell } from './cells';
 import { getCell, hasReversibleDates, type ColumnMap } from './columns';
 import { quoteCell } from './csvErrors';
-import { parseDateCell, type DateCell, type DateOrder } from './dateCell';
+import { hasAmbiguousYear, parseDateCell, type DateCell, type DateOrder } from './dateCell';
 import type { CsvRow } from './readTable';
 
 export interface DatedRow extends CsvRow {
@@ -54,6 +54,9 @@ export function resolveDate(cell: DateCell, dateOrder?: DateOrder): CalendarDate
 /** Explains why `resolveDate` returned null for `cell`. */
 export function describeDateError(cell: DateCell, examples: DateExamples): string {
   if (cell.text === '') return 'Missing';
+  if (hasAmbiguousYear(cell.text)) {
+    return `${quoteCell(cell.text)} could start or end with the year. Write the year in full`;
+  }
   const cause = isAmbiguous(cell)
     ? `could be day or month first, as this file has both ${examples.dayFirst} and ${examples.monthFirst}`
     : 'isn’t a date that Daybound can read';

@@ -5,6 +5,7 @@ import { normalizeSearchText } from '@/lib/text/normalizeSearchText';
 
 /** Names in common use that the source lacks. */
 const ADDITIONAL_NAMES: Record<string, string[]> = {
+  BA: ['Bosnia'],
   BL: ['St Barts', 'St Barths'],
   BQ: ['Bonaire', 'Saba', 'Sint Eustatius'],
   CZ: ['Czech Republic'],
@@ -15,7 +16,8 @@ const ADDITIONAL_NAMES: Record<string, string[]> = {
   TR: ['Turkey'],
   US: ['US', 'U.S.', 'U.S.A.', 'America'],
   VG: ['BVI'],
-  VI: ['US Virgin Islands', 'USVI'],
+  // The source gives "Virgin Islands" to VG alone. Listing it here too discards it as ambiguous.
+  VI: ['US Virgin Islands', 'USVI', 'Virgin Islands'],
 };
 
 function listCandidateNames({ cca2, name, altSpellings }: SourceCountry): string[] {

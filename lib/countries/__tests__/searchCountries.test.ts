@@ -36,6 +36,10 @@ describe('searchCountries', () => {
 });
 
 describe('findCountryByAlternativeName', () => {
+  it('does not choose between the two Virgin Islands', () => {
+    expect(findCountryByAlternativeName('Virgin Islands')).toBeUndefined();
+  });
+
   it.each([
     ['UK', 'GB'],
     [' england ', 'GB'],
@@ -45,6 +49,7 @@ describe('findCountryByAlternativeName', () => {
     ['UAE', 'AE'],
     ['Turkey', 'TR'],
     ['Czech Republic', 'CZ'],
+    ['Bosnia', 'BA'],
     ['Holland', 'NL'],
     ['St Lucia', 'LC'],
     ['espana', 'ES'],

@@ -115,3 +115,9 @@ describe('a file that mixes date orders', () => {
     ]);
   });
 });
+
+it('rejects a hyphenated date whose two-digit year could be first or last', () => {
+  expect(parseRow({ 'Start date': '24-03-14' }).errors).toMatchObject([
+    { reason: expect.stringContaining('“24-03-14” could start or end with the year') },
+  ]);
+});
