@@ -29,7 +29,7 @@ interface TripState {
   unreadableRecords: ReadonlyMap<string, UnreadableReason>;
 }
 
-export type ChangePlanner = (records: TripRecords, context: EditContext) => TripChanges;
+type ChangePlanner = (records: TripRecords, context: EditContext) => TripChanges;
 
 export interface TripStore extends StoreApi<TripState> {
   /** Returns a live view of all records, with their tombstones and pending markers. */

@@ -1,7 +1,7 @@
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 export type UnreadableReason = 'corrupt' | 'newerFormat';
 

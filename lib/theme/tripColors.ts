@@ -25,7 +25,7 @@ export function getDefaultTripColor(tripIndex: number): string {
 }
 
 /** Multiplies each channel of the `#RRGGBB` value `color` by `brightness`, from 0 to 1. */
-export function darkenColor(color: string, brightness: number): `#${string}` {
+function darkenColor(color: string, brightness: number): `#${string}` {
   const channels = [1, 3, 5].map((offset) => {
     const channel = Math.round(parseInt(color.slice(offset, offset + 2), 16) * brightness);
     return channel.toString(16).padStart(2, '0');
