@@ -41,8 +41,12 @@ export function toDayNumber(date: CalendarDate): number {
   return (year - EPOCH_YEAR) * 365 + leapDayCount + daysBeforeMonth + day - 1;
 }
 
+/** Avoids `toISOString`, which takes about twice as long. */
 export function toCalendarDate(dayNumber: number): CalendarDate {
-  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  const date = new Date(dayNumber * MILLISECONDS_PER_DAY);
+  const month = String(date.getUTCMonth() + 1).padStart(2, '0');
+  const day = String(date.getUTCDate()).padStart(2, '0');
+  return `${date.getUTCFullYear()}-${month}-${day}`;
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { flatten, groupBy } from 'es-toolkit';
 
 import { addDays, type CalendarDate } from '@/lib/dates/calendarDate';
 import { compareStrings } from '@/lib/text/unicode';
@@ -51,6 +51,7 @@ export function findPinnedTrip(
   pinnedTripId: string | null,
   today: CalendarDate,
 ): Trip | undefined {
+  if (pinnedTripId === null) return undefined;
   return trips.find(
     (trip) => trip.id === pinnedTripId && getTripStatus(trip, today) !== 'completed',
   );
@@ -64,9 +65,10 @@ export interface FeaturedPeriod {
 
 /** Sorts by precedence. Grouping by start date saves comparisons when many trips share one. */
 function sortUpcomingTrips(trips: readonly Trip[]): Trip[] {
-  return Object.entries(groupBy(trips, (trip) => trip.startDate))
+  const sortedGroups = Object.entries(groupBy(trips, (trip) => trip.startDate))
     .sort(([firstDate], [secondDate]) => compareStrings(firstDate, secondDate))
-    .flatMap(([, tiedTrips]) => tiedTrips.sort(compareTiedTrips));
+    .map(([, tiedTrips]) => tiedTrips.sort(compareTiedTrips));
+  return flatten(sortedGroups);
 }
 
 /**
@@ -78,7 +80,8 @@ export function listFeaturedPeriods(
   fromDate: CalendarDate,
   maxCount: number,
 ): FeaturedPeriod[] {
-  const { ongoing = [], upcoming = [] } = groupBy(trips, (trip) => getTripStatus(trip, fromDate));
+  const ongoing = trips.filter((trip) => getTripStatus(trip, fromDate) === 'ongoing');
+  const upcoming = trips.filter((trip) => getTripStatus(trip, fromDate) === 'upcoming');
   // The last trip of each stack takes precedence.
   const ongoingStack = ongoing.sort(PRECEDENCE.ongoing).reverse();
   const upcomingStack = sortUpcomingTrips(upcoming).reverse();

@@ -1,4 +1,3 @@
-import { takeWhile } from 'es-toolkit';
 import { z } from 'zod';
 
 import { getCountry } from '@/lib/countries/countries';
@@ -74,6 +73,7 @@ export function findCurrentSnapshot(
   snapshots: readonly WidgetSnapshot[],
   today: CalendarDate,
 ): WidgetSnapshot | undefined {
-  const snapshot = takeWhile(snapshots, ({ showFrom }) => showFrom <= today).at(-1) ?? snapshots[0];
+  const nextIndex = snapshots.findIndex(({ showFrom }) => showFrom > today);
+  const snapshot = nextIndex === -1 ? snapshots.at(-1) : snapshots[Math.max(nextIndex - 1, 0)];
   return snapshot && getTripStatus(snapshot, today) !== 'completed' ? snapshot : undefined;
 }
