@@ -13,7 +13,7 @@ const sessionSchema = z.object({
   /** Server time minus device time. */
   clockOffsetMs: z.int(),
   /** The device time of a Delete all data that has yet to be applied to a complete pull. */
-  deletionCutoff: timestampSchema.nullable().default(null),
+  deletionCutoff: timestampSchema.nullable(),
   /** The device time of the last complete cycle. */
   lastSyncedAt: timestampSchema.nullable(),
   /** The ids of the server documents that this app version could not read or store. */
