@@ -4,12 +4,13 @@ import type { ColorScheme } from '@/lib/theme/colors';
 
 import type { MapCamera, Viewport } from './camera';
 import type { Coordinate } from './mercator';
+import type { MarkerStatus } from './markerStyles';
 
 export interface MapMarker {
   /** Markers with the same `id` must look the same, since a native map draws each only once. */
   id: string;
   coordinate: Coordinate;
-  color: string;
+  status: MarkerStatus;
   /** A marker for several trips shows this number. */
   tripCount: number;
   accessibilityLabel: string;

@@ -1,14 +1,4 @@
 import type { ColorScheme } from '@/lib/theme/colors';
-import type { TripStatus } from '@/lib/trips/tripStatus';
-
-export const STATUS_COLORS: Record<TripStatus, string> = {
-  upcoming: '#2569CE',
-  ongoing: '#2F7D3B',
-  completed: '#AD5A33',
-};
-
-/** The colour of a cluster whose trips differ in status. */
-export const MIXED_STATUS_COLOR = '#636C66';
 
 const LIGHT_MAP_COLORS = {
   water: '#DCE7EA',

@@ -10,7 +10,7 @@ import { STATUS_LABELS } from '@/lib/trips/tripText';
 import { getCoordinateAtPoint, getWorldSize, type MapCamera, type Viewport } from './camera';
 import { fitCamera } from './fitCamera';
 import type { MapMarker } from './mapCanvas';
-import { MIXED_STATUS_COLOR, STATUS_COLORS } from './mapColors';
+import type { MarkerStatus } from './markerStyles';
 import { convertPosition } from './mercator';
 import { OVERVIEW_PADDING } from './tripCameras';
 import { getTripCoordinate } from './tripCoordinate';
@@ -24,7 +24,7 @@ const CLUSTER_RADIUS = 40;
 const OVERSCAN = 160;
 
 interface ClusterProperties {
-  color: string;
+  status: MarkerStatus;
 }
 
 interface TripProperties extends ClusterProperties {
@@ -43,7 +43,7 @@ export function createTripMarker(trip: Trip, today: CalendarDate): TripMarker {
   return {
     id: trip.id,
     coordinate: getTripCoordinate(trip),
-    color: STATUS_COLORS[status],
+    status,
     tripCount: 1,
     accessibilityLabel: `${STATUS_LABELS[status]} trip: ${trip.title}`,
     trip,
@@ -57,7 +57,7 @@ function createClusterMarker(
   return {
     id: `cluster-${properties.cluster_id}`,
     coordinate: convertPosition(position),
-    color: properties.color,
+    status: properties.status,
     tripCount: properties.point_count,
     accessibilityLabel: `Group of ${formatCount(properties.point_count, 'trip')}`,
     clusterId: properties.cluster_id,
@@ -70,16 +70,16 @@ export function buildClusterIndex(trips: readonly Trip[], today: CalendarDate): 
     return {
       type: 'Feature',
       geometry: { type: 'Point', coordinates: [longitude, latitude] },
-      properties: { trip, color: STATUS_COLORS[getTripStatus(trip, today)] },
+      properties: { trip, status: getTripStatus(trip, today) },
     };
   });
   const clusters = new Supercluster<TripProperties, ClusterProperties>({
     extent: getWorldSize(0),
     radius: CLUSTER_RADIUS,
     maxZoom: MAX_CLUSTER_ZOOM,
-    map: ({ color }) => ({ color }),
-    reduce(cluster, { color }) {
-      if (cluster.color !== color) cluster.color = MIXED_STATUS_COLOR;
+    map: ({ status }) => ({ status }),
+    reduce(cluster, { status }) {
+      if (cluster.status !== status) cluster.status = 'mixed';
     },
   });
   return { clusters: clusters.load(features), today };

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { MapMarker } from '@/lib/map/mapCanvas';
-import { MARKER_SHAPES } from '@/lib/map/markerShape';
+import { getMarkerStyle } from '@/lib/map/markerStyles';
 import { formatNumber } from '@/lib/text/formatCount';
 import { COLORS } from '@/lib/theme/colors';
 import { RADIUS, SIZE, SPACING } from '@/lib/theme/metrics';
@@ -10,6 +10,8 @@ import { RADIUS, SIZE, SPACING } from '@/lib/theme/metrics';
 /** The width and height of both icons, including the transparent margin that takes presses. */
 export const ICON_SIZE = SIZE.touchTarget;
 
+const DOT_SIZE = 22;
+const CLUSTER_SIZE = 34;
 const PIN_HEAD_SIZE = 32;
 /** Puts the corner of the rotated head on the bottom edge of the icon. */
 const PIN_HEAD_OFFSET = ICON_SIZE / 2 - PIN_HEAD_SIZE / Math.SQRT2;
@@ -19,8 +21,8 @@ function formatTripCount(tripCount: number): string {
   return tripCount < 1000 ? formatNumber(tripCount) : `${Math.floor(tripCount / 1000)}k`;
 }
 
-/** A dot for one trip or a numbered circle for several, centred on the coordinate. */
-export function MarkerIcon({ marker: { color, tripCount } }: { marker: MapMarker }): ReactNode {
+/** A dot for one trip or a numbered badge for several, centred on the coordinate. */
+export function MarkerIcon({ marker: { status, tripCount } }: { marker: MapMarker }): ReactNode {
   const isCluster = tripCount > 1;
   return (
     <View collapsable={false} style={styles.icon}>
@@ -28,8 +30,7 @@ export function MarkerIcon({ marker: { color, tripCount } }: { marker: MapMarker
         style={[
           styles.dot,
           isCluster && styles.cluster,
-          MARKER_SHAPES[color],
-          { backgroundColor: color },
+          getMarkerStyle(status, isCluster ? CLUSTER_SIZE : DOT_SIZE),
         ]}
       >
         {isCluster && (
@@ -58,13 +59,13 @@ const styles = StyleSheet.create({
   dot: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 22,
-    height: 22,
+    minWidth: DOT_SIZE,
+    height: DOT_SIZE,
     borderRadius: RADIUS.pill,
     borderWidth: 3,
     borderColor: onPrimary,
   },
-  cluster: { minWidth: 34, height: 34, paddingHorizontal: SPACING.xs },
+  cluster: { minWidth: CLUSTER_SIZE, height: CLUSTER_SIZE, paddingHorizontal: SPACING.xs },
   tripCount: { color: onPrimary, fontSize: 13, fontWeight: '800' },
   pinHead: {
     width: PIN_HEAD_SIZE,

@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { STATUS_COLORS } from '@/lib/map/mapColors';
 import { pressButton, pressControl } from '@/tests/support/actions';
 import { emitMapEvent, getMapProps, layOutMaps } from '@/tests/support/map';
 import { advanceTime, renderApp } from '@/tests/support/renderApp';
@@ -99,8 +98,8 @@ describe('when a trip completes at midnight', () => {
     await advanceTime(11_000);
   });
 
-  it('recolours its marker', () => {
-    expect(getMapProps().markers).toMatchObject([{ color: STATUS_COLORS.completed }]);
+  it('updates the status of its marker', () => {
+    expect(getMapProps().markers).toMatchObject([{ status: 'completed' }]);
   });
 
   it('shades its country', () => {

@@ -3,7 +3,6 @@ import { range, sumBy } from 'es-toolkit';
 import { generatePinnedTrips } from '@/dev/generatePinnedTrips';
 import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
 
-import { MIXED_STATUS_COLOR, STATUS_COLORS } from '../mapColors';
 import {
   buildClusterIndex,
   getClusterExpansionCamera,
@@ -51,22 +50,20 @@ describe('queryMarkers', () => {
     ['upcoming', 1],
     ['ongoing', 0],
     ['completed', -1],
-  ])('colours the marker of a trip that is %s', (status, offsetDays) => {
-    expect(queryWorld(indexTrips([createRelativeDates(offsetDays)]))[0].color).toBe(
-      STATUS_COLORS[status],
-    );
+  ])('gives a marker the status of its %s trip', (status, offsetDays) => {
+    expect(queryWorld(indexTrips([createRelativeDates(offsetDays)]))[0].status).toBe(status);
   });
 
-  it('gives a cluster the colour of the status that its trips share', () => {
+  it('gives a cluster the status that its trips share', () => {
     const index = indexTrips([createRelativeDates(1), createRelativeDates(2)]);
 
-    expect(queryWorld(index)).toMatchObject([{ tripCount: 2, color: STATUS_COLORS.upcoming }]);
+    expect(queryWorld(index)).toMatchObject([{ tripCount: 2, status: 'upcoming' }]);
   });
 
-  it('gives a cluster of different statuses the neutral colour', () => {
+  it('gives a cluster of different statuses the status mixed', () => {
     const index = indexTrips([createRelativeDates(1), createRelativeDates(-1)]);
 
-    expect(queryWorld(index)).toMatchObject([{ tripCount: 2, color: MIXED_STATUS_COLOR }]);
+    expect(queryWorld(index)).toMatchObject([{ tripCount: 2, status: 'mixed' }]);
   });
 
   it('returns the markers on both sides of the antimeridian, and no distant one', () => {

@@ -17,7 +17,7 @@ import { VIEW_TRACKING_DURATION_MS } from '../NativeOverlays';
 const KYOTO = { latitude: 35.01, longitude: 135.77 };
 
 function createMarker(id, tripCount = 1) {
-  return { id, coordinate: KYOTO, color: '#2569CE', tripCount, accessibilityLabel: id };
+  return { id, coordinate: KYOTO, status: 'upcoming', tripCount, accessibilityLabel: id };
 }
 
 function listHostMarkers() {
