@@ -50,7 +50,11 @@ export function MapControls({
         </>
       ) : (
         <Card style={styles.emptyCard}>
-          <ScrollView alwaysBounceVertical={false}>
+          <ScrollView
+            testID="empty-map-message"
+            alwaysBounceVertical={false}
+            style={styles.emptyScrollView}
+          >
             <EmptyMapMessage />
           </ScrollView>
         </Card>
@@ -84,4 +88,6 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     borderRadius: RADIUS.hero,
   },
+  // With the default `flexGrow` of 1, Yoga expands the card over the whole map.
+  emptyScrollView: { flexGrow: 0 },
 });

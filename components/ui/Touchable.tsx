@@ -39,6 +39,14 @@ const WRAPPER_STYLE_KEYS = [
   'left',
 ] as const;
 
+/**
+ * Returns false if the content sets the wrapper's height. Unlike CSS, Yoga can expand such a wrapper
+ * to all the available height when its child has `flexGrow`.
+ */
+function isSizedByWrapper({ height, flex, position }: ViewStyle): boolean {
+  return height !== undefined || flex !== undefined || position === 'absolute';
+}
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   'aria-label': string;
   onPress: () => void;
@@ -85,7 +93,7 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
         onPress={handlePress}
         style={({ pressed }) => [
           omit(flatStyle, WRAPPER_STYLE_KEYS),
-          layoutStyles.grow,
+          isSizedByWrapper(flatStyle) && layoutStyles.grow,
           pressed && styles.pressed,
           isDisabled && styles.disabled,
         ]}

@@ -48,6 +48,12 @@ describe('Map tab', () => {
     expect(getPathname()).toBe('/new-trip');
   });
 
+  it('sizes the empty message to its content', async () => {
+    await openMapTab([]);
+
+    expect(screen.getByTestId('empty-map-message')).toHaveStyle({ flexGrow: 0 });
+  });
+
   it('does not rebuild the polygons on a pan', async () => {
     await openMapTab([lisbonTrip]);
     const { polygons } = getMapProps();
