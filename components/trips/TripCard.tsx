@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +12,9 @@ import type { TripContent } from '@/lib/trips/trip';
 import { getTripProgress, getTripStatus } from '@/lib/trips/tripStatus';
 import { formatDestinationWithFlag, formatSchedule, getStatusFigure } from '@/lib/trips/tripText';
 
+/** Below this window width, a smaller emoji tile leaves more room for the text. */
+const MIN_REGULAR_WIDTH = 360;
+
 interface TripCardProps {
   /** `countryCode` may be empty in the editor's preview. */
   trip: TripContent;
@@ -22,6 +25,7 @@ interface TripCardProps {
 
 export function TripCard({ trip, today, isNext = false }: TripCardProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const { figure, caption } = getStatusFigure(trip, today);
   const statusFigure = (
     <View style={isLargeText ? styles.inlineFigure : styles.stackedFigure}>
@@ -36,9 +40,15 @@ export function TripCard({ trip, today, isNext = false }: TripCardProps): ReactN
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <View style={[styles.emojiTile, { backgroundColor: trip.color }]}>
-          <Emoji emoji={trip.emoji} size={28} />
+      <View style={[styles.row, isNarrow && styles.narrowRow]}>
+        <View
+          style={[
+            styles.emojiTile,
+            isNarrow && styles.narrowEmojiTile,
+            { backgroundColor: trip.color },
+          ]}
+        >
+          <Emoji emoji={trip.emoji} size={isNarrow ? 22 : 28} />
         </View>
         <View style={styles.summary}>
           <AppText variant="cardTitle" numberOfLines={isLargeText ? undefined : 3}>
@@ -72,6 +82,7 @@ export function TripCard({ trip, today, isNext = false }: TripCardProps): ReactN
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingVertical: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  narrowRow: { gap: SPACING.sm, marginHorizontal: -2 },
   emojiTile: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -79,6 +90,7 @@ const styles = StyleSheet.create({
     height: 52,
     borderRadius: RADIUS.field,
   },
+  narrowEmojiTile: { width: 40, height: 40 },
   summary: { flex: 1, gap: 1 },
   stackedFigure: { alignItems: 'flex-end' },
   inlineFigure: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },

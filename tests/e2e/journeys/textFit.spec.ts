@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { TYPOGRAPHY } from '@/lib/theme/typography';
 import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
 
 import { getButton, openApp } from '../app';
@@ -26,4 +27,16 @@ test('a long country name fits its editor field', async ({ page }) => {
   await openApp(page, { trips: [trip], path: `/edit-trip/${trip.id}` });
 
   await expectNoTruncation(getButton(page, /^Country:/).getByText('United Arab Emirates'));
+});
+
+test('the dates of a past trip fit one line of its card at a width of 320', async ({ page }) => {
+  const trip = createTestTrip({ startDate: '2026-08-06', endDate: '2026-08-12' });
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openApp(page, { trips: [trip] });
+
+  await expect(page.getByText(/^6 – 12 Aug 2026/)).toHaveCSS(
+    'height',
+    `${TYPOGRAPHY.caption.lineHeight}px`,
+  );
 });
