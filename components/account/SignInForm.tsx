@@ -6,7 +6,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { layoutStyles } from '@/components/ui/layout';
 import { useColors } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import type { Credentials } from '@/lib/sync/credentials';
@@ -93,7 +92,7 @@ function CredentialsForm({
           onPress={() => changeMode('resetPassword')}
         />
       )}
-      <View style={layoutStyles.grow} />
+      <View style={styles.spacer} />
       <Button
         label={alternative.label}
         variant="secondary"
@@ -112,4 +111,7 @@ function CredentialsForm({
   );
 }
 
-const styles = StyleSheet.create({ footnote: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  spacer: { flexGrow: 1, maxHeight: 160 },
+  footnote: { textAlign: 'center' },
+});

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
@@ -10,14 +10,15 @@ import type { CalendarDate } from '@/lib/dates/calendarDate';
 import type { Viewport } from '@/lib/map/camera';
 import { createTripMarker } from '@/lib/map/markers';
 import { getTripCamera } from '@/lib/map/tripCameras';
-import { RADIUS, SPACING } from '@/lib/theme/metrics';
+import { RADIUS, SIZE, SPACING } from '@/lib/theme/metrics';
 import type { Trip } from '@/lib/trips/trip';
 import { formatDestination } from '@/lib/trips/tripText';
 
 import { AppMap, MapFrame } from './MapFrame';
 import { ZoomControls } from './ZoomControls';
 
-const INLINE_MAP_HEIGHT = 168;
+const PHONE_MAP_HEIGHT = 168;
+const TABLET_MAP_HEIGHT = 304;
 
 interface DetailMapProps {
   trip: Trip;
@@ -59,12 +60,16 @@ function SingleTripMap({ trip, today, viewport, onExpand }: SingleTripMapProps):
 /** A small map that leaves drags to the page's scroll view, and expands into one that pans. */
 export function DetailMap({ trip, today }: DetailMapProps): ReactNode {
   const styles = useStyles();
+  const isTablet = useWindowDimensions().width >= SIZE.maxContentWidth;
   const [isExpanded, setIsExpanded] = useState(false);
   // A new key recentres the map and redraws its marker.
   const mapKey = `${trip.updatedAt}-${today}`;
   return (
     <View style={styles.inlineMap}>
-      <MapFrame height={INLINE_MAP_HEIGHT} renderFallback={(notice) => notice}>
+      <MapFrame
+        height={isTablet ? TABLET_MAP_HEIGHT : PHONE_MAP_HEIGHT}
+        renderFallback={(notice) => notice}
+      >
         {(viewport) => (
           <SingleTripMap
             key={mapKey}
