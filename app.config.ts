@@ -16,6 +16,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: COLORS.light.primary,
   icon: './assets/brand/icon.png',
   ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
   android: {
