@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
@@ -18,7 +21,74 @@ const ALLOWED_IMPORTS = {
   widgets: ['lib'],
 };
 
-const importZones = Object.entries(ALLOWED_IMPORTS).map(([target, allowedLayers]) => ({
+/** An entry may import only the entries before it, so directories cannot form an import cycle. */
+const IMPORT_ORDER = {
+  lib: [
+    'platformEvents.ts',
+    'routes.ts',
+    'errors',
+    'text',
+    'batches.ts',
+    'dates',
+    'keyboard',
+    'theme',
+    'countries',
+    'destinations',
+    'trips',
+    'formats',
+    'storage',
+    'settings',
+    'statistics',
+    'achievements',
+    'stayLimits',
+    'map',
+    'files',
+    'sync',
+    'imports',
+    'csv',
+    'ics',
+    'backup',
+    'widgets',
+    'credits.ts',
+    'services.ts',
+  ],
+  components: [
+    'ui',
+    'root',
+    'calendar',
+    'destinations',
+    'trips',
+    'map',
+    'widgets',
+    'stayLimits',
+    'world',
+    'insights',
+    'achievements',
+    'imports',
+    'csv',
+    'backup',
+    'account',
+    'conflicts',
+    'editor',
+    'detail',
+    'timeline',
+    'about',
+    'onboarding',
+    'settings',
+  ],
+};
+
+/** An entry that `IMPORT_ORDER` omits may import no sibling, and no sibling may import it. */
+const orderZones = Object.entries(IMPORT_ORDER).flatMap(([layer, orderedEntries]) =>
+  readdirSync(path.join(__dirname, layer)).map((entry) => ({
+    target: `${layer}/${entry}`,
+    from: layer,
+    except: [entry, ...orderedEntries.slice(0, Math.max(0, orderedEntries.indexOf(entry)))],
+    message: `IMPORT_ORDER in eslint.config.js must list the imported entry before ${entry}.`,
+  })),
+);
+
+const layerZones = Object.entries(ALLOWED_IMPORTS).map(([target, allowedLayers]) => ({
   target,
   from: [...LAYERS, ...TOOLING_DIRECTORIES].filter(
     (directory) => directory !== target && !allowedLayers.includes(directory),
@@ -53,7 +123,7 @@ module.exports = defineConfig(
     files: ['index.tsx', `{${LAYERS.join(',')}}/**/*.{ts,tsx}`],
     ignores: TEST_FILES,
     rules: {
-      'import/no-restricted-paths': ['error', { zones: importZones }],
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, ...orderZones] }],
       // Node supports these features and Hermes does not, so no test would detect their use.
       'no-restricted-properties': [
         'error',

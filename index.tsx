@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 
 import { AppRoot } from '@/components/root/AppRoot';
+import { createLogger } from '@/lib/errors/logger';
 import type { AppServices } from '@/lib/services';
 import { appLifecycle } from '@/services/appLifecycle';
 import { createCloudLoader, selectAsyncStoragePersistence } from '@/services/cloudLoader';
@@ -25,6 +26,7 @@ const services: AppServices = {
     },
     selectPersistence: selectAsyncStoragePersistence,
   }),
+  logger: createLogger(console.warn),
   MapCanvas: createMapCanvas({
     android: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY,
     ios: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY,

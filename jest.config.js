@@ -39,12 +39,12 @@ function createPhoneProject(platform) {
   };
 }
 
-function createNodeProject(displayName, directoryPattern) {
+function createNodeProject(displayName, fileSelection) {
   return {
     ...sharedConfig,
     displayName,
     testEnvironment: 'node',
-    testMatch: [`<rootDir>/${directoryPattern}/**/*.test.ts`],
+    ...fileSelection,
     transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   };
 }
@@ -53,10 +53,13 @@ module.exports = {
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
-    createNodeProject('logic', '{lib,store}'),
+    createNodeProject('logic', {
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/(firebase|native)/'],
+    }),
     createPhoneProject('ios'),
     createPhoneProject('android'),
-    createNodeProject('firebase', 'tests/firebase'),
-    createNodeProject('native', 'tests/native'),
+    createNodeProject('firebase', { testMatch: ['<rootDir>/tests/firebase/**/*.test.ts'] }),
+    createNodeProject('native', { testMatch: ['<rootDir>/tests/native/**/*.test.ts'] }),
   ],
 };

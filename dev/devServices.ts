@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
+import { createLogger } from '@/lib/errors/logger';
 import type { AppServices } from '@/lib/services';
 import { appLifecycle } from '@/services/appLifecycle';
 import { createCloudLoader, selectAsyncStoragePersistence } from '@/services/cloudLoader';
@@ -30,6 +31,7 @@ export const devServices: AppServices = {
       ? (authModule) => authModule.browserLocalPersistence
       : selectAsyncStoragePersistence,
   }),
+  logger: createLogger(console.warn),
   MapCanvas: StandInMap,
   network: networkMonitor,
   storage: isBrowser ? indexedDbStorage : AsyncStorage,

@@ -10,7 +10,7 @@ export async function clearStorage(storage: KeyValueStorage): Promise<void> {
   if (keys.length > 0) await storage.multiRemove(keys);
 }
 
-/** Replaces the contents of `storage` with those of an onboarded traveller who has `trips`. */
+/** Replaces the contents of `storage` with those of an onboarded user who has `trips`. */
 export async function seedStorage(storage: KeyValueStorage, trips: readonly Trip[]): Promise<void> {
   await clearStorage(storage);
   await writeDocument(storage, ONBOARDING_DOCUMENT, { isCompleted: true });

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import type { AppLifecycle } from '@/lib/services';
+import type { AppLifecycle } from '@/lib/platformEvents';
 
 export const appLifecycle: AppLifecycle = {
   subscribeToForeground(listener) {

@@ -12,7 +12,7 @@ export const selectAsyncStoragePersistence: FirebaseConfig['selectPersistence'] 
 
 /**
  * Returns null if `config` names no project. The Firebase SDK is not evaluated before the first
- * call of the loader, so it never runs for a signed-out traveller.
+ * call of the loader, so it never runs for a signed-out user.
  */
 export function createCloudLoader(config: FirebaseConfig): CloudLoader | null {
   if (!config.options.apiKey || !config.options.projectId) return null;

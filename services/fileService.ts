@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { runStorageOperation } from '@/lib/errors/storageError';
 import type { FileService } from '@/lib/files/fileService';
 
 /** Neither platform includes the cache directory in a system backup. */
@@ -32,8 +33,10 @@ export const fileService: FileService = {
 
   async shareTextFile({ name, mimeType, text }) {
     const file = new File(getExportDirectory(), name);
-    file.parentDirectory.create({ idempotent: true });
-    file.write(text);
+    await runStorageOperation(() => {
+      file.parentDirectory.create({ idempotent: true });
+      file.write(text);
+    });
     await shareAsync(file.uri, { mimeType });
   },
 

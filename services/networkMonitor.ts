@@ -1,6 +1,6 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 
-import type { NetworkMonitor } from '@/lib/services';
+import type { NetworkMonitor } from '@/lib/platformEvents';
 
 /** An undetermined state counts as online, so that a request is at least attempted. */
 function isOnline({ isConnected, isInternetReachable }: NetworkState): boolean {

@@ -1,5 +1,6 @@
 import { startExportCleanup } from '@/lib/files/exportCleanup';
-import type { AppServices, Unsubscribe } from '@/lib/services';
+import type { Unsubscribe } from '@/lib/platformEvents';
+import type { AppServices } from '@/lib/services';
 
 import { createBackupStore, type BackupStore } from './backupStore';
 import { createClockStore, type ClockStore } from './clockStore';
@@ -41,7 +42,7 @@ export function startBackgroundTasks(stores: AppStores, services: AppServices): 
   const stopFunctions = [
     stores.clockStore.startClock(),
     stores.syncStore.startSync(),
-    startExportCleanup(services.files, services.lifecycle),
+    startExportCleanup(services.files, services.lifecycle, services.logger),
     startWidgetPublishing(stores, services),
   ];
   return () => stopFunctions.forEach((stopTask) => stopTask());

@@ -27,7 +27,7 @@ export interface RestorePreview extends RestoreOutcomes {
 export interface BackupStore extends DocumentStore<BackupStatus> {
   /**
    * Hands a backup to the share sheet, which does not report whether the file was saved. Pass the
-   * result to `recordBackup` once the traveller confirms that it was.
+   * result to `recordBackup` once the user confirms that it was.
    */
   shareBackup(onProgress?: ProgressListener): Promise<BackupStatus>;
   recordBackup(status: BackupStatus): Promise<void>;

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CalendarDate } from '@/lib/dates/calendarDate';
-import { getDeviceTimeZone } from '@/lib/dates/timeZone';
 import { startTicker } from '@/lib/dates/ticker';
-import type { AppLifecycle, Unsubscribe } from '@/lib/services';
+import { getDeviceTimeZone } from '@/lib/dates/timeZone';
+import type { AppLifecycle, Unsubscribe } from '@/lib/platformEvents';
 
 interface ClockState {
   today: CalendarDate;

@@ -12,7 +12,7 @@ import { SESSION_DOCUMENT } from '@/lib/sync/sessionDocument';
 
 import type { AppStores } from './appStores';
 
-/** The keys that hold no data of the traveller's. */
+/** The keys that hold no data of the user's. */
 const SIGNED_OUT_RETAINED_PREFIXES = [KEY_PREFIX + ONBOARDING_DOCUMENT.name];
 
 /** Adds the keys that carry the deletion to the account. */

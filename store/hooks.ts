@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import type { Settings } from '@/lib/settings/settings';
+import type { Account } from '@/lib/sync/sessionDocument';
 import type { Trip } from '@/lib/trips/trip';
 
 import { useStores } from './StoreProvider';
@@ -16,6 +17,11 @@ export function useTrips(): readonly Trip[] {
 
 export function useTrip(tripId: string | null): Trip | undefined {
   return useStore(useStores().tripStore, (state) => state.trips.find(({ id }) => id === tripId));
+}
+
+/** Returns null while signed out. */
+export function useAccount(): Account | null {
+  return useStore(useStores().sessionStore, (session) => session.account);
 }
 
 export function useSettings(): Settings {

@@ -1,7 +1,7 @@
 import type { Settings } from '@/lib/settings/settings';
 import { SETTINGS_DOCUMENT } from '@/lib/settings/settingsDocument';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
-import { stampEdit, type EditContext, type LocalRecord } from '@/lib/storage/localRecord';
+import { createPendingRecord, type EditContext, type LocalRecord } from '@/lib/storage/localRecord';
 
 import { createDocumentStore, type DocumentStore } from './documentStore';
 
@@ -18,7 +18,7 @@ export function createSettingsStore(
     ...store,
     updateSettings: (changes) =>
       store.updateDocument((record) =>
-        stampEdit({ ...record.value, ...changes }, record, getEditContext().now),
+        createPendingRecord({ ...record.value, ...changes }, record, getEditContext().now),
       ),
   };
 }

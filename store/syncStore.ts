@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { AppServices, Unsubscribe } from '@/lib/services';
+import type { Unsubscribe } from '@/lib/platformEvents';
+import type { AppServices } from '@/lib/services';
 import { startSyncEngine, type SyncEngine, type SyncState } from '@/lib/sync/syncEngine';
 
 import { createLocalReplica, type ReplicaStores } from './localReplica';

@@ -1,6 +1,7 @@
 import { debounce } from 'es-toolkit';
 
-import type { AppLifecycle, Unsubscribe } from '@/lib/services';
+import type { Logger } from '@/lib/errors/logger';
+import type { AppLifecycle, Unsubscribe } from '@/lib/platformEvents';
 import type { WidgetPublisher } from '@/lib/widgets/widgetPublisher';
 import { buildWidgetSnapshots } from '@/lib/widgets/widgetSnapshot';
 
@@ -19,13 +20,14 @@ interface PublishingStores {
 
 interface PublishingServices {
   lifecycle: AppLifecycle;
+  logger: Logger;
   widgetPublisher: WidgetPublisher;
 }
 
 /** Publishes at launch, on foreground, at midnight and after any change to trips or settings. */
 export function startWidgetPublishing(
   { clockStore, settingsStore, tripStore }: PublishingStores,
-  { lifecycle, widgetPublisher }: PublishingServices,
+  { lifecycle, logger, widgetPublisher }: PublishingServices,
 ): Unsubscribe {
   async function publishCurrentState(): Promise<void> {
     const snapshots = buildWidgetSnapshots(tripStore.getState().trips, {
@@ -37,9 +39,8 @@ export function startWidgetPublishing(
   }
 
   const schedulePublish = debounce(() => {
-    publishCurrentState().catch((error: unknown) => {
-      console.warn('publishSnapshots failed; the next change or foreground retries it', error);
-    });
+    // The next change or foreground retries a failed publish.
+    publishCurrentState().catch((error: unknown) => logger.logError('publishSnapshots', error));
   }, PUBLISH_DEBOUNCE_MS);
 
   const stopFunctions = [

@@ -20,16 +20,16 @@ import { SyncStatusCard } from './SyncStatusCard';
 function SyncButton({ actions }: { actions: AccountActions }): ReactNode {
   const { syncStore } = useStores();
   const { status, errorCode } = useStore(syncStore);
-  const signingOut = useAsyncAction(() => actions.signOut('keepTrips'));
+  const signOutAction = useAsyncAction(() => actions.signOut('keepTrips'));
 
   if (errorCode === 'sessionExpired') {
     return (
       <>
-        {signingOut.error && <Banner message={getErrorMessage(signingOut.error)} />}
+        {signOutAction.error && <Banner message={getErrorMessage(signOutAction.error)} />}
         <Button
           label="Sign in again"
-          isBusy={signingOut.isRunning}
-          onPress={signingOut.runAction}
+          isBusy={signOutAction.isRunning}
+          onPress={signOutAction.runAction}
         />
       </>
     );

@@ -7,8 +7,8 @@ import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
 import type { Account } from '@/lib/sync/sessionDocument';
+import { useAccount } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
-import { useAccount } from '@/store/useAccount';
 
 import { AccountDetails } from './AccountDetails';
 import { SignInForm } from './SignInForm';

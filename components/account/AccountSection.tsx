@@ -1,13 +1,13 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { STATUS_LABELS } from '@/lib/sync/syncText';
+import { useAccount } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
-import { useAccount } from '@/store/useAccount';
 
-import { openAccount } from './openAccount';
 import { STATUS_ICONS } from './SyncStatusCard';
 import { useLastSyncText } from './useLastSyncText';
 
@@ -19,7 +19,7 @@ function SignedInRow({ email }: { email: string }): ReactNode {
       icon={STATUS_ICONS[status]}
       title={STATUS_LABELS[status]}
       description={`${email}\n${lastSyncText}`}
-      onPress={openAccount}
+      onPress={() => router.navigate('/account')}
     />
   );
 }
@@ -35,7 +35,7 @@ export function AccountSection(): ReactNode {
           icon="person-outline"
           title="Sign in"
           description="Sync your trips across devices"
-          onPress={openAccount}
+          onPress={() => router.navigate('/account')}
         />
       )}
     </RowGroup>

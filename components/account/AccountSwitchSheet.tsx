@@ -21,14 +21,14 @@ export function AccountSwitchSheet({
   accountSwitch,
   onClose,
 }: AccountSwitchSheetProps): ReactNode {
-  const answer = useAsyncAction(async (confirmedSwitch: AccountSwitch | null) => {
+  const switchAction = useAsyncAction(async (confirmedSwitch: AccountSwitch | null) => {
     await (confirmedSwitch ? actions.confirmSwitch(confirmedSwitch) : actions.cancelSwitch());
     onClose();
   });
   const pendingCount = accountSwitch?.pendingCount ?? 0;
 
   function cancelSignIn(): void {
-    if (!answer.isRunning) void answer.runAction(null);
+    if (!switchAction.isRunning) void switchAction.runAction(null);
   }
 
   return (
@@ -43,8 +43,8 @@ export function AccountSwitchSheet({
             <Button
               label="Remove and sign in"
               variant="destructive"
-              isBusy={answer.isRunning}
-              onPress={() => answer.runAction(accountSwitch)}
+              isBusy={switchAction.isRunning}
+              onPress={() => switchAction.runAction(accountSwitch)}
             />
             <Button label="Cancel sign-in" variant="secondary" onPress={cancelSignIn} />
           </>
@@ -60,7 +60,7 @@ export function AccountSwitchSheet({
             message={`${formatPendingCount(pendingCount)} will be lost. To keep everything, cancel and sign in to that account first.`}
           />
         )}
-        {answer.error && <Banner message={getErrorMessage(answer.error)} />}
+        {switchAction.error && <Banner message={getErrorMessage(switchAction.error)} />}
       </SheetContent>
     </Sheet>
   );

@@ -35,7 +35,7 @@ export function DeleteAccountForm({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name: 'password' });
-  const deletion = useAsyncAction(async (password: string) => {
+  const deleteAction = useAsyncAction(async (password: string) => {
     await actions.deleteAccount(account, password);
     playDeletionHaptic();
     onDeleted();
@@ -45,12 +45,12 @@ export function DeleteAccountForm({
     <SheetContent
       footer={
         <>
-          {deletion.error && <Banner message={getErrorMessage(deletion.error)} />}
+          {deleteAction.error && <Banner message={getErrorMessage(deleteAction.error)} />}
           <Button
             label="Delete my account"
             variant="destructive"
-            isBusy={deletion.isRunning}
-            onPress={handleSubmit(({ password }) => deletion.runAction(password))}
+            isBusy={deleteAction.isRunning}
+            onPress={handleSubmit(({ password }) => deleteAction.runAction(password))}
           />
         </>
       }

@@ -48,7 +48,7 @@ function CredentialsForm({
   const [resetEmail, setResetEmail] = useState<string | null>(null);
   const [accountSwitch, setAccountSwitch] = useState<AccountSwitch | null>(null);
 
-  const submission = useAsyncAction(async (credentials: Credentials) => {
+  const submitAction = useAsyncAction(async (credentials: Credentials) => {
     Keyboard.dismiss();
     setResetEmail(null);
     if (mode === 'resetPassword') {
@@ -60,8 +60,8 @@ function CredentialsForm({
   });
 
   function submitForm(): void {
-    if (submission.isRunning) return;
-    void form.handleSubmit((credentials) => submission.runAction(credentials))();
+    if (submitAction.isRunning) return;
+    void form.handleSubmit((credentials) => submitAction.runAction(credentials))();
   }
 
   function changeMode(nextMode: FormMode): void {
@@ -74,7 +74,7 @@ function CredentialsForm({
         <AppText color="onPrimary">{description}</AppText>
       </AccountHero>
       <CredentialFields form={form} mode={mode} onSubmit={submitForm} />
-      {submission.error && <Banner message={getErrorMessage(submission.error)} />}
+      {submitAction.error && <Banner message={getErrorMessage(submitAction.error)} />}
       {resetEmail !== null && (
         <Banner
           tone="info"
@@ -82,13 +82,13 @@ function CredentialsForm({
           message={`If ${resetEmail} has an account, a reset link is on its way. Check your spam folder too.`}
         />
       )}
-      <Button label={submitLabel} isBusy={submission.isRunning} onPress={submitForm} />
+      <Button label={submitLabel} isBusy={submitAction.isRunning} onPress={submitForm} />
       {mode === 'signIn' && (
         <Button
           label="Forgot your password?"
           variant="plain"
           isCompact
-          isDisabled={submission.isRunning}
+          isDisabled={submitAction.isRunning}
           onPress={() => changeMode('resetPassword')}
         />
       )}
@@ -96,7 +96,7 @@ function CredentialsForm({
       <Button
         label={alternative.label}
         variant="secondary"
-        isDisabled={submission.isRunning}
+        isDisabled={submitAction.isRunning}
         onPress={() => changeMode(alternative.mode)}
       />
       <AppText variant="caption" color="tertiaryLabel" style={styles.footnote}>

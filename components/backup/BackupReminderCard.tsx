@@ -2,7 +2,6 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SETTING_FAILURE_MESSAGE } from '@/components/settings/ChoiceRow';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -12,10 +11,10 @@ import { layoutStyles } from '@/components/ui/layout';
 import { useIsLargeText } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { isReminderDue } from '@/lib/backup/backupStatus';
+import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
 import { SPACING } from '@/lib/theme/metrics';
-import { useTrips } from '@/store/hooks';
+import { useAccount, useTrips } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
-import { useAccount } from '@/store/useAccount';
 
 import { BackupSavedQuestion } from './BackupSavedQuestion';
 import { useBackup } from './useBackup';
@@ -28,7 +27,7 @@ export function BackupReminderCard(): ReactNode {
   const trips = useTrips();
   const isDue = useMemo(() => isReminderDue(trips, status), [trips, status]);
   const backup = useBackup();
-  const dismissal = useAsyncAction(backupStore.dismissReminder);
+  const dismissAction = useAsyncAction(backupStore.dismissReminder);
   if (account || !isDue) return null;
 
   if (backup.unconfirmedStatus) {
@@ -63,11 +62,13 @@ export function BackupReminderCard(): ReactNode {
           icon="close"
           label="Dismiss backup reminder"
           variant="plain"
-          onPress={dismissal.runAction}
+          onPress={dismissAction.runAction}
         />
       </Card>
       {backup.errorMessage !== null && <Banner message={backup.errorMessage} />}
-      {dismissal.error && <Banner message={SETTING_FAILURE_MESSAGE} />}
+      {dismissAction.error && (
+        <Banner message={getFailureMessage(CHANGE_NOT_SAVED, dismissAction.error)} />
+      )}
     </>
   );
 }

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { RowBanner } from '@/components/imports/RowBanner';
-import { formatProgress } from '@/components/imports/useProgressAction';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowBanner } from '@/components/ui/RowBanner';
 import { useColors } from '@/components/ui/theme';
+import { formatProgress } from '@/components/ui/useProgressAction';
 import { formatLastBackup } from '@/lib/backup/backupStatus';
 import { SPACING } from '@/lib/theme/metrics';
 import { useToday, useTrips } from '@/store/hooks';

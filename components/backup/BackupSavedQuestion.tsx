@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { SETTING_FAILURE_MESSAGE } from '@/components/settings/ChoiceRow';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { layoutStyles } from '@/components/ui/layout';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import type { BackupStatus } from '@/lib/backup/backupStatus';
+import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
 import { SPACING } from '@/lib/theme/metrics';
 import { useStores } from '@/store/StoreProvider';
 
@@ -28,7 +28,7 @@ export function BackupSavedQuestion({
   style,
 }: BackupSavedQuestionProps): ReactNode {
   const { backupStore } = useStores();
-  const confirmation = useAsyncAction(async () => {
+  const confirmAction = useAsyncAction(async () => {
     await backupStore.recordBackup(status);
     onAnswered();
   });
@@ -41,7 +41,9 @@ export function BackupSavedQuestion({
           Keep the file somewhere other than this phone.
         </AppText>
       </View>
-      {confirmation.error && <Banner message={SETTING_FAILURE_MESSAGE} />}
+      {confirmAction.error && (
+        <Banner message={getFailureMessage(CHANGE_NOT_SAVED, confirmAction.error)} />
+      )}
       <View style={layoutStyles.wrappingRow}>
         <Button
           label="Not yet"
@@ -53,7 +55,7 @@ export function BackupSavedQuestion({
         <Button
           label="Yes, saved"
           isCompact
-          onPress={confirmation.runAction}
+          onPress={confirmAction.runAction}
           style={layoutStyles.grow}
         />
       </View>

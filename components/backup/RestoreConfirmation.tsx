@@ -53,8 +53,7 @@ export function RestoreConfirmation({
         saveButton: `Restore ${subject}`,
         noChanges: 'This backup has nothing new to restore.',
         progressTitle: 'Restoring',
-        failure:
-          'The restore didn’t finish, and nothing was lost. Free up some space and try again.',
+        failure: 'The restore didn’t finish, and nothing was lost.',
         successTitle: 'Restore complete',
         successDescription: describeResult(subject, rejectedEntries.length),
       }}

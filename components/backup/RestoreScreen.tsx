@@ -7,10 +7,10 @@ import {
 } from '@/components/imports/fileFailureMessages';
 import { ImportMessage } from '@/components/imports/ImportMessage';
 import { ProgressMessage } from '@/components/imports/ProgressMessage';
-import { useProgressAction } from '@/components/imports/useProgressAction';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useProgressAction } from '@/components/ui/useProgressAction';
 import { parseBackup, type BackupFailureReason, type BackupResult } from '@/lib/backup/parseBackup';
 import { pickTextFile } from '@/lib/files/pickTextFile';
 import { useServices } from '@/store/StoreProvider';
@@ -36,17 +36,20 @@ const FAILURE_MESSAGES: Record<BackupFailureReason, FailureMessage> = {
 function RestoreSteps(): ReactNode {
   const { files } = useServices();
   const [result, setResult] = useState<BackupResult | null>(null);
-  const selection = useProgressAction(async (onProgress) => {
+  const selectAction = useProgressAction(async (onProgress) => {
     const file = await pickTextFile(files);
     if (file) setResult(await parseBackup(file, onProgress));
   });
 
-  if (selection.isRunning) {
-    return <ProgressMessage title="Opening your backup" progress={selection.progress} />;
+  if (selectAction.isRunning) {
+    return <ProgressMessage title="Opening your backup" progress={selectAction.progress} />;
   }
-  if (selection.error) {
+  if (selectAction.error) {
     return (
-      <FileFailure message={FILE_FAILURE_MESSAGES.readError} onChooseFile={selection.runAction} />
+      <FileFailure
+        message={FILE_FAILURE_MESSAGES.readError}
+        onChooseFile={selectAction.runAction}
+      />
     );
   }
   if (result === null) {
@@ -56,16 +59,19 @@ function RestoreSteps(): ReactNode {
         title="Bring your trips back"
         description="Choose a Daybound backup file. You’ll see what will change first, and no trip on this phone is removed."
       >
-        <Button label="Choose a file" onPress={selection.runAction} />
+        <Button label="Choose a file" onPress={selectAction.runAction} />
       </ImportMessage>
     );
   }
   if (!result.success) {
     return (
-      <FileFailure message={FAILURE_MESSAGES[result.reason]} onChooseFile={selection.runAction} />
+      <FileFailure
+        message={FAILURE_MESSAGES[result.reason]}
+        onChooseFile={selectAction.runAction}
+      />
     );
   }
-  return <RestoreConfirmation parsedBackup={result} onChooseFile={selection.runAction} />;
+  return <RestoreConfirmation parsedBackup={result} onChooseFile={selectAction.runAction} />;
 }
 
 export function RestoreScreen(): ReactNode {

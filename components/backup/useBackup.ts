@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { useProgressAction, type Progress } from '@/components/imports/useProgressAction';
+import { useProgressAction, type Progress } from '@/components/ui/useProgressAction';
 import type { BackupStatus } from '@/lib/backup/backupStatus';
 import { BackupTooLargeError } from '@/lib/backup/createBackupFile';
+import { getFailureMessage } from '@/lib/errors/failureMessage';
 import { MAX_FILE_SIZE_MB } from '@/lib/files/pickTextFile';
 import { useTrips } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
@@ -12,7 +13,7 @@ interface BackupAction {
   isRunning: boolean;
   progress: Progress | null;
   errorMessage: string | null;
-  /** The result of the latest share, until the traveller says whether the file was saved. */
+  /** The result of the latest share, until the user says whether the file was saved. */
   unconfirmedStatus: BackupStatus | null;
   clearUnconfirmedStatus: () => void;
 }
@@ -20,7 +21,7 @@ interface BackupAction {
 function describeBackupError(error: Error): string {
   return error instanceof BackupTooLargeError
     ? `Your trips take up more than the ${MAX_FILE_SIZE_MB} MB that a backup can hold. Use Export trips in Settings to keep a copy.`
-    : 'The backup didn’t finish. Free up some space and try again.';
+    : getFailureMessage('The backup didn’t finish.', error);
 }
 
 export function useBackup(): BackupAction {

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { RowBanner } from '@/components/imports/RowBanner';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowBanner } from '@/components/ui/RowBanner';
 import { useColors } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { createCsvFile } from '@/lib/csv/createCsvFile';
+import { getFailureMessage } from '@/lib/errors/failureMessage';
 import { useToday, useTrips } from '@/store/hooks';
 import { useServices } from '@/store/StoreProvider';
 
@@ -29,7 +30,7 @@ export function ExportRow(): ReactNode {
         trailing={isRunning && <ActivityIndicator color={colors.primaryLabel} />}
         onPress={runAction}
       />
-      {error && <RowBanner message="The export didn’t finish. Free up some space and try again." />}
+      {error && <RowBanner message={getFailureMessage('The export didn’t finish.', error)} />}
     </>
   );
 }

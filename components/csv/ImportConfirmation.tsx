@@ -36,7 +36,7 @@ interface ImportConfirmationProps {
   fileName: string;
   csv: TripCsv;
   onChooseFile: () => void;
-  /** Set if the traveller chose the date order. */
+  /** Set if the user chose the date order. */
   onChangeDateOrder?: () => void;
 }
 
@@ -68,8 +68,7 @@ export function ImportConfirmation({
         saveButton: `Import ${formatCount(addedCount, 'trip')}`,
         noChanges: 'This file has no new trips to add.',
         progressTitle: 'Importing',
-        failure:
-          'The import didn’t finish, and nothing was lost. Free up some space and try again.',
+        failure: 'The import didn’t finish, and nothing was lost.',
         successTitle: 'Import complete',
         successDescription: describeResult(addedCount, csv.errors.length),
       }}

@@ -50,23 +50,26 @@ function getStepForFile(file: CsvFileResult, dateOrder?: DateOrder): ImportStep 
 function ImportSteps(): ReactNode {
   const { files } = useServices();
   const [step, setStep] = useState<ImportStep>({ type: 'start' });
-  const selection = useAsyncAction(async () => {
+  const selectAction = useAsyncAction(async () => {
     const file = await pickCsvFile(files);
     if (file) setStep(getStepForFile(file));
   });
-  const answer = useAsyncAction(async (question: QuestionStep, dateOrder: DateOrder) => {
+  const dateOrderAction = useAsyncAction(async (question: QuestionStep, dateOrder: DateOrder) => {
     // Yields, so that the spinner is drawn before the synchronous parse.
     await delay(0);
     const nextStep = getStepForFile(question.file, dateOrder);
     setStep(nextStep.type === 'preview' ? { ...nextStep, question } : nextStep);
   });
 
-  if (selection.isRunning || answer.isRunning) {
+  if (selectAction.isRunning || dateOrderAction.isRunning) {
     return <ProgressMessage title="Reading your file" progress={null} />;
   }
-  if (selection.error) {
+  if (selectAction.error) {
     return (
-      <FileFailure message={FILE_FAILURE_MESSAGES.readError} onChooseFile={selection.runAction} />
+      <FileFailure
+        message={FILE_FAILURE_MESSAGES.readError}
+        onChooseFile={selectAction.runAction}
+      />
     );
   }
   switch (step.type) {
@@ -77,16 +80,16 @@ function ImportSteps(): ReactNode {
           title="Bring in your travel history"
           description="Save your spreadsheet as a CSV file. Each trip needs a country and a start date, and can have a title, city and notes. You’ll see a preview first."
         >
-          <Button label="Choose a file" onPress={selection.runAction} />
+          <Button label="Choose a file" onPress={selectAction.runAction} />
         </ImportMessage>
       );
     case 'failure':
-      return <FileFailure message={step.message} onChooseFile={selection.runAction} />;
+      return <FileFailure message={step.message} onChooseFile={selectAction.runAction} />;
     case 'question':
       return (
         <DateOrderQuestion
           example={step.example}
-          onAnswer={(dateOrder) => answer.runAction(step, dateOrder)}
+          onAnswer={(dateOrder) => dateOrderAction.runAction(step, dateOrder)}
         />
       );
     case 'preview': {
@@ -95,7 +98,7 @@ function ImportSteps(): ReactNode {
         <ImportConfirmation
           fileName={fileName}
           csv={csv}
-          onChooseFile={selection.runAction}
+          onChooseFile={selectAction.runAction}
           onChangeDateOrder={question && (() => setStep(question))}
         />
       );

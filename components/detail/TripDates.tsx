@@ -25,7 +25,7 @@ function LabelledValue({ label, value, year }: LabelledValueProps): ReactNode {
       <AppText variant="overline" color="tertiaryLabel">
         {label}
       </AppText>
-      <AppText variant="detailFigure" style={isNarrow && styles.narrowFigure}>
+      <AppText variant="detailValue" style={isNarrow && styles.narrowValue}>
         {value}
       </AppText>
       {year !== undefined && (
@@ -61,5 +61,5 @@ export function TripDates({ trip, today }: { trip: DateRange; today: CalendarDat
 const styles = StyleSheet.create({
   card: { justifyContent: 'space-between' },
   value: { gap: 2 },
-  narrowFigure: createDisplayStyle(18),
+  narrowValue: createDisplayStyle(18),
 });

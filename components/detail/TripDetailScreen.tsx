@@ -36,7 +36,7 @@ export function TripDetailScreen(): ReactNode {
   const trip = useTrip(id) ?? deletedTrip;
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
-  const deletion = useAsyncAction(async () => {
+  const deleteAction = useAsyncAction(async () => {
     setDeletedTrip(trip);
     await tripStore.deleteTrip(id);
     playDeletionHaptic();
@@ -58,7 +58,7 @@ export function TripDetailScreen(): ReactNode {
       >
         <DetailHeader trip={trip} today={today} />
         <View style={[layoutStyles.contentColumn, styles.content]}>
-          {deletion.error && <Banner message={DELETE_FAILURE_MESSAGE} />}
+          {deleteAction.error && <Banner message={DELETE_FAILURE_MESSAGE} />}
           <TripDates trip={trip} today={today} />
           <DetailMap trip={trip} today={today} />
           <TripNotes trip={trip} />
@@ -69,7 +69,7 @@ export function TripDetailScreen(): ReactNode {
         tripTitle={trip.title}
         isVisible={isConfirmingDeletion}
         onClose={() => setIsConfirmingDeletion(false)}
-        onConfirm={deletion.runAction}
+        onConfirm={deleteAction.runAction}
       />
     </View>
   );

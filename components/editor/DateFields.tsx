@@ -45,7 +45,7 @@ function DateField({ label, date, range, error, onChange }: DateFieldProps): Rea
   );
 }
 
-/** The end date follows the start date until the traveller sets it. */
+/** The end date follows the start date until the user sets it. */
 export function DateFields({ isNewTrip }: { isNewTrip: boolean }): ReactNode {
   const start = useTripField('startDate');
   const end = useTripField('endDate');

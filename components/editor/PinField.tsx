@@ -36,7 +36,7 @@ export function PinField(): ReactNode {
 
   function setPin(nextPin: Coordinate | null): void {
     setIsPickerVisible(false);
-    // Latitude goes last: it carries the error for half a pin, and a change revalidates it.
+    // `lat` is set last, because the schema reports a missing `lat` or `lng` on that field.
     longitudeField.onChange(nextPin?.longitude ?? null);
     latitudeField.onChange(nextPin?.latitude ?? null);
   }

@@ -10,6 +10,7 @@ import { playDeletionHaptic, playSuccessHaptic } from '@/components/ui/haptics';
 import { dismissToTabs, navigateBack } from '@/components/ui/navigation';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import { getFailureMessage } from '@/lib/errors/failureMessage';
 import type { TripContent } from '@/lib/trips/trip';
 import { tripInputSchema } from '@/lib/trips/tripInput';
 import { useStores } from '@/store/StoreProvider';
@@ -18,8 +19,7 @@ import { EditorFields } from './EditorFields';
 import { EditorHeader } from './EditorHeader';
 import { useExitGuard } from './useExitGuard';
 
-const SAVE_FAILURE_MESSAGE =
-  'This trip couldn’t be saved. Your text is still here. Free up some space and try again.';
+const SAVE_FAILURE_MESSAGE = 'This trip couldn’t be saved. Your text is still here.';
 const INVALID_FORM_MESSAGE = 'Not saved yet. Check the marked fields.';
 
 interface TripEditorProps {
@@ -38,7 +38,7 @@ export function TripEditor({ tripId, initialContent, isNewTrip }: TripEditorProp
   const exitGuard = useExitGuard(isDirty);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
-  const saving = useAsyncAction(async (content: TripContent) => {
+  const saveAction = useAsyncAction(async (content: TripContent) => {
     if (isNewTrip) {
       await tripStore.saveTrip(tripId, content);
       // An earlier query or filter could hide the new trip.
@@ -49,20 +49,20 @@ export function TripEditor({ tripId, initialContent, isNewTrip }: TripEditorProp
     playSuccessHaptic();
     exitGuard.exitWithoutPrompt(navigateBack);
   });
-  const deletion = useAsyncAction(async () => {
+  const deleteAction = useAsyncAction(async () => {
     await tripStore.deleteTrip(tripId);
     playDeletionHaptic();
     exitGuard.exitWithoutPrompt(dismissToTabs);
   });
 
   function submitForm(): void {
-    void form.handleSubmit((content) => saving.runAction(content))();
+    void form.handleSubmit((content) => saveAction.runAction(content))();
   }
 
   function getErrorMessage(): string | undefined {
     if (Object.keys(errors).length > 0) return INVALID_FORM_MESSAGE;
-    if (saving.error) return SAVE_FAILURE_MESSAGE;
-    return deletion.error ? DELETE_FAILURE_MESSAGE : undefined;
+    if (saveAction.error) return getFailureMessage(SAVE_FAILURE_MESSAGE, saveAction.error);
+    return deleteAction.error ? DELETE_FAILURE_MESSAGE : undefined;
   }
 
   return (
@@ -92,7 +92,7 @@ export function TripEditor({ tripId, initialContent, isNewTrip }: TripEditorProp
           tripTitle={initialContent.title}
           isVisible={isConfirmingDeletion}
           onClose={() => setIsConfirmingDeletion(false)}
-          onConfirm={deletion.runAction}
+          onConfirm={deleteAction.runAction}
         />
         <ConfirmSheet
           title="Discard changes?"

@@ -5,9 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useColors } from '@/components/ui/theme';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { formatProgress, type Progress } from '@/components/ui/useProgressAction';
 import { SPACING } from '@/lib/theme/metrics';
-
-import { formatProgress, type Progress } from './useProgressAction';
 
 interface ProgressMessageProps {
   title: string;

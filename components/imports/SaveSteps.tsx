@@ -4,13 +4,14 @@ import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { playSuccessHaptic } from '@/components/ui/haptics';
+import { useProgressAction } from '@/components/ui/useProgressAction';
 import type { ProgressListener } from '@/lib/batches';
+import { getFailureMessage } from '@/lib/errors/failureMessage';
 import { useStores } from '@/store/StoreProvider';
 
 import { ImportMessage } from './ImportMessage';
 import { ImportPreview, type ImportPreviewProps } from './ImportPreview';
 import { ProgressMessage } from './ProgressMessage';
-import { useProgressAction } from './useProgressAction';
 
 interface SaveLabels {
   saveButton: string;
@@ -44,7 +45,7 @@ export function SaveSteps({
 }: SaveStepsProps): ReactNode {
   const { tripListStore } = useStores();
   const [isSaved, setIsSaved] = useState(false);
-  const save = useProgressAction(async (onProgress) => {
+  const saveAction = useProgressAction(async (onProgress) => {
     await onSave(onProgress);
     tripListStore.clearQueryAndFilters();
     playSuccessHaptic();
@@ -62,22 +63,22 @@ export function SaveSteps({
       </ImportMessage>
     );
   }
-  if (save.isRunning) {
-    return <ProgressMessage title={labels.progressTitle} progress={save.progress} />;
+  if (saveAction.isRunning) {
+    return <ProgressMessage title={labels.progressTitle} progress={saveAction.progress} />;
   }
   return (
     <ImportPreview {...previewProps}>
       {notice}
-      {save.error && <Banner message={labels.failure} />}
+      {saveAction.error && <Banner message={getFailureMessage(labels.failure, saveAction.error)} />}
       {hasChanges ? (
-        <Button label={labels.saveButton} onPress={save.runAction} />
+        <Button label={labels.saveButton} onPress={saveAction.runAction} />
       ) : (
         <>
           <Banner tone="info" icon="information-circle-outline" message={labels.noChanges} />
           <Button label="Choose another file" variant="secondary" onPress={onChooseFile} />
         </>
       )}
-      {!save.error && secondaryAction}
+      {!saveAction.error && secondaryAction}
     </ImportPreview>
   );
 }

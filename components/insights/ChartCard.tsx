@@ -30,7 +30,7 @@ export function ChartCard({ chart, action, children }: ChartCardProps): ReactNod
             {chart.title}
           </AppText>
           <AppText variant="caption" color="tertiaryLabel">
-            {chart.finding}
+            {chart.summaryText}
           </AppText>
         </View>
         {action}

@@ -43,8 +43,8 @@ export function CountryRow({ country, maxDayCount, onPress }: CountryRowProps): 
               {tripCountText}
             </AppText>
           </View>
-          <View style={styles.figure}>
-            <AppText variant="detailFigure">{formatNumber(dayCount)}</AppText>
+          <View style={styles.value}>
+            <AppText variant="detailValue">{formatNumber(dayCount)}</AppText>
             <AppText variant="small" color="tertiaryLabel">
               {pluralizeNoun(dayCount, 'day')}
             </AppText>
@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   link: { borderRadius: RADIUS.card },
   card: { gap: SPACING.sm, paddingTop: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  figure: { alignItems: 'flex-end' },
+  value: { alignItems: 'flex-end' },
 });

@@ -24,7 +24,7 @@ export function StatisticTile({ label, value, unit, trip }: StatisticTileProps):
   const description = `${label}: ${formatNumber(value)}${unit ? ` ${unit}` : ''}`;
   const card = (
     <Card style={styles.card}>
-      <View style={styles.figure}>
+      <View style={styles.value}>
         <AppText variant="stat">{formatNumber(value)}</AppText>
         {unit !== undefined && <AppText style={styles.unit}>{unit}</AppText>}
       </View>
@@ -55,7 +55,7 @@ export function StatisticTile({ label, value, unit, trip }: StatisticTileProps):
 const styles = StyleSheet.create({
   link: { borderRadius: RADIUS.card },
   card: { flexGrow: 1, padding: SPACING.md, paddingTop: SPACING.sm, paddingRight: SPACING.xs },
-  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
+  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
   unit: createDisplayStyle(16),
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   label: { flexShrink: 1 },

@@ -10,7 +10,7 @@ import { StatisticTile, type StatisticTileProps } from './StatisticTile';
 
 const MAX_COLUMN_COUNT = 3;
 /** The column widths that fit "99.9 days" and "3,650 days" at the default text size. */
-const MIN_COLUMN_WIDTH = { shortFigures: 108, longFigures: 140 };
+const MIN_COLUMN_WIDTH = { shortValues: 108, longValues: 140 };
 
 function createCountTile(value: number, singular: string, plural?: string): StatisticTileProps {
   return { label: pluralizeNoun(value, singular, plural), value };
@@ -42,8 +42,8 @@ interface StatisticTilesProps {
 
 export function StatisticTiles({ statistics, width }: StatisticTilesProps): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const hasLongFigures = statistics.longestTripDays >= 1000 || statistics.averageTripDays >= 100;
-  const minColumnWidth = MIN_COLUMN_WIDTH[hasLongFigures ? 'longFigures' : 'shortFigures'];
+  const hasLongValues = statistics.longestTripDays >= 1000 || statistics.averageTripDays >= 100;
+  const minColumnWidth = MIN_COLUMN_WIDTH[hasLongValues ? 'longValues' : 'shortValues'];
   const columnCount = clamp(Math.floor(width / (minColumnWidth * fontScale)), 1, MAX_COLUMN_COUNT);
 
   return (

@@ -65,7 +65,7 @@ function PinMap({ trip, pin, viewport, onPinChange }: PinMapProps): ReactNode {
 
 interface PinPickerProps {
   trip: TripLocation;
-  /** `pin` is null when the traveller removed it or chose none. */
+  /** `pin` is null when the user removed it or chose none. */
   onConfirm: (pin: Coordinate | null) => void;
 }
 

@@ -39,8 +39,8 @@ export function TripsMap({ trips, today, viewport }: TripsMapProps): ReactNode {
   );
   const calloutMarker = visibleMarkers.find(({ id }) => id === selectedMarkerId);
 
-  function finishCameraMove(restingCamera: MapCamera): void {
-    setCamera(restingCamera);
+  function finishCameraMove(finalCamera: MapCamera): void {
+    setCamera(finalCamera);
     setIsCameraMoving(false);
   }
 

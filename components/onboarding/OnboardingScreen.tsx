@@ -1,14 +1,15 @@
 import { clamp } from 'es-toolkit';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { openAccount } from '@/components/account/openAccount';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import { getFailureMessage } from '@/lib/errors/failureMessage';
 import { SIZE, SPACING } from '@/lib/theme/metrics';
 import { useStores } from '@/store/StoreProvider';
 
@@ -22,7 +23,7 @@ export function OnboardingScreen(): ReactNode {
   const { onboardingStore } = useStores();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const completion = useAsyncAction(() =>
+  const completeAction = useAsyncAction(() =>
     onboardingStore.updateDocument(() => ({ isCompleted: true })),
   );
   const freeHeight = height - insets.top - insets.bottom - CONTENT_HEIGHT;
@@ -44,11 +45,16 @@ export function OnboardingScreen(): ReactNode {
           Live countdowns, widgets, a map and your travel statistics. Your trips stay on this phone
           unless you sign in.
         </AppText>
-        {completion.error && (
-          <Banner message="Daybound couldn’t save to this phone. Free up some space and try again." />
+        {completeAction.error && (
+          <Banner
+            message={getFailureMessage(
+              'Daybound couldn’t save to this phone.',
+              completeAction.error,
+            )}
+          />
         )}
-        <Button label="Continue without an account" onPress={completion.runAction} />
-        <Button label="Sign in" variant="secondary" onPress={openAccount} />
+        <Button label="Continue without an account" onPress={completeAction.runAction} />
+        <Button label="Sign in" variant="secondary" onPress={() => router.navigate('/account')} />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,10 +1,13 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { StateScreen } from '@/components/ui/StateScreen';
+import { useServices } from '@/store/StoreProvider';
 
-export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function RecoveryScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { logger } = useServices();
+  useEffect(() => logger.logError('renderScreen', error), [error, logger]);
   return (
     <StateScreen
       icon="construct-outline"

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { settingsSchema, type Settings } from '@/lib/settings/settings';
 import { useSettings } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
-
-import { ChoiceRow } from './ChoiceRow';
 
 const THEME_LABELS: Record<Settings['theme'], string> = {
   system: 'System',

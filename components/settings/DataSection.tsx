@@ -2,9 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { BackupRow } from '@/components/backup/BackupRow';
-import { RestoreRow } from '@/components/backup/RestoreLinks';
 import { ExportRow } from '@/components/csv/ExportRow';
-import { ImportRow } from '@/components/csv/ImportLinks';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 
@@ -17,8 +15,18 @@ export function DataSection(): ReactNode {
       footnote="Your trips stay on this phone unless you sign in. The phone’s own backup won’t bring them back, so keep a backup file."
     >
       <BackupRow />
-      <RestoreRow />
-      <ImportRow />
+      <ListRow
+        icon="folder-open-outline"
+        title="Restore from a file"
+        description="Bring back trips from a backup"
+        onPress={() => router.navigate('/restore')}
+      />
+      <ListRow
+        icon="download-outline"
+        title="Import trips"
+        description="From a spreadsheet (CSV)"
+        onPress={() => router.navigate('/import')}
+      />
       <ExportRow />
       <ListRow
         icon="lock-closed-outline"

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { useProgressAction } from '@/components/imports/useProgressAction';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -12,9 +11,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { TextField } from '@/components/ui/TextField';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useProgressAction } from '@/components/ui/useProgressAction';
 import { deleteAllData } from '@/store/deleteAllData';
+import { useAccount } from '@/store/hooks';
 import { useServices, useStores } from '@/store/StoreProvider';
-import { useAccount } from '@/store/useAccount';
 
 const CONFIRMATION_WORD = 'DELETE';
 const SIGNED_IN_WARNING =
@@ -28,7 +28,7 @@ export function DeleteAllDataRow(): ReactNode {
   const services = useServices();
   const [step, setStep] = useState<'closed' | 'confirming' | 'deleted'>('closed');
   const [typedText, setTypedText] = useState('');
-  const deletion = useProgressAction(async (onProgress) => {
+  const deleteAction = useProgressAction(async (onProgress) => {
     await deleteAllData(stores, services, onProgress);
     playDeletionHaptic();
     setStep('deleted');
@@ -41,7 +41,7 @@ export function DeleteAllDataRow(): ReactNode {
   }
 
   function closeSheet(): void {
-    if (!deletion.isRunning) setStep('closed');
+    if (!deleteAction.isRunning) setStep('closed');
   }
 
   function handleClosed(): void {
@@ -64,8 +64,8 @@ export function DeleteAllDataRow(): ReactNode {
         label="Delete everything"
         variant="destructive"
         isDisabled={typedText.trim() !== CONFIRMATION_WORD}
-        isBusy={deletion.isRunning}
-        onPress={deletion.runAction}
+        isBusy={deleteAction.isRunning}
+        onPress={deleteAction.runAction}
       />
     </>
   );
@@ -80,11 +80,13 @@ export function DeleteAllDataRow(): ReactNode {
         onClosed={handleClosed}
       >
         <SheetContent footer={form}>
-          {deletion.error && <Banner message="Some data couldn’t be deleted. Please try again." />}
-          {deletion.isRunning && deletion.progress && (
+          {deleteAction.error && (
+            <Banner message="Some data couldn’t be deleted. Please try again." />
+          )}
+          {deleteAction.isRunning && deleteAction.progress && (
             <ProgressBar
               label="Deleting trips"
-              progress={deletion.progress.completedCount / deletion.progress.totalCount}
+              progress={deleteAction.progress.completedCount / deleteAction.progress.totalCount}
             />
           )}
           <AppText color="secondaryLabel">

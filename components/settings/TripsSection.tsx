@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { WEEK_STARTS, type WeekStart } from '@/lib/dates/calendarMonth';
 import { SORT_LABELS, SORT_ORDERS, type SortOrder } from '@/lib/trips/sortTrips';
 import { useSettings } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
-
-import { ChoiceRow } from './ChoiceRow';
 
 const WEEK_START_LABELS: Record<WeekStart, string> = { mon: 'Monday', sun: 'Sunday' };
 

@@ -10,12 +10,12 @@ import type { Trip } from '@/lib/trips/trip';
 import { getTripProgress, getTripStatus } from '@/lib/trips/tripStatus';
 import { formatTripStatus } from '@/lib/trips/tripText';
 
-import { DisplayFigure } from './DisplayFigure';
+import { DisplayValue } from './DisplayValue';
 import { useCountdown } from './useCountdown';
 
 /** Holds the ticking state, so that a tick renders nothing else. */
 function Countdown({ startDate }: { startDate: CalendarDate }): ReactNode {
-  return <DisplayFigure text={useCountdown(startDate)} hasUnits />;
+  return <DisplayValue text={useCountdown(startDate)} hasUnits />;
 }
 
 interface LiveStatusProps {
@@ -33,7 +33,7 @@ export function LiveStatus({ trip, today }: LiveStatusProps): ReactNode {
       {status === 'upcoming' ? (
         <Countdown startDate={trip.startDate} />
       ) : (
-        <DisplayFigure text={statusText} hasUnits={status === 'completed'} />
+        <DisplayValue text={statusText} hasUnits={status === 'completed'} />
       )}
       {status === 'ongoing' && (
         <ProgressBar

@@ -10,7 +10,7 @@ import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 import type { TripContent } from '@/lib/trips/trip';
 import { getTripProgress, getTripStatus } from '@/lib/trips/tripStatus';
-import { formatDestinationWithFlag, formatSchedule, getStatusFigure } from '@/lib/trips/tripText';
+import { formatDestinationWithFlag, formatSchedule, getStatusText } from '@/lib/trips/tripText';
 
 /** Below this window width, a smaller emoji tile leaves more room for the text. */
 const MIN_REGULAR_WIDTH = 360;
@@ -26,10 +26,10 @@ interface TripCardProps {
 export function TripCard({ trip, today, isNext = false }: TripCardProps): ReactNode {
   const isLargeText = useIsLargeText();
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
-  const { figure, caption } = getStatusFigure(trip, today);
-  const statusFigure = (
-    <View style={isLargeText ? styles.inlineFigure : styles.stackedFigure}>
-      <AppText variant="cardFigure">{isNext ? 'Next' : figure}</AppText>
+  const { valueText, caption } = getStatusText(trip, today);
+  const statusElement = (
+    <View style={isLargeText ? styles.inlineValue : styles.stackedValue}>
+      <AppText variant="cardValue">{isNext ? 'Next' : valueText}</AppText>
       {!isNext && (
         <AppText variant="small" color="tertiaryLabel">
           {caption}
@@ -65,9 +65,9 @@ export function TripCard({ trip, today, isNext = false }: TripCardProps): ReactN
             {formatSchedule(trip, today)}
           </AppText>
         </View>
-        {!isLargeText && statusFigure}
+        {!isLargeText && statusElement}
       </View>
-      {isLargeText && statusFigure}
+      {isLargeText && statusElement}
       {getTripStatus(trip, today) === 'ongoing' && (
         <ProgressBar
           label="Trip progress"
@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
   },
   narrowEmojiTile: { width: 40, height: 40 },
   summary: { flex: 1, gap: 1 },
-  stackedFigure: { alignItems: 'flex-end' },
-  inlineFigure: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  stackedValue: { alignItems: 'flex-end' },
+  inlineValue: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
 });

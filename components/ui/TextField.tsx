@@ -7,7 +7,7 @@ import { countCodePoints } from '@/lib/text/unicode';
 import { Field } from './Field';
 import { InputBox, type InputBoxProps } from './InputBox';
 
-/** The share of `lengthLimit` from which the counter is shown. */
+/** The fraction of `lengthLimit` from which the counter is shown. */
 const COUNTER_THRESHOLD = 0.8;
 
 export interface TextFieldProps extends InputBoxProps {

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { useServices } from '@/store/StoreProvider';
+
 interface AsyncAction<Arguments extends unknown[]> {
   runAction: (...actionArguments: Arguments) => Promise<void>;
   isRunning: boolean;
@@ -11,6 +13,7 @@ interface AsyncAction<Arguments extends unknown[]> {
 export function useAsyncAction<Arguments extends unknown[]>(
   action: (...actionArguments: Arguments) => Promise<void>,
 ): AsyncAction<Arguments> {
+  const { logger } = useServices();
   const [isRunning, setIsRunning] = useState(false);
   const [error, setError] = useState<Error | null>(null);
 
@@ -19,8 +22,9 @@ export function useAsyncAction<Arguments extends unknown[]>(
     setError(null);
     try {
       await action(...actionArguments);
-    } catch (rejection) {
-      setError(rejection instanceof Error ? rejection : new Error(String(rejection)));
+    } catch (cause) {
+      logger.logError('runAction', cause);
+      setError(cause instanceof Error ? cause : new Error('action rejected', { cause }));
     }
     setIsRunning(false);
   }

@@ -9,14 +9,14 @@ interface AddWidgetButtonProps {
 }
 
 export function AddWidgetButton({ requestPlacement }: AddWidgetButtonProps): ReactNode {
-  const placement = useAsyncAction(async () => {
+  const addAction = useAsyncAction(async () => {
     const isSupported = await requestPlacement();
     if (!isSupported) throw new Error('requestPlacement is not supported by the launcher');
   });
   return (
     <>
-      <Button label="Add to home screen" icon="add" onPress={placement.runAction} />
-      {placement.error && (
+      <Button label="Add to home screen" icon="add" onPress={addAction.runAction} />
+      {addAction.error && (
         <Banner tone="info" message="This phone can’t add it from here. Follow the steps below." />
       )}
     </>

@@ -19,11 +19,11 @@ import { PreviewText } from './PreviewText';
 /** The scale at which the system font is no wider than the condensed display font. */
 const SYSTEM_FONT_SCALE = 0.76;
 
-/** The iOS widget sets its figure in the system font. */
-function getFigureStyle(figureSize: number): TextStyle {
-  const displayStyle = createDisplayStyle(figureSize);
+/** The iOS widget sets its value in the system font. */
+function getValueStyle(valueFontSize: number): TextStyle {
+  const displayStyle = createDisplayStyle(valueFontSize);
   return Platform.OS === 'ios'
-    ? { fontSize: figureSize * SYSTEM_FONT_SCALE, lineHeight: displayStyle.lineHeight }
+    ? { fontSize: valueFontSize * SYSTEM_FONT_SCALE, lineHeight: displayStyle.lineHeight }
     : { ...displayStyle, fontWeight: 'normal' };
 }
 
@@ -51,7 +51,7 @@ function TripLayout({ content, metrics }: TripLayoutProps): ReactNode {
   const colors = useColors();
   const colorScheme = useAppColorScheme();
   const { snapshot, isOngoing } = content;
-  const { captionSize, figureSize, isMedium, padding } = metrics;
+  const { captionSize, valueFontSize, isMedium, padding } = metrics;
   return (
     <LinearGradient
       colors={getWidgetGradient(snapshot.color, colorScheme)}
@@ -75,11 +75,11 @@ function TripLayout({ content, metrics }: TripLayoutProps): ReactNode {
           </View>
         )}
         <View style={isMedium && styles.trailingColumn}>
-          <PreviewText size={figureSize} style={getFigureStyle(figureSize)}>
-            {content.figure}
+          <PreviewText size={valueFontSize} style={getValueStyle(valueFontSize)}>
+            {content.valueText}
           </PreviewText>
           {!isOngoing && (
-            <PreviewText size={captionSize} style={{ marginTop: -0.05 * figureSize }}>
+            <PreviewText size={captionSize} style={{ marginTop: -0.05 * valueFontSize }}>
               {content.unit} to go
             </PreviewText>
           )}
@@ -103,7 +103,7 @@ interface HomeWidgetPreviewProps {
 }
 
 export function HomeWidgetPreview({ content, size }: HomeWidgetPreviewProps): ReactNode {
-  const metrics = getWidgetMetrics(size, content?.figure);
+  const metrics = getWidgetMetrics(size, content?.valueText);
   const label = metrics.isMedium
     ? `Medium widget: ${content?.accessibilityLabel ?? EMPTY_WIDGET_TEXT}`
     : `Small widget: ${content?.statusLabel ?? EMPTY_WIDGET_TEXT}`;

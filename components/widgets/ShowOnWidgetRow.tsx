@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { SETTING_FAILURE_MESSAGE } from '@/components/settings/ChoiceRow';
 import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
 import { StaticRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
 import type { Trip } from '@/lib/trips/trip';
 import { getTripStatus } from '@/lib/trips/tripStatus';
 import { useSettings, useToday } from '@/store/hooks';
@@ -19,7 +19,7 @@ export function ShowOnWidgetRow({ trip }: { trip: Trip }): ReactNode {
   const { settingsStore } = useStores();
   const today = useToday();
   const isPinned = useSettings().widgetTripId === trip.id;
-  const toggle = useAsyncAction(() =>
+  const toggleAction = useAsyncAction(() =>
     settingsStore.updateSettings({ widgetTripId: isPinned ? null : trip.id }),
   );
 
@@ -31,7 +31,7 @@ export function ShowOnWidgetRow({ trip }: { trip: Trip }): ReactNode {
           role="switch"
           aria-label={TITLE}
           aria-checked={isPinned}
-          onPress={() => toggle.runAction()}
+          onPress={() => toggleAction.runAction()}
         >
           <StaticRow
             icon="grid-outline"
@@ -47,7 +47,9 @@ export function ShowOnWidgetRow({ trip }: { trip: Trip }): ReactNode {
           />
         </Touchable>
       </RowGroup>
-      {toggle.error && <Banner message={SETTING_FAILURE_MESSAGE} />}
+      {toggleAction.error && (
+        <Banner message={getFailureMessage(CHANGE_NOT_SAVED, toggleAction.error)} />
+      )}
     </>
   );
 }

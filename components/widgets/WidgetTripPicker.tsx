@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SETTING_FAILURE_MESSAGE } from '@/components/settings/ChoiceRow';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { OptionRow } from '@/components/ui/ListRow';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
 import { SPACING } from '@/lib/theme/metrics';
 import { sortTrips } from '@/lib/trips/sortTrips';
 import { getTripStatus } from '@/lib/trips/tripStatus';
@@ -26,16 +26,16 @@ export function WidgetTripPicker({ onSaved }: { onSaved: () => void }): ReactNod
     const activeTrips = trips.filter((trip) => getTripStatus(trip, today) !== 'completed');
     return sortTrips(activeTrips, 'dateAsc');
   }, [trips, today]);
-  const selection = useAsyncAction(async (widgetTripId: string | null) => {
+  const selectAction = useAsyncAction(async (widgetTripId: string | null) => {
     await settingsStore.updateSettings({ widgetTripId });
     onSaved();
   });
 
   return (
     <>
-      {selection.error && (
+      {selectAction.error && (
         <View style={styles.banner}>
-          <Banner message={SETTING_FAILURE_MESSAGE} />
+          <Banner message={getFailureMessage(CHANGE_NOT_SAVED, selectAction.error)} />
         </View>
       )}
       <FlashList
@@ -48,7 +48,7 @@ export function WidgetTripPicker({ onSaved }: { onSaved: () => void }): ReactNod
             title="Automatic"
             description="The trip you’re on, or the next one"
             isSelected={!pinnedTrip}
-            onPress={() => selection.runAction(null)}
+            onPress={() => selectAction.runAction(null)}
           />
         }
         renderItem={({ item: trip }) => (
@@ -57,7 +57,7 @@ export function WidgetTripPicker({ onSaved }: { onSaved: () => void }): ReactNod
             title={trip.title}
             description={formatSchedule(trip, today)}
             isSelected={trip === pinnedTrip}
-            onPress={() => selection.runAction(trip.id)}
+            onPress={() => selectAction.runAction(trip.id)}
           />
         )}
         ListFooterComponent={

@@ -1,7 +1,7 @@
 import type { Settings } from '@/lib/settings/settings';
 import {
   createPendingMarker,
-  stampEdit,
+  createPendingRecord,
   type EditContext,
   type LocalRecord,
 } from '@/lib/storage/localRecord';
@@ -42,7 +42,7 @@ export function planRestore(
     .map((trip) => {
       const record = createRestoredRecord(trip, records.get(trip.id), context);
       const isNewEdit = accountTripIds !== null && !accountTripIds.has(trip.id);
-      return isNewEdit ? stampEdit(record.value, record, context.now) : record;
+      return isNewEdit ? createPendingRecord(record.value, record, context.now) : record;
     });
   return { writes, purgedIds: [] };
 }

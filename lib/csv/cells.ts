@@ -12,7 +12,7 @@ export function normalizeValueCell(cell: string): string {
 }
 
 /** Returns null for an empty cell, and NaN for one that is not a decimal number. */
-export function parseCoordinate(cell: string): number | null {
+export function parseDegreesCell(cell: string): number | null {
   if (cell === '') return null;
   const text = cell.replace(',', '.').replace('−', '-').replace(/°$/, '');
   return DECIMAL_NUMBER.test(text) ? Number(text) : NaN;

@@ -8,7 +8,7 @@ import { getDefaultTripColor } from '@/lib/theme/tripColors';
 import { TRIP_LIMITS, type TripContent } from '@/lib/trips/trip';
 import { DEFAULT_EMOJI, tripInputSchema } from '@/lib/trips/tripInput';
 
-import { normalizeValueCell, parseCoordinate, splitHighlights } from './cells';
+import { normalizeValueCell, parseDegreesCell, splitHighlights } from './cells';
 import { getCell, type ColumnMap } from './columns';
 import { parseCountryCell } from './countryCell';
 import { quoteCell, type CsvError } from './csvErrors';
@@ -58,8 +58,8 @@ export function parseTripRow(
       title: getText('title') || getDefaultTitle(getText('location'), country),
       countryCode: country.code,
       location: getText('location'),
-      lat: parseCoordinate(getValue('lat')),
-      lng: parseCoordinate(getValue('lng')),
+      lat: parseDegreesCell(getValue('lat')),
+      lng: parseDegreesCell(getValue('lng')),
       emoji: getValue('emoji') || DEFAULT_EMOJI,
       color: getValue('color') || getDefaultTripColor(tripIndex),
       startDate,

@@ -1,4 +1,5 @@
-import type { AppLifecycle, Unsubscribe } from '@/lib/services';
+import type { Logger } from '@/lib/errors/logger';
+import type { AppLifecycle, Unsubscribe } from '@/lib/platformEvents';
 
 import type { FileService } from './fileService';
 
@@ -6,11 +7,15 @@ import type { FileService } from './fileService';
 const EXPORT_RETENTION_MS = 10 * 60_000;
 
 /** Deletes expired exports now and whenever the app enters the foreground. */
-export function startExportCleanup(files: FileService, lifecycle: AppLifecycle): Unsubscribe {
+export function startExportCleanup(
+  files: FileService,
+  lifecycle: AppLifecycle,
+  logger: Logger,
+): Unsubscribe {
   function deleteExpiredExports(): void {
     files
       .deleteExportedFiles(Date.now() - EXPORT_RETENTION_MS)
-      .catch((error: unknown) => console.warn('deleteExportedFiles failed', error));
+      .catch((error: unknown) => logger.logError('deleteExportedFiles', error));
   }
 
   deleteExpiredExports();

@@ -22,7 +22,7 @@ export interface ChartPoint<Name extends string = string> {
 /** The content of one chart. Every builder requires statistics with at least one counted day. */
 export interface Chart<Name extends string = string> {
   title: string;
-  finding: string;
+  summaryText: string;
   unit: 'day' | 'trip';
   points: ChartPoint<Name>[];
 }
@@ -68,17 +68,17 @@ export function buildCountryChart({ countries }: Statistics): Chart {
     const { name, flag } = getCountry(countryCode);
     return { name, label: name, emoji: flag, value: dayCount };
   });
-  const finding = describeMaximum(points, 'countries', (name, dayCountText) =>
+  const summaryText = describeMaximum(points, 'countries', (name, dayCountText) =>
     points.length === 1 ? `${dayCountText} in ${name}` : `${name} leads with ${dayCountText}`,
   );
   const topPoints = points.slice(0, TOP_COUNTRY_COUNT);
-  return { title: 'Top countries', finding, unit: 'day', points: topPoints };
+  return { title: 'Top countries', summaryText, unit: 'day', points: topPoints };
 }
 
 export function buildMonthChart({ daysByMonth }: Statistics): Chart {
   const points = MONTHS.map((month, index) => ({ ...month, value: daysByMonth[index] ?? 0 }));
-  const finding = describeMaximum(points, 'months', (name) => `You travel most in ${name}`);
-  return { title: 'Monthly pattern', finding, unit: 'day', points };
+  const summaryText = describeMaximum(points, 'months', (name) => `You travel most in ${name}`);
+  return { title: 'Monthly pattern', summaryText, unit: 'day', points };
 }
 
 export function buildYearChart({ daysByYear }: Statistics): Chart {
@@ -87,12 +87,12 @@ export function buildYearChart({ daysByYear }: Statistics): Chart {
     label: String(year),
     value: dayCount,
   }));
-  const finding = describeMaximum(points, 'years', (name, dayCountText) =>
+  const summaryText = describeMaximum(points, 'years', (name, dayCountText) =>
     points.length === 1
       ? `${dayCountText} so far in your first year`
       : `${name} is your biggest year, with ${dayCountText}`,
   );
-  return { title: 'Yearly trend', finding, unit: 'day', points };
+  return { title: 'Yearly trend', summaryText, unit: 'day', points };
 }
 
 /** The running total of one year. In the current year, it ends at the month of `today`. */
@@ -108,8 +108,8 @@ export function buildRunningTotalChart(
     value: sum(daysByMonth.slice(0, index + 1)),
   }));
   const periodText = isCurrentYear ? 'so far' : `in ${year}`;
-  const finding = `Adding up to ${formatCount(travelDayCount, 'day')} ${periodText}`;
-  return { title: 'Yearly trend', finding, unit: 'day', points };
+  const summaryText = `Adding up to ${formatCount(travelDayCount, 'day')} ${periodText}`;
+  return { title: 'Yearly trend', summaryText, unit: 'day', points };
 }
 
 function describeDurations(points: readonly ChartPoint[], tripCount: number): string {
@@ -127,8 +127,8 @@ export function buildDurationChart({ tripsByDuration, tripCount }: Statistics): 
     label: `${label} days`,
     value: tripsByDuration[index] ?? 0,
   }));
-  const finding = describeDurations(points, tripCount);
-  return { title: 'Trip lengths', finding, unit: 'trip', points };
+  const summaryText = describeDurations(points, tripCount);
+  return { title: 'Trip lengths', summaryText, unit: 'trip', points };
 }
 
 export function buildSeasonChart({ daysBySeason }: Statistics): Chart<SeasonName> {
@@ -137,6 +137,10 @@ export function buildSeasonChart({ daysBySeason }: Statistics): Chart<SeasonName
     label: name,
     value: daysBySeason[index] ?? 0,
   }));
-  const finding = describeMaximum(points, 'seasons', (name) => `${name} is your favourite season`);
-  return { title: 'Seasons', finding, unit: 'day', points };
+  const summaryText = describeMaximum(
+    points,
+    'seasons',
+    (name) => `${name} is your favourite season`,
+  );
+  return { title: 'Seasons', summaryText, unit: 'day', points };
 }

@@ -14,7 +14,7 @@ interface YearTotal {
   dayCount: number;
 }
 
-/** docs/statistics.md defines each figure. */
+/** docs/statistics.md defines each value. */
 export interface Statistics {
   travelDayCount: number;
   longestTrip: Trip | null;
@@ -71,7 +71,7 @@ function countTripsByDuration(durations: readonly number[]): number[] {
   return DURATION_BUCKETS.map((_, index) => countsByBucketIndex[index] ?? 0);
 }
 
-/** Computes every figure from date ranges, so the cost per trip is independent of its length. */
+/** Computes every value from date ranges, so the cost per trip is independent of its length. */
 export function computeStatistics(trips: readonly Trip[], period: StatisticsPeriod): Statistics {
   const countedTrips = clipTrips(trips, period);
   const durations = countedTrips.map(getRangeLength);

@@ -45,7 +45,7 @@ export function markPending<Value extends { updatedAt: number }>(
  * Returns the pending record for a local edit. Its `updatedAt` exceeds that of `previous`, even if
  * the clock has moved backwards.
  */
-export function stampEdit<Fields>(
+export function createPendingRecord<Fields>(
   fields: Fields,
   previous: LocalRecord<{ updatedAt: number }> | undefined,
   now: number,

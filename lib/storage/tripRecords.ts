@@ -11,7 +11,7 @@ import { tripInputSchema } from '@/lib/trips/tripInput';
 
 import {
   createLocalRecordSchema,
-  stampEdit,
+  createPendingRecord,
   type EditContext,
   type LocalRecord,
 } from './localRecord';
@@ -53,7 +53,7 @@ export function createEditedRecord(
     createdAt: previous?.value.deletedAt === null ? previous.value.createdAt : now,
     deletedAt: null,
   };
-  return stampEdit(trip, previous, now);
+  return createPendingRecord(trip, previous, now);
 }
 
 /** Normalises `content` and saves it as trip `id`. Throws if `content` is invalid. */
@@ -79,7 +79,7 @@ export function planDeletion(
     const previous = records.get(id);
     const ownerId = previous?.value.ownerId ?? null;
     if (ownerId === null) purgedIds.push(id);
-    else writes.push(stampEdit({ id, ownerId, deletedAt: now }, previous, now));
+    else writes.push(createPendingRecord({ id, ownerId, deletedAt: now }, previous, now));
   }
   return { writes, purgedIds };
 }
@@ -92,6 +92,6 @@ export function planTombstones(
 ): TripChanges {
   const writes = ids
     .filter((id) => tombstoneSchema.shape.id.safeParse(id).success)
-    .map((id) => stampEdit({ id, ownerId, deletedAt: now }, records.get(id), now));
+    .map((id) => createPendingRecord({ id, ownerId, deletedAt: now }, records.get(id), now));
   return { writes, purgedIds: [] };
 }

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@/lib/services';
+import type { Unsubscribe } from '@/lib/platformEvents';
 import type { Settings } from '@/lib/settings/settings';
 import type { LocalRecord } from '@/lib/storage/localRecord';
 import type { UnreadableReason } from '@/lib/storage/storedValue';

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
-import { stampEdit, type LocalRecord } from '@/lib/storage/localRecord';
+import { createPendingRecord, type LocalRecord } from '@/lib/storage/localRecord';
 import type { TripChanges, TripRecord, TripRecords } from '@/lib/storage/tripRecords';
 import type { Tombstone, Trip } from '@/lib/trips/trip';
 
@@ -29,7 +29,7 @@ export function mergeRecord<Value extends Versioned>(
  * Moves a pending `updatedAt` from the future back to `now`, keeping it above the server's.
  * Returns `record` itself when nothing changes.
  */
-export function restampRecord<Value extends Versioned>(
+export function clampFutureTimestamp<Value extends Versioned>(
   record: LocalRecord<Value>,
   now: number,
 ): LocalRecord<Value> {
@@ -67,15 +67,19 @@ export function planRemoteDeletion(
     .filter(({ id, deletedAt }) => deletedAt === null && !records.has(id))
     .map((value) => {
       const { id, ownerId, updatedAt } = value;
-      return stampEdit({ id, ownerId, deletedAt: updatedAt }, { value, pending: null }, updatedAt);
+      return createPendingRecord(
+        { id, ownerId, deletedAt: updatedAt },
+        { value, pending: null },
+        updatedAt,
+      );
     });
   return { writes, purgedIds: [] };
 }
 
-export function planRestamp(records: TripRecords, now: number): TripChanges {
+export function planTimestampClamp(records: TripRecords, now: number): TripChanges {
   const writes: TripRecord[] = [];
   for (const record of records.values()) {
-    const restamped = restampRecord(record, now);
+    const restamped = clampFutureTimestamp(record, now);
     if (restamped !== record) writes.push(restamped);
   }
   return { writes, purgedIds: [] };

@@ -1,6 +1,6 @@
 import { CloudError } from './cloudError';
 import type { CycleContext, LocalReplica } from './cycleContext';
-import { planRestamp, restampRecord } from './merge';
+import { planTimestampClamp, clampFutureTimestamp } from './merge';
 import { hasOtherOwner } from './ownership';
 import { pullChangedTrips, pullSettings, pullUnreadableTrips } from './pull';
 import { pushSettings, pushTrips } from './push';
@@ -37,8 +37,8 @@ async function measureClockOffset({ connection, replica }: CycleContext): Promis
 async function pushChanges(context: CycleContext): Promise<void> {
   const { replica } = context;
   const now = replica.getDeviceTime() + replica.getSession().clockOffsetMs;
-  await replica.updateTrips((records) => planRestamp(records, now));
-  await replica.updateSettings((record) => restampRecord(record, now));
+  await replica.updateTrips((records) => planTimestampClamp(records, now));
+  await replica.updateSettings((record) => clampFutureTimestamp(record, now));
 
   const rejectedCount = (await pushTrips(context)) + (await pushSettings(context));
   if (rejectedCount > 0) throw new CloudError('recordRejected');

@@ -1,4 +1,4 @@
-import type { AppLifecycle, NetworkMonitor } from '@/lib/services';
+import type { AppLifecycle, NetworkMonitor } from '@/lib/platformEvents';
 
 import { throwIfAborted } from './abort';
 import { CloudError, getErrorCode, type CloudErrorCode } from './cloudError';

@@ -1,12 +1,10 @@
-import type { SeasonName } from '@/lib/statistics/categories';
-
 import type { ColorScheme } from './colors';
 
 interface ChartColors {
   bar: string;
   /** The bars with the maximum value, and the trend line. */
   highlight: string;
-  seasons: Record<SeasonName, string>;
+  seasons: Record<'Winter' | 'Spring' | 'Summer' | 'Autumn', string>;
 }
 
 export const CHART_COLORS: Record<ColorScheme, ChartColors> = {

@@ -10,7 +10,7 @@ interface DisplayStyle {
   fontVariant: ['tabular-nums'];
 }
 
-/** Tabular digits keep a changing figure from shifting horizontally. */
+/** Tabular digits keep a changing value from shifting horizontally. */
 export function createDisplayStyle(fontSize: number): DisplayStyle {
   return {
     fontFamily: DISPLAY_FONT_FAMILY,
@@ -38,8 +38,8 @@ export const TYPOGRAPHY = {
   headline: createDisplayStyle(46),
   stat: createDisplayStyle(34),
   heroTitle: createDisplayStyle(30),
-  cardFigure: createDisplayStyle(28),
-  detailFigure: createDisplayStyle(22),
+  cardValue: createDisplayStyle(28),
+  detailValue: createDisplayStyle(22),
 } as const;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;

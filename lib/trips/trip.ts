@@ -32,7 +32,7 @@ const calendarDateSchema = z.iso
 /** Milliseconds since the Unix epoch. */
 export const timestampSchema = z.int().nonnegative();
 
-/** The fields that the traveller enters. Error messages are shown in the interface. */
+/** The fields that the user enters. Error messages are shown in the interface. */
 export const tripContentSchema = z
   .object({
     title: createTextSchema(TRIP_LIMITS.titleLength).min(1, 'Give your trip a title'),

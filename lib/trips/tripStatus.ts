@@ -27,7 +27,7 @@ export function getCurrentDay({ startDate }: DateRange, today: CalendarDate): nu
   return getDayDifference(startDate, today) + 1;
 }
 
-/** Returns the share of an ongoing trip that has begun, which is 1 on its last day. */
+/** Returns the fraction of an ongoing trip that has begun, which is 1 on its last day. */
 export function getTripProgress(trip: DateRange, today: CalendarDate): number {
   return getCurrentDay(trip, today) / getDurationDays(trip);
 }

@@ -20,33 +20,36 @@ export const STATUS_LABELS: Record<TripStatus, string> = {
 };
 
 /** A status phrase split for display, such as "13" and "days to go". */
-export interface StatusFigure {
-  figure: string;
+export interface StatusText {
+  valueText: string;
   caption: string;
 }
 
-function createDayCountFigure(dayCount: number, suffix: string): StatusFigure {
-  return { figure: formatNumber(dayCount), caption: `${pluralizeNoun(dayCount, 'day')} ${suffix}` };
+function createDayCountText(dayCount: number, suffix: string): StatusText {
+  return {
+    valueText: formatNumber(dayCount),
+    caption: `${pluralizeNoun(dayCount, 'day')} ${suffix}`,
+  };
 }
 
-export function getStatusFigure(trip: DateRange, today: CalendarDate): StatusFigure {
+export function getStatusText(trip: DateRange, today: CalendarDate): StatusText {
   switch (getTripStatus(trip, today)) {
     case 'upcoming':
-      return createDayCountFigure(getDaysUntil(trip, today), 'to go');
+      return createDayCountText(getDaysUntil(trip, today), 'to go');
     case 'ongoing':
       return {
-        figure: `Day ${formatNumber(getCurrentDay(trip, today))}`,
+        valueText: `Day ${formatNumber(getCurrentDay(trip, today))}`,
         caption: `of ${formatNumber(getDurationDays(trip))}`,
       };
     case 'completed':
-      return createDayCountFigure(getDaysSince(trip, today), 'ago');
+      return createDayCountText(getDaysSince(trip, today), 'ago');
   }
 }
 
 /** Returns "13 days to go", "Day 3 of 7" or "214 days ago". */
 export function formatTripStatus(trip: DateRange, today: CalendarDate): string {
-  const { figure, caption } = getStatusFigure(trip, today);
-  return `${figure} ${caption}`;
+  const { valueText, caption } = getStatusText(trip, today);
+  return `${valueText} ${caption}`;
 }
 
 export function formatDuration(trip: DateRange): string {

@@ -16,12 +16,12 @@ export function getLockScreenText(content: WidgetContent | undefined): LockScree
       rectangular: ['Next trip', EMPTY_WIDGET_TEXT],
     };
   }
-  const { count, figure, statusLabel, unit } = content;
+  const { count, valueText, statusLabel, unit } = content;
   if (content.isOngoing) {
     return {
-      inline: `✈ ${figure}`,
+      inline: `✈ ${valueText}`,
       circular: [unit.toUpperCase(), count],
-      rectangular: ['Travelling now', figure],
+      rectangular: ['Travelling now', valueText],
     };
   }
   return {

@@ -24,7 +24,7 @@ export interface WidgetContent {
   /** "day" or "days" before the trip and "Day" during it. */
   unit: string;
   /** The largest text: "13" or "Day 3/7". */
-  figure: string;
+  valueText: string;
   /** From 0 to 1. */
   progress: number;
   dateText: string;
@@ -54,7 +54,7 @@ export function getWidgetContent(
     isOngoing,
     count,
     unit: isOngoing ? 'Day' : pluralizeNoun(daysUntil, 'day'),
-    figure: isOngoing ? `Day ${count}` : count,
+    valueText: isOngoing ? `Day ${count}` : count,
     progress: isOngoing ? getTripProgress(snapshot, today) : 0,
     dateText,
     statusLabel,

@@ -25,7 +25,7 @@ import {
   type SnapshotMetadata,
 } from 'firebase/firestore';
 
-import type { Unsubscribe } from '@/lib/services';
+import type { Unsubscribe } from '@/lib/platformEvents';
 import type { CloudConnection, RemoteDocument, TripPage } from '@/lib/sync/cloudService';
 import { serializeTripDocument } from '@/lib/sync/tripDocument';
 

@@ -104,11 +104,11 @@ describe.each(OPERATIONS)('$name', ({ runOperation, expectedTrips }) => {
         const { trips, unreadableRecords } = await readStateAfterRestart(services);
 
         const actualById = indexTrips(trips);
-        const damagedIds = Object.keys({ ...initialById, ...actualById }).filter(
+        const corruptIds = Object.keys({ ...initialById, ...actualById }).filter(
           (id) =>
             ![initialById[id], expectedById[id]].some((trip) => isEqual(trip, actualById[id])),
         );
-        expect([...damagedIds, ...unreadableRecords.keys()]).toEqual([]);
+        expect([...corruptIds, ...unreadableRecords.keys()]).toEqual([]);
       }
     });
 

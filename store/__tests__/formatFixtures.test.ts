@@ -8,7 +8,7 @@ import storageFixture from '@/tests/fixtures/storage-format-1.json';
 import { createTestServices } from '@/tests/support/services';
 import { launchStores } from '@/tests/support/stores';
 
-// The fixtures stand for data on travellers' phones, so they must never be edited. Both hold the
+// The fixtures stand for data on users' phones, so they must never be edited. Both hold the
 // same two trips and the same settings.
 
 function loadStorageFixture() {

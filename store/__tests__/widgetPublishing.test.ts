@@ -101,7 +101,6 @@ describe('a failed publish', () => {
   const error = new Error('app group is unavailable');
 
   beforeEach(async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
     jest.spyOn(services.widgetPublisher, 'publishSnapshots').mockRejectedValueOnce(error);
     await renameNextTrip('Renamed');
     await waitForPublish();

@@ -16,7 +16,7 @@ function listLabels(pattern) {
 }
 
 describe('acceptance check 7: statistics', () => {
-  it('shows the figures of a 3-day and a 7-day trip', async () => {
+  it('shows the values of a 3-day and a 7-day trip', async () => {
     await openInsights([
       createCountryTrip('FR', '2026-04-01', '2026-04-03'),
       createCountryTrip('PE', '2026-08-01', '2026-08-07'),
@@ -38,7 +38,7 @@ describe('acceptance check 8: year filter', () => {
     await pressControl('radio', '2023');
   });
 
-  it('shows only the figures of 2023', () => {
+  it('shows only the values of 2023', () => {
     expect(
       listLabels(/^(Travel days|Longest trip|Average length|Trip|Country|Continent):/),
     ).toEqual([

@@ -10,7 +10,7 @@ const SAFE_AREA_INSETS = {
 };
 
 /**
- * Opens the preview at `path`. With `trips`, the traveller is onboarded and has them; without, it
+ * Opens the preview at `path`. With `trips`, the user is onboarded and has them; without, it
  * is a first launch. The clock stands still at `now`, or runs normally when `now` is null.
  */
 export async function openApp(page, { trips, path = '/', now = NOW } = {}) {

@@ -38,7 +38,7 @@ export async function launchApp(services, { now = NOW, initialUrl = '/' } = {}) 
   return { services, stores: recordStores.mock.lastCall[0], getPathname };
 }
 
-/** Launches the app for an onboarded traveller who has `trips`. */
+/** Launches the app for an onboarded user who has `trips`. */
 export async function renderApp({ trips = [], services: overrides, ...launchOptions } = {}) {
   const services = createTestServices(overrides);
   await seedStorage(services.storage, trips);

@@ -43,6 +43,7 @@ export function createTestServices(overrides = {}) {
     keyboard: createFakeKeyboard(),
     lifecycle: createFakeLifecycle(),
     loadCloud: createFakeClient().loadCloud,
+    logger: { logError: jest.fn() },
     MapCanvas: StubMapCanvas,
     network: createFakeNetworkMonitor(),
     storage: createInMemoryStorage(),

@@ -40,7 +40,7 @@ describe.each([
 
     expect(content).toMatchObject({
       dateText: texts[3],
-      figure: texts[4],
+      valueText: texts[4],
       accessibilityLabel,
       progress,
     });

@@ -28,7 +28,7 @@ describe('the Android widget', () => {
     expect((await host.readWidget({ width: 240 })).texts).toContain('Amalfi');
   });
 
-  it('divides the progress bar by the share of the trip that has begun', async () => {
+  it('divides the progress bar by the fraction of the trip that has begun', async () => {
     const { nodes } = await host.readWidget();
 
     expect(nodes.slice(-2).map(({ props }) => props.weight)).toEqual([43, 57]);

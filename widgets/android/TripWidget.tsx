@@ -38,18 +38,18 @@ function TripSummary({ content, metrics }: SectionProps): ReactElement {
 }
 
 function Countdown({ content, metrics }: SectionProps): ReactElement {
-  const { captionSize, figureSize, isMedium } = metrics;
+  const { captionSize, valueFontSize, isMedium } = metrics;
   return (
     <FlexWidget style={{ alignItems: isMedium ? 'flex-end' : 'flex-start' }}>
       <WidgetText
-        text={content.figure}
-        style={{ fontFamily: DISPLAY_FONT_FAMILY, fontSize: figureSize }}
+        text={content.valueText}
+        style={{ fontFamily: DISPLAY_FONT_FAMILY, fontSize: valueFontSize }}
       />
       {!content.isOngoing && (
         <WidgetText
           text={`${content.unit} to go`}
           // Digits have no descender, so the caption moves up into that space.
-          style={{ fontSize: captionSize, fontWeight: '700', marginTop: -0.1 * figureSize }}
+          style={{ fontSize: captionSize, fontWeight: '700', marginTop: -0.1 * valueFontSize }}
         />
       )}
     </FlexWidget>

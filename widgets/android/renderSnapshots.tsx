@@ -16,7 +16,7 @@ export function renderSnapshots(
   size: WidgetSize,
 ): WidgetRepresentation {
   const content = getWidgetContent(snapshots, getDeviceTimeZone().getDate(new Date()));
-  const metrics = getWidgetMetrics(size, content?.figure);
+  const metrics = getWidgetMetrics(size, content?.valueText);
 
   function renderScheme(colorScheme: ColorScheme): ReactElement {
     return content ? (

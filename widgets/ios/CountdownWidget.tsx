@@ -85,7 +85,7 @@ export function CountdownWidget(
       isOngoing,
       count,
       unit: isOngoing ? 'Day' : dayNoun,
-      figure: isOngoing ? `Day ${count}` : count,
+      valueText: isOngoing ? `Day ${count}` : count,
       progress: isOngoing ? currentDay / durationDays : 0,
       dateText,
       statusLabel,
@@ -118,7 +118,9 @@ export function CountdownWidget(
 
   function renderInline(): ReactElement {
     if (!content) return <Text>✈ {emptyText}</Text>;
-    return <Text>✈ {content.isOngoing ? content.figure : `${content.count} ${content.unit}`}</Text>;
+    return (
+      <Text>✈ {content.isOngoing ? content.valueText : `${content.count} ${content.unit}`}</Text>
+    );
   }
 
   function renderCircular(): ReactElement {
@@ -150,7 +152,10 @@ export function CountdownWidget(
         modifiers={[frame({ maxWidth: Infinity, alignment: 'leading' })]}
       >
         {renderText(content?.isOngoing ? 'Travelling now' : 'Next trip', 13, 'semibold')}
-        {renderText(content?.isOngoing ? content.figure : (content?.statusLabel ?? emptyText), 21)}
+        {renderText(
+          content?.isOngoing ? content.valueText : (content?.statusLabel ?? emptyText),
+          21,
+        )}
       </VStack>
     );
   }
@@ -171,7 +176,7 @@ export function CountdownWidget(
 
   function renderHomeScreen(): ReactElement {
     if (!content) return renderEmptyHomeScreen();
-    const { snapshot, figure, isOngoing } = content;
+    const { snapshot, valueText, isOngoing } = content;
     // Tinting keeps only the alpha channel, which would reduce an emoji to a solid shape.
     const emojiModifiers =
       environment.widgetRenderingMode === 'accented' ? [luminanceToAlpha()] : [];
@@ -205,7 +210,7 @@ export function CountdownWidget(
             spacing={-6}
             modifiers={[layoutPriority(1)]}
           >
-            {renderText(figure, Math.min(56, Math.floor(224 / figure.length)))}
+            {renderText(valueText, Math.min(56, Math.floor(224 / valueText.length)))}
             {!isOngoing && renderText(`${content.unit} to go`, 13)}
           </VStack>
         </HStack>

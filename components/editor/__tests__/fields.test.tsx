@@ -97,7 +97,7 @@ describe('dates', () => {
     expect(screen.getByLabelText('End date: 14 Jul 2019')).toBeOnTheScreen();
   });
 
-  it('never moves an end date that the traveller set', async () => {
+  it('never moves an end date that the user set', async () => {
     await openEditor('/new-trip');
     await chooseDate('End date', '2027-05-01');
 

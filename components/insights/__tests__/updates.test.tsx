@@ -58,7 +58,7 @@ describe('after an edit and midnight while Insights is hidden', () => {
     expect(statisticsModule.computeStatistics).toHaveBeenCalledTimes(1);
   });
 
-  it('shows the current figures when the tab is visible', async () => {
+  it('shows the current values when the tab is visible', async () => {
     await pressControl('tab', 'Insights');
 
     expect(screen.getByLabelText('Travel days: 11')).toBeOnTheScreen();

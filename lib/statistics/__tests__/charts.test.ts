@@ -22,7 +22,7 @@ function buildTestChart(buildChart, trips, year = null) {
   return buildChart(computeStatistics(trips, period), period);
 }
 
-describe('findings', () => {
+describe('summaryText', () => {
   it.each([
     ['Portugal leads with 10 days', buildCountryChart, [portugalTrip, franceTrip]],
     ['10 days in Portugal', buildCountryChart, [portugalTrip]],
@@ -36,8 +36,8 @@ describe('findings', () => {
     ['2 of 3 trips last 1–3 days', buildDurationChart, [portugalTrip, franceTrip, peruTrip]],
     ['You like a mix of trip lengths', buildDurationChart, [portugalTrip, franceTrip]],
     ['Summer is your favourite season', buildSeasonChart, [portugalTrip, franceTrip]],
-  ])('reads "%s"', (expectedFinding, buildChart, trips) => {
-    expect(buildTestChart(buildChart, trips).finding).toBe(expectedFinding);
+  ])('reads "%s"', (expectedText, buildChart, trips) => {
+    expect(buildTestChart(buildChart, trips).summaryText).toBe(expectedText);
   });
 });
 
@@ -50,8 +50,10 @@ describe('buildCountryChart', () => {
     expect(buildTestChart(buildCountryChart, tiedTrips).points).toHaveLength(5);
   });
 
-  it('counts tied countries beyond the limit in the finding', () => {
-    expect(buildTestChart(buildCountryChart, tiedTrips).finding).toBe('6 countries tie at 1 day');
+  it('counts tied countries beyond the limit in the summaryText', () => {
+    expect(buildTestChart(buildCountryChart, tiedTrips).summaryText).toBe(
+      '6 countries tie at 1 day',
+    );
   });
 });
 

@@ -1,4 +1,4 @@
-import { mergeRecord, restampRecord } from '../merge';
+import { mergeRecord, clampFutureTimestamp } from '../merge';
 
 function createPendingRecord(updatedAt, serverUpdatedAt = 0) {
   return { value: { title: 'Local', updatedAt }, pending: { serverUpdatedAt } };
@@ -27,7 +27,7 @@ describe('mergeRecord', () => {
   });
 });
 
-describe('restampRecord', () => {
+describe('clampFutureTimestamp', () => {
   const now = 1000;
 
   it.each([
@@ -36,6 +36,6 @@ describe('restampRecord', () => {
     ['stays above the server version', createPendingRecord(900_000, 5000), 5001],
     ['keeps a synced timestamp', { value: { updatedAt: 900_000 }, pending: null }, 900_000],
   ])('%s', (_, record, expected) => {
-    expect(restampRecord(record, now).value.updatedAt).toBe(expected);
+    expect(clampFutureTimestamp(record, now).value.updatedAt).toBe(expected);
   });
 });

@@ -7,7 +7,7 @@ import { createTestTrip } from '@/tests/support/trips';
 import { getButton, openApp } from '../app';
 import { chooseFile } from '../files';
 
-test('a traveller backs up, deletes all data and restores it', async ({ page }) => {
+test('a user backs up, deletes all data and restores it', async ({ page }) => {
   await openApp(page, { trips: [createTestTrip({ title: 'Tromsø 🌌' })], path: '/settings' });
   const [download] = await Promise.all([
     page.waitForEvent('download'),

@@ -7,7 +7,7 @@ import { createTestTrip } from '@/tests/support/trips';
 import { getButton, openApp } from '../app';
 import { chooseFile } from '../files';
 
-test('a traveller exports trips, adds a row and imports only that row', async ({ page }) => {
+test('a user exports trips, adds a row and imports only that row', async ({ page }) => {
   await openApp(page, { trips: [createTestTrip({ title: '-20° in Tromsø' })], path: '/settings' });
   const downloadEvent = page.waitForEvent('download');
   await getButton(page, /^Export trips/).click();

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { getButton, openApp } from '../app';
 
-test('a new traveller adds a trip and finds it after a restart', async ({ page }) => {
+test('a new user adds a trip and finds it after a restart', async ({ page }) => {
   await openApp(page);
   await getButton(page, 'Continue without an account').click();
   await getButton(page, 'Add your first trip').click();

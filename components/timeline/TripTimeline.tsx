@@ -4,6 +4,7 @@ import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BackupReminderCard } from '@/components/backup/BackupReminderCard';
+import { TripLink } from '@/components/trips/TripLink';
 import { Button } from '@/components/ui/Button';
 import { layoutStyles } from '@/components/ui/layout';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -22,7 +23,6 @@ import { useStores } from '@/store/StoreProvider';
 
 import { AnniversaryCard } from './AnniversaryCard';
 import { TripHero } from './TripHero';
-import { TripLink } from './TripLink';
 import { TripListControls } from './TripListControls';
 import { UnreadableTripsBanner } from './UnreadableTripsBanner';
 import { useTripList } from './useTripList';

@@ -1,15 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
-import { Banner } from '@/components/ui/Banner';
-import type { IconName } from '@/components/ui/Icon';
-import { ListRow, OptionRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Sheet } from '@/components/ui/Sheet';
-import { SheetContent } from '@/components/ui/SheetContent';
-import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
 
-export const SETTING_FAILURE_MESSAGE =
-  'That change couldn’t be saved. Free up some space and try again.';
+import { Banner } from './Banner';
+import type { IconName } from './Icon';
+import { ListRow, OptionRow } from './ListRow';
+import { RowGroup } from './RowGroup';
+import { Sheet } from './Sheet';
+import { SheetContent } from './SheetContent';
+import { useAsyncAction } from './useAsyncAction';
 
 interface ChoiceRowProps<Value extends string> {
   icon: IconName;
@@ -30,7 +29,7 @@ export function ChoiceRow<Value extends string>({
   onChange,
 }: ChoiceRowProps<Value>): ReactNode {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const selection = useAsyncAction(async (option: Value) => {
+  const selectAction = useAsyncAction(async (option: Value) => {
     await onChange(option);
     setIsSheetVisible(false);
   });
@@ -44,14 +43,16 @@ export function ChoiceRow<Value extends string>({
       />
       <Sheet title={title} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)}>
         <SheetContent>
-          {selection.error && <Banner message={SETTING_FAILURE_MESSAGE} />}
+          {selectAction.error && (
+            <Banner message={getFailureMessage(CHANGE_NOT_SAVED, selectAction.error)} />
+          )}
           <RowGroup>
             {options.map((option) => (
               <OptionRow
                 key={option}
                 title={labels[option]}
                 isSelected={option === value}
-                onPress={() => selection.runAction(option)}
+                onPress={() => selectAction.runAction(option)}
               />
             ))}
           </RowGroup>

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import type { ProgressListener } from '@/lib/batches';
 import { formatNumber } from '@/lib/text/formatCount';
+
+import { useAsyncAction } from './useAsyncAction';
 
 export interface Progress {
   completedCount: number;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
 import { SPACING } from '@/lib/theme/metrics';
+
+import { Banner } from './Banner';
 
 /** A banner inside a `RowGroup`, below the row whose failure it reports. */
 export function RowBanner({ message }: { message: string }): ReactNode {

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { LiveStatus } from '@/components/trips/LiveStatus';
+import { CountryOutline, TripGradient } from '@/components/trips/TripBackdrop';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Emoji } from '@/components/ui/Emoji';
@@ -13,9 +15,6 @@ import { RADIUS, SPACING } from '@/lib/theme/metrics';
 import type { Trip } from '@/lib/trips/trip';
 import { getTripStatus, type TripStatus } from '@/lib/trips/tripStatus';
 import { describeTrip, formatSchedule } from '@/lib/trips/tripText';
-
-import { LiveStatus } from './LiveStatus';
-import { CountryOutline, TripGradient } from './TripBackdrop';
 
 const HERO_PADDING = 20;
 

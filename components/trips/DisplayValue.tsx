@@ -7,12 +7,12 @@ import { createDisplayStyle } from '@/lib/theme/typography';
 
 const MAX_FONT_SIZE = 56;
 const UNIT_SCALE = 0.52;
-/** An upper bound for a glyph's average width with word spacing, as a share of its font size. */
+/** An upper bound for a glyph's average width with word spacing, as a fraction of its font size. */
 const GLYPH_WIDTH = 0.57;
 
 interface TextSegment {
   text: string;
-  /** The segment's font size as a share of the figure's. */
+  /** The segment's font size as a fraction of the value's. */
   scale: number;
 }
 
@@ -32,14 +32,14 @@ function fitFontSize(segments: TextSegment[], availableWidth: number): number {
   return Math.min(MAX_FONT_SIZE, Math.floor(availableWidth / relativeWidth));
 }
 
-interface DisplayFigureProps {
+interface DisplayValueProps {
   text: string;
   /** Renders the words after each number at half size, as in "12d 04h". */
   hasUnits?: boolean;
 }
 
-/** One line of large figures on a trip colour, sized to fit. An ancestor supplies its label. */
-export function DisplayFigure({ text, hasUnits = false }: DisplayFigureProps): ReactNode {
+/** One line of large values on a trip colour, sized to fit. An ancestor supplies its label. */
+export function DisplayValue({ text, hasUnits = false }: DisplayValueProps): ReactNode {
   const [availableWidth, setAvailableWidth] = useState(Infinity);
   const segments = hasUnits ? splitNumbersAndUnits(text) : [{ text, scale: 1 }];
   const fontSize = fitFontSize(segments, availableWidth);

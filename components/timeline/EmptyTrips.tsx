@@ -1,8 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RestoreButton } from '@/components/backup/RestoreLinks';
-import { ImportButton } from '@/components/csv/ImportLinks';
 import { Button } from '@/components/ui/Button';
 import { openNewTrip } from '@/components/ui/navigation';
 import { ScreenScrollView } from '@/components/ui/Screen';
@@ -23,8 +22,18 @@ export function EmptyTrips(): ReactNode {
       >
         <Button label="Add your first trip" onPress={openNewTrip} style={styles.addButton} />
         <View style={styles.links}>
-          <ImportButton />
-          <RestoreButton />
+          <Button
+            label="Import trips"
+            variant="plain"
+            isCompact
+            onPress={() => router.navigate('/import')}
+          />
+          <Button
+            label="Restore a backup"
+            variant="plain"
+            isCompact
+            onPress={() => router.navigate('/restore')}
+          />
         </View>
       </StateMessage>
     </ScreenScrollView>

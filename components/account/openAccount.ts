@@ -1,5 +1,0 @@
-import { router } from 'expo-router';
-
-export function openAccount(): void {
-  router.navigate('/account');
-}
