@@ -12,12 +12,19 @@ service cloud.firestore {
       return data.keys().toSet() == fields.toSet();
     }
 
-    // Last write wins, and no device clock can win by more than 5 minutes.
-    function isNewerVersion(data) {
-      return data.syncedAt == request.time
+    function isBeingDeleted(uid) {
+      return exists(/databases/$(database)/documents/users/$(uid)/account/deletion);
+    }
+
+    // A write must be merged with the stored version, and no device clock can win by over 5 minutes.
+    function isNextVersion(data) {
+      return data.formatVersion == 2
+        && data.syncedAt == request.time
+        && isTimestamp(data.baseUpdatedAt)
         && isTimestamp(data.updatedAt)
         && data.updatedAt <= request.time.toMillis() + 300000
-        && (resource == null || data.updatedAt > resource.data.updatedAt);
+        && (resource == null
+          || (data.baseUpdatedAt == resource.data.updatedAt && data.updatedAt > data.baseUpdatedAt));
     }
 
     function isTimestamp(value) {
@@ -57,10 +64,12 @@ service cloud.firestore {
         && isHighlight(items, 18) && isHighlight(items, 19);
     }
 
+    // A request may evaluate 1,000 expressions, which is too few to check each stop.
     function isTrip(data, uid, tripId) {
       return hasExactFields(data, [
           'id', 'ownerId', 'title', 'countryCode', 'location', 'lat', 'lng', 'emoji', 'color',
-          'startDate', 'endDate', 'notes', 'highlights', 'createdAt', 'updatedAt', 'deletedAt',
+          'startDate', 'endDate', 'departureTime', 'additionalStops', 'notes', 'highlights',
+          'createdAt', 'updatedAt', 'fieldUpdatedAt', 'deletedAt', 'formatVersion', 'baseUpdatedAt',
           'syncedAt'
         ])
         && data.id == tripId
@@ -72,13 +81,21 @@ service cloud.firestore {
         && isText(data.emoji, 32) && data.emoji != ''
         && data.color.matches('#[0-9a-fA-F]{6}')
         && isDate(data.startDate) && isDate(data.endDate) && data.startDate <= data.endDate
+        && (data.departureTime == null || data.departureTime.matches('([01][0-9]|2[0-3]):[0-5][0-9]'))
+        && data.additionalStops is list && data.additionalStops.size() <= 49
         && isText(data.notes, 4000)
         && isHighlightList(data.highlights)
-        && isTimestamp(data.createdAt);
+        && isTimestamp(data.createdAt)
+        && data.fieldUpdatedAt.keys().hasOnly([
+          'title', 'country', 'location', 'emoji', 'color', 'dates', 'departureTime',
+          'additionalStops', 'notes', 'highlights'
+        ]);
     }
 
     function isTombstone(data) {
-      return hasExactFields(data, ['updatedAt', 'deletedAt', 'syncedAt'])
+      return hasExactFields(data, [
+          'updatedAt', 'deletedAt', 'formatVersion', 'baseUpdatedAt', 'syncedAt'
+        ])
         && isTimestamp(data.deletedAt);
     }
 
@@ -88,27 +105,39 @@ service cloud.firestore {
 
     function isSettings(data) {
       return hasExactFields(data, [
-          'theme', 'sort', 'widgetTripId', 'weekStart', 'updatedAt', 'syncedAt'
+          'theme', 'sort', 'widgetTripId', 'weekStart', 'hemisphere', 'visitedCountries',
+          'stayLimits', 'updatedAt', 'fieldUpdatedAt', 'formatVersion', 'baseUpdatedAt', 'syncedAt'
         ])
         && data.theme in ['system', 'light', 'dark']
-        && data.sort in ['dateAsc', 'dateDesc', 'country']
+        && data.sort in ['nearest', 'dateAsc', 'dateDesc', 'country']
         && (data.widgetTripId == null || isUuid(data.widgetTripId))
-        && data.weekStart in ['mon', 'sun'];
+        && data.weekStart in ['mon', 'sun']
+        && data.hemisphere in ['north', 'south']
+        && data.visitedCountries.keys().join(',').matches('([A-Z]{2}(,[A-Z]{2})*)?')
+        && data.stayLimits is map && data.stayLimits.size() <= 20
+        && data.fieldUpdatedAt is map;
     }
 
     match /users/{uid}/trips/{tripId} {
       allow read, delete: if isOwner(uid);
       allow create, update: if isOwner(uid)
         && isUuid(tripId)
-        && isNewerVersion(request.resource.data)
+        && !isBeingDeleted(uid)
+        && isNextVersion(request.resource.data)
         && isTripOrTombstone(request.resource.data, uid, tripId);
     }
 
     match /users/{uid}/settings/main {
       allow read, delete: if isOwner(uid);
       allow create, update: if isOwner(uid)
-        && isNewerVersion(request.resource.data)
+        && !isBeingDeleted(uid)
+        && isNextVersion(request.resource.data)
         && isSettings(request.resource.data);
+    }
+
+    match /users/{uid}/account/deletion {
+      allow read, delete: if isOwner(uid);
+      allow create, update: if isOwner(uid) && request.resource.data == {'requestedAt': request.time};
     }
   }
 }

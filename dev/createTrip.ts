@@ -1,4 +1,6 @@
+import { createGroupTimestamps } from '@/lib/storage/fieldGroups';
 import type { Trip } from '@/lib/trips/trip';
+import { TRIP_FIELD_GROUPS } from '@/lib/trips/tripFields';
 import { createEmptyTripContent } from '@/lib/trips/tripInput';
 
 const CREATED_AT = Date.parse('2026-01-01');
@@ -13,6 +15,7 @@ export function createTrip(sequenceNumber: number, fields: Partial<Trip>): Trip 
     countryCode: 'JP',
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,
+    fieldUpdatedAt: createGroupTimestamps(TRIP_FIELD_GROUPS, fields.updatedAt ?? CREATED_AT),
     deletedAt: null,
     ...fields,
   };

@@ -1,21 +1,32 @@
 import type { OnboardingState } from '@/lib/settings/onboardingDocument';
-import { SETTINGS_DOCUMENT } from '@/lib/settings/settingsDocument';
-import { markPending } from '@/lib/storage/localRecord';
-import type { TripRecord } from '@/lib/storage/tripRecords';
-import type { CloudLoader, CloudService } from '@/lib/sync/cloudService';
+import {
+  cancelAccountDeletion,
+  deleteCloudAccount,
+  type DeletionRequest,
+  type DeletionRisk,
+} from '@/lib/sync/accountDeletion';
+import type { CloudLoader } from '@/lib/sync/cloudService';
 import type { Credentials } from '@/lib/sync/credentials';
-import { hasOtherOwner, planFullUpload, planOwnerRemoval, planPurge } from '@/lib/sync/ownership';
-import { SIGNED_OUT_SESSION, type Account } from '@/lib/sync/sessionDocument';
+import {
+  countUnownedData,
+  findLocalOwnerId,
+  planOwnerRemoval,
+  removeSettingsOwner,
+  type UnownedCounts,
+} from '@/lib/sync/ownership';
+import { RESET_PULL_STATE, SIGNED_OUT_SESSION, type Account } from '@/lib/sync/sessionDocument';
 
 import type { DocumentStore } from './documentStore';
 import type { ReplicaStores } from './localReplica';
 import type { SyncStore } from './syncStore';
 
-/** A sign-in that waits for consent to remove another account's records from the device. */
-export interface AccountSwitch {
+/** A sign-in that waits for the user's consent. Its token is in memory only. */
+export interface SignInRequest {
   account: Account;
-  /** How many of those records have not synced. */
-  pendingCount: number;
+  /** What the sign-in would upload. */
+  unownedCounts: UnownedCounts;
+  /** True if the sign-in would remove another account's data from the device. */
+  hasOtherOwner: boolean;
 }
 
 export interface AccountStores extends ReplicaStores {
@@ -23,109 +34,88 @@ export interface AccountStores extends ReplicaStores {
   syncStore: SyncStore;
 }
 
-type TripRetention = 'keepTrips' | 'removeTrips';
+/** `keepTrips` leaves the data with its owner, and `removeOwner` keeps it with no account. */
+export type TripRetention = 'keepTrips' | 'removeTrips' | 'removeOwner';
 
 export interface AccountActions {
-  /** Resolves with null once signed in, or with a switch to confirm or cancel. */
-  signIn(credentials: Credentials): Promise<AccountSwitch | null>;
+  /** Resolves with null once signed in, or with a request to confirm or cancel. */
+  signIn(credentials: Credentials): Promise<SignInRequest | null>;
   /** Resolves as `signIn` does. */
-  createAccount(credentials: Credentials): Promise<AccountSwitch | null>;
-  confirmSwitch(accountSwitch: AccountSwitch): Promise<void>;
-  cancelSwitch(): Promise<void>;
+  createAccount(credentials: Credentials): Promise<SignInRequest | null>;
+  confirmSignIn(request: SignInRequest): Promise<void>;
+  cancelSignIn(): Promise<void>;
   sendPasswordReset(email: string): Promise<void>;
   signOut(retention: TripRetention): Promise<void>;
-  /** Deletes the account and its documents. The trips stay on the device, with no owner. */
-  deleteAccount(account: Account, password: string): Promise<void>;
-}
-
-async function deleteAllDocuments(cloud: CloudService, account: Account): Promise<void> {
-  const connection = cloud.openConnection(account);
-  try {
-    await connection.deleteAllDocuments();
-  } finally {
-    await connection.close();
-  }
+  /**
+   * Resolves with null once the account is deleted, or with a risk to accept first. The data stays on
+   * the device, with no owner.
+   */
+  deleteAccount(request: DeletionRequest): Promise<DeletionRisk | null>;
+  /** Keeps an account whose deletion has not finished. The device then uploads its data again. */
+  cancelDeletion(): Promise<void>;
 }
 
 export function createAccountActions(
   loadCloud: CloudLoader,
   { onboardingStore, sessionStore, settingsStore, syncStore, tripStore }: AccountStores,
+  removeLocalData: (options: { keepsUnownedTrips: boolean }) => Promise<void>,
 ): AccountActions {
-  const { runWhilePaused } = syncStore;
+  const { runWhilePaused, runWithConnection } = syncStore;
 
-  async function startSession(account: Account): Promise<void> {
+  async function startSession({ account, hasOtherOwner }: SignInRequest): Promise<void> {
+    if (hasOtherOwner) await removeLocalData({ keepsUnownedTrips: true });
     await sessionStore.updateDocument(() => ({ ...SIGNED_OUT_SESSION, account }));
+    await (await loadCloud()).persistSignIn();
     await onboardingStore.updateDocument(() => ({ isCompleted: true }));
   }
 
-  function clearSession(): Promise<void> {
-    return sessionStore.updateDocument(() => SIGNED_OUT_SESSION);
+  function confirmSignIn(request: SignInRequest): Promise<void> {
+    return runWhilePaused(() => startSession(request));
   }
 
-  function resetCursor(): Promise<void> {
-    return sessionStore.updateDocument((session) => ({ ...session, cursor: 0 }));
-  }
-
-  /** Also resets the settings, which belong to the same account as the records. */
-  async function removeRecords(predicate: (record: TripRecord) => boolean): Promise<void> {
-    await settingsStore.updateDocument(() => SETTINGS_DOCUMENT.defaultValue);
-    await tripStore.applyChanges((records) => planPurge(records, predicate));
-  }
-
-  async function completeSignIn(account: Account): Promise<AccountSwitch | null> {
-    const otherRecords = [...tripStore.getRecords().values()].filter((record) =>
-      hasOtherOwner(record, account.uid),
-    );
-    if (otherRecords.length > 0) {
-      return { account, pendingCount: otherRecords.filter(({ pending }) => pending).length };
-    }
-    await runWhilePaused(() => startSession(account));
+  async function requestSignIn(account: Account): Promise<SignInRequest | null> {
+    const records = tripStore.getRecords();
+    const settings = settingsStore.getState();
+    const ownerId = findLocalOwnerId(records, settings);
+    const request = {
+      account,
+      unownedCounts: countUnownedData(records, settings),
+      hasOtherOwner: ownerId !== null && ownerId !== account.uid,
+    };
+    const hasUnownedData = Object.values(request.unownedCounts).some((count) => count > 0);
+    if (hasUnownedData || request.hasOtherOwner) return request;
+    await confirmSignIn(request);
     return null;
   }
 
-  async function switchAccount(account: Account): Promise<void> {
-    await removeRecords((record) => hasOtherOwner(record, account.uid));
-    await startSession(account);
-  }
-
-  async function signOut(retention: TripRetention): Promise<void> {
-    if (retention === 'removeTrips') {
-      // With the cursor reset first, an interrupted removal is undone by the next pull.
-      await resetCursor();
-      await removeRecords(() => true);
+  /** The session is cleared last, so the next cycle undoes an interrupted removal. */
+  async function endSession(retention: TripRetention): Promise<void> {
+    if (retention !== 'keepTrips') {
+      await sessionStore.updateDocument((session) => ({ ...session, ...RESET_PULL_STATE }));
+    }
+    if (retention === 'removeTrips') await removeLocalData({ keepsUnownedTrips: false });
+    if (retention === 'removeOwner') {
+      await tripStore.applyChanges(planOwnerRemoval);
+      await settingsStore.updateDocument(removeSettingsOwner);
     }
     await (await loadCloud()).signOut();
-    await clearSession();
-  }
-
-  async function deleteAccount(cloud: CloudService, account: Account): Promise<void> {
-    // After an interruption, the next cycle pulls the remaining documents and pushes the others.
-    await resetCursor();
-    await tripStore.applyChanges(planFullUpload);
-    await settingsStore.updateDocument((record) =>
-      record.value.updatedAt > 0 ? markPending(record) : record,
-    );
-
-    await deleteAllDocuments(cloud, account);
-    await cloud.deleteUser(account);
-    await clearSession();
-    await tripStore.applyChanges(planOwnerRemoval);
+    await sessionStore.updateDocument(() => SIGNED_OUT_SESSION);
   }
 
   return {
-    signIn: async (credentials) => completeSignIn(await (await loadCloud()).signIn(credentials)),
+    signIn: async (credentials) => requestSignIn(await (await loadCloud()).signIn(credentials)),
     createAccount: async (credentials) =>
-      completeSignIn(await (await loadCloud()).createAccount(credentials)),
-    confirmSwitch: ({ account }) => runWhilePaused(() => switchAccount(account)),
-    cancelSwitch: async () => (await loadCloud()).signOut(),
+      requestSignIn(await (await loadCloud()).createAccount(credentials)),
+    confirmSignIn,
+    cancelSignIn: async () => (await loadCloud()).signOut(),
     sendPasswordReset: async (email) => (await loadCloud()).sendPasswordReset(email),
-    signOut: (retention) => runWhilePaused(() => signOut(retention)),
-    async deleteAccount(account, password) {
-      const cloud = await loadCloud();
-      await cloud.reauthenticate(account, password);
-      // The device is about to hold the only copy. A sync error must not block the deletion.
-      await syncStore.syncNow();
-      await runWhilePaused(() => deleteAccount(cloud, account));
-    },
+    signOut: (retention) => runWhilePaused(() => endSession(retention)),
+    deleteAccount: (request) =>
+      runWithConnection(async (context) => {
+        const risk = await deleteCloudAccount(await loadCloud(), context, request);
+        if (!risk) await endSession('removeOwner');
+        return risk;
+      }),
+    cancelDeletion: () => runWithConnection(cancelAccountDeletion),
   };
 }

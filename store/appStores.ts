@@ -2,39 +2,58 @@ import { startExportCleanup } from '@/lib/files/exportCleanup';
 import type { Unsubscribe } from '@/lib/platformEvents';
 import type { AppServices } from '@/lib/services';
 
+import { createAccountActions, type AccountActions } from './accountActions';
 import { createBackupStore, type BackupStore } from './backupStore';
 import { createClockStore, type ClockStore } from './clockStore';
+import type { DocumentStore } from './documentStore';
+import { removeLocalData } from './removeLocalData';
 import { createSyncedStores, type SyncedStores } from './syncedStores';
 import { createTripListStore, type TripListStore } from './tripListStore';
 import { startWidgetPublishing } from './widgetPublishing';
 
 export interface AppStores extends SyncedStores {
+  /** Null in a build that has no cloud settings. */
+  accountActions: AccountActions | null;
   backupStore: BackupStore;
   clockStore: ClockStore;
   tripListStore: TripListStore;
 }
 
 export function createAppStores(services: AppServices, getDeviceTime = Date.now): AppStores {
-  const { files, lifecycle, storage } = services;
+  const { files, lifecycle, loadCloud, storage } = services;
   const syncedStores = createSyncedStores(services, getDeviceTime);
-  const { settingsStore, syncStore, tripStore } = syncedStores;
-  return {
+  const { settingsStore, tripStore } = syncedStores;
+  const stores = {
     ...syncedStores,
-    backupStore: createBackupStore(storage, files, tripStore, settingsStore, syncStore),
+    backupStore: createBackupStore(storage, files, tripStore, settingsStore),
     clockStore: createClockStore(lifecycle),
     tripListStore: createTripListStore(),
   };
+  const accountActions =
+    loadCloud &&
+    createAccountActions(loadCloud, stores, (options) =>
+      removeLocalData(stores, services, options),
+    );
+  return { ...stores, accountActions };
+}
+
+function listDocumentStores(
+  stores: AppStores,
+): Pick<DocumentStore<object>, 'loadDocument' | 'hasNewerFormat'>[] {
+  return [stores.backupStore, stores.onboardingStore, stores.sessionStore, stores.settingsStore];
 }
 
 /** Reads all persisted state. Rejects if storage cannot be read; calling it again retries. */
 export async function loadAppStores(stores: AppStores): Promise<void> {
   await Promise.all([
-    stores.backupStore.loadDocument(),
-    stores.onboardingStore.loadDocument(),
-    stores.sessionStore.loadDocument(),
-    stores.settingsStore.loadDocument(),
+    ...listDocumentStores(stores).map((store) => store.loadDocument()),
     stores.tripStore.loadTrips(),
   ]);
+}
+
+/** Returns whether a newer app version wrote a document that every screen depends on. */
+export function isUpdateRequired(stores: AppStores): boolean {
+  return listDocumentStores(stores).some((store) => store.hasNewerFormat());
 }
 
 /** Starts the work that runs without a screen. `stores` must be loaded. */

@@ -17,7 +17,6 @@ import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 
 import { createDocumentStore, type DocumentStore } from './documentStore';
 import type { SettingsStore } from './settingsStore';
-import type { SyncStore } from './syncStore';
 import type { TripStore } from './tripStore';
 
 export interface RestorePreview extends RestoreOutcomes {
@@ -42,7 +41,6 @@ export function createBackupStore(
   files: FileService,
   tripStore: TripStore,
   settingsStore: SettingsStore,
-  syncStore: Pick<SyncStore, 'fetchAccountTripIds'>,
 ): BackupStore {
   const store = createDocumentStore(storage, BACKUP_STATUS_DOCUMENT);
 
@@ -76,9 +74,8 @@ export function createBackupStore(
   }
 
   async function restoreBackup(backup: Backup, onProgress?: ProgressListener): Promise<void> {
-    const accountTripIds = await syncStore.fetchAccountTripIds();
     await tripStore.applyChanges(
-      (records, context) => planRestore(backup.trips, records, context, accountTripIds),
+      (records, context) => planRestore(backup.trips, records, context),
       onProgress,
     );
     await settingsStore.updateDocument((record) => mergeSettings(record, backup.settings));

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { CalendarDate } from '@/lib/dates/calendarDate';
@@ -17,6 +18,20 @@ export function useTrips(): readonly Trip[] {
 
 export function useTrip(tripId: string | null): Trip | undefined {
   return useStore(useStores().tripStore, (state) => state.trips.find(({ id }) => id === tripId));
+}
+
+export function useConflictedTrips(): readonly Trip[] {
+  const { getRecords } = useStores().tripStore;
+  const trips = useTrips();
+  return useMemo(
+    () => trips.filter(({ id }) => getRecords().get(id)?.conflicts?.length),
+    [getRecords, trips],
+  );
+}
+
+/** Returns whether the account holds a version of the trip that this app version cannot read. */
+export function useIsTripReadOnly(tripId: string): boolean {
+  return useStore(useStores().sessionStore, (session) => session.skippedIds.includes(tripId));
 }
 
 /** Returns null while signed out. */

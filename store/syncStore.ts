@@ -2,24 +2,28 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@/lib/platformEvents';
 import type { AppServices } from '@/lib/services';
+import { CloudError } from '@/lib/sync/cloudError';
+import type { CycleContext } from '@/lib/sync/cycleContext';
+import { createSizedRequestRunners } from '@/lib/sync/requestSize';
 import { startSyncEngine, type SyncEngine, type SyncState } from '@/lib/sync/syncEngine';
 
 import { createLocalReplica, type ReplicaStores } from './localReplica';
 import { createSerialQueue } from './serialQueue';
 
-export type SyncServices = Pick<AppServices, 'lifecycle' | 'loadCloud' | 'network' | 'storage'>;
+export type SyncServices = Pick<
+  AppServices,
+  'lifecycle' | 'loadCloud' | 'logger' | 'network' | 'storage'
+>;
 
 export interface SyncStore extends StoreApi<SyncState> {
   /** Syncs the stored session, if there is one, until the returned function is called. */
   startSync(): Unsubscribe;
   /** Resolves with whether a complete pull and push succeeded. Resolves false while signed out. */
   syncNow(): Promise<boolean>;
-  /** Syncs, then returns the ids of the account's trips. Returns null if `syncNow` fails. */
-  fetchAccountTripIds(): Promise<ReadonlySet<string> | null>;
-  /** Makes the next pull delete the trips that are in the account now but not on the device. */
-  queueRemoteDeletion(): Promise<void>;
   /** Stops sync, runs `task`, then syncs whichever session is stored, even if `task` rejects. */
-  runWhilePaused(task: () => Promise<void>): Promise<void>;
+  runWhilePaused<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** Runs `task` as `runWhilePaused` does, with its own connection. Rejects while offline. */
+  runWithConnection<Result>(task: (context: CycleContext) => Promise<Result>): Promise<Result>;
 }
 
 const INITIAL_STATE: SyncState = {
@@ -30,12 +34,13 @@ const INITIAL_STATE: SyncState = {
 };
 
 export function createSyncStore(
-  { lifecycle, loadCloud, network }: SyncServices,
+  { lifecycle, loadCloud, logger, network }: SyncServices,
   stores: ReplicaStores,
   getDeviceTime: () => number,
 ): SyncStore {
   const store = createStore<SyncState>(() => INITIAL_STATE);
   const enqueueTask = createSerialQueue();
+  const requestRunners = createSizedRequestRunners();
   let engine: SyncEngine | null = null;
 
   function startEngine(): void {
@@ -46,7 +51,9 @@ export function createSyncStore(
       account,
       lifecycle,
       loadCloud,
+      logger,
       network,
+      requestRunners,
       createReplica: (signal) => createLocalReplica(stores, getDeviceTime, signal),
       onStateChange: store.setState,
     });
@@ -62,10 +69,30 @@ export function createSyncStore(
     return engine?.syncNow() ?? false;
   }
 
-  async function fetchAccountTripIds(): Promise<ReadonlySet<string> | null> {
-    if (!(await syncNow())) return null;
-    const { skippedIds } = stores.sessionStore.getState();
-    return new Set([...stores.tripStore.getRecords().keys(), ...skippedIds]);
+  function runWhilePaused<Result>(task: () => Promise<Result>): Promise<Result> {
+    return enqueueTask(async () => {
+      try {
+        await stopEngine();
+        store.setState({ status: 'syncing', progress: null });
+        return await task();
+      } finally {
+        startEngine();
+      }
+    });
+  }
+
+  async function openContext(): Promise<CycleContext> {
+    const { account } = stores.sessionStore.getState();
+    if (!account || !loadCloud) throw new CloudError('sessionExpired');
+    if (!(await network.checkIsOnline())) throw new CloudError('offline');
+    return {
+      ...requestRunners,
+      uid: account.uid,
+      connection: (await loadCloud()).openConnection(account),
+      logger,
+      replica: createLocalReplica(stores, getDeviceTime, new AbortController().signal),
+      onProgress: (progress) => store.setState({ progress }),
+    };
   }
 
   return {
@@ -75,20 +102,14 @@ export function createSyncStore(
       return stopEngine;
     },
     syncNow,
-    fetchAccountTripIds,
-    queueRemoteDeletion: () =>
-      stores.sessionStore.updateDocument((session) => ({
-        ...session,
-        deletionCutoff: getDeviceTime(),
-      })),
-    runWhilePaused: (task) =>
-      enqueueTask(async () => {
+    runWhilePaused,
+    runWithConnection: (task) =>
+      runWhilePaused(async () => {
+        const context = await openContext();
         try {
-          await stopEngine();
-          store.setState({ status: 'syncing', errorCode: null, progress: null });
-          await task();
+          return await task(context);
         } finally {
-          startEngine();
+          await context.connection.close();
         }
       }),
   };

@@ -1,16 +1,16 @@
 import { ONBOARDING_DOCUMENT } from '@/lib/settings/onboardingDocument';
 import type { EditContext } from '@/lib/storage/localRecord';
+import { findLocalOwnerId } from '@/lib/sync/ownership';
 import { SESSION_DOCUMENT } from '@/lib/sync/sessionDocument';
 
-import { createAccountActions, type AccountActions, type AccountStores } from './accountActions';
+import type { AccountStores } from './accountActions';
 import { createDocumentStore } from './documentStore';
 import { createSettingsStore } from './settingsStore';
 import { createSyncStore, type SyncServices } from './syncStore';
 import { createTripStore } from './tripStore';
 
 export interface SyncedStores extends AccountStores {
-  /** Null in a build that has no cloud settings. */
-  accountActions: AccountActions | null;
+  getEditContext(): EditContext;
 }
 
 /** Creates the stores that signing in and syncing change. */
@@ -18,23 +18,25 @@ export function createSyncedStores(
   services: SyncServices,
   getDeviceTime: () => number,
 ): SyncedStores {
-  const { loadCloud, storage } = services;
+  const { storage } = services;
   const sessionStore = createDocumentStore(storage, SESSION_DOCUMENT);
+  const settingsStore = createSettingsStore(storage, getEditContext);
+  const tripStore = createTripStore(storage, getEditContext);
 
   function getEditContext(): EditContext {
-    const { account, clockOffsetMs } = sessionStore.getState();
-    return { ownerId: account?.uid ?? null, now: getDeviceTime() + clockOffsetMs };
+    const { account, clockOffsetMs, skippedIds } = sessionStore.getState();
+    return {
+      ownerId: account?.uid ?? findLocalOwnerId(tripStore.getRecords(), settingsStore.getState()),
+      now: getDeviceTime() + clockOffsetMs,
+      readOnlyIds: skippedIds,
+    };
   }
 
-  const replicaStores = {
-    sessionStore,
-    settingsStore: createSettingsStore(storage, getEditContext),
-    tripStore: createTripStore(storage, getEditContext),
-  };
-  const stores = {
+  const replicaStores = { sessionStore, settingsStore, tripStore };
+  return {
     ...replicaStores,
+    getEditContext,
     onboardingStore: createDocumentStore(storage, ONBOARDING_DOCUMENT),
     syncStore: createSyncStore(services, replicaStores, getDeviceTime),
   };
-  return { ...stores, accountActions: loadCloud && createAccountActions(loadCloud, stores) };
 }

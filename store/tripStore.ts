@@ -2,17 +2,18 @@ import { chunk } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ProgressListener } from '@/lib/batches';
-import { getEditedFields } from '@/lib/storage/editedFields';
+import { NewerFormatError } from '@/lib/errors/newerFormatError';
+import type { UnreadableReason } from '@/lib/formats/migrations';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 import type { EditContext } from '@/lib/storage/localRecord';
-import type { UnreadableReason } from '@/lib/storage/storedValue';
 import {
-  listTrips,
+  planConflictResolution,
   planDeletion,
   planSave,
-  type TripChanges,
-  type TripRecords,
-} from '@/lib/storage/tripRecords';
+  planUpdate,
+  type ConflictResolution,
+} from '@/lib/storage/tripEdits';
+import { listTrips, type TripChanges, type TripRecords } from '@/lib/storage/tripRecords';
 import {
   readTripRecords,
   removeTripRecords,
@@ -21,7 +22,7 @@ import {
 } from '@/lib/storage/tripStorage';
 import type { Trip, TripContent } from '@/lib/trips/trip';
 
-import { createSerialQueue } from './serialQueue';
+import { createStorageQueue } from './serialQueue';
 
 interface TripState {
   /** The trips that are not deleted, in no particular order. A new array after every change. */
@@ -35,17 +36,15 @@ export interface TripStore extends StoreApi<TripState> {
   /** Returns a live view of all records, with their tombstones and pending markers. */
   getRecords(): TripRecords;
   loadTrips(): Promise<void>;
-  /** Creates or replaces trip `id`. Rejects if `content` is invalid or the write fails. */
+  /** Creates or replaces trip `id`. Rejects if `content` is invalid, the trip is read-only or the write fails. */
   saveTrip(id: string, content: TripContent): Promise<void>;
-  /**
-   * Saves only the fields of `content` that differ from `initialContent`, so that a concurrent change
-   * to another field survives. Writes nothing if none differs. Rejects as `saveTrip` does.
-   */
+  /** Saves the field groups that differ from `initialContent`. Rejects as `saveTrip` does. */
   updateTrip(id: string, initialContent: TripContent, content: TripContent): Promise<void>;
+  resolveConflict(id: string, resolution: ConflictResolution): Promise<void>;
   deleteTrip(id: string): Promise<void>;
   /**
    * The only write path. `planChanges` runs once all earlier writes have settled, so it sees
-   * current records. If a batch fails, the state keeps the batches stored before it.
+   * current records. If a write fails, the state is reread from storage.
    */
   applyChanges(planChanges: ChangePlanner, onProgress?: ProgressListener): Promise<void>;
 }
@@ -57,7 +56,7 @@ export function createTripStore(
   getEditContext: () => EditContext,
 ): TripStore {
   const store = createStore<TripState>(() => ({ trips: [], unreadableRecords: new Map() }));
-  const enqueueTask = createSerialQueue();
+  const enqueueTask = createStorageQueue(readState);
   // Mutated in place, because copying a large Map would dominate the cost of saving one trip.
   let stored: StoredTrips = { records: new Map(), unreadableRecords: new Map() };
 
@@ -66,6 +65,11 @@ export function createTripStore(
       trips: listTrips(stored.records),
       unreadableRecords: new Map(stored.unreadableRecords),
     });
+  }
+
+  async function readState(): Promise<void> {
+    stored = await readTripRecords(storage);
+    publishState();
   }
 
   async function storeChanges(changes: TripChanges, onProgress?: ProgressListener): Promise<void> {
@@ -82,20 +86,17 @@ export function createTripStore(
       onProgress?.(completedCount, totalCount);
     }
 
-    try {
-      for (const records of chunk(writes, BATCH_SIZE)) {
-        await writeTripRecords(storage, records);
-        for (const record of records) stored.records.set(record.value.id, record);
-        completeBatch(records.map((record) => record.value.id));
-      }
-      for (const ids of chunk(changes.purgedIds, BATCH_SIZE)) {
-        await removeTripRecords(storage, ids);
-        for (const id of ids) stored.records.delete(id);
-        completeBatch(ids);
-      }
-    } finally {
-      if (completedCount > 0) publishState();
+    for (const records of chunk(writes, BATCH_SIZE)) {
+      await writeTripRecords(storage, records);
+      for (const record of records) stored.records.set(record.value.id, record);
+      completeBatch(records.map((record) => record.value.id));
     }
+    for (const ids of chunk(changes.purgedIds, BATCH_SIZE)) {
+      await removeTripRecords(storage, ids);
+      for (const id of ids) stored.records.delete(id);
+      completeBatch(ids);
+    }
+    if (completedCount > 0) publishState();
   }
 
   function applyChanges(planChanges: ChangePlanner, onProgress?: ProgressListener): Promise<void> {
@@ -104,26 +105,29 @@ export function createTripStore(
     );
   }
 
+  function applyUserEdit(id: string, planChanges: ChangePlanner): Promise<void> {
+    return applyChanges((records, context) => {
+      if (context.readOnlyIds?.includes(id)) throw new NewerFormatError(id);
+      return planChanges(records, context);
+    });
+  }
+
   return {
     ...store,
     applyChanges,
     getRecords: () => stored.records,
-    loadTrips: () =>
-      enqueueTask(async () => {
-        stored = await readTripRecords(storage);
-        publishState();
-      }),
+    loadTrips: () => enqueueTask(readState),
     saveTrip: (id, content) =>
-      applyChanges((records, context) => planSave(records, id, content, context)),
-    async updateTrip(id, initialContent, content) {
-      const editedFields = getEditedFields(initialContent, content);
-      if (Object.keys(editedFields).length === 0) return;
-      await applyChanges((records, context) => {
-        const current = records.get(id)?.value;
-        const baseContent = current?.deletedAt === null ? current : initialContent;
-        return planSave(records, id, { ...baseContent, ...editedFields }, context);
-      });
-    },
-    deleteTrip: (id) => applyChanges((records, context) => planDeletion(records, [id], context)),
+      applyUserEdit(id, (records, context) => planSave(records, id, content, context)),
+    updateTrip: (id, initialContent, content) =>
+      applyUserEdit(id, (records, context) =>
+        planUpdate(records, id, { initialContent, content }, context),
+      ),
+    resolveConflict: (id, resolution) =>
+      applyUserEdit(id, (records, context) =>
+        planConflictResolution(records, id, resolution, context),
+      ),
+    deleteTrip: (id) =>
+      applyUserEdit(id, (records, context) => planDeletion(records, [id], context)),
   };
 }

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import { loadAppStores, startBackgroundTasks } from './appStores';
+import { isUpdateRequired, loadAppStores, startBackgroundTasks } from './appStores';
 import { useServices, useStores } from './StoreProvider';
 
 interface Startup {
-  status: 'loading' | 'ready' | 'failed';
+  status: 'loading' | 'ready' | 'failed' | 'updateRequired';
   retryLoad: () => void;
 }
 
@@ -17,10 +17,13 @@ export function useStartup(): Startup {
   useEffect(() => {
     if (status !== 'loading') return;
     loadAppStores(stores).then(
-      () => setStatus('ready'),
-      () => setStatus('failed'),
+      () => setStatus(isUpdateRequired(stores) ? 'updateRequired' : 'ready'),
+      (error: unknown) => {
+        services.logger.logError('loadAppStores', error);
+        setStatus('failed');
+      },
     );
-  }, [status, stores]);
+  }, [services, status, stores]);
 
   useEffect(() => {
     if (status === 'ready') return startBackgroundTasks(stores, services);

@@ -10,23 +10,28 @@ import { useColors } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import type { Credentials } from '@/lib/sync/credentials';
 import { getErrorMessage } from '@/lib/sync/syncText';
-import type { AccountActions, AccountSwitch } from '@/store/accountActions';
+import type { AccountActions, SignInRequest } from '@/store/accountActions';
 
 import { AccountHero } from './AccountHero';
-import { AccountSwitchSheet } from './AccountSwitchSheet';
 import { CredentialFields } from './CredentialFields';
 import { FORM_MODES, type FormMode } from './formModes';
+import { SignInSheet } from './SignInSheet';
 
 interface FormSetup {
   mode: FormMode;
   defaultValues: Credentials;
 }
 
+interface SignInFormProps {
+  actions: AccountActions;
+  defaultEmail: string;
+}
+
 /** A change of mode remounts the form, which clears its messages and keeps the typed text. */
-export function SignInForm({ actions }: { actions: AccountActions }): ReactNode {
+export function SignInForm({ actions, defaultEmail }: SignInFormProps): ReactNode {
   const [setup, setSetup] = useState<FormSetup>({
     mode: 'signIn',
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: defaultEmail, password: '' },
   });
   return <CredentialsForm key={setup.mode} actions={actions} onModeChange={setSetup} {...setup} />;
 }
@@ -46,7 +51,7 @@ function CredentialsForm({
   const colors = useColors();
   const form = useForm<Credentials>({ defaultValues, resolver: zodResolver(schema) });
   const [resetEmail, setResetEmail] = useState<string | null>(null);
-  const [accountSwitch, setAccountSwitch] = useState<AccountSwitch | null>(null);
+  const [signInRequest, setSignInRequest] = useState<SignInRequest | null>(null);
 
   const submitAction = useAsyncAction(async (credentials: Credentials) => {
     Keyboard.dismiss();
@@ -55,7 +60,7 @@ function CredentialsForm({
       await actions.sendPasswordReset(credentials.email);
       setResetEmail(credentials.email);
     } else {
-      setAccountSwitch(await actions[mode](credentials));
+      setSignInRequest(await actions[mode](credentials));
     }
   });
 
@@ -102,11 +107,13 @@ function CredentialsForm({
       <AppText variant="caption" color="tertiaryLabel" style={styles.footnote}>
         Without an account, trips stay on this phone.
       </AppText>
-      <AccountSwitchSheet
-        actions={actions}
-        accountSwitch={accountSwitch}
-        onClose={() => setAccountSwitch(null)}
-      />
+      {signInRequest && (
+        <SignInSheet
+          actions={actions}
+          request={signInRequest}
+          onClosed={() => setSignInRequest(null)}
+        />
+      )}
     </>
   );
 }

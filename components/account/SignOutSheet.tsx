@@ -7,9 +7,11 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
-import { formatPendingCount, getErrorMessage } from '@/lib/sync/syncText';
+import { getErrorMessage } from '@/lib/sync/syncText';
 import type { AccountActions } from '@/store/accountActions';
 import { useStores } from '@/store/StoreProvider';
+
+import { UnsyncedDataWarning } from './UnsyncedDataWarning';
 
 interface SignOutSheetProps {
   actions: AccountActions;
@@ -18,7 +20,7 @@ interface SignOutSheetProps {
 }
 
 export function SignOutSheet({ actions, ...sheetProps }: SignOutSheetProps): ReactNode {
-  const { errorCode, pendingCount } = useStore(useStores().syncStore);
+  const errorCode = useStore(useStores().syncStore, (state) => state.errorCode);
   const { runAction: signOut, isRunning, error } = useAsyncAction(actions.signOut);
   return (
     <Sheet title="Sign out?" {...sheetProps}>
@@ -43,11 +45,7 @@ export function SignOutSheet({ actions, ...sheetProps }: SignOutSheetProps): Rea
           Keep your trips on this phone, or remove them from it. Whatever has synced stays in your
           account.
         </AppText>
-        {pendingCount > 0 && (
-          <Banner
-            message={`${formatPendingCount(pendingCount)} will be lost if you remove your trips.`}
-          />
-        )}
+        <UnsyncedDataWarning />
         {errorCode === 'sessionExpired' && (
           <Banner message="Your sign-in has expired. If the account was deleted, this phone may hold the only copy of your trips." />
         )}

@@ -7,8 +7,6 @@ import { formatCount } from '@/lib/text/formatCount';
 import type { RestorePreview } from '@/store/backupStore';
 import { useStores } from '@/store/StoreProvider';
 
-import { UnsyncedRestoreBanner } from './UnsyncedRestoreBanner';
-
 function buildGroups({ added, updated, unchanged }: RestorePreview): PreviewGroup[] {
   return [
     { title: 'To add', trips: added },
@@ -58,7 +56,6 @@ export function RestoreConfirmation({
         successDescription: describeResult(subject, rejectedEntries.length),
       }}
       hasChanges={tripCount > 0 || preview.hasNewerSettings}
-      notice={<UnsyncedRestoreBanner />}
       onSave={(onProgress) => backupStore.restoreBackup(backup, onProgress)}
       onChooseFile={onChooseFile}
     />

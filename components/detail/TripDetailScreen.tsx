@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TripConflicts } from '@/components/conflicts/TripConflicts';
 import { DetailMap } from '@/components/map/DetailMap';
 import { TripNotFoundScreen } from '@/components/root/NotFoundScreen';
 import { DELETE_FAILURE_MESSAGE, DeleteTripSheet } from '@/components/trips/DeleteTripSheet';
@@ -14,9 +15,10 @@ import { navigateBack } from '@/components/ui/navigation';
 import { createThemedStyles } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { ShowOnWidgetRow } from '@/components/widgets/ShowOnWidgetRow';
+import { getFailureMessage } from '@/lib/errors/failureMessage';
 import { SPACING } from '@/lib/theme/metrics';
 import type { Trip } from '@/lib/trips/trip';
-import { useToday, useTrip } from '@/store/hooks';
+import { useIsTripReadOnly, useToday, useTrip } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
 
 import { DetailHeader } from './DetailHeader';
@@ -34,6 +36,7 @@ export function TripDetailScreen(): ReactNode {
   // Keeps a trip deleted here on screen during the closing transition.
   const [deletedTrip, setDeletedTrip] = useState<Trip>();
   const trip = useTrip(id) ?? deletedTrip;
+  const isReadOnly = useIsTripReadOnly(id);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const deleteAction = useAsyncAction(async () => {
@@ -58,7 +61,17 @@ export function TripDetailScreen(): ReactNode {
       >
         <DetailHeader trip={trip} today={today} />
         <View style={[layoutStyles.contentColumn, styles.content]}>
-          {deleteAction.error && <Banner message={DELETE_FAILURE_MESSAGE} />}
+          {deleteAction.error && (
+            <Banner message={getFailureMessage(DELETE_FAILURE_MESSAGE, deleteAction.error)} />
+          )}
+          {isReadOnly && (
+            <Banner
+              tone="info"
+              icon="lock-closed-outline"
+              message="Update Daybound to edit this trip."
+            />
+          )}
+          <TripConflicts trip={trip} />
           <TripDates trip={trip} today={today} />
           <DetailMap trip={trip} today={today} />
           <TripNotes trip={trip} />

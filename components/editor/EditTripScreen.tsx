@@ -2,7 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { TripNotFoundScreen } from '@/components/root/NotFoundScreen';
-import { useTrip } from '@/store/hooks';
+import { Button } from '@/components/ui/Button';
+import { navigateBack } from '@/components/ui/navigation';
+import { StateScreen } from '@/components/ui/StateScreen';
+import { useIsTripReadOnly, useTrip } from '@/store/hooks';
 
 import { TripEditor } from './TripEditor';
 
@@ -10,6 +13,18 @@ export function EditTripScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   // Read once: a later change or deletion of the stored trip must not replace the typed text.
   const [trip] = useState(useTrip(id));
+  const [isReadOnly] = useState(useIsTripReadOnly(id));
   if (!trip) return <TripNotFoundScreen />;
+  if (isReadOnly) {
+    return (
+      <StateScreen
+        icon="lock-closed-outline"
+        title="Update Daybound to edit this trip"
+        description="It was changed in a newer version of the app, and an edit here could undo that."
+      >
+        <Button label="Close" variant="secondary" onPress={navigateBack} />
+      </StateScreen>
+    );
+  }
   return <TripEditor tripId={trip.id} initialContent={trip} isNewTrip={false} />;
 }

@@ -62,7 +62,9 @@ export function TripEditor({ tripId, initialContent, isNewTrip }: TripEditorProp
   function getErrorMessage(): string | undefined {
     if (Object.keys(errors).length > 0) return INVALID_FORM_MESSAGE;
     if (saveAction.error) return getFailureMessage(SAVE_FAILURE_MESSAGE, saveAction.error);
-    return deleteAction.error ? DELETE_FAILURE_MESSAGE : undefined;
+    return deleteAction.error
+      ? getFailureMessage(DELETE_FAILURE_MESSAGE, deleteAction.error)
+      : undefined;
   }
 
   return (

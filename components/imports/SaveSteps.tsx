@@ -25,8 +25,6 @@ interface SaveLabels {
 interface SaveStepsProps extends Omit<ImportPreviewProps, 'children'> {
   labels: SaveLabels;
   hasChanges: boolean;
-  /** Shown above the main action. */
-  notice?: ReactNode;
   /** Hidden after a failed save, which may have written some trips. */
   secondaryAction?: ReactNode;
   onSave: (onProgress: ProgressListener) => Promise<void>;
@@ -37,7 +35,6 @@ interface SaveStepsProps extends Omit<ImportPreviewProps, 'children'> {
 export function SaveSteps({
   labels,
   hasChanges,
-  notice,
   secondaryAction,
   onSave,
   onChooseFile,
@@ -68,7 +65,6 @@ export function SaveSteps({
   }
   return (
     <ImportPreview {...previewProps}>
-      {notice}
       {saveAction.error && <Banner message={getFailureMessage(labels.failure, saveAction.error)} />}
       {hasChanges ? (
         <Button label={labels.saveButton} onPress={saveAction.runAction} />

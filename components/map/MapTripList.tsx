@@ -6,7 +6,7 @@ import { TripLink } from '@/components/trips/TripLink';
 import { layoutStyles } from '@/components/ui/layout';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { SPACING } from '@/lib/theme/metrics';
-import { sortTrips } from '@/lib/trips/sortTrips';
+import { sortTimelineTrips } from '@/lib/trips/sortTrips';
 import type { Trip } from '@/lib/trips/trip';
 import { useSettings, useToday } from '@/store/hooks';
 
@@ -21,7 +21,7 @@ interface MapTripListProps {
 export function MapTripList({ trips, isCompact, onOpen }: MapTripListProps): ReactNode {
   const today = useToday();
   const { sort } = useSettings();
-  const sortedTrips = useMemo(() => sortTrips(trips, sort), [trips, sort]);
+  const sortedTrips = useMemo(() => sortTimelineTrips(trips, sort, today), [trips, sort, today]);
 
   if (isCompact) {
     return (

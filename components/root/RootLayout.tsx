@@ -48,5 +48,14 @@ export function RootLayout(): ReactNode {
       </StateScreen>
     );
   }
+  if (status === 'updateRequired') {
+    return (
+      <StateScreen
+        icon="arrow-up-circle-outline"
+        title="Update Daybound"
+        description="This phone’s data was saved by a newer version of the app. Nothing has been changed or removed."
+      />
+    );
+  }
   return <RootNavigator />;
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -12,6 +13,9 @@ import { SheetContent } from '@/components/ui/SheetContent';
 import { TextField } from '@/components/ui/TextField';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useProgressAction } from '@/components/ui/useProgressAction';
+import { getFailureMessage } from '@/lib/errors/failureMessage';
+import { CloudError, getErrorCode } from '@/lib/sync/cloudError';
+import { getErrorMessage } from '@/lib/sync/syncText';
 import { deleteAllData } from '@/store/deleteAllData';
 import { useAccount } from '@/store/hooks';
 import { useServices, useStores } from '@/store/StoreProvider';
@@ -22,17 +26,33 @@ const SIGNED_IN_WARNING =
 const SIGNED_OUT_WARNING =
   'This deletes every trip and setting on this phone and clears your widgets. It can’t be undone. Backup files you’ve saved are kept.';
 
+const OFFLINE_WARNING =
+  'Daybound can’t reach your account, so it can’t delete what’s stored there. Try again when you’re online, or sign out and clear this phone only.';
+
+function describeFailure(error: Error): string {
+  const summary = 'Some data couldn’t be deleted.';
+  return error instanceof CloudError
+    ? `${summary} ${getErrorMessage(error)}`
+    : getFailureMessage(summary, error);
+}
+
 export function DeleteAllDataRow(): ReactNode {
   const account = useAccount();
   const stores = useStores();
   const services = useServices();
   const [step, setStep] = useState<'closed' | 'confirming' | 'deleted'>('closed');
   const [typedText, setTypedText] = useState('');
-  const deleteAction = useProgressAction(async (onProgress) => {
+  const isConfirmed = typedText.trim() === CONFIRMATION_WORD;
+  const syncErrorCode = useStore(stores.syncStore, (state) => state.errorCode);
+  const deleteAction = useProgressAction(async (onProgress, scope: 'everywhere' | 'device') => {
+    if (scope === 'device') await stores.accountActions?.signOut('keepTrips');
     await deleteAllData(stores, services, onProgress);
     playDeletionHaptic();
     setStep('deleted');
   });
+  const isOffline =
+    account !== null &&
+    (syncErrorCode === 'offline' || getErrorCode(deleteAction.error) === 'offline');
   useAnnouncement(step === 'deleted' ? 'All data deleted' : undefined);
 
   function openSheet(): void {
@@ -63,10 +83,19 @@ export function DeleteAllDataRow(): ReactNode {
       <Button
         label="Delete everything"
         variant="destructive"
-        isDisabled={typedText.trim() !== CONFIRMATION_WORD}
+        isDisabled={!isConfirmed}
         isBusy={deleteAction.isRunning}
-        onPress={deleteAction.runAction}
+        onPress={() => deleteAction.runAction('everywhere')}
       />
+      {isOffline && (
+        <Button
+          label="Sign out and clear this phone"
+          variant="plainDestructive"
+          isCompact
+          isDisabled={!isConfirmed || deleteAction.isRunning}
+          onPress={() => deleteAction.runAction('device')}
+        />
+      )}
     </>
   );
 
@@ -80,8 +109,9 @@ export function DeleteAllDataRow(): ReactNode {
         onClosed={handleClosed}
       >
         <SheetContent footer={form}>
-          {deleteAction.error && (
-            <Banner message="Some data couldn’t be deleted. Please try again." />
+          {deleteAction.error && <Banner message={describeFailure(deleteAction.error)} />}
+          {isOffline && (
+            <Banner tone="info" icon="cloud-offline-outline" message={OFFLINE_WARNING} />
           )}
           {deleteAction.isRunning && deleteAction.progress && (
             <ProgressBar

@@ -9,12 +9,12 @@ import { StateMessage } from '@/components/ui/StateMessage';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { SuitcaseIllustration } from './SuitcaseIllustration';
-import { UnreadableTripsBanner } from './UnreadableTripsBanner';
+import { TripsBanner } from './TripsBanner';
 
 export function EmptyTrips(): ReactNode {
   return (
     <ScreenScrollView>
-      <UnreadableTripsBanner />
+      <TripsBanner />
       <StateMessage
         illustration={<SuitcaseIllustration />}
         title="No trips yet"

@@ -24,7 +24,7 @@ import { useStores } from '@/store/StoreProvider';
 import { AnniversaryCard } from './AnniversaryCard';
 import { TripHero } from './TripHero';
 import { TripListControls } from './TripListControls';
-import { UnreadableTripsBanner } from './UnreadableTripsBanner';
+import { TripsBanner } from './TripsBanner';
 import { useTripList } from './useTripList';
 
 /** The hero, the list controls and the three sections, in one virtualised list. */
@@ -77,7 +77,7 @@ export function TripTimeline(): ReactNode {
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <View style={[layoutStyles.contentColumn, styles.row, styles.header]}>
-          <UnreadableTripsBanner />
+          <TripsBanner />
           {heroTrip && <TripHero trip={heroTrip} today={today} />}
           {!isSearching && <AnniversaryCard />}
           {!isSearching && <BackupReminderCard />}

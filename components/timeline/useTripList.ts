@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { countActiveFilters, filterTrips } from '@/lib/trips/filterTrips';
 import { buildSearchIndex, searchTrips } from '@/lib/trips/searchTrips';
-import { sortTrips, type SortOrder } from '@/lib/trips/sortTrips';
+import { sortTimelineTrips, type SortOrder } from '@/lib/trips/sortTrips';
 import type { Trip } from '@/lib/trips/trip';
 import { useSettings, useToday, useTrips } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
@@ -24,7 +24,10 @@ export function useTripList(): TripList {
   const isSearching = deferredQuery.trim() !== '';
   const sortOrder = sortOverride ?? settings.sort;
 
-  const sortedTrips = useMemo(() => sortTrips(trips, sortOrder), [trips, sortOrder]);
+  const sortedTrips = useMemo(
+    () => sortTimelineTrips(trips, sortOrder, today),
+    [trips, sortOrder, today],
+  );
   const searchIndex = useMemo(
     () => (isSearching ? buildSearchIndex(sortedTrips) : null),
     [isSearching, sortedTrips],

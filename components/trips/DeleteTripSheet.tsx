@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ConfirmSheet, type ConfirmSheetProps } from '@/components/ui/ConfirmSheet';
 
-export const DELETE_FAILURE_MESSAGE = 'This trip couldn’t be deleted. Please try again.';
+export const DELETE_FAILURE_MESSAGE = 'This trip couldn’t be deleted.';
 
 interface DeleteTripSheetProps extends Pick<
   ConfirmSheetProps,

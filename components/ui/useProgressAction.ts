@@ -10,8 +10,8 @@ export interface Progress {
   totalCount: number;
 }
 
-interface ProgressAction {
-  runAction: () => Promise<void>;
+interface ProgressAction<Arguments extends unknown[]> {
+  runAction: (...actionArguments: Arguments) => Promise<void>;
   isRunning: boolean;
   error: Error | null;
   /** Null until the current run reports progress. */
@@ -23,13 +23,16 @@ export function formatProgress({ completedCount, totalCount }: Progress): string
 }
 
 /** A `useAsyncAction` that also tracks the progress that `action` reports. */
-export function useProgressAction(
-  action: (onProgress: ProgressListener) => Promise<void>,
-): ProgressAction {
+export function useProgressAction<Arguments extends unknown[]>(
+  action: (onProgress: ProgressListener, ...actionArguments: Arguments) => Promise<void>,
+): ProgressAction<Arguments> {
   const [progress, setProgress] = useState<Progress | null>(null);
-  const asyncAction = useAsyncAction(() => {
+  const asyncAction = useAsyncAction((...actionArguments: Arguments) => {
     setProgress(null);
-    return action((completedCount, totalCount) => setProgress({ completedCount, totalCount }));
+    return action(
+      (completedCount, totalCount) => setProgress({ completedCount, totalCount }),
+      ...actionArguments,
+    );
   });
   return { ...asyncAction, progress };
 }

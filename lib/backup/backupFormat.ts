@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
 import type { Settings } from '@/lib/settings/settings';
-import { timestampSchema, tripContentSchema } from '@/lib/trips/trip';
+import { timestampSchema, tripContentSchema, tripTimestampsSchema } from '@/lib/trips/trip';
 
 export const BACKUP_FORMAT_NAME = 'daybound-backup';
-export const BACKUP_FORMAT_VERSION = 1;
 
 /** Bounded so that a restored value is a valid `Date` and later edits can increment it. */
 export const backupTimestampSchema = timestampSchema.max(
@@ -16,6 +15,7 @@ export const backupTripSchema = tripContentSchema.safeExtend({
   id: z.guid(),
   createdAt: backupTimestampSchema,
   updatedAt: backupTimestampSchema,
+  fieldUpdatedAt: tripTimestampsSchema,
 });
 
 export type BackupTrip = z.infer<typeof backupTripSchema>;

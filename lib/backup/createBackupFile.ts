@@ -4,13 +4,9 @@ import { processInBatches, type ProgressListener } from '@/lib/batches';
 import { getDeviceTimeZone } from '@/lib/dates/timeZone';
 import type { TextFile } from '@/lib/files/fileService';
 import { MAX_FILE_SIZE_BYTES } from '@/lib/files/pickTextFile';
+import { FORMAT_VERSION } from '@/lib/formats/migrations';
 
-import {
-  BACKUP_FORMAT_NAME,
-  BACKUP_FORMAT_VERSION,
-  backupTripSchema,
-  type Backup,
-} from './backupFormat';
+import { BACKUP_FORMAT_NAME, backupTripSchema, type Backup } from './backupFormat';
 
 const TRIP_FIELDS = backupTripSchema.keyof().options;
 
@@ -30,7 +26,7 @@ export async function createBackupFile(
   );
   const text = `{
   "format": "${BACKUP_FORMAT_NAME}",
-  "formatVersion": ${BACKUP_FORMAT_VERSION},
+  "formatVersion": ${FORMAT_VERSION},
   "createdAt": ${createdAt},
   "settings": ${JSON.stringify(settings)},
   "trips": [

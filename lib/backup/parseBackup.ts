@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 import { processInBatches, type ProgressListener } from '@/lib/batches';
 import type { TextFileResult } from '@/lib/files/pickTextFile';
+import { isJsonObject } from '@/lib/formats/migration';
+import { FORMAT_VERSION, migrateRecord } from '@/lib/formats/migrations';
 import { describeTripError, type RejectedEntry } from '@/lib/imports/rejectedEntry';
 import { DEFAULT_SETTINGS, settingsSchema } from '@/lib/settings/settings';
 import { formatNumber } from '@/lib/text/formatCount';
@@ -10,7 +12,6 @@ import { tripInputSchema } from '@/lib/trips/tripInput';
 
 import {
   BACKUP_FORMAT_NAME,
-  BACKUP_FORMAT_VERSION,
   backupTimestampSchema,
   backupTripSchema,
   type Backup,
@@ -32,17 +33,20 @@ export type BackupResult =
 const SIGNATURE_LENGTH = 64;
 
 const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT_NAME) });
-const newerVersionSchema = z.object({ formatVersion: z.number().gt(BACKUP_FORMAT_VERSION) });
+const newerVersionSchema = z.object({ formatVersion: z.number().gt(FORMAT_VERSION) });
 const compiledTripSchema = z.compile(backupTripSchema);
 const titledEntrySchema = z.object({ title: z.string().trim().min(1) });
 
 /** Invalid metadata falls back to values that change nothing, so the trips are still restored. */
 const envelopeSchema = z.object({
-  formatVersion: z.literal(BACKUP_FORMAT_VERSION),
+  formatVersion: z.int().positive(),
   createdAt: backupTimestampSchema.catch(0),
-  settings: settingsSchema.extend({ updatedAt: backupTimestampSchema }).catch(DEFAULT_SETTINGS),
+  settings: z.looseObject({}).catch({}),
   trips: z.array(z.unknown()),
 });
+const backupSettingsSchema = settingsSchema
+  .extend({ updatedAt: backupTimestampSchema })
+  .catch(DEFAULT_SETTINGS);
 
 function rejectMalformedFile(filePrefix: string): BackupResult {
   const hasSignature = filePrefix.includes(`"${BACKUP_FORMAT_NAME}"`);
@@ -81,11 +85,17 @@ export async function parseBackup(
   const envelope = envelopeSchema.safeParse(json);
   if (!envelope.success) return { success: false, reason: 'corrupt' };
 
+  const { formatVersion, createdAt, trips: entries } = envelope.data;
+  const settings = backupSettingsSchema.parse(
+    migrateRecord('settings', envelope.data.settings, formatVersion),
+  );
   const tripsById = new Map<string, BackupTrip>();
   const rejectedEntries: RejectedEntry[] = [];
 
   function collectEntry(entry: unknown, index: number): void {
-    const result = parseEntry(entry);
+    const result = parseEntry(
+      isJsonObject(entry) ? migrateRecord('trip', entry, formatVersion) : entry,
+    );
     if ('reason' in result) {
       rejectedEntries.push({ label: getEntryLabel(entry, index), reason: result.reason });
     } else if (result.trip.updatedAt > (tripsById.get(result.trip.id)?.updatedAt ?? -1)) {
@@ -93,7 +103,6 @@ export async function parseBackup(
     }
   }
 
-  const { createdAt, settings, trips: entries } = envelope.data;
   await processInBatches(entries, collectEntry, onProgress);
   const backup = { createdAt, settings, trips: [...tripsById.values()] };
   return { success: true, fileName: file.fileName, backup, rejectedEntries };

@@ -1,11 +1,7 @@
+import type { UnreadableReason } from '@/lib/formats/migrations';
 import type { Settings } from '@/lib/settings/settings';
-import {
-  createPendingMarker,
-  createPendingRecord,
-  type EditContext,
-  type LocalRecord,
-} from '@/lib/storage/localRecord';
-import type { UnreadableReason } from '@/lib/storage/storedValue';
+import type { SettingsRecord } from '@/lib/settings/settingsDocument';
+import { getNextMarker, type EditContext } from '@/lib/storage/localRecord';
 import type { TripChanges, TripRecord, TripRecords } from '@/lib/storage/tripRecords';
 
 import type { BackupTrip } from './backupFormat';
@@ -24,26 +20,18 @@ function createRestoredRecord(
   context: EditContext,
 ): TripRecord {
   const ownerId = previous?.value.ownerId ?? context.ownerId;
-  return { value: { ...trip, ownerId, deletedAt: null }, pending: createPendingMarker(previous) };
+  return { value: { ...trip, ownerId, deletedAt: null }, pending: getNextMarker(previous) };
 }
 
-/**
- * Merges `trips` by id. The newer `updatedAt` wins, and nothing is removed. If `accountTripIds` is
- * known, a trip that the account lacks is saved as a new edit, which undoes its deletion.
- */
+/** Merges `trips` by id. The newer `updatedAt` wins, and nothing is removed. */
 export function planRestore(
   trips: readonly BackupTrip[],
   records: TripRecords,
   context: EditContext,
-  accountTripIds: ReadonlySet<string> | null,
 ): TripChanges {
   const writes = trips
     .filter((trip) => isNewerThanRecord(trip, records))
-    .map((trip) => {
-      const record = createRestoredRecord(trip, records.get(trip.id), context);
-      const isNewEdit = accountTripIds !== null && !accountTripIds.has(trip.id);
-      return isNewEdit ? createPendingRecord(record.value, record, context.now) : record;
-    });
+    .map((trip) => createRestoredRecord(trip, records.get(trip.id), context));
   return { writes, purgedIds: [] };
 }
 
@@ -64,10 +52,7 @@ export function groupByRestoreOutcome(
 }
 
 /** Returns `record` itself unless `settings` is newer. */
-export function mergeSettings(
-  record: LocalRecord<Settings>,
-  settings: Settings,
-): LocalRecord<Settings> {
+export function mergeSettings(record: SettingsRecord, settings: Settings): SettingsRecord {
   if (settings.updatedAt <= record.value.updatedAt) return record;
-  return { value: settings, pending: createPendingMarker(record) };
+  return { ...record, value: settings, pending: getNextMarker(record) };
 }

@@ -1,5 +1,6 @@
 import type { EditContext } from '@/lib/storage/localRecord';
-import { createEditedRecord, type TripChanges, type TripRecords } from '@/lib/storage/tripRecords';
+import { createEditedRecord } from '@/lib/storage/tripEdits';
+import type { TripChanges, TripRecords } from '@/lib/storage/tripRecords';
 import type { TripContent } from '@/lib/trips/trip';
 import { createTripId } from '@/lib/trips/tripInput';
 

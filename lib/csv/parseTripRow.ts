@@ -64,6 +64,8 @@ export function parseTripRow(
       color: getValue('color') || getDefaultTripColor(tripIndex),
       startDate,
       endDate,
+      departureTime: null,
+      additionalStops: [],
       notes: getText('notes'),
       highlights: splitHighlights(getText('highlights')),
     };

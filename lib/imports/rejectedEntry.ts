@@ -1,5 +1,7 @@
-import { uniqBy } from 'es-toolkit';
+import { mapValues, uniqBy } from 'es-toolkit';
 import type { z } from 'zod';
+
+import { TRIP_FIELDS } from '@/lib/trips/tripFields';
 
 /** A part of a file that is not a valid trip. Both fields are shown in the interface. */
 export interface RejectedEntry {
@@ -9,17 +11,7 @@ export interface RejectedEntry {
 }
 
 const FIELD_LABELS: Record<string, string> = {
-  title: 'Title',
-  countryCode: 'Country',
-  location: 'Location',
-  lat: 'Latitude',
-  lng: 'Longitude',
-  emoji: 'Emoji',
-  color: 'Colour',
-  startDate: 'Start date',
-  endDate: 'End date',
-  notes: 'Notes',
-  highlights: 'Highlights',
+  ...mapValues(TRIP_FIELDS, ({ label }) => label),
   id: 'Trip ID',
   createdAt: 'Date added',
   updatedAt: 'Date changed',

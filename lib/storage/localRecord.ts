@@ -2,10 +2,21 @@ import { z } from 'zod';
 
 import { timestampSchema } from '@/lib/trips/trip';
 
-/** Marks a change that no server has acknowledged. */
+import { createGroupTimestamps, type GroupTimestamps } from './fieldGroups';
+
+export interface Versioned {
+  /** Never below a timestamp in `fieldUpdatedAt`. */
+  updatedAt: number;
+  /** A tombstone has none. */
+  fieldUpdatedAt?: GroupTimestamps;
+}
+
+/** Marks a change that no server has acknowledged, and names the server version that it is based on. */
 export interface PendingMarker {
-  /** The last `updatedAt` known on the server, or 0 if the record has never been there. */
+  /** 0 if the device has seen no server version. */
   serverUpdatedAt: number;
+  /** Null in a marker that was migrated from format 1. */
+  serverFieldUpdatedAt: GroupTimestamps | null;
 }
 
 /** A syncable value as stored on the device. The pending records are the sync queue. */
@@ -19,37 +30,52 @@ export interface EditContext {
   ownerId: string | null;
   /** Milliseconds since the Unix epoch. */
   now: number;
+  /** The records whose server documents this app version cannot read. */
+  readOnlyIds?: readonly string[];
 }
 
-export function createLocalRecordSchema<Value>(
-  valueSchema: z.ZodType<Value>,
-): z.ZodType<LocalRecord<Value>> {
-  return z.object({
-    value: valueSchema,
-    pending: z.object({ serverUpdatedAt: timestampSchema }).nullable(),
-  });
+export const groupTimestampsSchema: z.ZodType<GroupTimestamps> = z.record(
+  z.string(),
+  timestampSchema,
+);
+
+export const pendingMarkerSchema = z.object({
+  serverUpdatedAt: timestampSchema,
+  serverFieldUpdatedAt: groupTimestampsSchema.nullable(),
+});
+
+/** Returns the marker for a change that is based on `serverValue`, or on no server version. */
+export function createPendingMarker(serverValue?: Versioned): PendingMarker {
+  return {
+    serverUpdatedAt: serverValue?.updatedAt ?? 0,
+    serverFieldUpdatedAt: serverValue?.fieldUpdatedAt ?? {},
+  };
 }
 
 /** Returns the marker for a change that replaces `previous`. */
-export function createPendingMarker(previous?: LocalRecord<{ updatedAt: number }>): PendingMarker {
-  return previous?.pending ?? { serverUpdatedAt: previous?.value.updatedAt ?? 0 };
+export function getNextMarker(previous: LocalRecord<Versioned> | undefined): PendingMarker {
+  return previous?.pending ?? createPendingMarker(previous?.value);
 }
 
-export function markPending<Value extends { updatedAt: number }>(
-  record: LocalRecord<Value>,
-): LocalRecord<Value> {
-  return { value: record.value, pending: createPendingMarker(record) };
+/** Exceeds the `updatedAt` of `previous`, even if the clock has moved backwards. */
+export function getNextUpdatedAt(
+  previous: LocalRecord<Versioned> | undefined,
+  now: number,
+): number {
+  return Math.max(now, (previous?.value.updatedAt ?? 0) + 1);
 }
 
-/**
- * Returns the pending record for a local edit. Its `updatedAt` exceeds that of `previous`, even if
- * the clock has moved backwards.
- */
+/** Returns the record for a local edit that changes `editedGroups` of `previous`. */
 export function createPendingRecord<Fields>(
   fields: Fields,
-  previous: LocalRecord<{ updatedAt: number }> | undefined,
+  editedGroups: readonly string[],
+  previous: LocalRecord<Versioned> | undefined,
   now: number,
-): LocalRecord<Fields & { updatedAt: number }> {
-  const updatedAt = Math.max(now, (previous?.value.updatedAt ?? 0) + 1);
-  return { value: { ...fields, updatedAt }, pending: createPendingMarker(previous) };
+): LocalRecord<Fields & Required<Versioned>> {
+  const updatedAt = getNextUpdatedAt(previous, now);
+  const fieldUpdatedAt = {
+    ...previous?.value.fieldUpdatedAt,
+    ...createGroupTimestamps(editedGroups, updatedAt),
+  };
+  return { value: { ...fields, updatedAt, fieldUpdatedAt }, pending: getNextMarker(previous) };
 }

@@ -1,24 +1,29 @@
-import type { z } from 'zod';
+import { runStorageOperation } from '@/lib/errors/storageError';
+import type { RecordFormat } from '@/lib/formats/migrations';
 
 import { KEY_PREFIX, type KeyValueStorage } from './keyValueStorage';
 import { parseStoredValue, serializeStoredValue } from './storedValue';
 
 /** Describes a small object that is stored under one key. */
-export interface StoredDocument<Value extends object> {
+export interface StoredDocument<Value extends object> extends RecordFormat<Value> {
   name: string;
-  schema: z.ZodType<Value>;
   defaultValue: Value;
 }
 
-/** Returns `defaultValue` for a missing or unreadable document, which stays in storage unchanged. */
+interface DocumentReadResult<Value> {
+  /** `defaultValue` for a missing or unreadable document, which stays in storage unchanged. */
+  value: Value;
+  hasNewerFormat: boolean;
+}
+
 export async function readDocument<Value extends object>(
   storage: KeyValueStorage,
-  { name, schema, defaultValue }: StoredDocument<Value>,
-): Promise<Value> {
-  const text = await storage.getItem(KEY_PREFIX + name);
-  if (text === null) return defaultValue;
-  const result = parseStoredValue(text, schema);
-  return result.success ? result.data : defaultValue;
+  document: StoredDocument<Value>,
+): Promise<DocumentReadResult<Value>> {
+  const text = await runStorageOperation(() => storage.getItem(KEY_PREFIX + document.name));
+  const result = text === null ? null : parseStoredValue(text, document);
+  if (result?.success) return { value: result.data, hasNewerFormat: false };
+  return { value: document.defaultValue, hasNewerFormat: result?.reason === 'newerFormat' };
 }
 
 export function writeDocument<Value extends object>(
@@ -26,5 +31,6 @@ export function writeDocument<Value extends object>(
   { name }: StoredDocument<Value>,
   value: Value,
 ): Promise<void> {
-  return storage.multiSet([[KEY_PREFIX + name, serializeStoredValue(value)]]);
+  const text = serializeStoredValue(value);
+  return runStorageOperation(() => storage.multiSet([[KEY_PREFIX + name, text]]));
 }

@@ -1,22 +1,14 @@
 import { z } from 'zod';
 
-import {
-  tombstoneSchema,
-  tripSchema,
-  type Tombstone,
-  type Trip,
-  type TripContent,
-} from '@/lib/trips/trip';
-import { tripInputSchema } from '@/lib/trips/tripInput';
+import type { RecordFormat } from '@/lib/formats/migrations';
+import { tombstoneSchema, tripSchema, type Tombstone, type Trip } from '@/lib/trips/trip';
 
-import {
-  createLocalRecordSchema,
-  createPendingRecord,
-  type EditContext,
-  type LocalRecord,
-} from './localRecord';
+import { pendingMarkerSchema, type LocalRecord } from './localRecord';
+import { tripConflictSchema, type TripConflict } from './tripConflicts';
 
-export type TripRecord = LocalRecord<Trip | Tombstone>;
+export interface TripRecord<Value = Trip | Tombstone> extends LocalRecord<Value> {
+  conflicts?: TripConflict[];
+}
 
 /** Trip records by trip id. */
 export type TripRecords = ReadonlyMap<string, TripRecord>;
@@ -27,8 +19,18 @@ export interface TripChanges {
 }
 
 export const tripValueSchema = z.union([tripSchema, tombstoneSchema]);
-/** Compiled, because validating every record is the largest cost of a launch. */
-export const tripRecordSchema = z.compile(createLocalRecordSchema(tripValueSchema));
+
+export const TRIP_RECORD_FORMAT: RecordFormat<TripRecord> = {
+  kind: 'tripRecord',
+  // Compiled, because validating every record is the largest cost of a launch.
+  schema: z.compile(
+    z.object({
+      value: tripValueSchema,
+      pending: pendingMarkerSchema.nullable(),
+      conflicts: z.array(tripConflictSchema).optional(),
+    }),
+  ),
+};
 
 export function listTrips(records: TripRecords): Trip[] {
   const trips: Trip[] = [];
@@ -38,60 +40,8 @@ export function listTrips(records: TripRecords): Trip[] {
   return trips;
 }
 
-/** Returns the record that saves `content` as trip `id`. Saving over a tombstone restores the trip. */
-export function createEditedRecord(
-  records: TripRecords,
-  id: string,
-  content: TripContent,
-  { ownerId, now }: EditContext,
-): TripRecord {
-  const previous = records.get(id);
-  const trip = {
-    ...content,
-    id,
-    ownerId: previous?.value.ownerId ?? ownerId,
-    createdAt: previous?.value.deletedAt === null ? previous.value.createdAt : now,
-    deletedAt: null,
-  };
-  return createPendingRecord(trip, previous, now);
-}
-
-/** Normalises `content` and saves it as trip `id`. Throws if `content` is invalid. */
-export function planSave(
-  records: TripRecords,
-  id: string,
-  content: TripContent,
-  context: EditContext,
-): TripChanges {
-  const record = createEditedRecord(records, id, tripInputSchema.parse(content), context);
-  return { writes: [record], purgedIds: [] };
-}
-
-/** An account's trip becomes a tombstone, so that the deletion syncs. Any other trip is purged. */
-export function planDeletion(
-  records: TripRecords,
-  ids: readonly string[],
-  { now }: EditContext,
-): TripChanges {
-  const writes: TripRecord[] = [];
-  const purgedIds: string[] = [];
-  for (const id of ids) {
-    const previous = records.get(id);
-    const ownerId = previous?.value.ownerId ?? null;
-    if (ownerId === null) purgedIds.push(id);
-    else writes.push(createPendingRecord({ id, ownerId, deletedAt: now }, previous, now));
-  }
-  return { writes, purgedIds };
-}
-
-/** Writes a tombstone of the current account for each valid id, with or without a local record. */
-export function planTombstones(
-  records: TripRecords,
-  ids: readonly string[],
-  { ownerId, now }: EditContext,
-): TripChanges {
-  const writes = ids
-    .filter((id) => tombstoneSchema.shape.id.safeParse(id).success)
-    .map((id) => createPendingRecord({ id, ownerId, deletedAt: now }, records.get(id), now));
-  return { writes, purgedIds: [] };
+/** Returns undefined if trip `id` is missing or deleted. */
+export function findTrip(records: TripRecords, id: string): Trip | undefined {
+  const value = records.get(id)?.value;
+  return value?.deletedAt === null ? value : undefined;
 }

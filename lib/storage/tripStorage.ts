@@ -1,6 +1,9 @@
+import { runStorageOperation } from '@/lib/errors/storageError';
+import type { UnreadableReason } from '@/lib/formats/migrations';
+
 import { KEY_PREFIX, type KeyValueStorage } from './keyValueStorage';
-import { parseStoredValue, serializeStoredValue, type UnreadableReason } from './storedValue';
-import { tripRecordSchema, type TripRecord } from './tripRecords';
+import { parseStoredValue, serializeStoredValue } from './storedValue';
+import { TRIP_RECORD_FORMAT, type TripRecord } from './tripRecords';
 
 export const TRIP_KEY_PREFIX = `${KEY_PREFIX}trip:`;
 
@@ -15,11 +18,12 @@ export function getTripKey(id: string): string {
 }
 
 export async function readTripRecords(storage: KeyValueStorage): Promise<StoredTrips> {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(TRIP_KEY_PREFIX));
+  const allKeys = await runStorageOperation(() => storage.getAllKeys());
+  const keys = allKeys.filter((key) => key.startsWith(TRIP_KEY_PREFIX));
   const storedTrips: StoredTrips = { records: new Map(), unreadableRecords: new Map() };
-  for (const [key, text] of await storage.multiGet(keys)) {
+  for (const [key, text] of await runStorageOperation(() => storage.multiGet(keys))) {
     const id = key.slice(TRIP_KEY_PREFIX.length);
-    const result = parseStoredValue(text ?? '', tripRecordSchema);
+    const result = parseStoredValue(text ?? '', TRIP_RECORD_FORMAT);
     if (!result.success) storedTrips.unreadableRecords.set(id, result.reason);
     else if (result.data.value.id !== id) storedTrips.unreadableRecords.set(id, 'corrupt');
     else storedTrips.records.set(id, result.data);
@@ -32,11 +36,13 @@ export function writeTripRecords(
   storage: KeyValueStorage,
   records: readonly TripRecord[],
 ): Promise<void> {
-  return storage.multiSet(
-    records.map((record) => [getTripKey(record.value.id), serializeStoredValue(record)]),
-  );
+  const entries = records.map((record): [string, string] => [
+    getTripKey(record.value.id),
+    serializeStoredValue(record),
+  ]);
+  return runStorageOperation(() => storage.multiSet(entries));
 }
 
 export function removeTripRecords(storage: KeyValueStorage, ids: readonly string[]): Promise<void> {
-  return storage.multiRemove(ids.map(getTripKey));
+  return runStorageOperation(() => storage.multiRemove(ids.map(getTripKey)));
 }

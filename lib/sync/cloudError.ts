@@ -1,5 +1,11 @@
+import { TimeoutError } from 'es-toolkit';
+
+import { StorageError } from '@/lib/errors/storageError';
+
 export type CloudErrorCode =
+  | 'accountDeleting'
   | 'accountDisabled'
+  | 'deletionCancelled'
   | 'emailInUse'
   | 'invalidCredential'
   | 'invalidEmail'
@@ -7,12 +13,15 @@ export type CloudErrorCode =
   | 'permissionDenied'
   | 'quotaExceeded'
   | 'recordRejected'
+  | 'serverError'
   | 'sessionExpired'
+  | 'storageFailed'
   | 'tooManyRequests'
   | 'unknown'
   | 'weakPassword';
 
 export class CloudError extends Error {
+  override name = 'CloudError';
   readonly code: CloudErrorCode;
 
   constructor(code: CloudErrorCode, cause?: unknown) {
@@ -22,5 +31,10 @@ export class CloudError extends Error {
 }
 
 export function getErrorCode(error: unknown): CloudErrorCode {
-  return error instanceof CloudError ? error.code : 'unknown';
+  if (error instanceof CloudError) return error.code;
+  return error instanceof StorageError ? 'storageFailed' : 'unknown';
+}
+
+export function isTimeout(error: unknown): boolean {
+  return error instanceof CloudError && error.cause instanceof TimeoutError;
 }

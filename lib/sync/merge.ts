@@ -1,86 +1,143 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
 
-import { createPendingRecord, type LocalRecord } from '@/lib/storage/localRecord';
+import type { Settings } from '@/lib/settings/settings';
+import type { SettingsRecord } from '@/lib/settings/settingsDocument';
+import { CLEARED_AT_KEY, SETTINGS_GROUPING } from '@/lib/settings/settingsGroups';
+import {
+  getGroupTimestamp,
+  listNewerGroups,
+  mergeGroups,
+  TRIP_GROUPING,
+  type FieldGrouping,
+} from '@/lib/storage/fieldGroups';
+import {
+  createPendingMarker,
+  type LocalRecord,
+  type PendingMarker,
+  type Versioned,
+} from '@/lib/storage/localRecord';
+import { addConflicts, createConflicts, type TripConflict } from '@/lib/storage/tripConflicts';
 import type { TripChanges, TripRecord, TripRecords } from '@/lib/storage/tripRecords';
 import type { Tombstone, Trip } from '@/lib/trips/trip';
+import type { TripFieldGroup } from '@/lib/trips/tripFields';
 
-const MAX_FUTURE_TIMESTAMP_MS = 60_000;
-
-export interface Versioned {
-  updatedAt: number;
-}
-
-/**
- * Merges a value that the server holds, whether pulled or just pushed. `local` wins only if it is
- * pending and strictly newer. Returns `local` itself when nothing changes.
- */
-export function mergeRecord<Value extends Versioned>(
-  local: LocalRecord<Value> | undefined,
+/** Applies `localGroups` of `localValue` to `serverValue`. The result is pending if there are any. */
+function rebaseGroups<Content, Value extends Content & Required<Versioned>>(
+  grouping: FieldGrouping<Content>,
+  localValue: Value,
+  localGroups: readonly string[],
   serverValue: Value,
 ): LocalRecord<Value> {
-  const merged =
-    local?.pending && local.value.updatedAt > serverValue.updatedAt
-      ? { value: local.value, pending: { serverUpdatedAt: serverValue.updatedAt } }
-      : { value: serverValue, pending: null };
-  return local && isEqual(local, merged) ? local : merged;
+  if (localGroups.length === 0) return { value: serverValue, pending: null };
+  return {
+    value: {
+      ...mergeGroups(grouping, serverValue, localValue, localGroups),
+      updatedAt: Math.max(localValue.updatedAt, serverValue.updatedAt + 1),
+    },
+    pending: createPendingMarker(serverValue),
+  };
+}
+
+/** Returns the values that lose the merge although they were edited after the marker's version. */
+function listConflicts(
+  localTrip: Trip,
+  localGroups: readonly string[],
+  serverTrip: Trip,
+  { serverUpdatedAt, serverFieldUpdatedAt }: PendingMarker,
+): TripConflict[] {
+  if (serverTrip.updatedAt === serverUpdatedAt) return [];
+
+  function listLostEdits(trip: Trip, lostGroups: TripFieldGroup[]): TripConflict[] {
+    const editedGroups = listNewerGroups(trip.fieldUpdatedAt, serverFieldUpdatedAt ?? {});
+    return createConflicts(
+      trip,
+      lostGroups.filter((group) => editedGroups.includes(group)),
+    );
+  }
+
+  const [serverLostGroups, localLostGroups] = partition(
+    TRIP_GROUPING.listDifferentGroups(localTrip, serverTrip),
+    (group) => localGroups.includes(group),
+  );
+  return [
+    ...listLostEdits(serverTrip, serverLostGroups),
+    ...listLostEdits(localTrip, localLostGroups),
+  ];
 }
 
 /**
- * Moves a pending `updatedAt` from the future back to `now`, keeping it above the server's.
- * Returns `record` itself when nothing changes.
+ * A pending record takes each field group from the side with the later timestamp, and from the
+ * server on a tie. Against a tombstone, `updatedAt` decides for the whole record.
  */
-export function clampFutureTimestamp<Value extends Versioned>(
-  record: LocalRecord<Value>,
-  now: number,
-): LocalRecord<Value> {
-  const { value, pending } = record;
-  if (!pending || value.updatedAt <= now + MAX_FUTURE_TIMESTAMP_MS) return record;
-  const updatedAt = Math.max(now, pending.serverUpdatedAt + 1);
-  return updatedAt < value.updatedAt ? { value: { ...value, updatedAt }, pending } : record;
-}
+export function mergeTripRecord(
+  local: TripRecord | undefined,
+  serverValue: Trip | Tombstone,
+): TripRecord {
+  if (!local?.pending) return { ...local, value: serverValue, pending: null };
 
-/** Applies `mergeRecord` to each of `serverValues`, and purges the tombstones that have synced. */
-export function planMerge(
-  records: TripRecords,
-  serverValues: readonly (Trip | Tombstone)[],
-): TripChanges {
-  const writes: TripRecord[] = [];
-  const purgedIds: string[] = [];
-  for (const serverValue of serverValues) {
-    const local = records.get(serverValue.id);
-    const merged = mergeRecord(local, serverValue);
-    if (merged.value.deletedAt !== null && !merged.pending) purgedIds.push(serverValue.id);
-    else if (merged !== local) writes.push(merged);
+  const { value, pending } = local;
+  if (value.deletedAt !== null || serverValue.deletedAt !== null) {
+    return acknowledgeVersion(local, serverValue);
   }
-  return { writes, purgedIds };
+  const localGroups = listNewerGroups(value.fieldUpdatedAt, serverValue.fieldUpdatedAt);
+  return addConflicts(
+    { ...local, ...rebaseGroups(TRIP_GROUPING, value, localGroups, serverValue) },
+    listConflicts(value, localGroups, serverValue, pending),
+  );
 }
 
 /**
- * Queues a tombstone for each trip in `serverValues` that has no local record. Its `updatedAt` is
- * 1 ms above the server's, so that any other edit of that trip wins.
+ * Delete all data acts as a tombstone for the settings: only the unsynced groups of a record that
+ * was edited after it survive.
  */
-export function planRemoteDeletion(
-  records: TripRecords,
-  serverValues: readonly (Trip | Tombstone)[],
-): TripChanges {
-  const writes = serverValues
-    .filter(({ id, deletedAt }) => deletedAt === null && !records.has(id))
-    .map((value) => {
-      const { id, ownerId, updatedAt } = value;
-      return createPendingRecord(
-        { id, ownerId, deletedAt: updatedAt },
-        { value, pending: null },
-        updatedAt,
-      );
-    });
-  return { writes, purgedIds: [] };
+function listLocalSettingsGroups(
+  { value, pending }: SettingsRecord,
+  serverValue: Settings,
+): string[] {
+  if (!pending) return [];
+  const newerGroups = listNewerGroups(value.fieldUpdatedAt, serverValue.fieldUpdatedAt).filter(
+    (group) => group !== CLEARED_AT_KEY,
+  );
+  const baseTimestamps = pending.serverFieldUpdatedAt ?? {};
+  const clearedAt = getGroupTimestamp(serverValue.fieldUpdatedAt, CLEARED_AT_KEY);
+  if (clearedAt <= getGroupTimestamp(baseTimestamps, CLEARED_AT_KEY)) return newerGroups;
+  if (value.updatedAt <= clearedAt) return [];
+
+  const unsyncedGroups = listNewerGroups(value.fieldUpdatedAt, baseTimestamps);
+  return newerGroups.filter((group) => unsyncedGroups.includes(group));
 }
 
-export function planTimestampClamp(records: TripRecords, now: number): TripChanges {
-  const writes: TripRecord[] = [];
-  for (const record of records.values()) {
-    const restamped = clampFutureTimestamp(record, now);
-    if (restamped !== record) writes.push(restamped);
-  }
-  return { writes, purgedIds: [] };
+/** Merges as `mergeTripRecord` does, but keeps no conflicts. Returns `local` if nothing changes. */
+export function mergeSettingsRecord(local: SettingsRecord, serverValue: Settings): SettingsRecord {
+  const localGroups = listLocalSettingsGroups(local, serverValue);
+  const merged = {
+    ...local,
+    ...rebaseGroups(SETTINGS_GROUPING, local.value, localGroups, serverValue),
+  };
+  return isEqual(local, merged) ? local : merged;
+}
+
+/** Records that the server holds `serverValue`. `local` stays pending only if it is newer. */
+export function acknowledgeVersion<Local extends LocalRecord<Versioned>>(
+  local: Local,
+  serverValue: Local['value'],
+): Local {
+  return local.value.updatedAt > serverValue.updatedAt
+    ? { ...local, pending: createPendingMarker(serverValue) }
+    : { ...local, value: serverValue, pending: null };
+}
+
+/** Stores the `mergedRecords` that differ from `records`, and purges the synced tombstones. */
+export function planMergedRecords(
+  records: TripRecords,
+  mergedRecords: readonly TripRecord[],
+): TripChanges {
+  const [syncedTombstones, keptRecords] = partition(
+    mergedRecords,
+    ({ value, pending }) => value.deletedAt !== null && !pending,
+  );
+  return {
+    writes: keptRecords.filter((record) => !isEqual(record, records.get(record.value.id))),
+    purgedIds: syncedTombstones.map(({ value }) => value.id),
+  };
 }

@@ -1,4 +1,6 @@
-import { createPendingMarker, markPending } from '@/lib/storage/localRecord';
+import type { SettingsRecord } from '@/lib/settings/settingsDocument';
+import { hasTravelHistory } from '@/lib/settings/settingsGroups';
+import { createPendingMarker } from '@/lib/storage/localRecord';
 import {
   listTrips,
   type TripChanges,
@@ -7,45 +9,66 @@ import {
 } from '@/lib/storage/tripRecords';
 import type { Trip } from '@/lib/trips/trip';
 
-function planOwnerChange(trips: readonly Trip[], ownerId: string | null): TripChanges {
+/** Preferences alone are not private, so settings without travel history belong to no account. */
+function getHistoryOwnerId({ value, ownerId }: SettingsRecord): string | null {
+  return hasTravelHistory(value) ? ownerId : null;
+}
+
+/** Returns the account whose trips or travel history the device holds, or null. */
+export function findLocalOwnerId(records: TripRecords, settings: SettingsRecord): string | null {
+  for (const { value } of records.values()) {
+    if (value.ownerId !== null) return value.ownerId;
+  }
+  return getHistoryOwnerId(settings);
+}
+
+function listUnownedTrips(records: TripRecords): Trip[] {
+  return listTrips(records).filter(({ ownerId }) => ownerId === null);
+}
+
+/** The data with no owner, which a sign-in uploads. */
+export interface UnownedCounts {
+  tripCount: number;
+  countryCount: number;
+  limitCount: number;
+}
+
+export function countUnownedData(
+  records: TripRecords,
+  { value, ownerId }: SettingsRecord,
+): UnownedCounts {
+  const countEntries = (entries: object): number =>
+    ownerId === null ? Object.keys(entries).length : 0;
   return {
-    writes: trips.map((trip) => ({ value: { ...trip, ownerId }, pending: createPendingMarker() })),
-    purgedIds: [],
+    tripCount: listUnownedTrips(records).length,
+    countryCount: countEntries(value.visitedCountries),
+    limitCount: countEntries(value.stayLimits),
   };
 }
 
-/** Queues the trips that have no owner for account `uid`. Their `updatedAt` does not change. */
-export function planOwnerAssignment(records: TripRecords, uid: string): TripChanges {
-  const unownedTrips = listTrips(records).filter(({ ownerId }) => ownerId === null);
-  return planOwnerChange(unownedTrips, uid);
+function changeOwner(records: TripRecords, trip: Trip, ownerId: string | null): TripRecord {
+  return { ...records.get(trip.id), value: { ...trip, ownerId }, pending: createPendingMarker() };
 }
 
-/** Marks every record as pending. Owners and `updatedAt` do not change. */
-export function planFullUpload(records: TripRecords): TripChanges {
-  return { writes: [...records.values()].map(markPending), purgedIds: [] };
+/** Queues the trips that have no owner for account `uid`. Their timestamps do not change. */
+export function planOwnerAssignment(records: TripRecords, uid: string): TripChanges {
+  const writes = listUnownedTrips(records).map((trip) => changeOwner(records, trip, uid));
+  return { writes, purgedIds: [] };
 }
 
 /** Removes the owner of every trip, and purges the tombstones. */
 export function planOwnerRemoval(records: TripRecords): TripChanges {
-  const { writes } = planOwnerChange(listTrips(records), null);
-  const { purgedIds } = planPurge(records, ({ value }) => value.deletedAt !== null);
-  return { writes, purgedIds };
+  const tombstones = [...records.values()].filter(({ value }) => value.deletedAt !== null);
+  return {
+    writes: listTrips(records).map((trip) => changeOwner(records, trip, null)),
+    purgedIds: tombstones.map(({ value }) => value.id),
+  };
 }
 
-/** Removes the records that match `predicate` from the device only, leaving no tombstone. */
-export function planPurge(
-  records: TripRecords,
-  predicate: (record: TripRecord) => boolean,
-): TripChanges {
-  const purgedIds = [...records.values()].filter(predicate).map(({ value }) => value.id);
-  return { writes: [], purgedIds };
+export function assignSettingsOwner(record: SettingsRecord, uid: string): SettingsRecord {
+  return record.ownerId === uid ? record : { ...record, ownerId: uid };
 }
 
-export function hasOtherOwner({ value }: TripRecord, uid: string): boolean {
-  return value.ownerId !== null && value.ownerId !== uid;
-}
-
-/** Returns the upload queue of account `uid`, which never holds another account's record. */
-export function listPendingRecords(records: TripRecords, uid: string): TripRecord[] {
-  return [...records.values()].filter(({ value, pending }) => pending && value.ownerId === uid);
+export function removeSettingsOwner({ value }: SettingsRecord): SettingsRecord {
+  return { value, pending: value.updatedAt > 0 ? createPendingMarker() : null, ownerId: null };
 }

@@ -1,84 +1,97 @@
 import { difference, union } from 'es-toolkit';
 
-import { settingsSchema } from '@/lib/settings/settings';
-
 import type { RemoteDocument } from './cloudService';
 import type { CycleContext, LocalReplica } from './cycleContext';
-import { mergeRecord, planMerge, planRemoteDeletion } from './merge';
-import { parseTripDocument } from './tripDocument';
+import { mergeSettingsRecord, mergeTripRecord, planMergedRecords } from './merge';
+import { parseSettingsDocument, parseTripDocument, SETTINGS_DOCUMENT_ID } from './serverDocuments';
+import { advanceCursor, toMilliseconds } from './timing';
 
-/** Adds `fetchedIds` to the session's `skippedIds`, except `mergedIds`, which it removes. */
+/** Records that `unreadableIds` are the only documents among `requestedIds` that were skipped. */
 function updateSkippedIds(
   replica: LocalReplica,
-  fetchedIds: string[],
-  mergedIds: string[],
+  requestedIds: readonly string[],
+  unreadableIds: string[],
 ): Promise<void> {
-  const candidateIds = union(replica.getSession().skippedIds, fetchedIds);
-  return replica.updateSession({ skippedIds: difference(candidateIds, mergedIds) });
+  const otherIds = difference(replica.getSession().skippedIds, requestedIds);
+  return replica.updateSession({ skippedIds: [...otherIds, ...unreadableIds].sort() });
+}
+
+function listIds(documents: readonly { id: string }[]): string[] {
+  return documents.map(({ id }) => id);
 }
 
 async function mergeTripDocuments(
   { uid, replica }: CycleContext,
   documents: readonly RemoteDocument[],
+  requestedIds: readonly string[] = listIds(documents),
 ): Promise<void> {
   const values = documents
     .filter(({ id }) => replica.getUnreadableRecords().get(id) !== 'newerFormat')
     .flatMap((document) => parseTripDocument(document, uid) ?? []);
-  await replica.updateTrips((records) => planMerge(records, values));
-  await updateSkippedIds(
-    replica,
-    documents.map(({ id }) => id),
-    values.map(({ id }) => id),
+  await replica.updateTrips((records) =>
+    planMergedRecords(
+      records,
+      values.map((value) => mergeTripRecord(records.get(value.id), value)),
+    ),
   );
+  await updateSkippedIds(replica, requestedIds, difference(listIds(documents), listIds(values)));
 }
 
-/** Extends Delete all data to the `documents` that were on the server at `deletionCutoff`. */
-async function applyDeletionCutoff(
-  { uid, replica }: CycleContext,
-  documents: readonly RemoteDocument[],
-): Promise<void> {
-  const { clockOffsetMs, deletionCutoff } = replica.getSession();
-  // A cutoff in the future came from a wrong clock, and would match trips that were added later.
-  if (deletionCutoff === null || deletionCutoff > replica.getDeviceTime()) return;
-  const values = documents
-    .filter(({ syncedAt }) => syncedAt <= deletionCutoff + clockOffsetMs)
-    .flatMap((document) => parseTripDocument(document, uid) ?? []);
-  await replica.updateTrips((records) => planRemoteDeletion(records, values));
-}
-
-/** Merges the trips written after the cursor. Returns their newest `syncedAt`, or 0 for none. */
-export async function pullChangedTrips(context: CycleContext): Promise<number> {
-  let page = await context.connection.fetchChangedTrips(context.replica.getSession().cursor);
-  let newestSyncedAt = 0;
+/**
+ * Merges the trips written after the cursor, continuing an interrupted pull, then advances the
+ * cursor. Returns whether the next pull would return some of the same documents.
+ */
+export async function pullChangedTrips(
+  context: CycleContext,
+  serverTime: number,
+): Promise<boolean> {
+  const { connection, replica, runPageRequest, onProgress } = context;
+  const { cursor, resumePoint } = replica.getSession();
+  let lastPosition = resumePoint?.position ?? null;
+  let startedAt = resumePoint?.startedAt;
   let completedCount = 0;
   while (true) {
-    await applyDeletionCutoff(context, page.documents);
-    await mergeTripDocuments(context, page.documents);
-    newestSyncedAt = page.documents.at(-1)?.syncedAt ?? newestSyncedAt;
-    if (!page.fetchNextPage) return newestSyncedAt;
+    const { documents, isLastPage } = await runPageRequest((pageSize) =>
+      connection.fetchChangedTrips({ cursor, lastPosition, pageSize }),
+    );
+    await mergeTripDocuments(context, documents);
 
-    completedCount += page.documents.length;
-    context.onProgress({ direction: 'download', completedCount });
-    page = await page.fetchNextPage();
+    const lastDocument = documents.at(-1);
+    if (lastDocument) lastPosition = { id: lastDocument.id, syncedAt: lastDocument.syncedAt };
+    const newestSyncedAt = lastPosition ? toMilliseconds(lastPosition.syncedAt) : 0;
+    startedAt ??= Math.max(serverTime, newestSyncedAt);
+    if (isLastPage || !lastPosition) {
+      // A write that became visible behind an earlier page lies within the overlap of `startedAt`.
+      const nextCursor = advanceCursor(cursor, startedAt);
+      await replica.updateSession({ cursor: nextCursor, resumePoint: null });
+      return newestSyncedAt > nextCursor;
+    }
+
+    await replica.updateSession({ resumePoint: { position: lastPosition, startedAt } });
+    completedCount += documents.length;
+    onProgress({ direction: 'download', completedCount });
   }
 }
 
 /** Merges the trips `ids`, regardless of the cursor. */
 export async function pullTrips(context: CycleContext, ids: readonly string[]): Promise<void> {
-  await mergeTripDocuments(context, await context.connection.fetchTrips(ids));
+  await mergeTripDocuments(context, await context.connection.fetchTrips(ids), ids);
 }
 
 /** Repairs corrupt local records, and retries the documents that an older app version skipped. */
 export function pullUnreadableTrips(context: CycleContext): Promise<void> {
   const { replica } = context;
-  const localIds = [...replica.getUnreadableRecords().keys()];
-  return pullTrips(context, union(localIds, replica.getSession().skippedIds));
+  const ids = union([...replica.getUnreadableRecords().keys()], replica.getSession().skippedIds);
+  return pullTrips(context, difference(ids, [SETTINGS_DOCUMENT_ID]));
 }
 
 export async function pullSettings({ connection, replica }: CycleContext): Promise<void> {
   const document = await connection.fetchSettings();
-  if (!document) return;
-  const settings = settingsSchema.safeParse(document.fields).data;
-  if (settings) await replica.updateSettings((record) => mergeRecord(record, settings));
-  await updateSkippedIds(replica, [document.id], settings ? [document.id] : []);
+  const settings = document && parseSettingsDocument(document);
+  if (settings) await replica.updateSettings((record) => mergeSettingsRecord(record, settings));
+  await updateSkippedIds(
+    replica,
+    [SETTINGS_DOCUMENT_ID],
+    document && !settings ? [document.id] : [],
+  );
 }

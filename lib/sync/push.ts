@@ -1,17 +1,17 @@
-import { chunk } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 
-import type { LocalRecord } from '@/lib/storage/localRecord';
 import type { Tombstone, Trip } from '@/lib/trips/trip';
 
 import { getErrorCode } from './cloudError';
 import type { CycleContext } from './cycleContext';
-import { mergeRecord, planMerge, type Versioned } from './merge';
-import { listPendingRecords } from './ownership';
+import { assertAccountIsActive } from './deletionMarker';
+import { acknowledgeVersion, planMergedRecords } from './merge';
 import { pullSettings, pullTrips } from './pull';
+import { MAX_BATCH_SIZE } from './requestSize';
+import { createSettingsWrite, createTripWrite } from './serverDocuments';
+import { getSettingsUpload, listTripUploads, type Upload } from './uploadQueue';
 
-const BATCH_SIZE = 200;
-
-type TripBatch = readonly (Trip | Tombstone)[];
+type TripBatch = readonly Upload<Trip | Tombstone>[];
 
 /** Returns false if the security rules deny `write`. Rethrows any other failure. */
 async function checkIsAccepted(write: Promise<void>): Promise<boolean> {
@@ -24,47 +24,63 @@ async function checkIsAccepted(write: Promise<void>): Promise<boolean> {
   }
 }
 
-/** After a denied write and a pull, a value that is still queued was invalid rather than stale. */
-function isStillQueued(record: LocalRecord<Versioned> | undefined, sent: Versioned): boolean {
-  return Boolean(record?.pending && record.value.updatedAt === sent.updatedAt);
-}
-
 /** Returns whether the server accepted `batch`. A record edited meanwhile stays pending. */
 async function sendBatch(
   { connection, replica }: CycleContext,
   batch: TripBatch,
 ): Promise<boolean> {
-  const isAccepted = await checkIsAccepted(connection.writeTrips(batch));
-  if (isAccepted) await replica.updateTrips((records) => planMerge(records, batch));
-  return isAccepted;
+  const writes = batch.map(({ value, baseUpdatedAt }) => createTripWrite(value, baseUpdatedAt));
+  if (!(await checkIsAccepted(connection.writeTrips(writes)))) return false;
+
+  await replica.updateTrips((records) => {
+    const acknowledgedRecords = batch.flatMap(({ value: sentValue }) => {
+      const record = records.get(sentValue.id);
+      return record ? acknowledgeVersion(record, sentValue) : [];
+    });
+    return planMergedRecords(records, acknowledgedRecords);
+  });
+  return true;
 }
 
-/** Returns the number of rejected values. One denied value fails a batch, so each is then resent. */
-async function pushBatch(context: CycleContext, batch: TripBatch): Promise<number> {
-  if (await sendBatch(context, batch)) return 0;
+function listBaseVersions(batch: TripBatch): number[] {
+  return batch.map(({ baseUpdatedAt }) => baseUpdatedAt);
+}
 
-  const deniedIds: string[] = [];
-  for (const value of batch) {
-    if (!(await sendBatch(context, [value]))) deniedIds.push(value.id);
+/** Returns the number of invalid trips. Trips with a stale base version are merged and resent. */
+async function pushBatch(context: CycleContext, ids: readonly string[]): Promise<number> {
+  const batch = listTripUploads(context, ids);
+  if (batch.length === 0 || (await sendBatch(context, batch))) return 0;
+
+  await assertAccountIsActive(context);
+  await pullTrips(context, ids);
+  const wasStale = !isEqual(
+    listBaseVersions(batch),
+    listBaseVersions(listTripUploads(context, ids)),
+  );
+  if (wasStale) return pushBatch(context, ids);
+
+  // One invalid trip fails a whole batch.
+  let rejectedCount = 0;
+  for (const upload of batch) {
+    if (!(await sendBatch(context, [upload]))) rejectedCount += 1;
   }
-  await pullTrips(context, deniedIds);
-  const records = context.replica.getTripRecords();
-  return batch.filter((value) => isStillQueued(records.get(value.id), value)).length;
+  return rejectedCount;
 }
 
 /** Uploads the pending trips, and returns the number that the server rejected. */
 export async function pushTrips(context: CycleContext): Promise<number> {
-  const { uid, replica, onProgress } = context;
-  const values = listPendingRecords(replica.getTripRecords(), uid).map(({ value }) => value);
-  const totalCount = values.length;
-  let completedCount = 0;
+  const remainingIds = listTripUploads(context).map(({ value }) => value.id);
+  const totalCount = remainingIds.length;
   let rejectedCount = 0;
-  for (const batch of chunk(values, BATCH_SIZE)) {
-    if (totalCount > BATCH_SIZE) onProgress({ direction: 'upload', completedCount, totalCount });
-    rejectedCount += await pushBatch(context, batch);
-    completedCount += batch.length;
-    // A server that rejects every write would otherwise receive one request per trip.
-    if (rejectedCount >= BATCH_SIZE) break;
+  // A server that rejects every write would otherwise receive one request per trip.
+  while (remainingIds.length > 0 && rejectedCount < MAX_BATCH_SIZE) {
+    if (totalCount > MAX_BATCH_SIZE) {
+      const completedCount = totalCount - remainingIds.length;
+      context.onProgress({ direction: 'upload', completedCount, totalCount });
+    }
+    rejectedCount += await context.runBatchRequest((batchSize) =>
+      pushBatch(context, remainingIds.splice(0, batchSize)),
+    );
   }
   return rejectedCount;
 }
@@ -72,13 +88,17 @@ export async function pushTrips(context: CycleContext): Promise<number> {
 /** Uploads pending settings, and returns 1 if the server rejected them, otherwise 0. */
 export async function pushSettings(context: CycleContext): Promise<number> {
   const { connection, replica } = context;
-  const { value, pending } = replica.getSettings();
-  if (!pending) return 0;
+  const upload = getSettingsUpload(context);
+  if (!upload) return 0;
 
-  if (await checkIsAccepted(connection.writeSettings(value))) {
-    await replica.updateSettings((record) => mergeRecord(record, value));
-  } else {
-    await pullSettings(context);
+  const { value, baseUpdatedAt } = upload;
+  if (await checkIsAccepted(connection.writeSettings(createSettingsWrite(value, baseUpdatedAt)))) {
+    await replica.updateSettings((record) => acknowledgeVersion(record, value));
+    return 0;
   }
-  return isStillQueued(replica.getSettings(), value) ? 1 : 0;
+
+  await assertAccountIsActive(context);
+  await pullSettings(context);
+  const wasStale = getSettingsUpload(context)?.baseUpdatedAt !== baseUpdatedAt;
+  return wasStale ? pushSettings(context) : 1;
 }

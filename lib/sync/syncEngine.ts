@@ -1,20 +1,23 @@
+import type { Logger } from '@/lib/errors/logger';
 import type { AppLifecycle, NetworkMonitor } from '@/lib/platformEvents';
 
 import { throwIfAborted } from './abort';
 import { CloudError, getErrorCode, type CloudErrorCode } from './cloudError';
 import type { CloudConnection, CloudLoader } from './cloudService';
 import type { LocalReplica, SyncProgress } from './cycleContext';
-import { planOwnerAssignment } from './ownership';
+import { assignSettingsOwner, planOwnerAssignment } from './ownership';
+import type { SizedRequestRunners } from './requestSize';
 import type { Account } from './sessionDocument';
-import { countPendingChanges, runSyncCycle, type CycleKind, type CycleResult } from './syncCycle';
+import { runSyncCycle, type CycleKind, type CycleResult } from './syncCycle';
 import { createSyncScheduler } from './syncScheduler';
+import { countPendingChanges } from './uploadQueue';
 
 export type SyncStatus = 'idle' | 'syncing' | 'offline' | 'error';
 
 export interface SyncState {
   status: SyncStatus;
   pendingCount: number;
-  /** The cause of status `offline` or `error`. */
+  /** Why the last cycle failed. It stays set during a retry. */
   errorCode: CloudErrorCode | null;
   progress: SyncProgress | null;
 }
@@ -22,7 +25,9 @@ export interface SyncState {
 interface EngineOptions {
   account: Account;
   lifecycle: AppLifecycle;
+  logger: Logger;
   network: NetworkMonitor;
+  requestRunners: SizedRequestRunners;
   loadCloud: CloudLoader;
   /** Returns a replica whose updates reject once `signal` is aborted. */
   createReplica(signal: AbortSignal): LocalReplica;
@@ -43,11 +48,11 @@ function getSettledStatus(errorCode: CloudErrorCode | null): SyncStatus {
 
 /** Keeps the replica in sync with `account`: owns the connection and the triggers of a cycle. */
 export function startSyncEngine(options: EngineOptions): SyncEngine {
-  const { account, lifecycle, network, loadCloud, createReplica, onStateChange } = options;
+  const { account, lifecycle, logger, network, requestRunners, loadCloud, onStateChange } = options;
   const { uid } = account;
   const abortController = new AbortController();
   const { signal } = abortController;
-  const replica = createReplica(signal);
+  const replica = options.createReplica(signal);
   const scheduler = createSyncScheduler({
     runCycle,
     signal,
@@ -80,10 +85,19 @@ export function startSyncEngine(options: EngineOptions): SyncEngine {
   async function runCycle(kind: CycleKind): Promise<CycleResult> {
     try {
       await replica.updateTrips((records) => planOwnerAssignment(records, uid));
-      const context = { uid, replica, onProgress, connection: await getConnection() };
-      onStateChange({ status: 'syncing', errorCode: null });
+      await replica.updateSettings((record) => assignSettingsOwner(record, uid));
+      const context = {
+        ...requestRunners,
+        uid,
+        logger,
+        replica,
+        onProgress,
+        connection: await getConnection(),
+      };
+      onStateChange({ status: 'syncing' });
       return await runSyncCycle(context, kind);
     } catch (error) {
+      if (!signal.aborted) logger.logError('runSyncCycle', error);
       // A failed connection delays its own reconnection, and its unsent writes would hide the
       // server's documents from the next pull.
       if (getErrorCode(error) !== 'recordRejected') await closeConnection();
@@ -96,8 +110,12 @@ export function startSyncEngine(options: EngineOptions): SyncEngine {
     return scheduler.requestCycle();
   }
 
+  function getPendingCount(): number {
+    return countPendingChanges(replica.getTripRecords().values(), replica.getSettings());
+  }
+
   function handleLocalChange(): void {
-    const pendingCount = countPendingChanges(replica, uid);
+    const pendingCount = getPendingCount();
     onStateChange({ pendingCount });
     if (pendingCount > 0) void scheduler.requestCycle();
   }
@@ -107,7 +125,7 @@ export function startSyncEngine(options: EngineOptions): SyncEngine {
     lifecycle.subscribeToForeground(syncNow),
     network.subscribeToConnectivity(syncNow),
   ];
-  onStateChange({ status: 'syncing', pendingCount: countPendingChanges(replica, uid) });
+  onStateChange({ status: 'syncing', pendingCount: getPendingCount() });
   void syncNow();
 
   return {

@@ -19,7 +19,10 @@ export const STATUS_LABELS: Record<SyncStatus, string> = {
 };
 
 export const ERROR_MESSAGES: Record<CloudErrorCode, string> = {
+  accountDeleting:
+    'This account is being deleted, so syncing has stopped. The trips on this phone are safe.',
   accountDisabled: 'This account has been disabled. The trips on this phone still work.',
+  deletionCancelled: 'The deletion was cancelled on another device, so the account has been kept.',
   emailInUse: 'There’s already an account with this address. Sign in instead.',
   invalidCredential: 'That email and password don’t match. Check them and try again.',
   invalidEmail: 'That doesn’t look like an email address. Check it and try again.',
@@ -29,9 +32,11 @@ export const ERROR_MESSAGES: Record<CloudErrorCode, string> = {
   quotaExceeded: 'The server is too busy right now. Try again later.',
   recordRejected:
     'The server refused some of your changes. They’re safe on this phone, and Daybound will keep trying.',
+  serverError: 'The server isn’t responding. Try again in a few minutes.',
   sessionExpired: 'Your sign-in has expired. Sign in again to carry on syncing.',
+  storageFailed: 'Daybound couldn’t save to this phone. Free up some space and try again.',
   tooManyRequests: 'Too many attempts. Wait a few minutes and try again.',
-  unknown: 'Something went wrong. Check that this phone has free space and try again.',
+  unknown: 'Something went wrong. Please try again.',
   weakPassword: 'That password is too easy to guess. Choose a longer one.',
 };
 

@@ -1,3 +1,5 @@
+import type { ServerTimestamp } from './cloudService';
+
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 const MIN_BACKOFF_MS = 2000;
@@ -20,6 +22,10 @@ export function getBackoffDelayMs(failureCount: number): number {
 export function getClockOffsetMs(serverTime: number, deviceTime: number): number {
   const offsetMs = serverTime - deviceTime;
   return Math.abs(offsetMs) < MIN_CLOCK_OFFSET_MS ? 0 : offsetMs;
+}
+
+export function toMilliseconds({ seconds, nanoseconds }: ServerTimestamp): number {
+  return seconds * 1000 + Math.floor(nanoseconds / 1e6);
 }
 
 /** Returns the cursor after a complete pull that covered server times up to `pulledUntil`. */

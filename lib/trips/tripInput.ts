@@ -19,6 +19,10 @@ function normalizeTripContent(content: TripContent): TripContent {
     title: normalizeText(content.title),
     location: normalizeText(content.location),
     emoji: normalizeText(content.emoji),
+    additionalStops: content.additionalStops.map((stop) => ({
+      ...stop,
+      location: normalizeText(stop.location),
+    })),
     notes: normalizeText(content.notes),
     highlights: content.highlights.map(normalizeText).filter((highlight) => highlight !== ''),
   };
@@ -46,6 +50,8 @@ export function createEmptyTripContent(startDate: CalendarDate, tripIndex: numbe
     color: getDefaultTripColor(tripIndex),
     startDate,
     endDate: startDate,
+    departureTime: null,
+    additionalStops: [],
     notes: '',
     highlights: [],
   };

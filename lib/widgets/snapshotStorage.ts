@@ -12,7 +12,7 @@ const SNAPSHOTS_DOCUMENT: StoredDocument<{ snapshots: readonly WidgetSnapshot[] 
 };
 
 export async function readSnapshots(storage: KeyValueStorage): Promise<readonly WidgetSnapshot[]> {
-  return (await readDocument(storage, SNAPSHOTS_DOCUMENT)).snapshots;
+  return (await readDocument(storage, SNAPSHOTS_DOCUMENT)).value.snapshots;
 }
 
 /** Replaces the stored snapshots. An empty list removes the storage key. */

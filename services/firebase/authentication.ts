@@ -3,14 +3,18 @@ import {
   createUserWithEmailAndPassword,
   deleteUser,
   EmailAuthProvider,
+  inMemoryPersistence,
   reauthenticateWithCredential,
   sendPasswordResetEmail,
+  setPersistence,
   signInWithEmailAndPassword,
   signOut,
   type Auth,
+  type Persistence,
   type User,
 } from 'firebase/auth';
 
+import { runStorageOperation } from '@/lib/errors/storageError';
 import { CloudError } from '@/lib/sync/cloudError';
 import type { CloudService } from '@/lib/sync/cloudService';
 import type { Credentials } from '@/lib/sync/credentials';
@@ -25,7 +29,10 @@ export async function getSignedInUser(auth: Auth, uid: string): Promise<User> {
   return auth.currentUser;
 }
 
-export function createAuthentication(auth: Auth): Omit<CloudService, 'openConnection'> {
+export function createAuthentication(
+  auth: Auth,
+  persistence: Persistence,
+): Omit<CloudService, 'openConnection'> {
   let expectedEmail: string | null = null;
 
   // A request cannot be cancelled, so a response can arrive after its attempt has timed out.
@@ -39,6 +46,7 @@ export function createAuthentication(auth: Auth): Omit<CloudService, 'openConnec
     sendCredentials: typeof signInWithEmailAndPassword,
     { email, password }: Credentials,
   ): Promise<Account> {
+    await setPersistence(auth, inMemoryPersistence);
     expectedEmail = email.toLowerCase();
     try {
       const { user } = await runRequest(() => sendCredentials(auth, email, password));
@@ -51,6 +59,7 @@ export function createAuthentication(auth: Auth): Omit<CloudService, 'openConnec
   return {
     signIn: (credentials) => authenticateUser(signInWithEmailAndPassword, credentials),
     createAccount: (credentials) => authenticateUser(createUserWithEmailAndPassword, credentials),
+    persistSignIn: () => runStorageOperation(() => setPersistence(auth, persistence)),
     sendPasswordReset: (email) => runRequest(() => sendPasswordResetEmail(auth, email)),
     reauthenticate: ({ uid, email }, password) =>
       runRequest(async () => {

@@ -20,14 +20,15 @@ export interface FirebaseConfig {
 export function createFirebaseCloud(config: FirebaseConfig): CloudService {
   const { options, selectPersistence, appName, emulators } = config;
   const app = initializeApp(options, appName);
-  const auth = authModule.initializeAuth(app, { persistence: selectPersistence(authModule) });
+  const persistence = selectPersistence(authModule);
+  const auth = authModule.initializeAuth(app, { persistence });
   if (emulators) {
     const authUrl = `http://${emulators.host}:${emulators.authPort}`;
     authModule.connectAuthEmulator(auth, authUrl, { disableWarnings: true });
   }
 
   return {
-    ...createAuthentication(auth),
+    ...createAuthentication(auth, persistence),
     openConnection({ uid }) {
       // Returns a new instance, because the previous connection terminated its own.
       const firestore = getFirestore(app);

@@ -18,6 +18,7 @@ import {
   Timestamp,
   where,
   writeBatch,
+  type CollectionReference,
   type Firestore,
   type FirestoreError,
   type QueryConstraint,
@@ -26,23 +27,19 @@ import {
 } from 'firebase/firestore';
 
 import type { Unsubscribe } from '@/lib/platformEvents';
-import type { CloudConnection, RemoteDocument, TripPage } from '@/lib/sync/cloudService';
-import { serializeTripDocument } from '@/lib/sync/tripDocument';
+import type { CloudConnection, DocumentWrite, RemoteDocument } from '@/lib/sync/cloudService';
+import { SETTINGS_DOCUMENT_ID } from '@/lib/sync/serverDocuments';
 
 import { getSignedInUser } from './authentication';
 import { runRequest } from './request';
 
-const PAGE_SIZE = 500;
 /** Firestore's limit on the values of an `in` filter. */
 const MAX_IDS_PER_QUERY = 30;
 
 function toRemoteDocument(snapshot: QueryDocumentSnapshot): RemoteDocument {
   const { syncedAt, ...fields } = snapshot.data();
-  return {
-    id: snapshot.id,
-    fields,
-    syncedAt: syncedAt instanceof Timestamp ? syncedAt.toMillis() : 0,
-  };
+  const { seconds, nanoseconds } = syncedAt instanceof Timestamp ? syncedAt : new Timestamp(0, 0);
+  return { id: snapshot.id, fields, syncedAt: { seconds, nanoseconds } };
 }
 
 /** Takes ownership of `firestore`: closing the connection terminates it. */
@@ -52,7 +49,8 @@ export function createFirestoreConnection(
   uid: string,
 ): CloudConnection {
   const tripCollection = collection(firestore, 'users', uid, 'trips');
-  const settingsReference = doc(firestore, 'users', uid, 'settings', 'main');
+  const settingsReference = doc(firestore, 'users', uid, 'settings', SETTINGS_DOCUMENT_ID);
+  const markerReference = doc(firestore, 'users', uid, 'account', 'deletion');
   const unsubscribeFunctions: Unsubscribe[] = [];
   let listenerError: FirestoreError | null = null;
 
@@ -65,14 +63,20 @@ export function createFirestoreConnection(
     return (await sendRequest(() => getDocsFromServer(query(tripCollection, ...constraints)))).docs;
   }
 
-  /** Later pages start after a document, because all documents of a batch share one `syncedAt`. */
-  async function fetchPage(start: QueryConstraint): Promise<TripPage> {
-    const snapshots = await queryTrips(orderBy('syncedAt'), start, limit(PAGE_SIZE));
-    const isLastPage = snapshots.length < PAGE_SIZE;
-    return {
-      documents: snapshots.map(toRemoteDocument),
-      fetchNextPage: isLastPage ? null : () => fetchPage(startAfter(snapshots.at(-1))),
-    };
+  function writeDocuments(
+    parent: CollectionReference,
+    writes: readonly DocumentWrite[],
+  ): Promise<void> {
+    return sendRequest(() => {
+      const batch = writeBatch(firestore);
+      for (const { id, fields } of writes) {
+        const data = { ...fields, syncedAt: serverTimestamp() };
+        // A merged tombstone would keep the trip's text. `merge: true` would keep removed map entries.
+        const isTombstone = typeof fields.deletedAt === 'number';
+        batch.set(doc(parent, id), data, isTombstone ? {} : { mergeFields: Object.keys(data) });
+      }
+      return batch.commit();
+    });
   }
 
   return {
@@ -82,7 +86,24 @@ export function createFirestoreConnection(
         return Date.parse((await user.getIdTokenResult(forceRefresh)).issuedAtTime);
       }),
 
-    fetchChangedTrips: (cursor) => fetchPage(where('syncedAt', '>', Timestamp.fromMillis(cursor))),
+    async fetchChangedTrips({ cursor, lastPosition, pageSize }) {
+      const start = lastPosition
+        ? startAfter(
+            new Timestamp(lastPosition.syncedAt.seconds, lastPosition.syncedAt.nanoseconds),
+            lastPosition.id,
+          )
+        : startAfter(Timestamp.fromMillis(cursor));
+      const snapshots = await queryTrips(
+        orderBy('syncedAt'),
+        orderBy(documentId()),
+        start,
+        limit(pageSize),
+      );
+      return {
+        documents: snapshots.map(toRemoteDocument),
+        isLastPage: snapshots.length < pageSize,
+      };
+    },
 
     async fetchTrips(ids) {
       const snapshots: QueryDocumentSnapshot[] = [];
@@ -97,29 +118,25 @@ export function createFirestoreConnection(
       return snapshot.exists() ? toRemoteDocument(snapshot) : null;
     },
 
-    writeTrips: (values) =>
-      sendRequest(() => {
-        const batch = writeBatch(firestore);
-        for (const value of values) {
-          const fields = { ...serializeTripDocument(value), syncedAt: serverTimestamp() };
-          // A merged tombstone would leave the trip's text on the server.
-          batch.set(doc(tripCollection, value.id), fields, { merge: value.deletedAt === null });
-        }
-        return batch.commit();
-      }),
+    writeTrips: (writes) => writeDocuments(tripCollection, writes),
 
-    writeSettings: (settings) =>
-      sendRequest(() =>
-        setDoc(settingsReference, { ...settings, syncedAt: serverTimestamp() }, { merge: true }),
-      ),
+    writeSettings: (write) => writeDocuments(settingsReference.parent, [write]),
 
-    async deleteAllDocuments() {
-      let snapshots = await queryTrips(limit(PAGE_SIZE));
+    checkHasDeletionMarker: async () =>
+      (await sendRequest(() => getDocFromServer(markerReference))).exists(),
+
+    writeDeletionMarker: () =>
+      sendRequest(() => setDoc(markerReference, { requestedAt: serverTimestamp() })),
+
+    removeDeletionMarker: () => sendRequest(() => deleteDoc(markerReference)),
+
+    async deleteAllDocuments(pageSize) {
+      let snapshots = await queryTrips(limit(pageSize));
       while (snapshots.length > 0) {
         const batch = writeBatch(firestore);
         for (const { ref } of snapshots) batch.delete(ref);
         await sendRequest(() => batch.commit());
-        snapshots = await queryTrips(limit(PAGE_SIZE));
+        snapshots = await queryTrips(limit(pageSize));
       }
       await sendRequest(() => deleteDoc(settingsReference));
     },
@@ -137,6 +154,7 @@ export function createFirestoreConnection(
       unsubscribeFunctions.push(
         onSnapshot(query(tripCollection, orderBy('syncedAt', 'desc'), limit(1)), observer),
         onSnapshot(settingsReference, observer),
+        onSnapshot(markerReference, observer),
         onAuthStateChanged(auth, () => onChange()),
       );
     },

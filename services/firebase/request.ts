@@ -30,7 +30,7 @@ const ERROR_CODES: Record<string, CloudErrorCode> = {
 
 function classifyError(error: unknown): CloudErrorCode {
   if (error instanceof TimeoutError) return 'offline';
-  if (error instanceof FirebaseError) return ERROR_CODES[error.code] ?? 'unknown';
+  if (error instanceof FirebaseError) return ERROR_CODES[error.code] ?? 'serverError';
   return getErrorCode(error);
 }
 

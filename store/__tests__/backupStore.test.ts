@@ -135,7 +135,7 @@ describe('restoreBackup', () => {
 
 it.each([
   ['a corrupt record', 'added', '{'],
-  ['a record of a newer format', 'unchanged', '{"formatVersion":2}'],
+  ['a record of a newer format', 'unchanged', '{"formatVersion":99}'],
 ])('previews a trip with %s as %s', async (_, expectedOutcome, storedText) => {
   await launchWithTrips([]);
   services.storage.values.set(getTripKey(trip.id), storedText);

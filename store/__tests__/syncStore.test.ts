@@ -130,7 +130,7 @@ it('receives an edit to a newer-format record once the record is readable again'
   await queueTrips([trip]);
   const { values } = phone.services.storage;
   const readableText = values.get(getTripKey(trip.id));
-  values.set(getTripKey(trip.id), '{"formatVersion":2}');
+  values.set(getTripKey(trip.id), '{"formatVersion":99}');
   await phone.restartApp();
   await (await launchTablet()).saveTrip(trip, { title: 'Osaka' });
   await jest.runAllTimersAsync();

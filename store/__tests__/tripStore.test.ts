@@ -112,7 +112,7 @@ describe('loadTrips', () => {
   it.each([
     ['truncated JSON', '{"formatVersion":1,"val', 'corrupt'],
     ['a missing field', '{"formatVersion":1,"value":{}}', 'corrupt'],
-    ['a newer format', '{"formatVersion":2}', 'newerFormat'],
+    ['a newer format', '{"formatVersion":99}', 'newerFormat'],
   ])('reports and keeps a record with %s while loading the rest', async (_, text, reason) => {
     const trip = createTestTrip();
     await seedStorage(services.storage, [trip]);
@@ -133,11 +133,11 @@ describe('applyChanges', () => {
 
   it('never overwrites a record of a newer format', async () => {
     const trip = createTestTrip();
-    services.storage.values.set(getTripKey(trip.id), '{"formatVersion":2}');
+    services.storage.values.set(getTripKey(trip.id), '{"formatVersion":99}');
 
     await (await launchTripStore()).applyChanges(planWrites([trip]));
 
-    expect(services.storage.values.get(getTripKey(trip.id))).toBe('{"formatVersion":2}');
+    expect(services.storage.values.get(getTripKey(trip.id))).toBe('{"formatVersion":99}');
   });
 
   it('repairs a corrupt record with a valid copy', async () => {

@@ -1,5 +1,5 @@
 import { seedStorage } from '@/dev/seedStorage';
-import { createEditedRecord } from '@/lib/storage/tripRecords';
+import { createEditedRecord } from '@/lib/storage/tripEdits';
 import { createTestServices } from '@/tests/support/services';
 import { launchStores } from '@/tests/support/stores';
 import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
@@ -113,7 +113,7 @@ describe('a failed publish', () => {
   });
 
   it('is logged', () => {
-    expect(console.warn).toHaveBeenCalledWith(expect.stringContaining('publishSnapshots'), error);
+    expect(services.logger.logError).toHaveBeenCalledWith('publishSnapshots', error);
   });
 
   it('is retried on the next foreground', async () => {

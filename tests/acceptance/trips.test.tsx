@@ -103,6 +103,7 @@ describe('acceptance check 6: search and sort', () => {
     await typeText('Search trips', 'per');
     await pressButton('Clear search');
 
+    await pressButton('Sort: Nearest first');
     await pressButton('Sort: Latest first');
     await pressButton('Sort: Earliest first');
 

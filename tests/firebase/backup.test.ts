@@ -74,7 +74,7 @@ describe('Delete all data', () => {
   });
 
   it('writes a tombstone for a trip whose local record is unreadable', async () => {
-    phone.services.storage.values.set(getTripKey(trip.id), '{"formatVersion":2}');
+    phone.services.storage.values.set(getTripKey(trip.id), '{"formatVersion":99}');
     await phone.restartApp();
 
     await deleteAllData(phone.stores, phone.services);

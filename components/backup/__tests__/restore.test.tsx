@@ -49,7 +49,7 @@ describe.each([
   ['This file is empty', '', {}],
   ['This isn’t a Daybound backup', 'Title,Country', {}],
   ['This backup is incomplete', '{"format":"daybound-backup","formatV', {}],
-  ['This backup is from a newer Daybound', '{"format":"daybound-backup","formatVersion":2}', {}],
+  ['This backup is from a newer Daybound', '{"format":"daybound-backup","formatVersion":99}', {}],
   ['This file is too large', '{}', { sizeBytes: 100_000_001 }],
   ['This file couldn’t be opened', '{}', { readBytes: () => Promise.reject(new Error('I/O')) }],
 ])('the refusal "%s"', (expectedTitle, content, fileOverrides) => {

@@ -17,7 +17,7 @@ beforeEach(async () => {
   const trips = [createTestTrip(), createTestTrip({ ownerId: 'signed-out-account' })];
   ({ services } = await renderApp({ trips }));
   services.storage.values.set(getTripKey('corrupt'), '{');
-  services.storage.values.set(getTripKey('newer'), '{"formatVersion":2}');
+  services.storage.values.set(getTripKey('newer'), '{"formatVersion":99}');
   await launchApp(services, { initialUrl: '/settings' });
 });
 

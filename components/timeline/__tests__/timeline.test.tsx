@@ -67,9 +67,9 @@ it('offers "Clear filters" when nothing matches', async () => {
 it('keeps the default sort order when the toggle is used', async () => {
   const { stores } = await renderApp({ trips });
 
-  await pressButton('Sort: Latest first');
+  await pressButton('Sort: Nearest first');
 
-  expect(stores.settingsStore.getState().value.sort).toBe('dateDesc');
+  expect(stores.settingsStore.getState().value.sort).toBe('nearest');
 });
 
 it('features the last trip and offers the next when all are completed', async () => {

@@ -28,7 +28,7 @@ describe('a bad file', () => {
     ['other JSON', 'wrongFormat', '{"trips":[]}'],
     ['JSON null', 'wrongFormat', 'null'],
     ['an image', 'wrongFormat', [0xff, 0xd8, 0xff, 0xe0]],
-    ['a newer version', 'newerFormat', createEnvelope({ formatVersion: 2, trips: {} })],
+    ['a newer version', 'newerFormat', createEnvelope({ formatVersion: 99, trips: {} })],
     ['a backup without a trip list', 'corrupt', createEnvelope({ trips: null })],
   ])('refuses %s as %s', async (_, reason, content) => {
     expect(await parseContent(content)).toEqual({ success: false, reason });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { seedStorage } from '@/dev/seedStorage';
 import { createAppStores, loadAppStores } from '@/store/appStores';
+import { deleteAllData } from '@/store/deleteAllData';
 
 import { createTestServices } from '../services';
 
@@ -44,6 +45,20 @@ export async function launchDevice(client, { trips = [], clockSkewMs = 0 } = {})
         .map(({ title }) => title)
         .sort(),
     saveTrip: (trip, changes) => device.stores.tripStore.saveTrip(trip.id, { ...trip, ...changes }),
+    /** Changes the device's current version of `trip`, as the editor does. */
+    editTrip({ id }, changes) {
+      const currentTrip = device.listTrips().find((trip) => trip.id === id);
+      return device.stores.tripStore.updateTrip(id, currentTrip, { ...currentTrip, ...changes });
+    },
+    listConflicts: ({ id }) => device.stores.tripStore.getRecords().get(id)?.conflicts ?? [],
+    updateSettings: (changes) => device.stores.settingsStore.updateSettings(changes),
+    deleteAllData: () => deleteAllData(device.stores, services),
+    deleteAccount: (password, isRiskAccepted = false) =>
+      device.stores.accountActions.deleteAccount({
+        account: device.getSession().account,
+        password,
+        isRiskAccepted,
+      }),
     deleteTrip: (trip) => device.stores.tripStore.deleteTrip(trip.id),
     signOut: (retention) => device.stores.accountActions.signOut(retention),
   };
@@ -86,15 +101,25 @@ export async function reconnectDevice(device) {
   await syncDevices(device);
 }
 
+/** Runs the action `signIn` or `createAccount`, and consents to any request that it makes. */
+export async function authenticateWithConsent(
+  { accountActions },
+  credentials,
+  actionName = 'signIn',
+) {
+  const request = await accountActions[actionName](credentials);
+  if (request) await accountActions.confirmSignIn(request);
+}
+
 export async function signInDevice(device, credentials) {
-  await device.stores.accountActions.signIn(credentials);
+  await authenticateWithConsent(device.stores, credentials);
   await syncDevices(device);
 }
 
 /** Creates a new account on `device`, syncs, and returns the account's credentials. */
 export async function registerDevice(device) {
   const credentials = createCredentials();
-  await device.stores.accountActions.createAccount(credentials);
+  await authenticateWithConsent(device.stores, credentials, 'createAccount');
   await syncDevices(device);
   return credentials;
 }

@@ -1,11 +1,17 @@
-import { delay, sortBy } from 'es-toolkit';
+import { asyncNoop, delay } from 'es-toolkit';
 
 import { CloudError } from '@/lib/sync/cloudError';
-import { serializeTripDocument } from '@/lib/sync/tripDocument';
+import { toMilliseconds } from '@/lib/sync/timing';
+import { compareStrings } from '@/lib/text/unicode';
 
 import { createFakeServer } from './fakeServer';
 
-const PAGE_SIZE = 500;
+function comparePositions(first, second) {
+  return (
+    toMilliseconds(first.syncedAt) - toMilliseconds(second.syncedAt) ||
+    compareStrings(first.id, second.id)
+  );
+}
 
 function createFakeConnection(client, database, account) {
   let listener;
@@ -19,31 +25,28 @@ function createFakeConnection(client, database, account) {
     });
   }
 
-  function fetchPage(isAfterStart) {
-    return sendRequest(() => {
-      const matches = [...database.trips.values()].filter(isAfterStart);
-      const documents = sortBy(matches, ['syncedAt', 'id']).slice(0, PAGE_SIZE);
-      const last = documents[PAGE_SIZE - 1];
-      const isAfterLast = ({ id, syncedAt }) =>
-        syncedAt === last.syncedAt ? id > last.id : syncedAt > last.syncedAt;
-      return { documents, fetchNextPage: last ? () => fetchPage(isAfterLast) : null };
-    });
+  function readPage({ cursor, lastPosition, pageSize }) {
+    const documents = [...database.trips.values()]
+      .filter((document) =>
+        lastPosition
+          ? comparePositions(document, lastPosition) > 0
+          : toMilliseconds(document.syncedAt) > cursor,
+      )
+      .sort(comparePositions)
+      .slice(0, pageSize);
+    return { documents, isLastPage: documents.length < pageSize };
   }
 
   return {
     fetchServerTime: (forceRefresh) => client.fetchServerTime(account, forceRefresh),
-    fetchChangedTrips: (cursor) => fetchPage(({ syncedAt }) => syncedAt > cursor),
+    fetchChangedTrips: (request) => sendRequest(() => readPage(request)),
     fetchTrips: (ids) => sendRequest(() => ids.flatMap((id) => database.trips.get(id) ?? [])),
     fetchSettings: () => sendRequest(() => database.settings.get('main') ?? null),
-    writeTrips(values) {
-      const documents = values.map((value) => ({
-        id: value.id,
-        fields: serializeTripDocument(value),
-      }));
-      return sendRequest(() => database.writeDocuments('trips', documents));
-    },
-    writeSettings: (fields) =>
-      sendRequest(() => database.writeDocuments('settings', [{ id: 'main', fields }])),
+    writeTrips: (writes) => sendRequest(() => database.writeDocuments('trips', writes)),
+    writeSettings: (write) => sendRequest(() => database.writeDocuments('settings', [write])),
+    checkHasDeletionMarker: () => sendRequest(() => database.hasDeletionMarker),
+    writeDeletionMarker: () => sendRequest(() => database.setHasDeletionMarker(true)),
+    removeDeletionMarker: () => sendRequest(() => database.setHasDeletionMarker(false)),
     deleteAllDocuments: () =>
       sendRequest(() => {
         database.trips.clear();
@@ -95,6 +98,7 @@ export function createFakeClient(server = createFakeServer(), { latencyMs = 0 } 
   const cloud = {
     signIn: (credentials) => sendRequest(() => issueToken(server.verifyCredentials(credentials))),
     createAccount: (credentials) => sendRequest(() => issueToken(server.createUser(credentials))),
+    persistSignIn: asyncNoop,
     sendPasswordReset: transmitMessage,
     reauthenticate: ({ email }, password) =>
       sendRequest(() => server.verifyCredentials({ email, password })),

@@ -2,25 +2,47 @@ import { CloudError } from '@/lib/sync/cloudError';
 
 const MAX_FUTURE_TIMESTAMP_MS = 300_000;
 
-/** The documents of one account, under the ordering rules of firestore.rules. */
-function createDatabase() {
-  const collections = { trips: new Map(), settings: new Map() };
-  const listeners = new Set();
+function isNextVersion({ formatVersion, baseUpdatedAt, updatedAt }, storedDocument) {
+  if (formatVersion !== 2 || updatedAt > Date.now() + MAX_FUTURE_TIMESTAMP_MS) return false;
+  if (!storedDocument) return true;
+  return baseUpdatedAt === storedDocument.fields.updatedAt && updatedAt > baseUpdatedAt;
+}
 
-  function writeDocuments(collectionName, documents) {
-    const collection = collections[collectionName];
-    const syncedAt = Date.now();
-    const isAllowed = documents.every(
-      ({ id, fields }) =>
-        fields.updatedAt > (collection.get(id)?.fields.updatedAt ?? -1) &&
-        fields.updatedAt <= syncedAt + MAX_FUTURE_TIMESTAMP_MS,
-    );
-    if (!isAllowed) throw new CloudError('permissionDenied');
-    for (const document of documents) collection.set(document.id, { ...document, syncedAt });
-    listeners.forEach((listener) => listener());
+/** The documents of one account, under the version rules of firestore.rules. */
+function createDatabase() {
+  const database = {
+    trips: new Map(),
+    settings: new Map(),
+    hasDeletionMarker: false,
+    listeners: new Set(),
+    /** Bypasses the rules. */
+    storeDocuments(collectionName, documents) {
+      const syncedAt = {
+        seconds: Math.floor(Date.now() / 1000),
+        nanoseconds: (Date.now() % 1000) * 1e6,
+      };
+      for (const { id, fields } of documents)
+        database[collectionName].set(id, { id, fields, syncedAt });
+      notifyListeners();
+    },
+    writeDocuments(collectionName, documents) {
+      const isAllowed = documents.every(({ id, fields }) =>
+        isNextVersion(fields, database[collectionName].get(id)),
+      );
+      if (!isAllowed || database.hasDeletionMarker) throw new CloudError('permissionDenied');
+      database.storeDocuments(collectionName, documents);
+    },
+    setHasDeletionMarker(hasDeletionMarker) {
+      database.hasDeletionMarker = hasDeletionMarker;
+      notifyListeners();
+    },
+  };
+
+  function notifyListeners() {
+    database.listeners.forEach((listener) => listener());
   }
 
-  return { ...collections, listeners, writeDocuments };
+  return database;
 }
 
 /** The in-memory state that several fake clouds share. */

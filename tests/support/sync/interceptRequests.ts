@@ -1,6 +1,6 @@
 /**
  * Routes `methodName` of every later connection of `cloud` through the returned mock. The mock
- * receives a function that sends the real request, and calls it by default.
+ * receives a function that sends the real request, which it calls by default, then the arguments.
  */
 export function interceptRequests(cloud, methodName) {
   const interceptor = jest.fn((sendRequest) => sendRequest());
@@ -9,7 +9,7 @@ export function interceptRequests(cloud, methodName) {
     const connection = openConnection(account);
     return {
       ...connection,
-      [methodName]: (...args) => interceptor(() => connection[methodName](...args)),
+      [methodName]: (...args) => interceptor(() => connection[methodName](...args), ...args),
     };
   };
   return interceptor;

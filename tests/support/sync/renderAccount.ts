@@ -1,6 +1,11 @@
 import { act } from '@testing-library/react-native';
 
+import { FORMAT_VERSION } from '@/lib/formats/migrations';
+import { TRIP_GROUPING } from '@/lib/storage/fieldGroups';
+import { createPendingRecord } from '@/lib/storage/localRecord';
+
 import { advanceTime, renderApp } from '../renderApp';
+import { authenticateWithConsent } from './device';
 import { createFakeClient } from './fakeCloud';
 import { createFakeServer } from './fakeServer';
 import { interceptRequests } from './interceptRequests';
@@ -20,14 +25,19 @@ export async function renderSignedOut(options) {
 
 export async function renderSignedIn(options) {
   const app = await renderSignedOut(options);
-  await act(() => app.stores.accountActions.signIn(CREDENTIALS));
+  await act(() => authenticateWithConsent(app.stores, CREDENTIALS));
   await advanceTime();
   return app;
 }
 
-/** Writes `value` to the fake server as another device would, and waits for the pull. */
+/** Writes `value` to the fake server as another device's edit would, and waits for the pull. */
 export async function writeRemoteTrip({ server, account }, value) {
-  const fields = { ...value, updatedAt: Date.now() };
-  server.getDatabase(account.uid).writeDocuments('trips', [{ id: value.id, fields }]);
+  const database = server.getDatabase(account.uid);
+  const storedTrip = database.trips.get(value.id)?.fields ?? {};
+  const editedGroups = TRIP_GROUPING.listDifferentGroups(storedTrip, value);
+  const record = createPendingRecord(value, editedGroups, { value: storedTrip }, Date.now());
+  database.storeDocuments('trips', [
+    { id: value.id, fields: { formatVersion: FORMAT_VERSION, ...record.value } },
+  ]);
   await advanceTime();
 }

@@ -1,0 +1,40 @@
+import { compact, uniq } from 'es-toolkit';
+
+import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
+
+import type { AdditionalStop, TripContent } from './trip';
+
+/** A null `countryCode` means at sea. `endDate` is the next stop's `startDate`, or the trip's end. */
+export interface TripStop extends Omit<AdditionalStop, 'arrivalDate'>, DateRange {}
+
+function clampDate(date: CalendarDate, { startDate, endDate }: DateRange): CalendarDate {
+  if (date < startDate) return startDate;
+  return date > endDate ? endDate : date;
+}
+
+/**
+ * Returns every stop in order; the trip's own destination is the first. Arrival dates are clamped
+ * into the trip's range, because a merge can combine one device's dates with another's stops.
+ */
+export function listTripStops(trip: TripContent): [TripStop, ...TripStop[]] {
+  const { countryCode, location, lat, lng, startDate, endDate } = trip;
+  let lastStop: TripStop = { countryCode, location, lat, lng, startDate, endDate };
+  const stops: [TripStop, ...TripStop[]] = [lastStop];
+  for (const { countryCode, location, lat, lng, arrivalDate } of trip.additionalStops) {
+    lastStop.endDate = clampDate(arrivalDate, lastStop);
+    lastStop = { countryCode, location, lat, lng, startDate: lastStop.endDate, endDate };
+    stops.push(lastStop);
+  }
+  return stops;
+}
+
+/** Returns the index of the last stop reached by `date`, or 0 before the trip starts. */
+export function getCurrentStopIndex(stops: readonly DateRange[], date: CalendarDate): number {
+  const index = stops.findLastIndex(({ startDate }) => startDate <= date);
+  return Math.max(0, index);
+}
+
+/** Returns each country of `trip` once, in order of first arrival. */
+export function listTripCountryCodes(trip: TripContent): string[] {
+  return uniq(compact(listTripStops(trip).map(({ countryCode }) => countryCode)));
+}
