@@ -21,3 +21,13 @@ export function openTripDetail(tripId: string): void {
 export function openNewTrip(): void {
   router.navigate(NEW_TRIP_PATH);
 }
+
+/** Opens the editor on dates that have passed. */
+export function openPastTrip(): void {
+  router.navigate({ pathname: NEW_TRIP_PATH, params: { when: 'past' } });
+}
+
+/** Opens the editor on a copy of the trip `tripId`, which Save writes as a new trip. */
+export function openDuplicateTrip(tripId: string): void {
+  router.navigate({ pathname: NEW_TRIP_PATH, params: { copyOf: tripId } });
+}
