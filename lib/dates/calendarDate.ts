@@ -11,37 +11,12 @@ export const MILLISECONDS_PER_DAY = 86_400_000;
 export const MIN_YEAR = 1900;
 export const MAX_YEAR = 2199;
 
-const EPOCH_YEAR = 1970;
-/** By month index, in a common year. */
-const DAYS_BEFORE_MONTH = [0, 31, 59, 90, 120, 151, 181, 212, 243, 273, 304, 334];
-const ZERO_CHARACTER_CODE = '0'.charCodeAt(0);
-
-/** Parses two digits at `index` without allocating a substring, as it runs for every trip. */
-function parseDigitPair(date: CalendarDate, index: number): number {
-  const tens = date.charCodeAt(index) - ZERO_CHARACTER_CODE;
-  const units = date.charCodeAt(index + 1) - ZERO_CHARACTER_CODE;
-  return tens * 10 + units;
-}
-
-/** Returns the number of leap years from year 1 to `lastYear`, inclusive. */
-function countLeapYears(lastYear: number): number {
-  return Math.floor(lastYear / 4) - Math.floor(lastYear / 100) + Math.floor(lastYear / 400);
-}
-
-/**
- * Returns the number of days from 1970-01-01 to `date`. It avoids `Date`, whose parsing would be
- * the largest cost of computing statistics.
- */
+/** Returns the number of days from 1970-01-01 to `date`. A date without a time parses as UTC. */
 export function toDayNumber(date: CalendarDate): number {
-  const year = getYear(date);
-  const month = parseDigitPair(date, 5);
-  const day = parseDigitPair(date, 8);
-  const leapDayCount = countLeapYears(month > 2 ? year : year - 1) - countLeapYears(EPOCH_YEAR);
-  const daysBeforeMonth = DAYS_BEFORE_MONTH[month - 1] ?? NaN;
-  return (year - EPOCH_YEAR) * 365 + leapDayCount + daysBeforeMonth + day - 1;
+  return Date.parse(date) / MILLISECONDS_PER_DAY;
 }
 
-/** Avoids `toISOString`, which takes about twice as long. */
+/** Avoids `toISOString`, which takes over twice as long, also without a JIT compiler. */
 export function toCalendarDate(dayNumber: number): CalendarDate {
   const date = new Date(dayNumber * MILLISECONDS_PER_DAY);
   const month = String(date.getUTCMonth() + 1).padStart(2, '0');
@@ -59,7 +34,7 @@ export function getDayDifference(fromDate: CalendarDate, toDate: CalendarDate): 
 }
 
 export function getYear(date: CalendarDate): number {
-  return parseDigitPair(date, 0) * 100 + parseDigitPair(date, 2);
+  return Number(date.slice(0, 4));
 }
 
 /** Returns every year that one of `ranges` touches, latest first. */
