@@ -1,7 +1,9 @@
 import { addDays, type CalendarDate } from '@/lib/dates/calendarDate';
-import type { Trip } from '@/lib/trips/trip';
+import type { AdditionalStop, Trip } from '@/lib/trips/trip';
 
 import { createTrip } from './createTrip';
+
+type SampleStop = Omit<AdditionalStop, 'arrivalDate'> & { arrivalOffsetDays: number };
 
 type SampleRow = [
   title: string,
@@ -11,15 +13,32 @@ type SampleRow = [
   startOffsetDays: number,
   durationDays: number,
   otherFields?: Partial<Trip>,
+  stops?: SampleStop[],
 ];
 
 const KYOTO_FIELDS: Partial<Trip> = {
   color: '#C2377B',
   lat: 35.01,
   lng: 135.77,
-  notes: 'Pick up the rail pass at the airport. The ryokan takes cash only.',
+  departureTime: '06:40',
+  notes:
+    'Pick up the rail pass at the airport. The ryokan takes cash only: https://example.com/booking',
   highlights: ['Philosopher’s Path at sunrise', 'Day trip to Nara'],
 };
+
+const INTERRAIL_FIELDS: Partial<Trip> = { color: '#0E7499', lat: 52.37, lng: 4.9 };
+const INTERRAIL_STOPS: SampleStop[] = [
+  { countryCode: 'DE', location: 'Berlin', lat: 52.52, lng: 13.4, arrivalOffsetDays: 3 },
+  { countryCode: 'CZ', location: 'Prague', lat: 50.08, lng: 14.44, arrivalOffsetDays: 7 },
+  { countryCode: 'AT', location: 'Vienna', lat: 48.21, lng: 16.37, arrivalOffsetDays: 10 },
+];
+
+const CRUISE_FIELDS: Partial<Trip> = { lat: 41.39, lng: 2.17 };
+const CRUISE_STOPS: SampleStop[] = [
+  { countryCode: null, location: '', lat: null, lng: null, arrivalOffsetDays: 1 },
+  { countryCode: 'MT', location: 'Valletta', lat: 35.9, lng: 14.51, arrivalOffsetDays: 3 },
+  { countryCode: 'IT', location: 'Palermo', lat: 38.12, lng: 13.36, arrivalOffsetDays: 5 },
+];
 
 const SAMPLE_ROWS: SampleRow[] = [
   ['Cherry blossom season', 'JP', 'Kyoto', '🌸', 13, 10, KYOTO_FIELDS],
@@ -37,13 +56,37 @@ const SAMPLE_ROWS: SampleRow[] = [
   ['Carnival', 'BR', 'São Paulo', '🎉', -1135, 9],
   ['Lavender fields', 'FR', 'Provence', '🚲', -1350, 14],
   ['Surf week', 'PT', 'Ericeira', '🏄', -1280, 8],
+  ['Interrail', 'NL', 'Amsterdam', '🚆', 140, 14, INTERRAIL_FIELDS, INTERRAIL_STOPS],
+  ['Mediterranean cruise', 'ES', 'Barcelona', '🛳️', -285, 8, CRUISE_FIELDS, CRUISE_STOPS],
 ];
 
+function createSampleFields(row: SampleRow, today: CalendarDate): Partial<Trip> {
+  const [
+    title,
+    countryCode,
+    location,
+    emoji,
+    startOffsetDays,
+    durationDays,
+    otherFields,
+    stops = [],
+  ] = row;
+  const startDate = addDays(today, startOffsetDays);
+  return {
+    title,
+    countryCode,
+    location,
+    emoji,
+    startDate,
+    endDate: addDays(startDate, durationDays - 1),
+    additionalStops: stops.map(({ arrivalOffsetDays, ...stop }) => ({
+      ...stop,
+      arrivalDate: addDays(startDate, arrivalOffsetDays),
+    })),
+    ...otherFields,
+  };
+}
+
 export function createSampleTrips(today: CalendarDate): Trip[] {
-  return SAMPLE_ROWS.map((row, index) => {
-    const [title, countryCode, location, emoji, startOffsetDays, durationDays, otherFields] = row;
-    const startDate = addDays(today, startOffsetDays);
-    const dates = { startDate, endDate: addDays(startDate, durationDays - 1) };
-    return createTrip(index, { title, countryCode, location, emoji, ...dates, ...otherFields });
-  });
+  return SAMPLE_ROWS.map((row, index) => createTrip(index, createSampleFields(row, today)));
 }
