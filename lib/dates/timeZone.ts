@@ -1,15 +1,22 @@
-import type { CalendarDate } from './calendarDate';
+import { MILLISECONDS_PER_DAY, toCalendarDate, type CalendarDate } from './calendarDate';
 
 export interface TimeZone {
+  /** The IANA identifier, such as "Europe/London". */
+  name: string;
   /** Returns the local calendar date at `instant`. */
   getDate(instant: Date): CalendarDate;
+  /**
+   * Returns the first instant at which the local clock reads `time` (`HH:mm`) on `date`, or later.
+   * That is the end of the gap for a skipped time, and the first occurrence of a repeated time.
+   */
+  getInstant(date: CalendarDate, time: string): Date;
   /** Returns the first instant of `date`, which is 01:00 where a clock change skips midnight. */
   getStartOfDay(date: CalendarDate): Date;
 }
 
-/** Every UTC offset in use is a multiple of 15 minutes between -12 and +14 hours. */
-const OFFSET_STEP_MS = 15 * 60_000;
-const MAX_OFFSET_STEPS = 14 * 4;
+export const MIDNIGHT = '00:00';
+
+const MILLISECONDS_PER_MINUTE = 60_000;
 
 /**
  * Returns the device's time zone at the time of the call.
@@ -23,28 +30,41 @@ export function getDeviceTimeZone(): TimeZone {
     year: 'numeric',
     month: '2-digit',
     day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
   });
 
+  /** Returns the local clock reading at `timestamp`, to the minute, encoded as a UTC timestamp. */
+  function getLocalMs(timestamp: number): number {
+    const [month, day, year, hour, minute] = formatter.format(timestamp).split(/\D+/);
+    return Date.UTC(Number(year), Number(month) - 1, Number(day), Number(hour), Number(minute));
+  }
+
+  function getOffsetMs(timestamp: number): number {
+    return getLocalMs(timestamp) - timestamp;
+  }
+
   function getDate(instant: Date): CalendarDate {
-    const [month, day, year] = formatter.format(instant).split('/');
-    return `${year}-${month}-${day}`;
+    return toCalendarDate(Math.floor(getLocalMs(instant.getTime()) / MILLISECONDS_PER_DAY));
   }
 
-  /** Binary search around UTC midnight for the first instant whose local date reaches `date`. */
-  function getStartOfDay(date: CalendarDate): Date {
-    const utcMidnight = Date.parse(date);
-    let lowStep = -MAX_OFFSET_STEPS;
-    let highStep = MAX_OFFSET_STEPS;
-    while (lowStep < highStep) {
-      const middleStep = Math.floor((lowStep + highStep) / 2);
-      if (getDate(new Date(utcMidnight + middleStep * OFFSET_STEP_MS)) < date) {
-        lowStep = middleStep + 1;
-      } else {
-        highStep = middleStep;
-      }
-    }
-    return new Date(utcMidnight + lowStep * OFFSET_STEP_MS);
+  function getInstant(date: CalendarDate, time: string): Date {
+    const localMs = Date.parse(`${date}T${time}:00Z`);
+    // The two offsets differ only around a clock change. The larger gives the earliest candidate.
+    const maxOffsetMs = Math.max(
+      getOffsetMs(localMs - MILLISECONDS_PER_DAY),
+      getOffsetMs(localMs + MILLISECONDS_PER_DAY),
+    );
+    let timestamp = localMs - maxOffsetMs;
+    while (getLocalMs(timestamp) < localMs) timestamp += MILLISECONDS_PER_MINUTE;
+    return new Date(timestamp);
   }
 
-  return { getDate, getStartOfDay };
+  return {
+    name: formatter.resolvedOptions().timeZone,
+    getDate,
+    getInstant,
+    getStartOfDay: (date) => getInstant(date, MIDNIGHT),
+  };
 }

@@ -1,6 +1,6 @@
 import { getCountry } from '@/lib/countries/countries';
 import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
-import { formatDateRange } from '@/lib/dates/formatDate';
+import { formatDateRange, formatSpokenDateRange } from '@/lib/dates/formatDate';
 import { formatCount, formatNumber, pluralizeNoun } from '@/lib/text/formatCount';
 
 import type { TripContent } from './trip';
@@ -76,7 +76,7 @@ export function describeTrip(trip: TripContent, today: CalendarDate): string {
   return [
     trip.title,
     formatDestination(trip),
-    formatDateRange(trip, today).replace('–', 'to'),
+    formatSpokenDateRange(trip, today),
     formatDuration(trip),
     formatTripStatus(trip, today),
   ].join(', ');

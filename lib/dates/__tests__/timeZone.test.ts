@@ -48,3 +48,18 @@ it('starts the day at 01:00 where a clock change skips midnight', () => {
     new Date('2026-09-06T01:00-03:00'),
   );
 });
+
+it.each([
+  ['an ordinary time', 'Asia/Kathmandu', '2027-04-02', '06:40', '2027-04-02T06:40+05:45'],
+  ['a skipped time', 'Europe/London', '2027-03-28', '01:20', '2027-03-28T02:00+01:00'],
+  ['a time before a gap', 'Europe/London', '2027-03-28', '00:59', '2027-03-28T00:59Z'],
+  ['a repeated time', 'Europe/London', '2027-10-31', '01:20', '2027-10-31T01:20+01:00'],
+  ['a time after an overlap', 'Europe/London', '2027-10-31', '02:00', '2027-10-31T02:00Z'],
+  ['a 30-minute gap', 'Australia/Lord_Howe', '2027-10-03', '02:10', '2027-10-03T02:30+11:00'],
+  ['a repeated late hour', 'America/Santiago', '2026-04-04', '23:30', '2026-04-04T23:30-03:00'],
+  ['a skipped date', 'Pacific/Apia', '2011-12-30', '12:00', '2011-12-31T00:00+14:00'],
+])('getInstant resolves %s in %s', (_, timeZone, date, time, expectedInstant) => {
+  setTimeZone(timeZone);
+
+  expect(getDeviceTimeZone().getInstant(date, time)).toEqual(new Date(expectedInstant));
+});
