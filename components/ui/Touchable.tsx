@@ -1,4 +1,3 @@
-import { omit, pick } from 'es-toolkit';
 import { useRef, useState, type ReactNode } from 'react';
 import {
   Pressable,
@@ -13,39 +12,7 @@ import { useServices } from '@/store/StoreProvider';
 
 import { FocusRing } from './FocusRing';
 import { useFocusScope } from './KeyboardScope';
-import { layoutStyles } from './layout';
-
-/** The styles that size and position a control in its parent, and so belong on its wrapper. */
-const WRAPPER_STYLE_KEYS = [
-  'alignSelf',
-  'flex',
-  'flexBasis',
-  'flexGrow',
-  'flexShrink',
-  'width',
-  'maxWidth',
-  'height',
-  'margin',
-  'marginHorizontal',
-  'marginVertical',
-  'marginTop',
-  'marginRight',
-  'marginBottom',
-  'marginLeft',
-  'position',
-  'top',
-  'right',
-  'bottom',
-  'left',
-] as const;
-
-/**
- * Returns false if the content sets the wrapper's height. Unlike CSS, Yoga can expand such a wrapper
- * to all the available height when its child has `flexGrow`.
- */
-function isSizedByWrapper({ height, flex, position }: ViewStyle): boolean {
-  return height !== undefined || flex !== undefined || position === 'absolute';
-}
+import { splitControlStyle } from './splitControlStyle';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   'aria-label': string;
@@ -60,7 +27,7 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
   const focusScope = useFocusScope();
   const targetRef = useRef<FocusHandle>(null);
   const [hasFocusRing, setHasFocusRing] = useState(false);
-  const flatStyle = StyleSheet.flatten([style]);
+  const { wrapperStyle, contentStyle } = splitControlStyle(StyleSheet.flatten([style]));
   const isDisabled = pressableProps.disabled ?? false;
 
   function handleFocusChange(isFocused: boolean): void {
@@ -84,7 +51,7 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
     <FocusTarget
       ref={targetRef}
       isDisabled={isDisabled}
-      style={pick(flatStyle, WRAPPER_STYLE_KEYS)}
+      style={wrapperStyle}
       onFocusChange={handleFocusChange}
       onActivate={handlePress}
     >
@@ -92,14 +59,13 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
         role="button"
         onPress={handlePress}
         style={({ pressed }) => [
-          omit(flatStyle, WRAPPER_STYLE_KEYS),
-          isSizedByWrapper(flatStyle) && layoutStyles.grow,
+          contentStyle,
           pressed && styles.pressed,
           isDisabled && styles.disabled,
         ]}
         {...pressableProps}
       />
-      {hasFocusRing && <FocusRing borderRadius={flatStyle.borderRadius} />}
+      {hasFocusRing && <FocusRing borderRadius={contentStyle.borderRadius} />}
     </FocusTarget>
   );
 }
