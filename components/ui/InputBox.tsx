@@ -8,6 +8,7 @@ import { useFieldBoxStyles } from './Field';
 import { Icon, type IconName } from './Icon';
 import { useFocusScope } from './KeyboardScope';
 import { createThemedStyles, useAppColorScheme, useColors } from './theme';
+import { useAutoFocus } from './windowFocus';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -25,6 +26,7 @@ export function InputBox({
   icon,
   isInvalid,
   trailingControl,
+  autoFocus = false,
   style,
   ref,
   ...inputProps
@@ -36,6 +38,7 @@ export function InputBox({
   const colorScheme = useAppColorScheme();
   const focusScope = useFocusScope();
   const inputRef = useRef<TextInput>(null);
+  const isFocusedOnMount = useAutoFocus(inputRef, autoFocus);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
 
   function handleFocus(): void {
@@ -55,6 +58,7 @@ export function InputBox({
       <TextInput
         ref={inputRef}
         aria-label={label}
+        autoFocus={isFocusedOnMount}
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.tertiaryLabel}

@@ -19,6 +19,7 @@ import { KeyboardScope } from './KeyboardScope';
 import { layoutStyles } from './layout';
 import { createThemedStyles } from './theme';
 import { useModalHiddenEffect, useSheetTransition } from './useSheetTransition';
+import { useModalWindowFocus, WindowFocusContext } from './windowFocus';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -48,6 +49,7 @@ export function Sheet({ isVisible, onClose, onClosed, ...panelProps }: SheetProp
   const styles = useStyles();
   const isScreenFocused = useIsFocused();
   const { isModalVisible, openFraction } = useSheetTransition(isVisible);
+  const { hasWindowFocus, handleShow } = useModalWindowFocus(isModalVisible);
 
   // `Modal` does not call `onDismiss` on Android, or once it is unmounted.
   useModalHiddenEffect(isModalVisible, () => {
@@ -69,6 +71,7 @@ export function Sheet({ isVisible, onClose, onClosed, ...panelProps }: SheetProp
       navigationBarTranslucent
       // The default is portrait only. iOS intersects this list with the app's orientations.
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onShow={handleShow}
       onRequestClose={onClose}
       onDismiss={onClosed}
     >
@@ -76,7 +79,9 @@ export function Sheet({ isVisible, onClose, onClosed, ...panelProps }: SheetProp
       <GestureHandlerRootView style={[layoutStyles.fill, !isVisible && styles.closing]}>
         <SafeAreaProvider>
           <KeyboardScope isActive={isVisible} onEscape={onClose}>
-            <SheetPanel openFraction={openFraction} onClose={onClose} {...panelProps} />
+            <WindowFocusContext value={hasWindowFocus}>
+              <SheetPanel openFraction={openFraction} onClose={onClose} {...panelProps} />
+            </WindowFocusContext>
           </KeyboardScope>
         </SafeAreaProvider>
       </GestureHandlerRootView>
