@@ -35,9 +35,14 @@ function findFirstTrip(
   return firstTrip;
 }
 
+/** Returns the earliest upcoming trip. */
+export function findNextTrip(trips: readonly Trip[], today: CalendarDate): Trip | undefined {
+  return findFirstTrip(trips, 'upcoming', today);
+}
+
 /** Returns the ongoing trip that started last, or else the earliest upcoming trip. */
 export function findFeaturedTrip(trips: readonly Trip[], today: CalendarDate): Trip | undefined {
-  return findFirstTrip(trips, 'ongoing', today) ?? findFirstTrip(trips, 'upcoming', today);
+  return findFirstTrip(trips, 'ongoing', today) ?? findNextTrip(trips, today);
 }
 
 /** Returns the featured trip, or else the completed trip that ended last. */
