@@ -11,6 +11,8 @@ export interface Country {
   region: string;
   /** Empty when `region` is Antarctic. */
   subregion: string;
+  /** False for the 193 UN members, Kosovo, Palestine, Taiwan and Vatican City. */
+  isTerritory: boolean;
   /** With `lng`, a point inside the country's border. */
   lat: number;
   lng: number;

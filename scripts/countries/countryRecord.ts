@@ -6,6 +6,7 @@ import { listAlternativeNames } from './alternativeNames';
 import { findCentroid } from './centroid';
 import type { PolygonRings } from './geometry';
 
+const PARTIALLY_RECOGNIZED_STATE_CODES = ['PS', 'TW', 'XK'];
 const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
 
 function getFlagEmoji(code: string): string {
@@ -24,6 +25,7 @@ export function buildCountryRecord(source: SourceCountry, border: PolygonRings[]
     flag: getFlagEmoji(source.cca2),
     region: source.region,
     subregion: source.subregion,
+    isTerritory: !source.independent && !PARTIALLY_RECOGNIZED_STATE_CODES.includes(source.cca2),
     lat,
     lng,
   };

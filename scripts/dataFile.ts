@@ -1,0 +1,14 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../assets/data');
+
+/** Serializes one element per line, so that a diff shows which elements changed. */
+export function serializeArray(elements: unknown[]): string {
+  return `[\n${elements.map((element) => JSON.stringify(element)).join(',\n')}\n]`;
+}
+
+export function writeDataFile(fileName: string, json: string): void {
+  writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), `${json}\n`);
+  console.log(`Wrote ${fileName} (${Math.round(Buffer.byteLength(json) / 1000)} KB)`);
+}
