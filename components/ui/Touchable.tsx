@@ -1,9 +1,11 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
+  AccessibilityInfo,
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -18,17 +20,33 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   'aria-label': string;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
+  /** Its `focus` moves both keyboard and screen reader focus to the control. */
+  ref?: Ref<FocusHandle>;
   children?: ReactNode;
 }
 
 /** The base of every control: a role, a required label, and pressed, focused and disabled states. */
-export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({ style, onPress, ref, ...pressableProps }: TouchableProps): ReactNode {
   const { FocusTarget } = useServices().keyboard;
   const focusScope = useFocusScope();
   const targetRef = useRef<FocusHandle>(null);
+  const pressableRef = useRef<View>(null);
   const [hasFocusRing, setHasFocusRing] = useState(false);
   const { wrapperStyle, contentStyle } = splitControlStyle(StyleSheet.flatten([style]));
   const isDisabled = pressableProps.disabled ?? false;
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      focus() {
+        targetRef.current?.focus();
+        // react-native-web has no `sendAccessibilityEvent`.
+        if (pressableRef.current)
+          AccessibilityInfo.sendAccessibilityEvent?.(pressableRef.current, 'focus');
+      },
+    }),
+    [],
+  );
 
   function handleFocusChange(isFocused: boolean): void {
     setHasFocusRing(isFocused);
@@ -56,6 +74,7 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
       onActivate={handlePress}
     >
       <Pressable
+        ref={pressableRef}
         role="button"
         onPress={handlePress}
         style={({ pressed }) => [
