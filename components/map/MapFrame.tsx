@@ -10,6 +10,7 @@ import type { MapCanvasProps } from '@/lib/map/mapCanvas';
 import { SPACING } from '@/lib/theme/metrics';
 import { useServices } from '@/store/StoreProvider';
 
+import { useCanvasKey } from './useCanvasKey';
 import { useIsOnline } from './useIsOnline';
 
 interface MapFrameState extends Pick<MapCanvasProps, 'onTilesLoad'> {
@@ -29,6 +30,7 @@ export function AppMap({ areGesturesDisabled, children, ...canvasProps }: AppMap
   const styles = useStyles();
   const { MapCanvas } = useServices();
   const colorScheme = useAppColorScheme();
+  const canvasKey = useCanvasKey();
   const { isMapShown, onTilesLoad } = use(MapFrameContext);
   return (
     <>
@@ -37,7 +39,12 @@ export function AppMap({ areGesturesDisabled, children, ...canvasProps }: AppMap
         style={[StyleSheet.absoluteFill, (areGesturesDisabled || !isMapShown) && styles.inert]}
       >
         {MapCanvas && (
-          <MapCanvas colorScheme={colorScheme} onTilesLoad={onTilesLoad} {...canvasProps} />
+          <MapCanvas
+            key={canvasKey}
+            colorScheme={colorScheme}
+            onTilesLoad={onTilesLoad}
+            {...canvasProps}
+          />
         )}
       </View>
       {isMapShown && children}
@@ -65,6 +72,9 @@ export function MapFrame({ height, renderFallback, children }: MapFrameProps): R
   const [viewport, setViewport] = useState<Viewport>();
   const isMapShown = hasMap && (isOnline || isShownOffline);
   const fillStyle = height === undefined && layoutStyles.fill;
+
+  // The override lasts for one outage.
+  if (isOnline && isShownOffline) setIsShownOffline(false);
 
   function showMapOffline(): void {
     setIsShownOffline(true);
