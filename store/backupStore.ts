@@ -1,7 +1,9 @@
 import type { Backup } from '@/lib/backup/backupFormat';
 import {
   BACKUP_STATUS_DOCUMENT,
+  findFirstChangeAt,
   getReminderCursor,
+  listBackupItems,
   type BackupStatus,
 } from '@/lib/backup/backupStatus';
 import { createBackupFile } from '@/lib/backup/createBackupFile';
@@ -14,6 +16,7 @@ import {
 import type { ProgressListener } from '@/lib/batches';
 import type { FileService } from '@/lib/files/fileService';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
+import type { Versioned } from '@/lib/storage/localRecord';
 
 import { createDocumentStore, type DocumentStore } from './documentStore';
 import type { SettingsStore } from './settingsStore';
@@ -34,6 +37,8 @@ export interface BackupStore extends DocumentStore<BackupStatus> {
   /** Idempotent, so an interrupted restore is completed by running it again. */
   restoreBackup(backup: Backup, onProgress?: ProgressListener): Promise<void>;
   dismissReminder(): Promise<void>;
+  /** Stores `firstChangeAt` once, so that repeated edits of one field cannot postpone the reminder. */
+  recordFirstChange(): Promise<void>;
 }
 
 export function createBackupStore(
@@ -44,11 +49,16 @@ export function createBackupStore(
 ): BackupStore {
   const store = createDocumentStore(storage, BACKUP_STATUS_DOCUMENT);
 
+  function listItems(): Versioned[] {
+    return listBackupItems(tripStore.getState().trips, settingsStore.getState().value);
+  }
+
   async function shareBackup(onProgress?: ProgressListener): Promise<BackupStatus> {
     const { trips } = tripStore.getState();
     const backup = { createdAt: Date.now(), settings: settingsStore.getState().value, trips };
+    const reminderCursor = getReminderCursor(listItems());
     await files.shareTextFile(await createBackupFile(backup, onProgress));
-    return { lastBackupAt: backup.createdAt, reminderCursor: getReminderCursor(trips) };
+    return { lastBackupAt: backup.createdAt, reminderCursor };
   }
 
   function recordBackup(status: BackupStatus): Promise<void> {
@@ -70,7 +80,7 @@ export function createBackupStore(
     const updatedAtById = new Map(backup.trips.map(({ id, updatedAt }) => [id, updatedAt]));
     const hasEveryTrip = trips.every(({ id, updatedAt }) => updatedAtById.get(id) === updatedAt);
     if (!hasEveryTrip || backup.createdAt <= (status.lastBackupAt ?? 0)) return status;
-    return { lastBackupAt: backup.createdAt, reminderCursor: getReminderCursor(trips) };
+    return { lastBackupAt: backup.createdAt, reminderCursor: getReminderCursor(listItems()) };
   }
 
   async function restoreBackup(backup: Backup, onProgress?: ProgressListener): Promise<void> {
@@ -83,9 +93,26 @@ export function createBackupStore(
   }
 
   function dismissReminder(): Promise<void> {
-    const reminderCursor = getReminderCursor(tripStore.getState().trips);
-    return store.updateDocument((status) => ({ ...status, reminderCursor }));
+    const reminderCursor = getReminderCursor(listItems());
+    return store.updateDocument(({ lastBackupAt }) => ({ lastBackupAt, reminderCursor }));
   }
 
-  return { ...store, shareBackup, recordBackup, previewRestore, restoreBackup, dismissReminder };
+  function recordFirstChange(): Promise<void> {
+    return store.updateDocument((status) => {
+      // With no cursor, the unedited fields of a trip still hold the time of its creation.
+      if (status.reminderCursor === 0 || status.firstChangeAt !== undefined) return status;
+      const firstChangeAt = findFirstChangeAt(listItems(), status);
+      return firstChangeAt === null ? status : { ...status, firstChangeAt };
+    });
+  }
+
+  return {
+    ...store,
+    shareBackup,
+    recordBackup,
+    previewRestore,
+    restoreBackup,
+    dismissReminder,
+    recordFirstChange,
+  };
 }

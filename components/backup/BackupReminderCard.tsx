@@ -1,6 +1,5 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -10,22 +9,20 @@ import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layout';
 import { useIsLargeText } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
-import { isReminderDue } from '@/lib/backup/backupStatus';
 import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
 import { SPACING } from '@/lib/theme/metrics';
-import { useAccount, useTrips } from '@/store/hooks';
+import { useAccount } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
 
 import { BackupSavedQuestion } from './BackupSavedQuestion';
 import { useBackup } from './useBackup';
+import { useIsReminderDue } from './useIsReminderDue';
 
 export function BackupReminderCard(): ReactNode {
   const isLargeText = useIsLargeText();
   const { backupStore } = useStores();
-  const status = useStore(backupStore);
   const account = useAccount();
-  const trips = useTrips();
-  const isDue = useMemo(() => isReminderDue(trips, status), [trips, status]);
+  const isDue = useIsReminderDue();
   const backup = useBackup();
   const dismissAction = useAsyncAction(backupStore.dismissReminder);
   if (account || !isDue) return null;

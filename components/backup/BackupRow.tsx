@@ -8,7 +8,7 @@ import { useColors } from '@/components/ui/theme';
 import { formatProgress } from '@/components/ui/useProgressAction';
 import { formatLastBackup } from '@/lib/backup/backupStatus';
 import { SPACING } from '@/lib/theme/metrics';
-import { useToday, useTrips } from '@/store/hooks';
+import { useToday } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
 
 import { BackupSavedQuestion } from './BackupSavedQuestion';
@@ -18,11 +18,10 @@ export function BackupRow(): ReactNode {
   const colors = useColors();
   const status = useStore(useStores().backupStore);
   const today = useToday();
-  const hasTrips = useTrips().length > 0;
   const backup = useBackup();
 
   function getDescription(): string {
-    if (!hasTrips) return 'No trips to back up yet';
+    if (!backup.hasData) return 'No trips to back up yet';
     if (backup.isRunning && backup.progress) return `Backing up ${formatProgress(backup.progress)}`;
     return formatLastBackup(status, today);
   }
@@ -33,7 +32,7 @@ export function BackupRow(): ReactNode {
         icon="archive-outline"
         title="Back up to a file"
         description={getDescription()}
-        isDisabled={!hasTrips || backup.isRunning}
+        isDisabled={!backup.hasData || backup.isRunning}
         trailing={backup.isRunning && <ActivityIndicator color={colors.primaryLabel} />}
         onPress={backup.startBackup}
       />

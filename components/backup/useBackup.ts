@@ -5,10 +5,13 @@ import type { BackupStatus } from '@/lib/backup/backupStatus';
 import { BackupTooLargeError } from '@/lib/backup/createBackupFile';
 import { getFailureMessage } from '@/lib/errors/failureMessage';
 import { MAX_FILE_SIZE_MB } from '@/lib/files/pickTextFile';
-import { useTrips } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
 
+import { useBackupItems } from './useBackupItems';
+
 interface BackupAction {
+  /** False if there is no trip, visited country or stay limit. */
+  hasData: boolean;
   startBackup: () => Promise<void>;
   isRunning: boolean;
   progress: Progress | null;
@@ -26,7 +29,7 @@ function describeBackupError(error: Error): string {
 
 export function useBackup(): BackupAction {
   const { backupStore } = useStores();
-  const hasTrips = useTrips().length > 0;
+  const hasData = useBackupItems().length > 0;
   const [unconfirmedStatus, setUnconfirmedStatus] = useState<BackupStatus | null>(null);
   const { runAction, isRunning, progress, error } = useProgressAction(async (onProgress) => {
     setUnconfirmedStatus(null);
@@ -34,9 +37,10 @@ export function useBackup(): BackupAction {
   });
 
   // Delete all data also discards an unanswered question.
-  if (!hasTrips && unconfirmedStatus) setUnconfirmedStatus(null);
+  if (!hasData && unconfirmedStatus) setUnconfirmedStatus(null);
 
   return {
+    hasData,
     startBackup: runAction,
     isRunning,
     progress,

@@ -3,9 +3,10 @@ import { range } from 'es-toolkit';
 
 import { pressButton } from '@/tests/support/actions';
 import { launchApp, renderApp } from '@/tests/support/renderApp';
-import { createTestTrip } from '@/tests/support/trips';
+import { createTestTrip, NOW } from '@/tests/support/trips';
 
-const trips = range(5).map(() => createTestTrip());
+const trips = range(5).map(() => createTestTrip({ updatedAt: Date.parse(NOW) }));
+const AFTER_30_DAYS = '2027-04-19T12:00Z';
 
 function queryReminder() {
   return screen.queryByText('Keep a copy');
@@ -79,7 +80,33 @@ describe('Back up to a file', () => {
   });
 });
 
+it('backs up visited countries when there is no trip', async () => {
+  const { services, stores } = await renderApp({ initialUrl: '/settings' });
+  await act(() => stores.settingsStore.updateSettings({ visitedCountries: { PT: 2019 } }));
+
+  await pressButton('Back up to a file, No backup yet');
+
+  const [{ text }] = services.files.exportedFiles;
+  expect(JSON.parse(text).settings.visitedCountries).toEqual({ PT: 2019 });
+});
+
 describe('the backup reminder', () => {
+  it('appears once a single change is 30 days old', async () => {
+    await renderApp({ trips: [trips[0]], now: AFTER_30_DAYS });
+
+    expect(queryReminder()).toBeOnTheScreen();
+  });
+
+  it('can be dismissed after changes to visited countries', async () => {
+    const { services, stores } = await renderApp({ trips: [createTestTrip()] });
+    await act(() => stores.settingsStore.updateSettings({ visitedCountries: { PT: 2019 } }));
+    await launchApp(services, { now: AFTER_30_DAYS });
+
+    await pressButton('Dismiss backup reminder');
+
+    expect(queryReminder()).toBeNull();
+  });
+
   it('is absent with four changed trips', async () => {
     await renderApp({ trips: trips.slice(1) });
 
@@ -118,6 +145,18 @@ describe('the backup reminder', () => {
       await launchApp(app.services);
 
       expect(queryReminder()).toBeNull();
+    });
+
+    it('returns 30 days after the first of several edits to one field', async () => {
+      const [trip] = trips;
+      const saveNotes = ({ stores }, notes) =>
+        act(() => stores.tripStore.saveTrip(trip.id, { ...trip, notes }));
+      await saveNotes(app, 'Day 1');
+      await saveNotes(await launchApp(app.services, { now: '2027-04-18T12:00Z' }), 'Day 30');
+
+      await launchApp(app.services, { now: AFTER_30_DAYS });
+
+      expect(queryReminder()).toBeOnTheScreen();
     });
 
     it('returns once five trips have changed again', async () => {
