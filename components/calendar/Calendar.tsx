@@ -1,20 +1,14 @@
 import { clamp, range } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import {
-  getYear,
-  MAX_YEAR,
-  MIN_YEAR,
-  type CalendarDate,
-  type DateRange,
-} from '@/lib/dates/calendarDate';
-import { addMonths, getMonth, type CalendarMonth } from '@/lib/dates/calendarMonth';
+import { getYear, MAX_YEAR, MIN_YEAR } from '@/lib/dates/calendarDate';
+import { addMonths, type CalendarMonth } from '@/lib/dates/calendarMonth';
 import { formatDate } from '@/lib/dates/formatDate';
 import { SPACING } from '@/lib/theme/metrics';
 
-import { DayGrid } from './DayGrid';
+import { DayGrid, type DayGridProps } from './DayGrid';
 import { MonthGrid } from './MonthGrid';
 import { ViewToggle } from './ViewToggle';
 
@@ -40,15 +34,15 @@ function listMonthInNearbyYears(month: CalendarMonth): CalendarMonth[] {
   return range(firstYear, firstYear + YEARS_PER_PAGE).map((year) => `${year}${month.slice(4)}`);
 }
 
-interface CalendarProps {
-  selectedDate: CalendarDate;
-  highlightedRange: DateRange;
-  onSelect: (date: CalendarDate) => void;
+interface CalendarProps extends DayGridProps {
+  onMonthChange: (month: CalendarMonth) => void;
 }
 
-/** A date picker that works on calendar dates alone, so no time zone can shift the selection. */
-export function Calendar(dayGridProps: CalendarProps): ReactNode {
-  const [month, setMonth] = useState(getMonth(dayGridProps.selectedDate));
+/**
+ * A date picker that works on calendar dates alone, so no time zone can shift the selection.
+ * Render it in a `SheetContent`.
+ */
+export function Calendar({ month, onMonthChange, ...dayGridProps }: CalendarProps): ReactNode {
   const [view, setView] = useState<CalendarView>('days');
   const step = PAGE_STEPS[view];
   const previousMonth = addMonths(month, -step.monthCount);
@@ -59,18 +53,18 @@ export function Calendar(dayGridProps: CalendarProps): ReactNode {
   }
 
   function selectMonth(selectedMonth: CalendarMonth): void {
-    setMonth(selectedMonth);
+    onMonthChange(selectedMonth);
     setView(view === 'years' ? 'months' : 'days');
   }
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.calendar}>
+    <View style={styles.calendar}>
       <View style={styles.header}>
         <IconButton
           icon="chevron-back"
           label={`Previous ${step.label}`}
           isDisabled={getYear(previousMonth) < MIN_YEAR}
-          onPress={() => setMonth(previousMonth)}
+          onPress={() => onMonthChange(previousMonth)}
         />
         <View style={styles.toggles}>
           <ViewToggle
@@ -90,7 +84,7 @@ export function Calendar(dayGridProps: CalendarProps): ReactNode {
           icon="chevron-forward"
           label={`Next ${step.label}`}
           isDisabled={getYear(nextMonth) > MAX_YEAR}
-          onPress={() => setMonth(nextMonth)}
+          onPress={() => onMonthChange(nextMonth)}
         />
       </View>
       <View style={styles.grid}>
@@ -106,12 +100,13 @@ export function Calendar(dayGridProps: CalendarProps): ReactNode {
           />
         )}
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  calendar: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  // Seven touch targets need the sheet's gutters at a width of 320 points.
+  calendar: { gap: SPACING.md, marginHorizontal: -SPACING.lg },
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.lg },
   toggles: {
     flex: 1,
@@ -121,5 +116,5 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   // Equal in every view, so that the sheet keeps its height.
-  grid: { minHeight: 300 },
+  grid: { minHeight: 296 },
 });

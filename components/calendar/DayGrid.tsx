@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
 import { buildMonthGrid, getMonth, type CalendarMonth } from '@/lib/dates/calendarMonth';
 import { formatDate } from '@/lib/dates/formatDate';
+import { isDateInRange } from '@/lib/dates/rangeSelection';
 import type { ColorName } from '@/lib/theme/colors';
 import { RADIUS, SIZE, SPACING } from '@/lib/theme/metrics';
 import { useSettings, useToday } from '@/store/hooks';
@@ -14,17 +15,20 @@ import { useSettings, useToday } from '@/store/hooks';
 /** Seven columns leave no room for larger text. */
 const MAX_FONT_SCALE = 1.4;
 
-interface DayGridProps {
+export const SPOKEN_DATE_TEMPLATE = 'dddd D MMMM YYYY';
+
+export interface DayGridProps {
   month: CalendarMonth;
-  selectedDate: CalendarDate;
-  highlightedRange: DateRange;
+  selectedDates: readonly (CalendarDate | null)[];
+  /** Drawn as a band behind its days. */
+  highlightedRange?: DateRange | null;
   onSelect: (date: CalendarDate) => void;
 }
 
 export function DayGrid({
   month,
-  selectedDate,
-  highlightedRange: { startDate, endDate },
+  selectedDates,
+  highlightedRange,
   onSelect,
 }: DayGridProps): ReactNode {
   const styles = useStyles();
@@ -32,7 +36,7 @@ export function DayGrid({
   const weeks = buildMonthGrid(month, useSettings().weekStart);
 
   function getTextColor(date: CalendarDate): ColorName {
-    if (date === selectedDate) return 'onPrimary';
+    if (selectedDates.includes(date)) return 'onPrimary';
     return getMonth(date) === month ? 'label' : 'tertiaryLabel';
   }
 
@@ -54,27 +58,39 @@ export function DayGrid({
       {weeks.map((week, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
           {week.map((date) => (
-            <Touchable
-              key={date}
-              role="radio"
-              aria-label={formatDate(date, 'dddd D MMMM YYYY')}
-              aria-checked={date === selectedDate}
-              onPress={() => onSelect(date)}
-              style={[
-                styles.day,
-                date === today && styles.today,
-                startDate <= date && date <= endDate && styles.highlightedDay,
-                date === selectedDate && styles.selectedDay,
-              ]}
-            >
-              <AppText
-                variant={getMonth(date) === month ? 'cardTitle' : 'body'}
-                color={getTextColor(date)}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+            <View key={date} style={styles.cell}>
+              {highlightedRange && isDateInRange(date, highlightedRange) && (
+                <View
+                  style={[
+                    styles.band,
+                    date === highlightedRange.startDate && styles.bandStart,
+                    date === highlightedRange.endDate && styles.bandEnd,
+                  ]}
+                />
+              )}
+              <Touchable
+                role="radio"
+                aria-label={formatDate(date, SPOKEN_DATE_TEMPLATE)}
+                aria-checked={selectedDates.includes(date)}
+                onPress={() => onSelect(date)}
+                style={[
+                  styles.day,
+                  date === today && styles.today,
+                  highlightedRange &&
+                    isDateInRange(date, highlightedRange) &&
+                    styles.highlightedDay,
+                  selectedDates.includes(date) && styles.selectedDay,
+                ]}
               >
-                {formatDate(date, 'D')}
-              </AppText>
-            </Touchable>
+                <AppText
+                  variant={getMonth(date) === month ? 'cardTitle' : 'body'}
+                  color={getTextColor(date)}
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                >
+                  {formatDate(date, 'D')}
+                </AppText>
+              </Touchable>
+            </View>
           ))}
         </View>
       ))}
@@ -84,8 +100,19 @@ export function DayGrid({
 
 const useStyles = createThemedStyles((colors) => ({
   grid: { gap: 2, paddingHorizontal: 6 },
-  week: { flexDirection: 'row', justifyContent: 'space-evenly' },
-  weekday: { width: SIZE.touchTarget, marginBottom: SPACING.xs, textAlign: 'center' },
+  week: { flexDirection: 'row' },
+  weekday: { flex: 1, marginBottom: SPACING.xs, textAlign: 'center' },
+  cell: { flex: 1, alignItems: 'center' },
+  band: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.primaryContainer,
+  },
+  bandStart: { left: '50%' },
+  bandEnd: { right: '50%' },
   day: {
     alignItems: 'center',
     justifyContent: 'center',

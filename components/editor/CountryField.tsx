@@ -1,26 +1,32 @@
+import { pick } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 
+import { DestinationSheet } from '@/components/destinations/DestinationSheet';
 import { SelectField } from '@/components/ui/SelectField';
-import { Sheet } from '@/components/ui/Sheet';
 import { getCountry } from '@/lib/countries/countries';
 import type { TripContent } from '@/lib/trips/trip';
+import {
+  applyDestination,
+  EMPTY_DESTINATION_HISTORY,
+  type TripDestination,
+} from '@/lib/trips/tripDestination';
 
-import { CountryPicker } from './CountryPicker';
-import { useTripField } from './useTripField';
+import { useTripField, useTripFieldsSetter } from './useTripField';
 
 export function CountryField(): ReactNode {
-  const { setValue } = useFormContext<TripContent>();
+  const { getValues } = useFormContext<TripContent>();
+  const setFields = useTripFieldsSetter();
   const { field, fieldState } = useTripField('countryCode');
+  const [history, setHistory] = useState(EMPTY_DESTINATION_HISTORY);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const country = field.value === '' ? undefined : getCountry(field.value);
 
-  function selectCountry(countryCode: string): void {
-    setIsPickerVisible(false);
-    if (countryCode === field.value) return;
-    setValue('lat', null);
-    setValue('lng', null);
-    field.onChange(countryCode);
+  function selectDestination(choice: TripDestination): void {
+    const fields = pick(getValues(), ['title', 'countryCode', 'location', 'lat', 'lng']);
+    const result = applyDestination(fields, choice, history);
+    setFields(result.fields);
+    setHistory(result.history);
   }
 
   return (
@@ -32,14 +38,12 @@ export function CountryField(): ReactNode {
         error={fieldState.error?.message}
         onPress={() => setIsPickerVisible(true)}
       />
-      <Sheet
-        title="Where to?"
-        isFullHeight
+      <DestinationSheet
         isVisible={isPickerVisible}
+        selectedCountryCodes={[field.value]}
+        onSelect={selectDestination}
         onClose={() => setIsPickerVisible(false)}
-      >
-        <CountryPicker selectedCode={field.value} onSelect={selectCountry} />
-      </Sheet>
+      />
     </>
   );
 }

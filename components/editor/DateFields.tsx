@@ -1,84 +1,68 @@
+import { isEqual } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
 
-import { Calendar } from '@/components/calendar/Calendar';
+import { DateRangeSheet } from '@/components/calendar/DateRangeSheet';
 import { SelectField } from '@/components/ui/SelectField';
-import { Sheet } from '@/components/ui/Sheet';
-import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
+import type { DateRange } from '@/lib/dates/calendarDate';
 import { formatDate } from '@/lib/dates/formatDate';
+import type { RangeEndpoint } from '@/lib/dates/rangeSelection';
+import { moveStops } from '@/lib/trips/stopEdits';
+import type { AdditionalStop, TripContent } from '@/lib/trips/trip';
+import { getDateRangeError } from '@/lib/trips/tripForm';
 
 import { FieldRow } from './FieldRow';
-import { useTripField } from './useTripField';
+import { useTripField, useTripFieldsSetter } from './useTripField';
 
-interface DateFieldProps {
-  label: string;
-  date: CalendarDate;
-  range: DateRange;
-  error: string | undefined;
-  onChange: (date: CalendarDate) => void;
+interface Itinerary extends DateRange {
+  stops: AdditionalStop[];
 }
 
-function DateField({ label, date, range, error, onChange }: DateFieldProps): ReactNode {
-  const [isCalendarVisible, setIsCalendarVisible] = useState(false);
+export function DateFields({ isNewTrip }: { isNewTrip: boolean }): ReactNode {
+  const { getValues } = useFormContext<TripContent>();
+  const setFields = useTripFieldsSetter();
+  const startDate = useTripField('startDate').field.value;
+  const endDate = useTripField('endDate').field.value;
+  const [openedEndpoint, setOpenedEndpoint] = useState<RangeEndpoint>();
+  // The dates for which the stops were last set, so that a trip can be postponed one date at a time.
+  const [baseline, setBaseline] = useState<Itinerary>();
+  // A new trip's end date follows its start date until the two differ.
+  const isEndDateSet = !isNewTrip || endDate !== startDate;
 
-  function selectDate(selectedDate: CalendarDate): void {
-    setIsCalendarVisible(false);
-    onChange(selectedDate);
+  function changeDates(range: DateRange): void {
+    const stops = getValues('additionalStops');
+    const previous =
+      baseline && isEqual(baseline.stops, stops) ? baseline : { startDate, endDate, stops };
+    setBaseline(previous);
+    setFields({ ...range, additionalStops: moveStops(stops, previous, range) });
   }
 
   return (
     <>
-      <SelectField
-        label={label}
-        value={formatDate(date)}
-        icon="calendar-outline"
-        error={error}
-        onPress={() => setIsCalendarVisible(true)}
+      <FieldRow>
+        <SelectField
+          label="Start date"
+          value={formatDate(startDate)}
+          icon="calendar-outline"
+          onPress={() => setOpenedEndpoint('startDate')}
+        />
+        <SelectField
+          label="End date"
+          value={formatDate(endDate)}
+          icon="calendar-outline"
+          error={getDateRangeError({ startDate, endDate })}
+          onPress={() => setOpenedEndpoint('endDate')}
+        />
+      </FieldRow>
+      <DateRangeSheet
+        isVisible={openedEndpoint !== undefined}
+        startDate={startDate}
+        endDate={isEndDateSet ? endDate : null}
+        initialEndpoint={openedEndpoint}
+        getRangeError={getDateRangeError}
+        onChange={changeDates}
+        onClose={() => setOpenedEndpoint(undefined)}
       />
-      <Sheet
-        title={label}
-        isVisible={isCalendarVisible}
-        onClose={() => setIsCalendarVisible(false)}
-      >
-        <Calendar selectedDate={date} highlightedRange={range} onSelect={selectDate} />
-      </Sheet>
     </>
-  );
-}
-
-/** The end date follows the start date until the user sets it. */
-export function DateFields({ isNewTrip }: { isNewTrip: boolean }): ReactNode {
-  const start = useTripField('startDate');
-  const end = useTripField('endDate');
-  const [isEndDateSet, setIsEndDateSet] = useState(!isNewTrip);
-  const range = { startDate: start.field.value, endDate: end.field.value };
-
-  function changeStartDate(date: CalendarDate): void {
-    start.field.onChange(date);
-    // Also for an unchanged end date, because its validity depends on the start date.
-    end.field.onChange(isEndDateSet ? range.endDate : date);
-  }
-
-  function changeEndDate(date: CalendarDate): void {
-    setIsEndDateSet(true);
-    end.field.onChange(date);
-  }
-
-  return (
-    <FieldRow>
-      <DateField
-        label="Start date"
-        date={range.startDate}
-        range={range}
-        error={start.fieldState.error?.message}
-        onChange={changeStartDate}
-      />
-      <DateField
-        label="End date"
-        date={range.endDate}
-        range={range}
-        error={end.fieldState.error?.message}
-        onChange={changeEndDate}
-      />
-    </FieldRow>
   );
 }

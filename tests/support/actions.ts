@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { minBy } from 'es-toolkit';
 
 import { formatDate } from '@/lib/dates/formatDate';
 import { DURATION_MS } from '@/lib/theme/metrics';
@@ -26,19 +27,40 @@ export async function typeText(label, text) {
   await advanceTime();
 }
 
-export async function chooseCountry(name) {
-  await pressButton(/^Country:/);
-  await typeText('Search countries', name);
-  await pressControl('radio', name);
+/** Searches the open "Where to?" sheet for `query` and chooses the first result of that name. */
+export async function pickDestination(query) {
+  await typeText(/^Search countries/, query);
+  const options = screen
+    .getAllByLabelText(new RegExp(`^${query}(,|$)`))
+    .filter(({ props }) => props.role === 'radio');
+  fireEvent.press(minBy(options, getRowIndex));
+  await waitForTransitions();
 }
 
-/** Picks `date` by year, month and day in the calendar of the field `label`. */
-export async function chooseDate(label, date) {
-  await pressButton(new RegExp(`^${label}:`));
+/** Chooses a country, city, island or region in the editor. */
+export async function chooseCountry(name) {
+  await pressButton(/^Country:/);
+  await pickDestination(name);
+}
+
+/** Taps `date` in the month that the open calendar shows. */
+export function pressDay(date) {
+  return pressControl('radio', formatDate(date, 'dddd D MMMM YYYY'));
+}
+
+/** Picks `date` by year, month and day in the open calendar. */
+export async function pickDate(date) {
   await pressButton(/^Year:/);
   await pressControl('radio', formatDate(date, 'YYYY'));
   await pressControl('radio', formatDate(date, 'MMMM'));
-  await pressControl('radio', formatDate(date, 'dddd D MMMM YYYY'));
+  await pressDay(date);
+}
+
+/** Sets the editor's date field `label`. */
+export async function chooseDate(label, date) {
+  await pressButton(new RegExp(`^${label}:`));
+  await pickDate(date);
+  await pressButton(/^Done/);
 }
 
 export function getTripCard(title) {

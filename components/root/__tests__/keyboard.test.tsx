@@ -125,7 +125,7 @@ describe('Escape', () => {
 
     await pressKey('Escape');
 
-    expect(screen.queryByLabelText('Search countries')).toBeNull();
+    expect(screen.queryByLabelText(/^Search countries/)).toBeNull();
     expect(getPathname()).toBe('/new-trip');
   });
 });

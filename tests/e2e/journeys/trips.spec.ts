@@ -9,9 +9,10 @@ test('a new user adds a trip and finds it after a restart', async ({ page }) => 
   await page.getByLabel('Title').fill('Cherry blossom season');
   await getButton(page, /^Country:/).click();
   await page.getByLabel('Search countries').fill('jap');
-  await page.getByRole('radio', { name: 'Japan' }).click();
+  await page.getByRole('radio', { name: 'Japan', exact: true }).click();
   await getButton(page, /^Start date:/).click();
   await page.getByRole('radio', { name: 'Friday 2 April 2027' }).click();
+  await getButton(page, 'Done · 1 day').click();
   await getButton(page, 'Save').click();
   await expect(page.getByText('12d 04h 34m 00s')).toBeVisible();
 

@@ -1,0 +1,35 @@
+import { sortBy } from 'es-toolkit';
+
+import { addDays, getDayDifference, type DateRange } from '@/lib/dates/calendarDate';
+import { isDateInRange } from '@/lib/dates/rangeSelection';
+
+import type { AdditionalStop } from './trip';
+
+/** Replaces the stop at `index`, or appends at `stops.length`. Stops of one day keep their order. */
+export function setStop(
+  stops: readonly AdditionalStop[],
+  index: number,
+  stop: AdditionalStop,
+): AdditionalStop[] {
+  return sortBy([...stops.slice(0, index), stop, ...stops.slice(index + 1)], ['arrivalDate']);
+}
+
+/**
+ * Moves the stops inside `previousRange` with the start date, if both dates moved in one direction.
+ * A trip that is only lengthened or shortened keeps its arrival dates.
+ */
+export function moveStops(
+  stops: readonly AdditionalStop[],
+  previousRange: DateRange,
+  nextRange: DateRange,
+): AdditionalStop[] {
+  const startOffset = getDayDifference(previousRange.startDate, nextRange.startDate);
+  const endOffset = getDayDifference(previousRange.endDate, nextRange.endDate);
+  const offset = Math.sign(startOffset) === Math.sign(endOffset) ? startOffset : 0;
+  const movedStops = stops.map((stop) =>
+    isDateInRange(stop.arrivalDate, previousRange)
+      ? { ...stop, arrivalDate: addDays(stop.arrivalDate, offset) }
+      : stop,
+  );
+  return sortBy(movedStops, ['arrivalDate']);
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
+import { formatDate } from '@/lib/dates/formatDate';
+import { hasVisibleText } from '@/lib/text/visibleText';
+
+import { tripContentSchema, type TripContent } from './trip';
+import { createEmptyTripContent, tripInputSchema } from './tripInput';
+
+function clearInvisibleText(text: string): string {
+  return hasVisibleText(text) ? text : '';
+}
+
+function clearInvisibleFields(content: TripContent): TripContent {
+  return {
+    ...content,
+    title: clearInvisibleText(content.title),
+    location: clearInvisibleText(content.location),
+    additionalStops: content.additionalStops.map((stop) => ({
+      ...stop,
+      location: clearInvisibleText(stop.location),
+    })),
+    notes: clearInvisibleText(content.notes),
+    highlights: content.highlights.map(clearInvisibleText),
+  };
+}
+
+/** Returns the error that Save would report for `range`, whatever the other fields hold. */
+export function getDateRangeError({ startDate, endDate }: DateRange): string | undefined {
+  const content = { ...createEmptyTripContent(startDate, 0), endDate };
+  const issues = tripContentSchema.safeParse(content).error?.issues;
+  return issues?.find(({ path }) => path[0] === 'endDate')?.message;
+}
+
+export function getArrivalError(
+  arrivalDate: CalendarDate,
+  { startDate, endDate }: DateRange,
+): string | undefined {
+  if (arrivalDate < startDate) return `Arrives before the trip starts on ${formatDate(startDate)}`;
+  if (arrivalDate > endDate) return `Arrives after the trip ends on ${formatDate(endDate)}`;
+  return undefined;
+}
+
+/** The editor's rules. They are stricter than those for stored, synced and restored trips. */
+export const tripFormSchema = z
+  .transform(clearInvisibleFields)
+  .pipe(tripInputSchema)
+  .superRefine((content, context) => {
+    content.additionalStops.forEach(({ arrivalDate }, index) => {
+      const message = getArrivalError(arrivalDate, content);
+      const path = ['additionalStops', index, 'arrivalDate'];
+      if (message) context.addIssue({ code: 'custom', message, path });
+    });
+  });
