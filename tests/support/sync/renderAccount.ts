@@ -18,8 +18,8 @@ export async function renderSignedOut(options) {
   const account = server.createUser(CREDENTIALS);
   const client = createFakeClient(server);
   const writeTrips = interceptRequests(client.cloud, 'writeTrips');
-  const services = { loadCloud: client.loadCloud };
-  const app = await renderApp({ initialUrl: '/account', services, ...options });
+  const services = { ...options?.services, loadCloud: client.loadCloud };
+  const app = await renderApp({ initialUrl: '/account', ...options, services });
   return { ...app, account, client, server, writeTrips };
 }
 
