@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
   'react-native',
   'standard-navigation',
   'supercluster',
+  'yoga-layout',
 ];
 
 const sharedConfig = {

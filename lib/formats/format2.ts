@@ -1,38 +1,39 @@
 import { isJsonObject, type JsonObject, type Migration } from './migration';
 
-// These lists describe format 1, so they must not follow the current table of fields.
-const TRIP_GROUPS = [
-  'title',
-  'country',
-  'location',
-  'emoji',
-  'color',
-  'dates',
-  'notes',
-  'highlights',
-];
-const SETTINGS_GROUPS = ['theme', 'sort', 'widgetTripId', 'weekStart'];
-
-function createTimestamps(groups: readonly string[], { updatedAt }: JsonObject): JsonObject {
-  return Object.fromEntries(groups.map((group) => [group, updatedAt]));
-}
+// `fieldUpdatedAt` names the groups of format 1, so it must not follow the current table of fields.
 
 function migrateTrip(trip: JsonObject): JsonObject {
+  const { updatedAt } = trip;
   return {
     ...trip,
     departureTime: null,
     additionalStops: [],
-    fieldUpdatedAt: createTimestamps(TRIP_GROUPS, trip),
+    fieldUpdatedAt: {
+      title: updatedAt,
+      country: updatedAt,
+      location: updatedAt,
+      emoji: updatedAt,
+      color: updatedAt,
+      dates: updatedAt,
+      notes: updatedAt,
+      highlights: updatedAt,
+    },
   };
 }
 
 function migrateSettings(settings: JsonObject): JsonObject {
+  const { updatedAt } = settings;
   return {
     ...settings,
     hemisphere: 'north',
     visitedCountries: {},
     stayLimits: {},
-    fieldUpdatedAt: createTimestamps(SETTINGS_GROUPS, settings),
+    fieldUpdatedAt: {
+      theme: updatedAt,
+      sort: updatedAt,
+      widgetTripId: updatedAt,
+      weekStart: updatedAt,
+    },
   };
 }
 

@@ -1,3 +1,5 @@
+import { chunk } from 'es-toolkit';
+
 import { runStorageOperation } from '@/lib/errors/storageError';
 import type { UnreadableReason } from '@/lib/formats/migrations';
 
@@ -6,6 +8,9 @@ import { parseStoredValue, serializeStoredValue } from './storedValue';
 import { TRIP_RECORD_FORMAT, type TripRecord } from './tripRecords';
 
 export const TRIP_KEY_PREFIX = `${KEY_PREFIX}trip:`;
+
+/** AsyncStorage's `multiGet` takes time that is quadratic in the number of keys. */
+const READ_BATCH_SIZE = 100;
 
 export interface StoredTrips {
   records: Map<string, TripRecord>;
@@ -21,12 +26,15 @@ export async function readTripRecords(storage: KeyValueStorage): Promise<StoredT
   const allKeys = await runStorageOperation(() => storage.getAllKeys());
   const keys = allKeys.filter((key) => key.startsWith(TRIP_KEY_PREFIX));
   const storedTrips: StoredTrips = { records: new Map(), unreadableRecords: new Map() };
-  for (const [key, text] of await runStorageOperation(() => storage.multiGet(keys))) {
-    const id = key.slice(TRIP_KEY_PREFIX.length);
-    const result = parseStoredValue(text ?? '', TRIP_RECORD_FORMAT);
-    if (!result.success) storedTrips.unreadableRecords.set(id, result.reason);
-    else if (result.data.value.id !== id) storedTrips.unreadableRecords.set(id, 'corrupt');
-    else storedTrips.records.set(id, result.data);
+  // The batches are read one after another, because AsyncStorage merges concurrent calls.
+  for (const batchKeys of chunk(keys, READ_BATCH_SIZE)) {
+    for (const [key, text] of await runStorageOperation(() => storage.multiGet(batchKeys))) {
+      const id = key.slice(TRIP_KEY_PREFIX.length);
+      const result = parseStoredValue(text ?? '', TRIP_RECORD_FORMAT);
+      if (!result.success) storedTrips.unreadableRecords.set(id, result.reason);
+      else if (result.data.value.id !== id) storedTrips.unreadableRecords.set(id, 'corrupt');
+      else storedTrips.records.set(id, result.data);
+    }
   }
   return storedTrips;
 }

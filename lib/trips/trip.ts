@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { isCountryCode } from '@/lib/countries/countries';
-import { getYear, MAX_YEAR, MIN_YEAR } from '@/lib/dates/calendarDate';
+import { MAX_YEAR, MIN_YEAR } from '@/lib/dates/calendarDate';
 import { formatNumber } from '@/lib/text/formatCount';
 import { formatTextLimitError } from '@/lib/text/textLimit';
 import { SINGLE_EMOJI } from '@/lib/text/unicode';
@@ -24,10 +24,13 @@ function createTextSchema(maxLength: number): z.ZodString {
   return z.string().max(maxLength, formatTextLimitError(maxLength));
 }
 
+const MIN_DATE = `${MIN_YEAR}-01-01`;
+const MAX_DATE = `${MAX_YEAR}-12-31`;
+
 export const calendarDateSchema = z.iso
   .date({ error: 'Choose a valid date', abort: true })
   .refine(
-    (date) => getYear(date) >= MIN_YEAR && getYear(date) <= MAX_YEAR,
+    (date) => date >= MIN_DATE && date <= MAX_DATE,
     `Choose a date between ${MIN_YEAR} and ${MAX_YEAR}`,
   );
 
