@@ -12,6 +12,7 @@ import { useColors } from '@/components/ui/theme';
 import { DISPLAY_FONT_FAMILY } from '@/lib/theme/typography';
 import { useStartup } from '@/store/useStartup';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { RootNavigator } from './RootNavigator';
 
 /** Shows the app's screens once the font and the stored data have loaded. */
@@ -57,5 +58,10 @@ export function RootLayout(): ReactNode {
       />
     );
   }
-  return <RootNavigator />;
+  return (
+    <>
+      <RootNavigator />
+      <DoubleTapGuard />
+    </>
+  );
 }
