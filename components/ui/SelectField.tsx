@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import type { FocusHandle } from '@/lib/keyboard/keyboardService';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { AppText } from './AppText';
@@ -17,6 +18,7 @@ interface SelectFieldProps {
   emoji?: string;
   icon?: IconName;
   error?: string;
+  ref?: Ref<FocusHandle>;
 }
 
 /** A form field that opens a picker. */
@@ -27,6 +29,7 @@ export function SelectField({
   emoji,
   icon = 'chevron-down',
   error,
+  ref,
 }: SelectFieldProps): ReactNode {
   const boxStyles = useFieldBoxStyles();
 
@@ -38,6 +41,7 @@ export function SelectField({
   return (
     <Field label={label} error={error}>
       <Touchable
+        ref={ref}
         aria-label={`${label}: ${value ?? 'not chosen'}`}
         onPress={openPicker}
         style={[boxStyles.box, error !== undefined && boxStyles.invalid, styles.content]}
