@@ -2,15 +2,16 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { startTicker } from '@/lib/dates/ticker';
-import { getDeviceTimeZone } from '@/lib/dates/timeZone';
+import { getDeviceTimeZone, type TimeZone } from '@/lib/dates/timeZone';
 import type { AppLifecycle, Unsubscribe } from '@/lib/platformEvents';
 
 interface ClockState {
   today: CalendarDate;
+  timeZone: TimeZone;
 }
 
 export interface ClockStore extends StoreApi<ClockState> {
-  /** Keeps `today` current until the returned function is called. */
+  /** Keeps the state current until the returned function is called. */
   startClock(): Unsubscribe;
 }
 
@@ -18,21 +19,23 @@ export interface ClockStore extends StoreApi<ClockState> {
 // clock or time zone change in the foreground.
 const TICK_INTERVAL_MS = 60_000;
 
-function readToday(): CalendarDate {
-  return getDeviceTimeZone().getDate(new Date());
+function readClock(): ClockState {
+  const timeZone = getDeviceTimeZone();
+  return { today: timeZone.getDate(new Date()), timeZone };
 }
 
 export function createClockStore(lifecycle: AppLifecycle): ClockStore {
-  const store = createStore<ClockState>(() => ({ today: readToday() }));
+  const store = createStore<ClockState>(readClock);
 
-  function refreshToday(): void {
-    const today = readToday();
-    if (today !== store.getState().today) store.setState({ today });
+  function refreshClock(): void {
+    const { today, timeZone } = store.getState();
+    const clock = readClock();
+    if (clock.today !== today || clock.timeZone.name !== timeZone.name) store.setState(clock);
   }
 
   function startClock(): Unsubscribe {
-    const stopTicker = startTicker(TICK_INTERVAL_MS, refreshToday);
-    const unsubscribe = lifecycle.subscribeToForeground(refreshToday);
+    const stopTicker = startTicker(TICK_INTERVAL_MS, refreshClock);
+    const unsubscribe = lifecycle.subscribeToForeground(refreshClock);
     return () => {
       stopTicker();
       unsubscribe();

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { CalendarDate } from '@/lib/dates/calendarDate';
+import type { TimeZone } from '@/lib/dates/timeZone';
 import type { Settings } from '@/lib/settings/settings';
 import type { Account } from '@/lib/sync/sessionDocument';
 import type { Trip } from '@/lib/trips/trip';
@@ -10,6 +11,10 @@ import { useStores } from './StoreProvider';
 
 export function useToday(): CalendarDate {
   return useStore(useStores().clockStore, (state) => state.today);
+}
+
+export function useTimeZone(): TimeZone {
+  return useStore(useStores().clockStore, (state) => state.timeZone);
 }
 
 export function useTrips(): readonly Trip[] {

@@ -18,11 +18,17 @@ const FADE_IN_DISTANCE = 32;
 interface DetailToolbarProps {
   trip: Trip;
   scrollOffset: SharedValue<number>;
+  isReadOnly: boolean;
   onDelete: () => void;
 }
 
 /** Floats over the header, and gains a background once content scrolls under it. */
-export function DetailToolbar({ trip, scrollOffset, onDelete }: DetailToolbarProps): ReactNode {
+export function DetailToolbar({
+  trip,
+  scrollOffset,
+  isReadOnly,
+  onDelete,
+}: DetailToolbarProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const fadeStyle = useAnimatedStyle(() => ({
@@ -37,13 +43,22 @@ export function DetailToolbar({ trip, scrollOffset, onDelete }: DetailToolbarPro
       <View style={[layoutStyles.contentColumn, styles.buttons]}>
         <IconButton icon="chevron-back" label="Back" variant="overlay" onPress={navigateBack} />
         <View style={layoutStyles.fill} />
-        <IconButton
-          icon="create-outline"
-          label="Edit trip"
-          variant="overlay"
-          onPress={() => router.navigate(getEditTripPath(trip.id))}
-        />
-        <IconButton icon="trash-outline" label="Delete trip" variant="overlay" onPress={onDelete} />
+        {!isReadOnly && (
+          <>
+            <IconButton
+              icon="create-outline"
+              label="Edit trip"
+              variant="overlay"
+              onPress={() => router.navigate(getEditTripPath(trip.id))}
+            />
+            <IconButton
+              icon="trash-outline"
+              label="Delete trip"
+              variant="overlay"
+              onPress={onDelete}
+            />
+          </>
+        )}
       </View>
     </View>
   );

@@ -11,7 +11,9 @@ import { DELETE_FAILURE_MESSAGE, DeleteTripSheet } from '@/components/trips/Dele
 import { Banner } from '@/components/ui/Banner';
 import { playDeletionHaptic } from '@/components/ui/haptics';
 import { layoutStyles } from '@/components/ui/layout';
-import { navigateBack } from '@/components/ui/navigation';
+import { ListRow } from '@/components/ui/ListRow';
+import { navigateBack, openDuplicateTrip } from '@/components/ui/navigation';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { createThemedStyles } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { ShowOnWidgetRow } from '@/components/widgets/ShowOnWidgetRow';
@@ -25,6 +27,7 @@ import { DetailHeader } from './DetailHeader';
 import { DetailToolbar } from './DetailToolbar';
 import { TripDates } from './TripDates';
 import { TripNotes } from './TripNotes';
+import { TripStops } from './TripStops';
 
 export function TripDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -52,6 +55,7 @@ export function TripDetailScreen(): ReactNode {
       <DetailToolbar
         trip={trip}
         scrollOffset={scrollOffset}
+        isReadOnly={isReadOnly}
         onDelete={() => setIsConfirmingDeletion(true)}
       />
       <Animated.ScrollView
@@ -74,8 +78,16 @@ export function TripDetailScreen(): ReactNode {
           <TripConflicts trip={trip} />
           <TripDates trip={trip} today={today} />
           <DetailMap trip={trip} today={today} />
-          <TripNotes trip={trip} />
+          <TripStops trip={trip} today={today} />
+          <TripNotes trip={trip} isReadOnly={isReadOnly} />
           <ShowOnWidgetRow trip={trip} />
+          <RowGroup>
+            <ListRow
+              icon="copy-outline"
+              title="Duplicate trip"
+              onPress={() => openDuplicateTrip(trip.id)}
+            />
+          </RowGroup>
         </View>
       </Animated.ScrollView>
       <DeleteTripSheet

@@ -12,9 +12,11 @@ import { getEditTripPath } from '@/lib/routes';
 import { SPACING } from '@/lib/theme/metrics';
 import type { Trip } from '@/lib/trips/trip';
 
+import { LinkedText } from './LinkedText';
+
 /** The trip's highlights and notes, or an invitation to write some. */
-export function TripNotes({ trip }: { trip: Trip }): ReactNode {
-  if (trip.highlights.length === 0 && trip.notes === '') {
+export function TripNotes({ trip, isReadOnly }: { trip: Trip; isReadOnly: boolean }): ReactNode {
+  if (trip.highlights.length === 0 && trip.notes === '' && !isReadOnly) {
     return (
       <RowGroup>
         <ListRow
@@ -33,9 +35,9 @@ export function TripNotes({ trip }: { trip: Trip }): ReactNode {
           {trip.highlights.map((highlight, index) => (
             <View key={index} style={styles.highlight}>
               <Icon name="sparkles" size={18} tintColor={trip.color} />
-              <AppText selectable style={layoutStyles.fill}>
-                {highlight}
-              </AppText>
+              <View style={layoutStyles.fill}>
+                <AppText selectable>{highlight}</AppText>
+              </View>
             </View>
           ))}
         </View>
@@ -43,9 +45,7 @@ export function TripNotes({ trip }: { trip: Trip }): ReactNode {
       {trip.notes !== '' && (
         <View style={styles.section}>
           <SectionHeader title="Notes" />
-          <AppText selectable color="secondaryLabel">
-            {trip.notes}
-          </AppText>
+          <LinkedText text={trip.notes} />
         </View>
       )}
     </>

@@ -11,8 +11,8 @@ import type { Viewport } from '@/lib/map/camera';
 import { createTripMarker } from '@/lib/map/markers';
 import { getTripCamera } from '@/lib/map/tripCameras';
 import { RADIUS, SIZE, SPACING } from '@/lib/theme/metrics';
+import { formatRoute } from '@/lib/trips/stopText';
 import type { Trip } from '@/lib/trips/trip';
-import { formatDestination } from '@/lib/trips/tripText';
 
 import { AppMap, MapFrame } from './MapFrame';
 import { ZoomControls } from './ZoomControls';
@@ -81,7 +81,7 @@ export function DetailMap({ trip, today }: DetailMapProps): ReactNode {
         )}
       </MapFrame>
       <Sheet
-        title={formatDestination(trip)}
+        title={formatRoute(trip)}
         isFullHeight
         isVisible={isExpanded}
         onClose={() => setIsExpanded(false)}

@@ -3,26 +3,22 @@ import { StyleSheet } from 'react-native';
 
 import { LiveStatus } from '@/components/trips/LiveStatus';
 import { CountryOutline, TripGradient } from '@/components/trips/TripBackdrop';
+import { useIsLeavingToday } from '@/components/trips/useCountdown';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Emoji } from '@/components/ui/Emoji';
 import { openNewTrip, openTripDetail } from '@/components/ui/navigation';
 import { Touchable } from '@/components/ui/Touchable';
-import { getCountry } from '@/lib/countries/countries';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { OVERLAY_COLORS } from '@/lib/theme/colors';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
+import { getHeroContent } from '@/lib/trips/headerContent';
 import type { Trip } from '@/lib/trips/trip';
-import { getTripStatus, type TripStatus } from '@/lib/trips/tripStatus';
-import { describeTrip, formatSchedule } from '@/lib/trips/tripText';
+import { getTripStatus } from '@/lib/trips/tripStatus';
+
+import { NextTripRow } from './NextTripRow';
 
 const HERO_PADDING = 20;
-
-const OVERLINES: Record<TripStatus, string> = {
-  upcoming: 'Next trip',
-  ongoing: 'Travelling now',
-  completed: 'Last trip',
-};
 
 interface TripHeroProps {
   trip: Trip;
@@ -31,27 +27,33 @@ interface TripHeroProps {
 
 export function TripHero({ trip, today }: TripHeroProps): ReactNode {
   const status = getTripStatus(trip, today);
-  const country = getCountry(trip.countryCode);
+  const isLeavingToday = useIsLeavingToday(trip, today);
+  const { overline, summary, outlineCountryCode, accessibilityLabel } = getHeroContent(
+    trip,
+    today,
+    isLeavingToday,
+  );
   return (
     <TripGradient color={trip.color} style={styles.hero}>
       <Touchable
-        aria-label={`${OVERLINES[status]}: ${describeTrip(trip, today)}`}
+        aria-label={accessibilityLabel}
         onPress={() => openTripDetail(trip.id)}
         style={styles.content}
       >
-        <CountryOutline countryCode={trip.countryCode} />
+        {outlineCountryCode !== null && <CountryOutline countryCode={outlineCountryCode} />}
         <AppText variant="overline" color="onPrimary" style={styles.overline}>
-          {OVERLINES[status]}
+          {overline}
         </AppText>
         <Emoji emoji={trip.emoji} size={38} />
         <AppText variant="heroTitle" color="onPrimary">
           {trip.title}
         </AppText>
-        <AppText variant="label" color="onPrimary">
-          {country.flag} {trip.location || country.name} · {formatSchedule(trip, today)}
+        <AppText variant="label" color="onPrimary" style={styles.summary}>
+          {summary}
         </AppText>
-        <LiveStatus trip={trip} today={today} />
+        <LiveStatus trip={trip} today={today} isLeavingToday={isLeavingToday} />
       </Touchable>
+      {status === 'ongoing' && !isLeavingToday && <NextTripRow />}
       {status === 'completed' && (
         <Button
           label="Add your next trip"
@@ -69,5 +71,6 @@ const styles = StyleSheet.create({
   hero: { borderRadius: RADIUS.hero },
   content: { gap: 2, padding: HERO_PADDING, paddingBottom: SPACING.lg, borderRadius: RADIUS.hero },
   overline: { marginBottom: SPACING.xs },
+  summary: { marginBottom: SPACING.sm },
   addButton: { margin: HERO_PADDING, marginTop: 0, backgroundColor: OVERLAY_COLORS.darken },
 });

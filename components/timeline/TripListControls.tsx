@@ -7,6 +7,7 @@ import { layoutStyles } from '@/components/ui/layout';
 import { SearchField } from '@/components/ui/SearchField';
 import { SPACING } from '@/lib/theme/metrics';
 import { countActiveFilters } from '@/lib/trips/filterTrips';
+import { preloadSearchIndex } from '@/lib/trips/searchTrips';
 import { NEXT_SORT_ORDER, SORT_LABELS, type SortOrder } from '@/lib/trips/sortTrips';
 import { useStores } from '@/store/StoreProvider';
 
@@ -20,7 +21,7 @@ interface TripListControlsProps {
 }
 
 export function TripListControls({ sortOrder, matchCount }: TripListControlsProps): ReactNode {
-  const { tripListStore } = useStores();
+  const { tripListStore, tripStore } = useStores();
   const { query, filters } = useStore(tripListStore);
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
   const filterCount = countActiveFilters(filters);
@@ -44,6 +45,7 @@ export function TripListControls({ sortOrder, matchCount }: TripListControlsProp
           ref={searchRef}
           label="Search trips"
           value={query}
+          onFocus={() => preloadSearchIndex(tripStore.getState().trips)}
           onChangeText={tripListStore.setQuery}
           style={layoutStyles.fill}
         />

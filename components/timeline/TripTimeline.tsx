@@ -4,24 +4,20 @@ import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BackupReminderCard } from '@/components/backup/BackupReminderCard';
-import { TripLink } from '@/components/trips/TripLink';
 import { Button } from '@/components/ui/Button';
 import { layoutStyles } from '@/components/ui/layout';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useIsKeyboardVisible } from '@/components/ui/useIsKeyboardVisible';
 import { useScrollReset } from '@/components/ui/useScrollReset';
-import { formatNumber } from '@/lib/text/formatCount';
 import { SPACING } from '@/lib/theme/metrics';
 import { findHeroTrip } from '@/lib/trips/featuredTrip';
 import { SORT_LABELS } from '@/lib/trips/sortTrips';
 import { buildTimelineRows, type TimelineRow } from '@/lib/trips/timeline';
-import { getTripStatus } from '@/lib/trips/tripStatus';
-import { STATUS_LABELS } from '@/lib/trips/tripText';
 import { useToday, useTrips } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
 
 import { AnniversaryCard } from './AnniversaryCard';
+import { TimelineRowContent } from './TimelineRowContent';
 import { TripHero } from './TripHero';
 import { TripListControls } from './TripListControls';
 import { TripsBanner } from './TripsBanner';
@@ -35,7 +31,10 @@ export function TripTimeline(): ReactNode {
   const { matchingTrips, sortOrder, hasQueryOrFilters } = useTripList();
   // Hides the cards above the search field, which would push it and its results under the keyboard.
   const isSearching = useIsKeyboardVisible() || hasQueryOrFilters;
-  const rows = useMemo(() => buildTimelineRows(matchingTrips, today), [matchingTrips, today]);
+  const rows = useMemo(
+    () => buildTimelineRows(matchingTrips, today, sortOrder),
+    [matchingTrips, today, sortOrder],
+  );
   const heroTrip = useMemo(
     () => (isSearching ? undefined : findHeroTrip(trips, today)),
     [isSearching, trips, today],
@@ -47,19 +46,11 @@ export function TripTimeline(): ReactNode {
   function renderRow({ item: row, index }: ListRenderItemInfo<TimelineRow>): ReactElement {
     return (
       <View style={[layoutStyles.contentColumn, styles.row]}>
-        {row.type === 'section' ? (
-          <SectionHeader
-            title={STATUS_LABELS[row.status]}
-            detail={formatNumber(row.tripCount)}
-            trailingText={index === 0 ? SORT_LABELS[sortOrder] : undefined}
-          />
-        ) : (
-          <TripLink
-            trip={row.trip}
-            today={today}
-            isNext={row.trip === heroTrip && getTripStatus(row.trip, today) === 'upcoming'}
-          />
-        )}
+        <TimelineRowContent
+          row={row}
+          today={today}
+          sortLabel={index === 0 ? SORT_LABELS[sortOrder] : undefined}
+        />
       </View>
     );
   }

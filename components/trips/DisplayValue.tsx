@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,39 +10,25 @@ const UNIT_SCALE = 0.52;
 /** An upper bound for a glyph's average width with word spacing, as a fraction of its font size. */
 const GLYPH_WIDTH = 0.57;
 
-interface TextSegment {
-  text: string;
-  /** The segment's font size as a fraction of the value's. */
-  scale: number;
-}
-
-/** Splits "12d 04h" into "12", "d", " 04" and "h", with the units at `UNIT_SCALE`. */
-function splitNumbersAndUnits(text: string): TextSegment[] {
-  return text
-    .split(/( ?[a-z]+)/)
-    .map((part) => ({ text: part, scale: /[a-z]/.test(part) ? UNIT_SCALE : 1 }));
+interface ValuePart {
+  valueText: string;
+  /** Follows `valueText` directly, at `UNIT_SCALE` of its font size. */
+  unit?: string;
 }
 
 /** Depends on character counts alone, so the size stays constant while a countdown ticks. */
-function fitFontSize(segments: TextSegment[], availableWidth: number): number {
-  const relativeWidth = sumBy(
-    segments,
-    ({ text, scale }) => text.trim().length * scale * GLYPH_WIDTH,
+function fitFontSize(parts: readonly ValuePart[], availableWidth: number): number {
+  const glyphCount = sumBy(
+    parts,
+    ({ valueText, unit = '' }) => valueText.length + unit.length * UNIT_SCALE,
   );
-  return Math.min(MAX_FONT_SIZE, Math.floor(availableWidth / relativeWidth));
-}
-
-interface DisplayValueProps {
-  text: string;
-  /** Renders the words after each number at half size, as in "12d 04h". */
-  hasUnits?: boolean;
+  return Math.min(MAX_FONT_SIZE, Math.floor(availableWidth / (glyphCount * GLYPH_WIDTH)));
 }
 
 /** One line of large values on a trip colour, sized to fit. An ancestor supplies its label. */
-export function DisplayValue({ text, hasUnits = false }: DisplayValueProps): ReactNode {
+export function DisplayValue({ parts }: { parts: readonly ValuePart[] }): ReactNode {
   const [availableWidth, setAvailableWidth] = useState(Infinity);
-  const segments = hasUnits ? splitNumbersAndUnits(text) : [{ text, scale: 1 }];
-  const fontSize = fitFontSize(segments, availableWidth);
+  const fontSize = fitFontSize(parts, availableWidth);
 
   return (
     <View onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || Infinity)}>
@@ -55,10 +41,12 @@ export function DisplayValue({ text, hasUnits = false }: DisplayValueProps): Rea
         allowFontScaling={false}
         style={createDisplayStyle(fontSize)}
       >
-        {segments.map((segment, index) => (
-          <Text key={index} style={{ fontSize: fontSize * segment.scale }}>
-            {segment.text}
-          </Text>
+        {parts.map(({ valueText, unit }, index) => (
+          <Fragment key={index}>
+            {index > 0 && ' '}
+            {valueText}
+            <Text style={{ fontSize: fontSize * UNIT_SCALE }}>{unit}</Text>
+          </Fragment>
         ))}
       </AppText>
     </View>

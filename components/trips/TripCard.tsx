@@ -7,34 +7,35 @@ import { Emoji } from '@/components/ui/Emoji';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useIsLargeText } from '@/components/ui/theme';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
+import { formatDateRange } from '@/lib/dates/formatDate';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
+import { formatRouteWithFlags } from '@/lib/trips/stopText';
 import type { TripContent } from '@/lib/trips/trip';
 import { getTripProgress, getTripStatus } from '@/lib/trips/tripStatus';
-import { formatDestinationWithFlag, formatSchedule, getStatusText } from '@/lib/trips/tripText';
+import { formatSchedule, getStatusText } from '@/lib/trips/tripText';
 
 /** Below this window width, a smaller emoji tile leaves more room for the text. */
 const MIN_REGULAR_WIDTH = 360;
 
 interface TripCardProps {
-  /** `countryCode` may be empty in the editor's preview. */
+  /** In the editor's preview, `countryCode` may be empty and `endDate` may precede `startDate`. */
   trip: TripContent;
   today: CalendarDate;
-  /** Shows "Next" instead of a day count, which can differ by one from the hero's countdown. */
-  isNext?: boolean;
 }
 
-export function TripCard({ trip, today, isNext = false }: TripCardProps): ReactNode {
+export function TripCard({ trip, today }: TripCardProps): ReactNode {
   const isLargeText = useIsLargeText();
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const hasDuration = trip.startDate <= trip.endDate;
+  const status = getTripStatus(trip, today);
   const { valueText, caption } = getStatusText(trip, today);
-  const statusElement = (
+  // Only the days to go are independent of `endDate`.
+  const statusElement = (hasDuration || status === 'upcoming') && (
     <View style={isLargeText ? styles.inlineValue : styles.stackedValue}>
-      <AppText variant="cardValue">{isNext ? 'Next' : valueText}</AppText>
-      {!isNext && (
-        <AppText variant="small" color="tertiaryLabel">
-          {caption}
-        </AppText>
-      )}
+      <AppText variant="cardValue">{valueText}</AppText>
+      <AppText variant="small" color="tertiaryLabel">
+        {caption}
+      </AppText>
     </View>
   );
 
@@ -59,16 +60,18 @@ export function TripCard({ trip, today, isNext = false }: TripCardProps): ReactN
             color="secondaryLabel"
             numberOfLines={isLargeText ? undefined : 2}
           >
-            {trip.countryCode === '' ? 'Where to?' : formatDestinationWithFlag(trip)}
+            {trip.countryCode === '' ? 'Where to?' : formatRouteWithFlags(trip)}
           </AppText>
           <AppText variant="caption" color="tertiaryLabel">
-            {formatSchedule(trip, today)}
+            {hasDuration
+              ? formatSchedule(trip, today)
+              : formatDateRange({ ...trip, endDate: trip.startDate }, today)}
           </AppText>
         </View>
         {!isLargeText && statusElement}
       </View>
       {isLargeText && statusElement}
-      {getTripStatus(trip, today) === 'ongoing' && (
+      {status === 'ongoing' && (
         <ProgressBar
           label="Trip progress"
           progress={getTripProgress(trip, today)}

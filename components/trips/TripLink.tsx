@@ -13,7 +13,6 @@ import { TripCard } from './TripCard';
 interface TripLinkProps {
   trip: Trip;
   today: CalendarDate;
-  isNext?: boolean;
   onOpen?: (tripId: string) => void;
 }
 
@@ -21,7 +20,6 @@ interface TripLinkProps {
 export const TripLink = memo(function TripLink({
   trip,
   today,
-  isNext,
   onOpen = openTripDetail,
 }: TripLinkProps): ReactNode {
   return (
@@ -30,7 +28,7 @@ export const TripLink = memo(function TripLink({
       onPress={() => onOpen(trip.id)}
       style={styles.link}
     >
-      <TripCard trip={trip} today={today} isNext={isNext} />
+      <TripCard trip={trip} today={today} />
     </Touchable>
   );
 });

@@ -18,6 +18,7 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style' | 'onFocus' 
   trailingControl?: ReactNode;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
+  onFocus?: () => void;
 }
 
 /** The base of every text input: themed text in a box that shows focus. */
@@ -29,6 +30,7 @@ export function InputBox({
   autoFocus = false,
   style,
   ref,
+  onFocus,
   ...inputProps
 }: InputBoxProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
@@ -44,6 +46,7 @@ export function InputBox({
   function handleFocus(): void {
     setIsFocused(true);
     focusScope?.setFocusedControl({ restoreFocus: () => inputRef.current?.focus() });
+    onFocus?.();
   }
 
   return (

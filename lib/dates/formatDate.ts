@@ -1,7 +1,9 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
-import { getYear, type CalendarDate, type DateRange } from './calendarDate';
+import { formatCount } from '@/lib/text/formatCount';
+
+import { getDayDifference, getYear, type CalendarDate, type DateRange } from './calendarDate';
 
 dayjs.extend(utc);
 
@@ -10,15 +12,28 @@ export function formatDate(date: CalendarDate, template = 'D MMM YYYY'): string 
   return dayjs.utc(date).format(template);
 }
 
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+/** Avoids dayjs, because each list row and each day of a widget timeline formats a range. */
+function getDateParts(date: CalendarDate): { day: number; month?: string; year: number } {
+  return {
+    day: Number(date.slice(8)),
+    month: MONTH_NAMES[Number(date.slice(5, 7)) - 1],
+    year: getYear(date),
+  };
+}
+
 /** Returns the text of each end of a range, or of its only day, without repeating a month or year. */
 function formatRangeEnds({ startDate, endDate }: DateRange, today: CalendarDate): string[] {
-  if (getYear(startDate) !== getYear(endDate)) return [formatDate(startDate), formatDate(endDate)];
+  const start = getDateParts(startDate);
+  const end = getDateParts(endDate);
+  const startText = `${start.day} ${start.month}`;
+  const endText = `${end.day} ${end.month}`;
+  if (start.year !== end.year) return [`${startText} ${start.year}`, `${endText} ${end.year}`];
 
-  const endText = formatDate(endDate, getYear(endDate) === getYear(today) ? 'D MMM' : 'D MMM YYYY');
-  if (startDate === endDate) return [endText];
-
-  const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
-  return [formatDate(startDate, isSameMonth ? 'D' : 'D MMM'), endText];
+  const lastText = end.year === getYear(today) ? endText : `${endText} ${end.year}`;
+  if (startDate === endDate) return [lastText];
+  return [start.month === end.month ? String(start.day) : startText, lastText];
 }
 
 /** Formats `range` as "2 – 11 Apr", adding the year when it differs from the year of `today`. */
@@ -29,4 +44,11 @@ export function formatDateRange(range: DateRange, today: CalendarDate): string {
 /** Formats `range` for a screen reader, as "2 to 11 Apr". */
 export function formatSpokenDateRange(range: DateRange, today: CalendarDate): string {
   return formatRangeEnds(range, today).join(' to ');
+}
+
+/** Returns "today", "tomorrow" or "in 40 days". `date` must not precede `today`. */
+export function formatRelativeDay(date: CalendarDate, today: CalendarDate): string {
+  const dayCount = getDayDifference(today, date);
+  if (dayCount === 0) return 'today';
+  return dayCount === 1 ? 'tomorrow' : `in ${formatCount(dayCount, 'day')}`;
 }

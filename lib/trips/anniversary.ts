@@ -1,19 +1,27 @@
-import { getCountry } from '@/lib/countries/countries';
 import { getYear, type CalendarDate } from '@/lib/dates/calendarDate';
 import { formatDate } from '@/lib/dates/formatDate';
 import { formatCount } from '@/lib/text/formatCount';
 
+import { formatStopName } from './stopText';
 import type { Trip } from './trip';
 import { getTripStatus } from './tripStatus';
+import { getCurrentStopIndex, listTripStops, type TripStop } from './tripStops';
 
 export interface Anniversary {
   trip: Trip;
+  /** The stop that was current `yearCount` years ago. */
+  stop: TripStop;
   yearCount: number;
 }
 
 function coversDate(trip: Trip, date: CalendarDate): boolean {
   // 29 February of a common year formats as 1 March.
   return getTripStatus(trip, date) === 'ongoing' && formatDate(date, 'YYYY-MM-DD') === date;
+}
+
+function getStopOnDate(trip: Trip, date: CalendarDate): TripStop {
+  const stops = listTripStops(trip);
+  return stops[getCurrentStopIndex(stops, date)] ?? stops[0];
 }
 
 /** Returns the most recent completed trip that covered the month and day of `today`. */
@@ -29,7 +37,7 @@ export function findAnniversary(
     for (let year = getYear(trip.startDate); year <= getYear(trip.endDate); year += 1) {
       const date = `${year}-${monthAndDay}`;
       if (date > latestMatchDate && coversDate(trip, date)) {
-        anniversary = { trip, yearCount: getYear(today) - year };
+        anniversary = { trip, stop: getStopOnDate(trip, date), yearCount: getYear(today) - year };
         latestMatchDate = date;
       }
     }
@@ -37,7 +45,7 @@ export function findAnniversary(
   return anniversary;
 }
 
-export function formatAnniversary({ trip, yearCount }: Anniversary): string {
-  const destination = trip.location || getCountry(trip.countryCode).name;
-  return `${formatCount(yearCount, 'year')} ago you were in ${destination}`;
+export function formatAnniversary({ stop, yearCount }: Anniversary): string {
+  const locationText = stop.countryCode === null ? 'at sea' : `in ${formatStopName(stop)}`;
+  return `${formatCount(yearCount, 'year')} ago you were ${locationText}`;
 }

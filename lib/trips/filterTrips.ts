@@ -2,6 +2,7 @@ import { getYear, type CalendarDate } from '@/lib/dates/calendarDate';
 
 import type { Trip } from './trip';
 import { getTripStatus, type TripStatus } from './tripStatus';
+import { listTripStops } from './tripStops';
 
 /** A `null` filter matches every trip. */
 export interface TripFilters {
@@ -24,7 +25,8 @@ export function filterTrips(
   return trips.filter(
     (trip) =>
       (status === null || getTripStatus(trip, today) === status) &&
-      (countryCode === null || trip.countryCode === countryCode) &&
+      (countryCode === null ||
+        listTripStops(trip).some((stop) => stop.countryCode === countryCode)) &&
       (year === null || (getYear(trip.startDate) <= year && year <= getYear(trip.endDate))),
   );
 }

@@ -1,12 +1,18 @@
-import { getCountry } from '@/lib/countries/countries';
-import { findCountryByAlternativeName } from '@/lib/countries/searchCountries';
+import { memoize, once } from 'es-toolkit';
+
+import { processInBatches } from '@/lib/batches';
+import { COUNTRIES, getCountry } from '@/lib/countries/countries';
 import { normalizeSearchText } from '@/lib/text/normalizeSearchText';
 
+import { formatStopWithCountry } from './stopText';
 import type { Trip } from './trip';
+import { listTripStops } from './tripStops';
 
 interface SearchEntry {
   trip: Trip;
   text: string;
+  /** The alternative names of the trip's countries, with a space before each word. */
+  alternativeNames: string;
 }
 
 export type SearchIndex = readonly SearchEntry[];
@@ -14,11 +20,32 @@ export type SearchIndex = readonly SearchEntry[];
 // Trips are immutable, so rebuilding the index after an edit or a sort normalises only new trips.
 const entryCache = new WeakMap<Trip, SearchEntry>();
 
+const getCountryNames = once(
+  (): Set<string> => new Set(COUNTRIES.map(({ name }) => normalizeSearchText(name))),
+);
+
+const getAlternativeNames = memoize((countryCode: string): string => {
+  const names = normalizeSearchText(getCountry(countryCode).alternativeNames.join(' '));
+  // The second split also makes "ivoire" a word of "cote d'ivoire".
+  const words = new Set([...names.split(' '), ...names.split(/[ '-]/)]);
+  return ` ${[...words].join(' ')}`;
+});
+
+function createSearchEntry(trip: Trip): SearchEntry {
+  const fields = [trip.title];
+  let alternativeNames = '';
+  for (const stop of listTripStops(trip)) {
+    fields.push(formatStopWithCountry(stop));
+    if (stop.countryCode !== null) alternativeNames += getAlternativeNames(stop.countryCode);
+  }
+  const text = normalizeSearchText(fields.concat(trip.highlights, trip.notes).join('\n'));
+  return { trip, text, alternativeNames };
+}
+
 function getSearchEntry(trip: Trip): SearchEntry {
   let entry = entryCache.get(trip);
   if (!entry) {
-    const fields = [trip.title, getCountry(trip.countryCode).name, trip.location, trip.notes];
-    entry = { trip, text: normalizeSearchText(fields.join('\n')) };
+    entry = createSearchEntry(trip);
     entryCache.set(trip, entry);
   }
   return entry;
@@ -28,17 +55,26 @@ export function buildSearchIndex(trips: readonly Trip[]): SearchIndex {
   return trips.map(getSearchEntry);
 }
 
+/** Fills the entry cache in batches, so that the first keystroke does not normalise every trip. */
+export function preloadSearchIndex(trips: readonly Trip[]): Promise<void> {
+  return processInBatches(trips, getSearchEntry);
+}
+
 /**
- * Returns, in index order, the trips that contain every word of `query` and the trips to the
- * country whose alternative name equals `query`.
+ * Returns, in index order, the trips that match every word of `query`. A word matches anywhere in
+ * a trip's text, or at the start of a word in an alternative name of one of its countries.
  */
 export function searchTrips(index: SearchIndex, query: string): Trip[] {
-  const words = normalizeSearchText(query).split(/\s+/);
-  const country = findCountryByAlternativeName(query);
-  const matches: Trip[] = [];
-  for (const { trip, text } of index) {
-    const isCountryMatch = country !== undefined && trip.countryCode === country.code;
-    if (isCountryMatch || words.every((word) => text.includes(word))) matches.push(trip);
+  const normalizedQuery = normalizeSearchText(query);
+  // "United States" must not find Mexico through "United Mexican States".
+  const isCountryName = getCountryNames().has(normalizedQuery);
+  let entries = index;
+  for (const word of normalizedQuery.split(/\s+/)) {
+    const wordPrefix = ` ${word}`;
+    entries = entries.filter(
+      ({ text, alternativeNames }) =>
+        text.includes(word) || (!isCountryName && alternativeNames.includes(wordPrefix)),
+    );
   }
-  return matches;
+  return entries.map(({ trip }) => trip);
 }

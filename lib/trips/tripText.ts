@@ -1,8 +1,8 @@
-import { getCountry } from '@/lib/countries/countries';
 import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
 import { formatDateRange, formatSpokenDateRange } from '@/lib/dates/formatDate';
 import { formatCount, formatNumber, pluralizeNoun } from '@/lib/text/formatCount';
 
+import { describeRoute } from './stopText';
 import type { TripContent } from './trip';
 import {
   getCurrentDay,
@@ -18,6 +18,8 @@ export const STATUS_LABELS: Record<TripStatus, string> = {
   upcoming: 'Upcoming',
   completed: 'Completed',
 };
+
+export const LEAVING_TODAY = 'Leaving today';
 
 /** A status phrase split for display, such as "13" and "days to go". */
 export interface StatusText {
@@ -58,26 +60,22 @@ export function formatDuration(trip: DateRange): string {
 
 /** Returns "2 – 11 Apr · 10 days", with a no-break space inside the duration. */
 export function formatSchedule(trip: DateRange, today: CalendarDate): string {
-  return `${formatDateRange(trip, today)} · ${formatDuration(trip).replace(' ', '\u00A0')}`;
-}
-
-/** Returns "Kyoto, Japan", or the country name alone when `location` adds nothing to it. */
-export function formatDestination({ location, countryCode }: TripContent): string {
-  const { name } = getCountry(countryCode);
-  return location === '' || location === name ? name : `${location}, ${name}`;
-}
-
-export function formatDestinationWithFlag(trip: TripContent): string {
-  return `${getCountry(trip.countryCode).flag} ${formatDestination(trip)}`;
+  const dayCount = getDurationDays(trip);
+  const durationText = `${formatNumber(dayCount)}\u00A0${pluralizeNoun(dayCount, 'day')}`;
+  return `${formatDateRange(trip, today)} · ${durationText}`;
 }
 
 /** Returns the sentence that a screen reader announces for `trip`. */
-export function describeTrip(trip: TripContent, today: CalendarDate): string {
+export function describeTrip(
+  trip: TripContent,
+  today: CalendarDate,
+  statusText: string = formatTripStatus(trip, today),
+): string {
   return [
     trip.title,
-    formatDestination(trip),
+    describeRoute(trip),
     formatSpokenDateRange(trip, today),
     formatDuration(trip),
-    formatTripStatus(trip, today),
+    statusText,
   ].join(', ');
 }

@@ -4,6 +4,7 @@ import { generateTrips } from '@/dev/generateTrips';
 import { listCardTitles, pressButton, pressControl, typeText } from '@/tests/support/actions';
 import { renderApp } from '@/tests/support/renderApp';
 import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
+import { createRailTrip } from '@/tests/support/tripsWithStops';
 
 const newYearDates = { startDate: '2025-12-28', endDate: '2026-01-03' };
 const completedTrip = createTestTrip({ title: 'Andes', countryCode: 'PE', ...newYearDates });
@@ -86,4 +87,26 @@ it('opens the trip of the "On this day" card', async () => {
   await pressButton('On this day: 2 years ago you were in Kyoto');
 
   expect(getPathname()).toBe(`/trip/${trip.id}`);
+});
+
+it('filters by the country of a later stop', async () => {
+  await renderApp({ trips: [...trips, createRailTrip()] });
+
+  await applyFilter('Austria');
+
+  expect(listCardTitles()).toEqual(['Interrail']);
+});
+
+it('shows a year heading above the completed trips', async () => {
+  await renderApp({ trips });
+
+  expect(screen.getByRole('heading', { name: '2025 · 1 trip' })).toBeOnTheScreen();
+});
+
+it('opens the next trip from the hero of an ongoing trip', async () => {
+  const { getPathname } = await renderApp({ trips });
+
+  await pressButton('Next: Sakura in 13 days');
+
+  expect(getPathname()).toBe(`/trip/${trips[1].id}`);
 });

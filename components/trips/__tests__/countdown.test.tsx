@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import * as countdown from '@/lib/dates/countdown';
 import { getTripCard, pressButton } from '@/tests/support/actions';
 import { advanceTime, renderApp } from '@/tests/support/renderApp';
 import { setTimeZone } from '@/tests/support/timeZone';
 import { createTestTrip } from '@/tests/support/trips';
 
+import * as displayValue from '../DisplayValue';
 import * as tripCard from '../TripCard';
 
 const trips = [createTestTrip({ title: 'Sakura', startDate: '2027-04-02', endDate: '2027-04-08' })];
@@ -26,10 +26,10 @@ it('shows the rounded-down time between two ticks', async () => {
   expect(screen.getByText('12d 04h 33m 58s')).toBeOnTheScreen();
 });
 
-it('shows "Next" instead of a day count on the card of the hero trip', async () => {
+it('shows the day count on the card of the hero trip', async () => {
   await renderApp({ trips });
 
-  expect(getTripCard('Sakura')).toHaveTextContent(/7 daysNext$/);
+  expect(getTripCard('Sakura')).toHaveTextContent(/13days to go$/);
 });
 
 it('renders no list row on a tick', async () => {
@@ -46,11 +46,11 @@ it('renders no list row on a tick', async () => {
 it('stops ticking while its screen is hidden', async () => {
   await renderApp({ trips });
   await pressButton('Add trip');
-  const formatCountdown = jest.spyOn(countdown, 'formatCountdown');
+  const renderValue = jest.spyOn(displayValue, 'DisplayValue');
 
   await advanceTime(5000);
 
-  expect(formatCountdown).not.toHaveBeenCalled();
+  expect(renderValue).not.toHaveBeenCalled();
 });
 
 it('becomes "Day 1 of 7" at midnight with no interaction', async () => {
@@ -77,4 +77,45 @@ it('re-evaluates the status on foreground after a time zone change', async () =>
   act(() => services.lifecycle.enterForeground());
 
   expect(screen.getByText('Day 1 of 7')).toBeOnTheScreen();
+});
+
+it('builds no date formatter on a tick', async () => {
+  await renderApp({ trips });
+  const createFormatter = jest.spyOn(Intl, 'DateTimeFormat');
+
+  await advanceTime(5000);
+
+  expect(createFormatter).not.toHaveBeenCalled();
+});
+
+it('counts to the new local midnight after a time zone change within one date', async () => {
+  const { services } = await renderApp({ trips, now: '2027-04-01T12:00:00Z' });
+
+  setTimeZone('Asia/Tokyo');
+  act(() => services.lifecycle.enterForeground());
+
+  expect(screen.getByText('0d 03h 00m 00s')).toBeOnTheScreen();
+});
+
+describe.each([
+  ['the hero', '/'],
+  ['Trip detail', `/trip/${trips[0].id}`],
+])('on the start date of a trip that leaves at 06:40, %s', (_, initialUrl) => {
+  const timedTrips = [{ ...trips[0], departureTime: '06:40', endDate: '2027-04-11' }];
+
+  it('reads "Leaving today" above the countdown', async () => {
+    await renderApp({ trips: timedTrips, initialUrl, now: '2027-04-02T00:30:00Z' });
+
+    expect(screen.getByLabelText(/leaves today at 06:40$/)).toHaveTextContent(
+      /Leaving today.*0d 06h 10m 00s$/,
+    );
+  });
+
+  it('becomes "Day 1 of 10" at that time with no interaction', async () => {
+    await renderApp({ trips: timedTrips, initialUrl, now: '2027-04-02T06:39:58Z' });
+
+    await advanceTime(2000);
+
+    expect(screen.getByText('Day 1 of 10')).toBeOnTheScreen();
+  });
 });

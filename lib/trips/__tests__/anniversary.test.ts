@@ -1,6 +1,7 @@
 import { createTestTrip } from '@/tests/support/trips';
+import { createCruise } from '@/tests/support/tripsWithStops';
 
-import { findAnniversary } from '../anniversary';
+import { findAnniversary, formatAnniversary } from '../anniversary';
 
 describe('findAnniversary', () => {
   it.each([
@@ -23,4 +24,12 @@ describe('findAnniversary', () => {
 
     expect(findAnniversary(trips, '2027-03-20').trip).toBe(trips[1]);
   });
+});
+
+it.each([
+  ['2028-05-01', '1 year ago you were in Barcelona'],
+  ['2028-05-03', '1 year ago you were at sea'],
+  ['2029-05-05', '2 years ago you were in Italy'],
+])('the anniversary of a cruise on %s reads "%s"', (today, expected) => {
+  expect(formatAnniversary(findAnniversary([createCruise()], today))).toBe(expected);
 });

@@ -1,0 +1,48 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Emoji } from '@/components/ui/Emoji';
+import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layout';
+import { openTripDetail } from '@/components/ui/navigation';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatRelativeDay } from '@/lib/dates/formatDate';
+import { OVERLAY_COLORS } from '@/lib/theme/colors';
+import { RADIUS, SIZE, SPACING } from '@/lib/theme/metrics';
+import { findNextTrip } from '@/lib/trips/featuredTrip';
+import { useToday, useTrips } from '@/store/hooks';
+
+/** The foot of an ongoing trip's hero, which opens the earliest upcoming trip if there is one. */
+export function NextTripRow(): ReactNode {
+  const trips = useTrips();
+  const today = useToday();
+  const trip = useMemo(() => findNextTrip(trips, today), [trips, today]);
+  if (!trip) return null;
+
+  const label = `Next: ${trip.title} ${formatRelativeDay(trip.startDate, today)}`;
+  return (
+    <Touchable aria-label={label} onPress={() => openTripDetail(trip.id)} style={styles.row}>
+      <Emoji emoji={trip.emoji} size={18} />
+      <AppText variant="caption" color="onPrimary" style={layoutStyles.fill}>
+        {label}
+      </AppText>
+      <Icon name="chevron-forward" size={16} color="onPrimary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZE.touchTarget,
+    margin: SPACING.sm,
+    marginTop: 0,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.hero - SPACING.sm,
+    backgroundColor: OVERLAY_COLORS.darken,
+  },
+});

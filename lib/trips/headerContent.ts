@@ -1,0 +1,122 @@
+import { compact } from 'es-toolkit';
+
+import { getDayDifference, type CalendarDate, type DateRange } from '@/lib/dates/calendarDate';
+import { formatDateRange, formatRelativeDay } from '@/lib/dates/formatDate';
+import { formatCount } from '@/lib/text/formatCount';
+
+import {
+  describeRoute,
+  formatFlags,
+  formatRoute,
+  formatRouteWithFlags,
+  formatStopName,
+  getStopProgress,
+} from './stopText';
+import type { TripContent } from './trip';
+import { getTripStatus, type TripStatus } from './tripStatus';
+import { listTripStops } from './tripStops';
+import { describeTrip, formatSchedule, formatTripStatus, LEAVING_TODAY } from './tripText';
+
+/** What the hero or the header of Trip detail shows around the live status. */
+export interface HeaderContent {
+  overline: string | null;
+  summary: string;
+  /** Null while the trip is at sea. */
+  outlineCountryCode: string | null;
+  accessibilityLabel: string;
+}
+
+const HERO_LABELS: Record<TripStatus, string> = {
+  upcoming: 'Next trip',
+  ongoing: 'Travelling now',
+  completed: 'Last trip',
+};
+
+/** Returns "4 days left" or "last day" for an ongoing trip. The count excludes `today`. */
+function formatDaysLeft({ endDate }: DateRange, today: CalendarDate): string {
+  const dayCount = getDayDifference(today, endDate);
+  return dayCount === 0 ? 'last day' : `${formatCount(dayCount, 'day')} left`;
+}
+
+/** Returns "in 40 days", "tomorrow" or "4 days left"; null for a completed trip. */
+function formatCalendarCount(trip: DateRange, today: CalendarDate): string | null {
+  switch (getTripStatus(trip, today)) {
+    case 'upcoming':
+      return formatRelativeDay(trip.startDate, today);
+    case 'ongoing':
+      return formatDaysLeft(trip, today);
+    case 'completed':
+      return null;
+  }
+}
+
+/** Returns "🇯🇵 Kyoto · 2 – 11 Apr · 10 days". `departureText` replaces the duration. */
+function formatTripSummary(
+  trip: TripContent,
+  today: CalendarDate,
+  departureText: string | null,
+): string {
+  const routeText = listTripStops(trip).length === 1 ? formatStopName(trip) : formatRoute(trip);
+  const scheduleText =
+    departureText !== null
+      ? `${formatDateRange(trip, today)} · ${departureText}`
+      : formatSchedule(trip, today);
+  return `${formatFlags(trip)} ${routeText} · ${scheduleText}`;
+}
+
+/** Returns "leaves 06:40", or null if `trip` has no departure time or that time has passed. */
+function formatDeparture(
+  trip: TripContent,
+  today: CalendarDate,
+  isLeavingToday: boolean,
+): string | null {
+  const isBeforeDeparture = isLeavingToday || getTripStatus(trip, today) === 'upcoming';
+  return isBeforeDeparture && trip.departureTime !== null
+    ? `leaves\u00A0${trip.departureTime}`
+    : null;
+}
+
+/** Returns "13 days to go, leaves 06:40" or "Day 3 of 7, 4 days left" for a screen reader. */
+function describeStatus(trip: TripContent, today: CalendarDate, isLeavingToday: boolean): string {
+  if (isLeavingToday) return `leaves today at ${trip.departureTime}`;
+  const detailText =
+    getTripStatus(trip, today) === 'ongoing'
+      ? formatDaysLeft(trip, today)
+      : formatDeparture(trip, today, isLeavingToday);
+  return compact([formatTripStatus(trip, today), detailText]).join(', ');
+}
+
+export function getHeroContent(
+  trip: TripContent,
+  today: CalendarDate,
+  isLeavingToday: boolean,
+): HeaderContent {
+  const label = isLeavingToday ? LEAVING_TODAY : HERO_LABELS[getTripStatus(trip, today)];
+  const progress = isLeavingToday ? undefined : getStopProgress(trip, today);
+  const description = describeTrip(trip, today, describeStatus(trip, today, isLeavingToday));
+  return {
+    overline: isLeavingToday
+      ? label
+      : compact([label, formatCalendarCount(trip, today)]).join(' · '),
+    summary:
+      progress?.text ??
+      formatTripSummary(trip, today, formatDeparture(trip, today, isLeavingToday)),
+    outlineCountryCode: (progress ?? trip).countryCode,
+    accessibilityLabel: `${label}: ${compact([description, progress?.spokenText]).join(', ')}`,
+  };
+}
+
+export function getDetailHeaderContent(
+  trip: TripContent,
+  today: CalendarDate,
+  isLeavingToday: boolean,
+): HeaderContent {
+  const progress = isLeavingToday ? undefined : getStopProgress(trip, today);
+  const routeDescription = progress?.spokenText ?? describeRoute(trip);
+  return {
+    overline: isLeavingToday ? LEAVING_TODAY : formatCalendarCount(trip, today),
+    summary: progress?.text ?? formatRouteWithFlags(trip),
+    outlineCountryCode: (progress ?? trip).countryCode,
+    accessibilityLabel: `${routeDescription}, ${describeStatus(trip, today, isLeavingToday)}`,
+  };
+}

@@ -1,0 +1,32 @@
+import { createTestTrip } from './trips';
+
+export function createStop(countryCode, location, arrivalDate) {
+  return { countryCode, location, lat: null, lng: null, arrivalDate };
+}
+
+export function createRailTrip(fields = {}) {
+  return createTestTrip({
+    title: 'Interrail',
+    countryCode: 'NL',
+    location: 'Amsterdam',
+    startDate: '2027-06-19',
+    endDate: '2027-07-02',
+    additionalStops: [
+      createStop('DE', 'Berlin', '2027-06-22'),
+      createStop('CZ', 'Prague', '2027-06-26'),
+      createStop('AT', 'Vienna', '2027-06-29'),
+    ],
+    ...fields,
+  });
+}
+
+export function createCruise() {
+  return createTestTrip({
+    title: 'Cruise',
+    countryCode: 'ES',
+    location: 'Barcelona',
+    startDate: '2027-05-01',
+    endDate: '2027-05-08',
+    additionalStops: [createStop(null, '', '2027-05-02'), createStop('IT', '', '2027-05-05')],
+  });
+}
