@@ -5,11 +5,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useContentWidth } from '@/components/insights/useContentWidth';
-import { useStatistics } from '@/components/insights/useStatistics';
+import { AppText } from '@/components/ui/AppText';
 import { layoutStyles } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useStatistics } from '@/components/world/useStatistics';
 import { computeAchievements } from '@/lib/achievements/computeAchievements';
 import { SPACING } from '@/lib/theme/metrics';
 
@@ -23,7 +24,7 @@ const MIN_COLUMN_COUNT = 2;
 
 export function AchievementsScreen(): ReactNode {
   const { earnedBadges, unearnedBadges, visitedContinents, reachedMilestones, pendingMilestones } =
-    computeAchievements(useStatistics(null));
+    computeAchievements(useStatistics().selectStatistics(null));
   const { bottom } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const { contentWidth, measureContainer } = useContentWidth();
@@ -56,6 +57,11 @@ export function AchievementsScreen(): ReactNode {
                 pendingMilestones={pendingMilestones}
               />
               <SectionHeader title="Country badges" detail={`${earnedBadges.length} earned`} />
+              {unearnedBadges.length > 0 && (
+                <AppText variant="caption" color="tertiaryLabel" style={styles.hint}>
+                  Been somewhere already? Tap its grey badge.
+                </AppText>
+              )}
             </View>
           }
         />
@@ -66,5 +72,6 @@ export function AchievementsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  hint: { marginTop: -SPACING.sm },
   badgeRow: { flexDirection: 'row', paddingBottom: SPACING.lg },
 });

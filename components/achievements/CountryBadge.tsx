@@ -3,27 +3,51 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Emoji } from '@/components/ui/Emoji';
+import { openVisitedCountries } from '@/components/ui/navigation';
 import { createThemedStyles } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
 import type { Badge } from '@/lib/achievements/computeAchievements';
-import { getYear } from '@/lib/dates/calendarDate';
+import { getFirstVisitYear, type CountryStatistics } from '@/lib/statistics/countryStatistics';
 import { formatCount, formatNumber } from '@/lib/text/formatCount';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
 const BADGE_SIZE = 68;
 
-function describeVisits(visits: Badge['visits']): string {
-  if (!visits) return 'not earned yet';
-  return `earned in ${getYear(visits.firstDate)}, ${formatCount(visits.tripCount, 'trip')}`;
+function describeVisits(visits: CountryStatistics): string {
+  const year = getFirstVisitYear(visits);
+  const earnedText = year === null ? 'earned' : `earned in ${year}`;
+  return visits.tripCount === 0
+    ? earnedText
+    : `${earnedText}, ${formatCount(visits.tripCount, 'trip')}`;
 }
 
 export function CountryBadge({ country, visits }: Badge): ReactNode {
   const styles = useStyles();
-  return (
+  const content = <BadgeContent country={country} visits={visits} />;
+  return visits ? (
     <View
       accessible
       aria-label={`${country.name} badge: ${describeVisits(visits)}`}
       style={styles.badge}
     >
+      {content}
+    </View>
+  ) : (
+    <Touchable
+      aria-label={`${country.name} badge: not earned yet`}
+      accessibilityHint="Opens Where I’ve been"
+      onPress={() => openVisitedCountries(country.code)}
+      style={styles.badge}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+function BadgeContent({ country, visits }: Badge): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
       <View style={[styles.outerCircle, visits ? styles.earnedOuter : styles.unearnedOuter]}>
         <View style={[styles.innerCircle, visits ? styles.earnedInner : styles.unearnedInner]}>
           <Emoji emoji={country.flag} size={30} />
@@ -41,15 +65,15 @@ export function CountryBadge({ country, visits }: Badge): ReactNode {
       </AppText>
       {visits && (
         <AppText variant="small" color="tertiaryLabel">
-          {getYear(visits.firstDate)}
+          {getFirstVisitYear(visits)}
         </AppText>
       )}
-    </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  badge: { alignItems: 'center', paddingHorizontal: 1 },
+  badge: { alignItems: 'center', paddingHorizontal: 1, borderRadius: RADIUS.field },
   outerCircle: {
     width: BADGE_SIZE,
     height: BADGE_SIZE,

@@ -16,11 +16,13 @@ export const CHART_CARD_INSET = 15;
 interface ChartCardProps {
   chart: Chart;
   action?: ReactNode;
+  /** Shown below the drawing, and omitted with it. */
+  controls?: ReactNode;
   /** The drawing. With large text, horizontal bars replace it, because their labels can scale. */
   children: ReactNode;
 }
 
-export function ChartCard({ chart, action, children }: ChartCardProps): ReactNode {
+export function ChartCard({ chart, action, controls, children }: ChartCardProps): ReactNode {
   const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
@@ -36,10 +38,11 @@ export function ChartCard({ chart, action, children }: ChartCardProps): ReactNod
         {action}
       </View>
       <View accessible role="img" aria-label={describeChart(chart)}>
-        <View aria-hidden style={styles.drawing}>
+        <View aria-hidden style={controls === undefined && styles.staticDrawing}>
           {isLargeText ? <HorizontalBarChart points={chart.points} /> : children}
         </View>
       </View>
+      {!isLargeText && controls}
     </Card>
   );
 }
@@ -49,5 +52,5 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm, overflow: 'hidden' },
   headerRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   heading: { gap: 2 },
-  drawing: { pointerEvents: 'none' },
+  staticDrawing: { pointerEvents: 'none' },
 });

@@ -16,15 +16,15 @@ const MAX_BAR_WIDTH = 48;
 const MIN_BAR_HEIGHT = 3;
 const MIN_VALUE_GAP = 4;
 const MAX_VALUE_FONT_SIZE = 14;
+/** The column width below which a three-letter label does not fit. */
+const MIN_LABEL_WIDTH = 26;
 
 interface ColumnChartProps {
   points: readonly ChartPoint[];
   width: number;
-  /** Fits a label to the width of one column. */
-  formatLabel: (label: string) => string;
 }
 
-export function ColumnChart({ points, width, formatLabel }: ColumnChartProps): ReactNode {
+export function ColumnChart({ points, width }: ColumnChartProps): ReactNode {
   const colors = useColors();
   const chartColors = CHART_COLORS[useAppColorScheme()];
   const maxValue = getMaxValue(points);
@@ -68,13 +68,14 @@ export function ColumnChart({ points, width, formatLabel }: ColumnChartProps): R
         />
       </View>
       <View style={styles.axis}>
-        {points.map(({ name, label, value }) => (
+        {points.map(({ name, label, shortLabel = label, caption, value }) => (
           <ChartText
             key={name}
             color={value === maxValue ? 'label' : 'tertiaryLabel'}
             style={[styles.axisLabel, value === maxValue && styles.maximumAxisLabel]}
           >
-            {formatLabel(label)}
+            {columnWidth < MIN_LABEL_WIDTH ? shortLabel : label}
+            {caption !== undefined && `\n${caption}`}
           </ChartText>
         ))}
       </View>

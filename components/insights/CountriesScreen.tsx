@@ -8,9 +8,11 @@ import { z } from 'zod';
 
 import { AppText } from '@/components/ui/AppText';
 import { layoutStyles } from '@/components/ui/layout';
+import { openVisitedCountries } from '@/components/ui/navigation';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useStatistics } from '@/components/world/useStatistics';
 import { MAX_YEAR, MIN_YEAR } from '@/lib/dates/calendarDate';
 import { formatCount } from '@/lib/text/formatCount';
 import { SPACING } from '@/lib/theme/metrics';
@@ -18,8 +20,7 @@ import { useStores } from '@/store/StoreProvider';
 
 import { CountryRow } from './CountryRow';
 import { EmptyInsights } from './EmptyInsights';
-import { OngoingTripCaption } from './OngoingTripCaption';
-import { useStatistics } from './useStatistics';
+import { PeriodNotes } from './PeriodNotes';
 
 /** A missing or invalid `year` parameter selects all years. */
 const yearParameterSchema = z.coerce
@@ -32,11 +33,11 @@ const yearParameterSchema = z.coerce
 
 export function CountriesScreen(): ReactNode {
   const year = yearParameterSchema.parse(useLocalSearchParams().year);
-  const { countries, travelDayCount, isTodayCounted } = useStatistics(year);
+  const { countries, travelDayCount, isTodayCounted } = useStatistics().selectStatistics(year);
   const { tripListStore } = useStores();
   const { bottom } = useSafeAreaInsets();
   const [topCountry] = countries;
-  const hasSharedDays = sumBy(countries, (country) => country.dayCount) > travelDayCount;
+  const countryDayCount = sumBy(countries, (country) => country.dayCount);
 
   function openCountryTrips(countryCode: string): void {
     tripListStore.clearQueryAndFilters();
@@ -57,7 +58,11 @@ export function CountriesScreen(): ReactNode {
               <CountryRow
                 country={country}
                 maxDayCount={topCountry.dayCount}
-                onPress={() => openCountryTrips(country.countryCode)}
+                onPress={() =>
+                  country.tripCount > 0
+                    ? openCountryTrips(country.countryCode)
+                    : openVisitedCountries(country.countryCode)
+                }
               />
             </View>
           )}
@@ -68,12 +73,17 @@ export function CountriesScreen(): ReactNode {
                 detail={formatCount(countries.length, 'country', 'countries')}
                 trailingText={formatCount(travelDayCount, 'day')}
               />
-              {hasSharedDays && (
+              {countryDayCount > travelDayCount && (
                 <AppText variant="caption" color="tertiaryLabel">
                   A day in several countries counts for each of them, and once in the total.
                 </AppText>
               )}
-              {isTodayCounted && <OngoingTripCaption />}
+              {countryDayCount < travelDayCount && (
+                <AppText variant="caption" color="tertiaryLabel">
+                  Days at sea count only in the total.
+                </AppText>
+              )}
+              <PeriodNotes year={year} isTodayCounted={isTodayCounted} />
             </View>
           }
         />

@@ -21,15 +21,25 @@ interface CountryRowProps {
   onPress: () => void;
 }
 
+function describeVisits({ tripCount, markedYear }: CountryStatistics): string {
+  if (tripCount > 0) return formatCount(tripCount, 'trip');
+  return markedYear ? `Visited in ${markedYear}` : 'Visited';
+}
+
 export function CountryRow({ country, maxDayCount, onPress }: CountryRowProps): ReactNode {
-  const { countryCode, dayCount, tripCount } = country;
+  const { countryCode, dayCount } = country;
   const { name, flag } = getCountry(countryCode);
-  const tripCountText = formatCount(tripCount, 'trip');
+  const visitsText = describeVisits(country);
+  const hasDays = dayCount > 0;
   const isLargeText = useIsLargeText();
   const title = <AppText variant="cardTitle">{name}</AppText>;
   return (
     <Touchable
-      aria-label={`${name}: ${formatCount(dayCount, 'day')}, ${tripCountText}`}
+      aria-label={
+        hasDays
+          ? `${name}: ${formatCount(dayCount, 'day')}, ${visitsText}`
+          : `${name}: ${visitsText}`
+      }
       onPress={onPress}
       style={styles.link}
     >
@@ -40,20 +50,24 @@ export function CountryRow({ country, maxDayCount, onPress }: CountryRowProps): 
           <View style={layoutStyles.fill}>
             {!isLargeText && title}
             <AppText variant="caption" color="tertiaryLabel">
-              {tripCountText}
+              {visitsText}
             </AppText>
           </View>
-          <View style={styles.value}>
-            <AppText variant="detailValue">{formatNumber(dayCount)}</AppText>
-            <AppText variant="small" color="tertiaryLabel">
-              {pluralizeNoun(dayCount, 'day')}
-            </AppText>
-          </View>
+          {hasDays && (
+            <View style={styles.value}>
+              <AppText variant="detailValue">{formatNumber(dayCount)}</AppText>
+              <AppText variant="small" color="tertiaryLabel">
+                {pluralizeNoun(dayCount, 'day')}
+              </AppText>
+            </View>
+          )}
           <Icon name="chevron-forward" size={18} color="tertiaryLabel" />
         </View>
-        <View aria-hidden>
-          <ProgressBar label={name} progress={dayCount / maxDayCount} />
-        </View>
+        {hasDays && (
+          <View aria-hidden>
+            <ProgressBar label={name} progress={dayCount / maxDayCount} />
+          </View>
+        )}
       </Card>
     </Touchable>
   );

@@ -34,12 +34,12 @@ export function HorizontalBarChart({ points }: HorizontalBarChartProps): ReactNo
 
   return (
     <View style={styles.chart}>
-      {points.map(({ name, label, emoji, value }) => (
+      {points.map(({ name, label, caption, emoji, value }) => (
         <View key={name} style={!isLargeText && styles.row}>
           <View style={[styles.labelRow, !isLargeText && { width: labelWidth }]}>
             {emoji !== undefined && <Emoji emoji={emoji} size={15} />}
             <AppText variant="caption" style={styles.label}>
-              {label}
+              {caption === undefined ? label : `${label} ${caption}`}
             </AppText>
           </View>
           <View style={[styles.track, !isLargeText && layoutStyles.fill]}>

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 
+import type { Hemisphere } from '@/lib/settings/settings';
 import {
   buildCountryChart,
   buildDurationChart,
@@ -9,20 +10,18 @@ import {
   buildYearChart,
 } from '@/lib/statistics/charts';
 import type { Statistics } from '@/lib/statistics/computeStatistics';
-import type { StatisticsPeriod } from '@/lib/statistics/countedTrips';
+import type { StatisticsPeriod } from '@/lib/statistics/period';
 
 import { CHART_CARD_INSET, ChartCard } from './ChartCard';
 import { ColumnChart } from './ColumnChart';
 import { CountriesLink } from './CountriesLink';
 import { HorizontalBarChart } from './HorizontalBarChart';
 import { SeasonChart } from './SeasonChart';
-import { TrendChart } from './TrendChart';
-
-/** The chart width below which twelve three-letter month labels do not fit. */
-const MIN_MONTH_ABBREVIATION_WIDTH = 310;
+import { TrendCard } from './TrendCard';
 
 interface InsightChartsProps extends StatisticsPeriod {
   statistics: Statistics;
+  hemisphere: Hemisphere;
   width: number;
 }
 
@@ -30,10 +29,10 @@ export const InsightCharts = memo(function InsightCharts({
   statistics,
   today,
   year,
+  hemisphere,
   width,
 }: InsightChartsProps): ReactNode {
   const chartWidth = width - 2 * CHART_CARD_INSET;
-  const monthLabelLength = chartWidth < MIN_MONTH_ABBREVIATION_WIDTH ? 1 : 3;
   const countryChart = buildCountryChart(statistics);
   const monthChart = buildMonthChart(statistics);
   const trendChart =
@@ -41,29 +40,27 @@ export const InsightCharts = memo(function InsightCharts({
       ? buildYearChart(statistics)
       : buildRunningTotalChart(statistics, { today, year });
   const durationChart = buildDurationChart(statistics);
-  const seasonChart = buildSeasonChart(statistics);
+  const seasonChart = buildSeasonChart(statistics, { hemisphere });
 
   return (
     <>
-      <ChartCard chart={countryChart} action={<CountriesLink year={year} />}>
-        <HorizontalBarChart points={countryChart.points} />
-      </ChartCard>
+      {/* A year can have only days at sea. */}
+      {countryChart.points.length > 0 && (
+        <ChartCard chart={countryChart} action={<CountriesLink year={year} />}>
+          <HorizontalBarChart points={countryChart.points} />
+        </ChartCard>
+      )}
       <ChartCard chart={monthChart}>
-        <ColumnChart
-          points={monthChart.points}
-          width={chartWidth}
-          formatLabel={(label) => label.slice(0, monthLabelLength)}
-        />
+        <ColumnChart points={monthChart.points} width={chartWidth} />
       </ChartCard>
-      <ChartCard chart={trendChart}>
-        <TrendChart points={trendChart.points} width={chartWidth} />
-      </ChartCard>
+      <TrendCard
+        key={year}
+        chart={trendChart}
+        interval={year === null ? 'year' : 'month'}
+        width={chartWidth}
+      />
       <ChartCard chart={durationChart}>
-        <ColumnChart
-          points={durationChart.points}
-          width={chartWidth}
-          formatLabel={(label) => label.replace(' ', '\n')}
-        />
+        <ColumnChart points={durationChart.points} width={chartWidth} />
       </ChartCard>
       <ChartCard chart={seasonChart}>
         <SeasonChart points={seasonChart.points} width={chartWidth} />

@@ -3,21 +3,22 @@ import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useFocusedTrips } from '@/components/trips/useFocusedTrips';
+import { ChipFilter } from '@/components/ui/ChipFilter';
 import { layoutStyles } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useStatistics } from '@/components/world/useStatistics';
+import { WorldCard } from '@/components/world/WorldCard';
 import { listYears } from '@/lib/dates/calendarDate';
-import { computeStatistics } from '@/lib/statistics/computeStatistics';
 import { SPACING } from '@/lib/theme/metrics';
+import { useSettings } from '@/store/hooks';
 
 import { AchievementsLink } from './AchievementsLink';
 import { EmptyInsights } from './EmptyInsights';
 import { InsightCharts } from './InsightCharts';
-import { OngoingTripCaption } from './OngoingTripCaption';
+import { PeriodNotes } from './PeriodNotes';
 import { StatisticTiles } from './StatisticTiles';
 import { useContentWidth } from './useContentWidth';
-import { useStatistics } from './useStatistics';
-import { YearSelector } from './YearSelector';
 
 export function InsightsScreen(): ReactNode {
   const { trips, today } = useFocusedTrips();
@@ -25,11 +26,11 @@ export function InsightsScreen(): ReactNode {
   const [year, setYear] = useState<number | null>(null);
   if (year !== null && !years.includes(year)) setYear(null);
 
-  const allYearsStatistics = useStatistics(null);
-  const statistics = useMemo(
-    () => (year === null ? allYearsStatistics : computeStatistics(trips, { today, year })),
-    [allYearsStatistics, trips, today, year],
-  );
+  const { hemisphere } = useSettings();
+  const { selectStatistics, selectCountryStatuses } = useStatistics();
+  const statistics = selectStatistics(year);
+  const hasCountedDay = statistics.tripCount > 0;
+  const hasOnlyMarkedCountries = !hasCountedDay && statistics.countryCount > 0;
   const { contentWidth, measureContainer } = useContentWidth();
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
@@ -37,28 +38,33 @@ export function InsightsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Insights" />
-      {years.length > 0 && <YearSelector years={years} selectedYear={year} onSelect={setYear} />}
+      {years.length > 0 && (
+        <ChipFilter label="Year" options={years} selectedOption={year} onSelect={setYear} />
+      )}
       <ScrollView
         ref={scrollViewRef}
         onLayout={measureContainer}
         contentContainerStyle={layoutStyles.grow}
       >
         <View style={[layoutStyles.contentColumn, styles.column]}>
-          {statistics.tripCount === 0 ? (
-            <EmptyInsights year={year} />
+          {hasCountedDay || hasOnlyMarkedCountries ? (
+            <StatisticTiles statistics={statistics} width={contentWidth} />
           ) : (
-            <>
-              <StatisticTiles statistics={statistics} width={contentWidth} />
-              {statistics.isTodayCounted && <OngoingTripCaption />}
-              <AchievementsLink allYearsStatistics={allYearsStatistics} />
-              <InsightCharts
-                statistics={statistics}
-                today={today}
-                year={year}
-                width={contentWidth}
-              />
-            </>
+            <EmptyInsights year={year} />
           )}
+          <PeriodNotes year={year} isTodayCounted={statistics.isTodayCounted} />
+          <WorldCard statuses={selectCountryStatuses(year)} />
+          <AchievementsLink allYearsStatistics={selectStatistics(null)} />
+          {hasCountedDay && (
+            <InsightCharts
+              statistics={statistics}
+              today={today}
+              year={year}
+              hemisphere={hemisphere}
+              width={contentWidth}
+            />
+          )}
+          {hasOnlyMarkedCountries && <EmptyInsights year={year} hasCountries />}
         </View>
       </ScrollView>
     </Screen>

@@ -21,11 +21,11 @@ const RADIUS_TO_WIDTH_RATIO = 0.23;
 const INNER_RADIUS_RATIO = 0.66;
 const TOTAL_FONT_SIZE_RATIO = 0.37;
 
-const LEGEND_ENTRIES: Record<SeasonName, { icon: IconName; months: string }> = {
-  Winter: { icon: 'snow', months: 'Dec – Feb' },
-  Spring: { icon: 'flower', months: 'Mar – May' },
-  Summer: { icon: 'sunny', months: 'Jun – Aug' },
-  Autumn: { icon: 'leaf', months: 'Sep – Nov' },
+const SEASON_ICONS: Record<SeasonName, IconName> = {
+  Winter: 'snow',
+  Spring: 'flower',
+  Summer: 'sunny',
+  Autumn: 'leaf',
 };
 
 interface SeasonChartProps {
@@ -62,16 +62,16 @@ export function SeasonChart({ points, width }: SeasonChartProps): ReactNode {
         </View>
       </View>
       <View style={styles.legend}>
-        {points.map(({ name, value }) => {
+        {points.map(({ name, caption, value }) => {
           const color = value === 0 ? 'tertiaryLabel' : 'label';
           return (
             <View key={name} style={styles.legendRow}>
-              <Icon name={LEGEND_ENTRIES[name].icon} size={18} tintColor={seasonColors[name]} />
+              <Icon name={SEASON_ICONS[name]} size={18} tintColor={seasonColors[name]} />
               <View style={layoutStyles.fill}>
                 <AppText variant="caption" color={color} style={styles.seasonName}>
                   {name}
                 </AppText>
-                <ChartText style={styles.months}>{LEGEND_ENTRIES[name].months}</ChartText>
+                <ChartText style={styles.months}>{caption}</ChartText>
               </View>
               <ChartText color={color} style={styles.value}>
                 {formatNumber(value)}

@@ -17,6 +17,12 @@ function createCountTile(value: number, singular: string, plural?: string): Stat
 }
 
 function listTiles(statistics: Statistics): StatisticTileProps[] {
+  const countryTiles = [
+    createCountTile(statistics.countryCount, 'Country', 'Countries'),
+    createCountTile(statistics.continentCount, 'Continent'),
+  ];
+  if (statistics.tripCount === 0) return countryTiles;
+
   const { longestTrip, longestTripDays } = statistics;
   // The unit must agree with the displayed value: 1.04 reads "1 day".
   const averageDays = round(statistics.averageTripDays, 1);
@@ -30,8 +36,7 @@ function listTiles(statistics: Statistics): StatisticTileProps[] {
     },
     { label: 'Average length', value: averageDays, unit: pluralizeNoun(averageDays, 'day') },
     createCountTile(statistics.tripCount, 'Trip'),
-    createCountTile(statistics.countryCount, 'Country', 'Countries'),
-    createCountTile(statistics.continentCount, 'Continent'),
+    ...countryTiles,
   ];
 }
 

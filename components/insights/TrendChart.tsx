@@ -1,6 +1,6 @@
-import { range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import Svg, { Line } from 'react-native-svg';
 
@@ -22,14 +22,14 @@ const MIN_VALUE_SPACING = 32;
 interface TrendChartProps {
   points: readonly ChartPoint[];
   width: number;
+  selectedIndex: number;
+  onSelect: (index: number) => void;
 }
 
-export function TrendChart({ points, width }: TrendChartProps): ReactNode {
+export function TrendChart({ points, width, selectedIndex, onSelect }: TrendChartProps): ReactNode {
   const colors = useColors();
   const lineColor = CHART_COLORS[useAppColorScheme()].highlight;
-  const maxValue = getMaxValue(points);
-  const maxIndex = points.findIndex((point) => point.value === maxValue);
-  const axis = buildValueAxis(maxValue);
+  const axis = buildValueAxis(getMaxValue(points));
   const tickValues = range(0, axis.maxValue + 1, axis.stepValue);
 
   const lineWidth = width - VALUE_AXIS_WIDTH - LABEL_WIDTH;
@@ -38,6 +38,10 @@ export function TrendChart({ points, width }: TrendChartProps): ReactNode {
   const firstX = VALUE_AXIS_WIDTH + LABEL_WIDTH / 2 + (hasLine ? 0 : lineWidth / 2);
   const getX = (index: number): number => firstX + index * spacing;
   const getY = (value: number): number => PLOT_BASELINE - (value / axis.maxValue) * PLOT_HEIGHT;
+
+  function selectNearestPoint({ nativeEvent: { locationX } }: GestureResponderEvent): void {
+    onSelect(clamp(Math.round((locationX - firstX) / spacing), 0, points.length - 1));
+  }
 
   return (
     <View style={styles.chart}>
@@ -54,9 +58,9 @@ export function TrendChart({ points, width }: TrendChartProps): ReactNode {
           />
         ))}
         <Line
-          x1={getX(maxIndex)}
-          x2={getX(maxIndex)}
-          y1={getY(maxValue)}
+          x1={getX(selectedIndex)}
+          x2={getX(selectedIndex)}
+          y1={getY(points[selectedIndex]?.value ?? 0)}
           y2={PLOT_BASELINE}
           stroke={lineColor}
           strokeDasharray="2 3"
@@ -88,26 +92,33 @@ export function TrendChart({ points, width }: TrendChartProps): ReactNode {
             {value}
           </ChartText>
         ))}
-        {selectLabelIndexes(points.length, spacing, LABEL_WIDTH, maxIndex).map((index) => (
+        {selectLabelIndexes(points.length, spacing, LABEL_WIDTH, selectedIndex).map((index) => (
           <ChartText key={index} style={[styles.pointLabel, { left: getX(index) }]}>
             {points[index]?.label}
           </ChartText>
         ))}
         {points.map(({ name, value }, index) => {
-          const isMaximum = index === maxIndex;
-          if (!isMaximum && spacing < MIN_MARKER_SPACING) return null;
+          const isSelected = index === selectedIndex;
+          if (!isSelected && spacing < MIN_MARKER_SPACING) return null;
           return (
             <TrendMarker
               key={name}
               x={getX(index)}
               y={getY(value)}
               value={value}
-              isMaximum={isMaximum}
-              hasLabel={isMaximum || (spacing >= MIN_VALUE_SPACING && value > 0)}
+              isSelected={isSelected}
+              hasLabel={isSelected || (spacing >= MIN_VALUE_SPACING && value > 0)}
             />
           );
         })}
       </View>
+      {/* `locationX` is relative to the touched view, so the responder has no children. */}
+      <View
+        testID="trend-touch-area"
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={selectNearestPoint}
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }

@@ -16,18 +16,18 @@ interface TrendMarkerProps {
   y: number;
   value: number;
   hasLabel: boolean;
-  isMaximum: boolean;
+  isSelected: boolean;
 }
 
 /** A circle centred on (`x`, `y`), optionally with `value` above it. */
-export function TrendMarker({ x, y, value, hasLabel, isMaximum }: TrendMarkerProps): ReactNode {
+export function TrendMarker({ x, y, value, hasLabel, isSelected }: TrendMarkerProps): ReactNode {
   const styles = useStyles();
   const { highlight } = CHART_COLORS[useAppColorScheme()];
   return (
     <View style={[styles.marker, { left: x, top: y }]}>
       {hasLabel && (
-        <View style={[styles.label, isMaximum && styles.maximumLabel]}>
-          <ChartText color={isMaximum ? 'onPrimary' : 'secondaryLabel'} style={styles.value}>
+        <View style={[styles.label, isSelected && styles.selectedLabel]}>
+          <ChartText color={isSelected ? 'onPrimary' : 'secondaryLabel'} style={styles.value}>
             {value}
           </ChartText>
         </View>
@@ -36,7 +36,7 @@ export function TrendMarker({ x, y, value, hasLabel, isMaximum }: TrendMarkerPro
         style={[
           styles.circle,
           { borderColor: highlight },
-          isMaximum && { backgroundColor: highlight },
+          isSelected && { backgroundColor: highlight },
         ]}
       />
     </View>
@@ -55,7 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginTop: CIRCLE_SIZE / 2 - MARKER_SIZE,
   },
   label: { paddingHorizontal: 1, borderRadius: RADIUS.pill, backgroundColor: colors.card },
-  maximumLabel: { paddingHorizontal: 7, paddingVertical: 1, backgroundColor: colors.primary },
+  selectedLabel: { paddingHorizontal: 7, paddingVertical: 1, backgroundColor: colors.primary },
   value: createDisplayStyle(14),
   circle: {
     width: CIRCLE_SIZE,

@@ -38,6 +38,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="widgets" />
           <Stack.Screen name="achievements" />
           <Stack.Screen name="countries" />
+          <Stack.Screen name="visited" />
           <Stack.Screen name="restore" />
           <Stack.Screen name="import" />
           <Stack.Screen name="privacy" />

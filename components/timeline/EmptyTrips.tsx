@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { openNewTrip } from '@/components/ui/navigation';
+import { openNewTrip, openVisitedCountries } from '@/components/ui/navigation';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { SPACING } from '@/lib/theme/metrics';
@@ -20,7 +20,14 @@ export function EmptyTrips(): ReactNode {
         title="No trips yet"
         description="Add one you’re looking forward to, or one you’ve already taken."
       >
-        <Button label="Add your first trip" onPress={openNewTrip} style={styles.addButton} />
+        <View style={styles.buttons}>
+          <Button label="Add your first trip" onPress={openNewTrip} />
+          <Button
+            label="Tick where you’ve been"
+            variant="secondary"
+            onPress={() => openVisitedCountries()}
+          />
+        </View>
         <View style={styles.links}>
           <Button
             label="Import trips"
@@ -41,7 +48,7 @@ export function EmptyTrips(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  addButton: { alignSelf: 'center' },
+  buttons: { alignSelf: 'center', gap: SPACING.sm },
   // Extends into the message's padding, so that both links fit one row at 320 points.
   links: {
     flexDirection: 'row',

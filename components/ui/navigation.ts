@@ -31,3 +31,8 @@ export function openPastTrip(): void {
 export function openDuplicateTrip(tripId: string): void {
   router.navigate({ pathname: NEW_TRIP_PATH, params: { copyOf: tripId } });
 }
+
+/** Opens Where I’ve been, with a search for `countryCode` if it is given. */
+export function openVisitedCountries(countryCode?: string): void {
+  router.navigate(countryCode === undefined ? '/visited' : `/visited?country=${countryCode}`);
+}

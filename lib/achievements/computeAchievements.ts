@@ -8,7 +8,7 @@ import { formatCount } from '@/lib/text/formatCount';
 
 export interface Badge {
   country: Country;
-  /** Undefined until a trip to `country` has started. */
+  /** Undefined until `country` has a counted day or is marked as visited. */
   visits: CountryStatistics | undefined;
 }
 

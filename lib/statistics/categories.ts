@@ -1,18 +1,34 @@
-/** The seasons of the northern hemisphere. Month index 0 is January. */
-export const SEASONS = [
-  { name: 'Winter', monthIndexes: [11, 0, 1] },
-  { name: 'Spring', monthIndexes: [2, 3, 4] },
-  { name: 'Summer', monthIndexes: [5, 6, 7] },
-  { name: 'Autumn', monthIndexes: [8, 9, 10] },
-] as const;
+import type { Hemisphere } from '@/lib/settings/settings';
 
-export type SeasonName = (typeof SEASONS)[number]['name'];
+export type SeasonName = 'Winter' | 'Spring' | 'Summer' | 'Autumn';
 
-/** In ascending order. A trip belongs to the first bucket whose `maxDays` it does not exceed. */
+interface Season {
+  name: SeasonName;
+  /** Index 0 is January. */
+  monthIndexes: [first: number, second: number, last: number];
+}
+
+/** The meteorological seasons. */
+export const SEASONS: Record<Hemisphere, readonly Season[]> = {
+  north: [
+    { name: 'Winter', monthIndexes: [11, 0, 1] },
+    { name: 'Spring', monthIndexes: [2, 3, 4] },
+    { name: 'Summer', monthIndexes: [5, 6, 7] },
+    { name: 'Autumn', monthIndexes: [8, 9, 10] },
+  ],
+  south: [
+    { name: 'Winter', monthIndexes: [5, 6, 7] },
+    { name: 'Spring', monthIndexes: [8, 9, 10] },
+    { name: 'Summer', monthIndexes: [11, 0, 1] },
+    { name: 'Autumn', monthIndexes: [2, 3, 4] },
+  ],
+};
+
+/** Both bounds are inclusive. */
 export const DURATION_BUCKETS = [
-  { label: '1–3', maxDays: 3 },
-  { label: '4–7', maxDays: 7 },
-  { label: '8–14', maxDays: 14 },
-  { label: '15–30', maxDays: 30 },
-  { label: '31+', maxDays: Infinity },
+  { minDays: 1, maxDays: 3 },
+  { minDays: 4, maxDays: 7 },
+  { minDays: 8, maxDays: 14 },
+  { minDays: 15, maxDays: 30 },
+  { minDays: 31, maxDays: Infinity },
 ] as const;

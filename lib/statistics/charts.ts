@@ -4,17 +4,22 @@ import { getCountry } from '@/lib/countries/countries';
 import { getYear } from '@/lib/dates/calendarDate';
 import { addMonths } from '@/lib/dates/calendarMonth';
 import { formatDate } from '@/lib/dates/formatDate';
+import type { Hemisphere } from '@/lib/settings/settings';
 import { formatCount, formatNumber } from '@/lib/text/formatCount';
 
 import { DURATION_BUCKETS, SEASONS, type SeasonName } from './categories';
 import type { Statistics } from './computeStatistics';
-import type { StatisticsPeriod } from './countedTrips';
+import type { StatisticsPeriod } from './period';
 
 export interface ChartPoint<Name extends string = string> {
-  /** The unabbreviated category, such as "August". */
+  /** The category in a sentence, such as "August". */
   name: Name;
   /** The category as drawn, such as "Aug". */
   label: string;
+  /** Replaces `label` in a narrow column. */
+  shortLabel?: string;
+  /** Drawn after or below `label`, such as a unit. */
+  caption?: string;
   emoji?: string;
   value: number;
 }
@@ -31,17 +36,22 @@ const TOP_COUNTRY_COUNT = 5;
 
 const MONTHS = range(12).map((monthIndex) => {
   const date = `${addMonths('2000-01', monthIndex)}-01`;
-  return { name: formatDate(date, 'MMMM'), label: formatDate(date, 'MMM') };
+  const name = formatDate(date, 'MMMM');
+  return { name, label: formatDate(date, 'MMM'), shortLabel: name.charAt(0) };
 });
 
 export function getMaxValue(points: readonly ChartPoint[]): number {
   return Math.max(...points.map((point) => point.value));
 }
 
+export function describePoint({ name, value }: ChartPoint, unit: Chart['unit']): string {
+  return `${name}, ${formatCount(value, unit)}`;
+}
+
 /** Returns the text equivalent of the points, for screen readers. */
 export function describeChart({ title, points, unit }: Chart): string {
-  const values = points.map(({ name, value }) => `${name}, ${formatCount(value, unit)}`);
-  return `${title}: ${values.join('; ').replaceAll('–', ' to ')}`;
+  const values = points.map((point) => describePoint(point, unit));
+  return `${title}: ${values.join('; ')}`;
 }
 
 function listMaxNames(points: readonly ChartPoint[]): string[] {
@@ -64,10 +74,12 @@ function describeMaximum(
 }
 
 export function buildCountryChart({ countries }: Statistics): Chart {
-  const points = countries.map(({ countryCode, dayCount }) => {
-    const { name, flag } = getCountry(countryCode);
-    return { name, label: name, emoji: flag, value: dayCount };
-  });
+  const points = countries
+    .filter(({ dayCount }) => dayCount > 0)
+    .map(({ countryCode, dayCount }) => {
+      const { name, flag } = getCountry(countryCode);
+      return { name, label: name, emoji: flag, value: dayCount };
+    });
   const summaryText = describeMaximum(points, 'countries', (name, dayCountText) =>
     points.length === 1 ? `${dayCountText} in ${name}` : `${name} leads with ${dayCountText}`,
   );
@@ -122,21 +134,28 @@ function describeDurations(points: readonly ChartPoint[], tripCount: number): st
 }
 
 export function buildDurationChart({ tripsByDuration, tripCount }: Statistics): Chart {
-  const points = DURATION_BUCKETS.map(({ label }, index) => ({
-    name: `${label} days`,
-    label: `${label} days`,
+  const points = DURATION_BUCKETS.map(({ minDays, maxDays }, index) => ({
+    name: maxDays === Infinity ? `${minDays}+ days` : `${minDays} to ${maxDays} days`,
+    label: maxDays === Infinity ? `${minDays}+` : `${minDays}–${maxDays}`,
+    caption: 'days',
     value: tripsByDuration[index] ?? 0,
   }));
   const summaryText = describeDurations(points, tripCount);
   return { title: 'Trip lengths', summaryText, unit: 'trip', points };
 }
 
-export function buildSeasonChart({ daysBySeason }: Statistics): Chart<SeasonName> {
-  const points = SEASONS.map(({ name }, index) => ({
-    name,
-    label: name,
-    value: daysBySeason[index] ?? 0,
-  }));
+export function buildSeasonChart(
+  { daysBySeason }: Statistics,
+  { hemisphere }: { hemisphere: Hemisphere },
+): Chart<SeasonName> {
+  const points = SEASONS[hemisphere].map(
+    ({ name, monthIndexes: [firstIndex, , lastIndex] }, index) => ({
+      name,
+      label: name,
+      caption: `${MONTHS[firstIndex]?.label} – ${MONTHS[lastIndex]?.label}`,
+      value: daysBySeason[index] ?? 0,
+    }),
+  );
   const summaryText = describeMaximum(
     points,
     'seasons',

@@ -1,13 +1,21 @@
-import { countBy, groupBy, range, sum, sumBy, uniq } from 'es-toolkit';
+import { compact, groupBy, range, sum, sumBy, uniq } from 'es-toolkit';
 
 import { getContinent, type Continent } from '@/lib/countries/continents';
 import { getYear, toDayNumber } from '@/lib/dates/calendarDate';
+import type { Hemisphere, VisitedCountries } from '@/lib/settings/settings';
 import type { Trip } from '@/lib/trips/trip';
 
 import { DURATION_BUCKETS, SEASONS } from './categories';
-import { clipTrips, findLongestTrip, type StatisticsPeriod } from './countedTrips';
+import { collectCountedDays } from './countedDays';
 import { rankCountries, type CountryStatistics } from './countryStatistics';
-import { getRangeLength, mergeRanges, splitRangeByMonth, type MonthSegment } from './dayRanges';
+import { mergeRanges, splitRangeByMonth, type MonthSegment } from './dayRanges';
+import type { StatisticsPeriod } from './period';
+
+export interface StatisticsOptions extends StatisticsPeriod {
+  /** They count only when `year` is null, and add no day or trip. */
+  visitedCountries?: VisitedCountries;
+  hemisphere?: Hemisphere;
+}
 
 interface YearTotal {
   year: number;
@@ -28,7 +36,7 @@ export interface Statistics {
   continentCount: number;
   /** From January to December. */
   daysByMonth: number[];
-  /** In the order of `SEASONS`. */
+  /** Winter, spring, summer and autumn. */
   daysBySeason: number[];
   /** Every year from the first counted day to the end of the period. */
   daysByYear: YearTotal[];
@@ -47,8 +55,8 @@ function sumDaysByMonth(segments: readonly MonthSegment[]): number[] {
   return range(12).map((monthIndex) => sumSegmentDays(segmentsByMonth[monthIndex]));
 }
 
-function sumDaysBySeason(daysByMonth: readonly number[]): number[] {
-  return SEASONS.map(({ monthIndexes }) =>
+function sumDaysBySeason(daysByMonth: readonly number[], hemisphere: Hemisphere): number[] {
+  return SEASONS[hemisphere].map(({ monthIndexes }) =>
     sum(monthIndexes.map((monthIndex) => daysByMonth[monthIndex] ?? 0)),
   );
 }
@@ -64,38 +72,47 @@ function sumDaysByYear(segments: readonly MonthSegment[], lastYear: number): Yea
   }));
 }
 
-function countTripsByDuration(durations: readonly number[]): number[] {
-  const countsByBucketIndex = countBy(durations, (duration) =>
-    DURATION_BUCKETS.findIndex(({ maxDays }) => duration <= maxDays),
+function countTripsByBucket(tripCountsByDuration: readonly number[]): number[] {
+  return DURATION_BUCKETS.map(({ minDays, maxDays }) =>
+    sum(compact(tripCountsByDuration.slice(minDays, maxDays + 1))),
   );
-  return DURATION_BUCKETS.map((_, index) => countsByBucketIndex[index] ?? 0);
 }
 
-/** Computes every value from date ranges, so the cost per trip is independent of its length. */
-export function computeStatistics(trips: readonly Trip[], period: StatisticsPeriod): Statistics {
-  const countedTrips = clipTrips(trips, period);
-  const durations = countedTrips.map(getRangeLength);
-  const longestCountedTrip = findLongestTrip(countedTrips);
-  const countries = rankCountries(countedTrips);
+function sumTripDays(tripCountsByDuration: readonly number[]): number {
+  return tripCountsByDuration.reduce(
+    (total, tripCount, dayCount) => total + tripCount * dayCount,
+    0,
+  );
+}
+
+/** Computes every value from date ranges, so the cost per stop is independent of its length. */
+export function computeStatistics(
+  trips: readonly Trip[],
+  { today, year, visitedCountries = {}, hemisphere = 'north' }: StatisticsOptions,
+): Statistics {
+  const { tripDays, daysByCountry } = collectCountedDays(trips, { today, year });
+  const { longest, tripCountsByDuration } = tripDays;
+  const tripCount = tripDays.startDays.length;
+  const countries = rankCountries(daysByCountry, year === null ? visitedCountries : {});
   const continents = uniq(countries.map(({ countryCode }) => getContinent(countryCode)));
-  const travelRanges = mergeRanges(countedTrips);
+  const travelRanges = mergeRanges(tripDays);
   const segments = travelRanges.flatMap(splitRangeByMonth);
   const daysByMonth = sumDaysByMonth(segments);
 
   return {
     travelDayCount: sum(daysByMonth),
-    longestTrip: longestCountedTrip?.trip ?? null,
-    longestTripDays: longestCountedTrip ? getRangeLength(longestCountedTrip) : 0,
-    averageTripDays: durations.length === 0 ? 0 : sum(durations) / durations.length,
-    tripCount: countedTrips.length,
+    longestTrip: longest?.trip ?? null,
+    longestTripDays: longest?.dayCount ?? 0,
+    averageTripDays: tripCount === 0 ? 0 : sumTripDays(tripCountsByDuration) / tripCount,
+    tripCount,
     countries,
     countryCount: countries.length,
     continents,
     continentCount: continents.length,
     daysByMonth,
-    daysBySeason: sumDaysBySeason(daysByMonth),
-    daysByYear: sumDaysByYear(segments, period.year ?? getYear(period.today)),
-    tripsByDuration: countTripsByDuration(durations),
-    isTodayCounted: travelRanges.at(-1)?.endDay === toDayNumber(period.today),
+    daysBySeason: sumDaysBySeason(daysByMonth, hemisphere),
+    daysByYear: sumDaysByYear(segments, year ?? getYear(today)),
+    tripsByDuration: countTripsByBucket(tripCountsByDuration),
+    isTodayCounted: travelRanges.at(-1)?.endDay === toDayNumber(today),
   };
 }

@@ -1,17 +1,20 @@
-import { groupBy } from 'es-toolkit';
+import { union } from 'es-toolkit';
 
 import { getCountrySortIndex } from '@/lib/countries/countries';
-import { toCalendarDate, type CalendarDate } from '@/lib/dates/calendarDate';
+import { getYear, toCalendarDate, type CalendarDate } from '@/lib/dates/calendarDate';
+import type { VisitedCountries } from '@/lib/settings/settings';
 
-import type { CountedTrip } from './countedTrips';
+import type { CountryDays } from './countedDays';
 import { countDistinctDays } from './dayRanges';
 
 export interface CountryStatistics {
   countryCode: string;
   dayCount: number;
   tripCount: number;
-  /** The earliest counted day in the country. */
-  firstDate: CalendarDate;
+  /** The earliest counted day in the country, or null if it is only marked as visited. */
+  firstDate: CalendarDate | null;
+  /** The country's entry in `visitedCountries`, or undefined if it has none. */
+  markedYear: number | null | undefined;
 }
 
 function compareCountries(first: CountryStatistics, second: CountryStatistics): number {
@@ -22,20 +25,27 @@ function compareCountries(first: CountryStatistics, second: CountryStatistics): 
   );
 }
 
-function findFirstDate(countedTrips: readonly CountedTrip[]): CalendarDate {
-  return toCalendarDate(
-    countedTrips.reduce((firstDay, { startDay }) => Math.min(firstDay, startDay), Infinity),
-  );
+/** Returns the countries with a counted day or a mark, ordered by day count, trip count and name. */
+export function rankCountries(
+  daysByCountry: ReadonlyMap<string, CountryDays>,
+  visitedCountries: VisitedCountries,
+): CountryStatistics[] {
+  return union([...daysByCountry.keys()], Object.keys(visitedCountries))
+    .map((countryCode) => {
+      const countryDays = daysByCountry.get(countryCode);
+      return {
+        countryCode,
+        dayCount: countryDays ? countDistinctDays(countryDays) : 0,
+        tripCount: countryDays?.tripCount ?? 0,
+        firstDate: countryDays ? toCalendarDate(countryDays.firstDay) : null,
+        markedYear: visitedCountries[countryCode],
+      };
+    })
+    .sort(compareCountries);
 }
 
-/** Returns the countries of `countedTrips`, ordered by day count, trip count and name. */
-export function rankCountries(countedTrips: readonly CountedTrip[]): CountryStatistics[] {
-  return Object.entries(groupBy(countedTrips, ({ trip }) => trip.countryCode))
-    .map(([countryCode, countryTrips]) => ({
-      countryCode,
-      dayCount: countDistinctDays(countryTrips),
-      tripCount: countryTrips.length,
-      firstDate: findFirstDate(countryTrips),
-    }))
-    .sort(compareCountries);
+/** Returns the earlier of the marked year and the year of the first counted day, if either exists. */
+export function getFirstVisitYear({ firstDate, markedYear }: CountryStatistics): number | null {
+  if (firstDate === null) return markedYear ?? null;
+  return Math.min(getYear(firstDate), markedYear ?? Infinity);
 }

@@ -1,11 +1,18 @@
-import { sumBy } from 'es-toolkit';
-
-import { MILLISECONDS_PER_DAY } from '@/lib/dates/calendarDate';
+import { MILLISECONDS_PER_DAY, toDayNumber, type DateRange } from '@/lib/dates/calendarDate';
 
 /** An inclusive range of day numbers, as returned by `toDayNumber`. */
 export interface DayRange {
   startDay: number;
   endDay: number;
+}
+
+/**
+ * Any number of ranges, which may overlap, with no object per range. Their union does not depend on
+ * which start belongs to which end, so the two arrays can be sorted separately.
+ */
+export interface RangeBounds {
+  startDays: number[];
+  endDays: number[];
 }
 
 export interface MonthSegment {
@@ -15,23 +22,40 @@ export interface MonthSegment {
   dayCount: number;
 }
 
+export function toDayRange({ startDate, endDate }: DateRange): DayRange {
+  return { startDay: toDayNumber(startDate), endDay: toDayNumber(endDate) };
+}
+
+/** Returns the days that are in both ranges, or null if there are none. */
+export function intersectRanges(first: DayRange, second: DayRange): DayRange | null {
+  const startDay = Math.max(first.startDay, second.startDay);
+  const endDay = Math.min(first.endDay, second.endDay);
+  return startDay <= endDay ? { startDay, endDay } : null;
+}
+
 export function getRangeLength({ startDay, endDay }: DayRange): number {
   return endDay - startDay + 1;
 }
 
-/**
- * Returns the union of `ranges` as disjoint ranges in ascending order.
- *
- * The union does not depend on which start belongs to which end, so both are sorted separately.
- * Typed arrays sort natively, with no comparator call.
- */
-export function mergeRanges(ranges: readonly DayRange[]): DayRange[] {
-  const startDays = new Int32Array(ranges.map((range) => range.startDay)).sort();
-  const endDays = new Int32Array(ranges.map((range) => range.endDay)).sort();
+export function toRangeBounds(ranges: readonly DayRange[]): RangeBounds {
+  return {
+    startDays: ranges.map(({ startDay }) => startDay),
+    endDays: ranges.map(({ endDay }) => endDay),
+  };
+}
+
+/** A typed array sorts natively, with no comparator call. */
+function sortDays(days: readonly number[]): Int32Array {
+  return new Int32Array(days).sort();
+}
+
+/** Returns the union as disjoint ranges in ascending order. */
+export function mergeRanges({ startDays, endDays }: RangeBounds): DayRange[] {
+  const sortedEndDays = sortDays(endDays);
   const mergedRanges: DayRange[] = [];
   let currentRange: DayRange | undefined;
-  startDays.forEach((startDay, index) => {
-    const endDay = endDays[index] ?? startDay;
+  sortDays(startDays).forEach((startDay, index) => {
+    const endDay = sortedEndDays[index] ?? startDay;
     if (currentRange && startDay <= currentRange.endDay + 1) {
       currentRange.endDay = endDay;
     } else {
@@ -42,8 +66,16 @@ export function mergeRanges(ranges: readonly DayRange[]): DayRange[] {
   return mergedRanges;
 }
 
-export function countDistinctDays(ranges: readonly DayRange[]): number {
-  return sumBy(mergeRanges(ranges), getRangeLength);
+/** Returns the number of days in the union, without building its ranges. */
+export function countDistinctDays({ startDays, endDays }: RangeBounds): number {
+  const sortedEndDays = sortDays(endDays);
+  let previousEndDay = -Infinity;
+  return sortDays(startDays).reduce((dayCount, startDay, index) => {
+    const endDay = sortedEndDays[index] ?? startDay;
+    const newDayCount = startDay > previousEndDay ? endDay - startDay + 1 : endDay - previousEndDay;
+    previousEndDay = endDay;
+    return dayCount + newDayCount;
+  }, 0);
 }
 
 /** Returns one segment for each calendar month that the range touches, in ascending order. */

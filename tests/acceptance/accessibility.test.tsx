@@ -9,6 +9,7 @@ import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
 /** The control roles that reach both screen readers, each with the state that it must report. */
 const REQUIRED_STATES = {
   button: null,
+  checkbox: 'checked',
   link: null,
   radio: 'checked',
   switch: 'checked',

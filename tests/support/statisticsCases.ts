@@ -6,6 +6,18 @@ export function createCountryTrip(countryCode, startDate, endDate = startDate) {
   return createTestTrip({ countryCode, startDate, endDate });
 }
 
+/** Each of `stops` is `[countryCode, arrivalDate]`. The first gives the trip's `startDate`. */
+export function createTripWithStops([[countryCode, startDate], ...stops], endDate) {
+  const additionalStops = stops.map(([stopCountryCode, arrivalDate]) => ({
+    countryCode: stopCountryCode,
+    location: '',
+    lat: null,
+    lng: null,
+    arrivalDate,
+  }));
+  return createTestTrip({ countryCode, startDate, endDate, additionalStops });
+}
+
 /** The edge cases that every chart must handle on `TODAY`, with the year to select. */
 export const CHART_EDGE_CASES = [
   { name: 'one-trip', year: 'All', trips: [createCountryTrip('IT', '2025-08-27', '2025-09-05')] },
@@ -37,6 +49,20 @@ export const CHART_EDGE_CASES = [
     ],
   },
   { name: 'new-year', year: '2026', trips: [createCountryTrip('TH', '2025-12-27', '2026-01-06')] },
+  {
+    name: 'at-sea',
+    chartCount: 4,
+    year: '2026',
+    trips: [
+      createTripWithStops(
+        [
+          ['ES', '2025-12-27'],
+          [null, '2025-12-29'],
+        ],
+        '2026-01-04',
+      ),
+    ],
+  },
   { name: 'leap-day', year: '2024', trips: [createCountryTrip('PT', '2024-02-28', '2024-03-01')] },
   { name: 'full-year', year: '2024', trips: [createCountryTrip('AU', '2023-06-01', '2025-06-01')] },
   { name: 'thirty-years', year: 'All', trips: generateTrips(300, { today: TODAY }) },

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '@/tests/support/actions';
 import { renderApp } from '@/tests/support/renderApp';
 import { createCountryTrip } from '@/tests/support/statisticsCases';
 
@@ -29,6 +30,15 @@ describe('AchievementsScreen', () => {
 
     expect(firstBadge).toHaveAccessibleName(/^Zimbabwe badge: earned/);
     expect(secondBadge).toHaveAccessibleName('Afghanistan badge: not earned yet');
+  });
+
+  it('earns a badge through Where I’ve been', async () => {
+    await pressButton('Afghanistan badge: not earned yet');
+
+    await pressControl('checkbox', 'Afghanistan');
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Afghanistan badge: earned')).toBeOnTheScreen();
   });
 
   it('shows the trip count and the year of the first visit on a badge', () => {

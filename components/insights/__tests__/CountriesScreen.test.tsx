@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { listCardTitles, pressButton, pressControl, typeText } from '@/tests/support/actions';
 import { renderApp } from '@/tests/support/renderApp';
-import { createCountryTrip } from '@/tests/support/statisticsCases';
+import { createCountryTrip, createTripWithStops } from '@/tests/support/statisticsCases';
 
 const COUNTRY_ROW_NAME = /: \d+ days?, \d+ trips?$/;
 
@@ -61,6 +61,29 @@ describe('CountriesScreen', () => {
     await renderApp({ trips, initialUrl: '/countries?year=2025' });
 
     expect(screen.getByText(/counts for each of them/)).toBeOnTheScreen();
+  });
+
+  it('explains the total when a trip has days at sea', async () => {
+    const trip = createTripWithStops(
+      [
+        ['ES', '2026-05-01'],
+        [null, '2026-05-02'],
+      ],
+      '2026-05-08',
+    );
+
+    await renderApp({ trips: [trip], initialUrl: '/countries' });
+
+    expect(screen.getByText(/^Days at sea/)).toBeOnTheScreen();
+  });
+
+  it('opens Where I’ve been for a country with no trip', async () => {
+    const { stores, getPathname } = await renderApp({ initialUrl: '/countries' });
+    await act(() => stores.settingsStore.updateSettings({ visitedCountries: { GR: 2009 } }));
+
+    await pressButton('Greece: Visited in 2009');
+
+    expect(getPathname()).toBe('/visited');
   });
 
   it.each(['abc', '', '99999', '2025.5'])('selects all years for year=%j', async (year) => {

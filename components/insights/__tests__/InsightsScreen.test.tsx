@@ -33,6 +33,14 @@ describe('empty state', () => {
 
     expect(screen.getByText(EMPTY_TITLE)).toBeOnTheScreen();
   });
+
+  it('links to Achievements', async () => {
+    const { getPathname } = await renderInsights([]);
+
+    await pressButton(/^Achievements/);
+
+    expect(getPathname()).toBe('/achievements');
+  });
 });
 
 describe('year selector', () => {
@@ -90,5 +98,51 @@ describe('ongoing trip caption', () => {
     await pressControl('radio', '2025');
 
     expect(screen.queryByText(ONGOING_CAPTION)).not.toBeOnTheScreen();
+  });
+});
+
+describe('cross-year note', () => {
+  it('states the full length of a trip that the selected year cuts', async () => {
+    await renderInsights([
+      { ...createCountryTrip('TH', '2025-12-31', '2026-01-14'), title: 'Krabi' },
+    ]);
+
+    await pressControl('radio', '2025');
+
+    expect(
+      screen.getByText('“Krabi” is 15 days in all. Only its days in 2025 count here.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Your world', () => {
+  it('follows the year selector', async () => {
+    await renderInsights([franceTrip, peruTrip]);
+
+    await pressControl('radio', '2025');
+
+    expect(screen.getByText('1 visited')).toBeOnTheScreen();
+  });
+
+  it('counts a country marked through Add countries, with no trip', async () => {
+    await renderInsights([]);
+    await pressButton('Add countries');
+
+    await pressControl('checkbox', 'Algeria');
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Country: 1')).toBeOnTheScreen();
+  });
+});
+
+describe('seasons', () => {
+  it('follow the hemisphere setting', async () => {
+    await renderApp({ trips: [peruTrip], initialUrl: '/settings' });
+    await pressButton(/^Seasons/);
+    await pressControl('radio', 'Southern hemisphere');
+
+    await pressControl('tab', 'Insights');
+
+    expect(screen.getByText('Winter is your favourite season')).toBeOnTheScreen();
   });
 });

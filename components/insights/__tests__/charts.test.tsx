@@ -1,7 +1,7 @@
-import { act, screen, within } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
-import { pressControl } from '@/tests/support/actions';
+import { pressButton, pressControl } from '@/tests/support/actions';
 import { renderApp } from '@/tests/support/renderApp';
 import { CHART_EDGE_CASES, createCountryTrip } from '@/tests/support/statisticsCases';
 
@@ -18,16 +18,19 @@ function serializeGeometry(chart) {
 }
 
 describe('charts', () => {
-  it.each(CHART_EDGE_CASES)('have finite geometry for $name', async ({ trips, year }) => {
-    setFontScale(1);
-    await renderApp({ trips, initialUrl: '/insights' });
+  it.each(CHART_EDGE_CASES)(
+    'have finite geometry for $name',
+    async ({ trips, year, chartCount = 5 }) => {
+      setFontScale(1);
+      await renderApp({ trips, initialUrl: '/insights' });
 
-    await pressControl('radio', year);
+      await pressControl('radio', year);
 
-    const charts = screen.getAllByRole('img');
-    expect(charts).toHaveLength(5);
-    expect(charts.map(serializeGeometry).join()).not.toMatch(/NaN|Infinity/);
-  });
+      const charts = screen.getAllByRole('img');
+      expect(charts).toHaveLength(chartCount);
+      expect(charts.map(serializeGeometry).join()).not.toMatch(/NaN|Infinity/);
+    },
+  );
 
   it('label the highlighted year when most year labels are skipped', async () => {
     setFontScale(1);
@@ -49,5 +52,36 @@ describe('charts', () => {
     const monthLabel = screen.getByText('Aug', { includeHiddenElements: true });
 
     expect(monthLabel).not.toHaveProp('allowFontScaling', false);
+  });
+});
+
+describe('yearly trend', () => {
+  beforeEach(async () => {
+    setFontScale(1);
+    const trips = [
+      createCountryTrip('FR', '1998-08-01'),
+      createCountryTrip('PE', '2027-02-01', '2027-02-07'),
+    ];
+    await renderApp({ trips, initialUrl: '/insights' });
+  });
+
+  it('selects the point nearest to a tap', () => {
+    const touchArea = screen.getByTestId('trend-touch-area', { includeHiddenElements: true });
+
+    fireEvent(touchArea, 'responderRelease', { nativeEvent: { locationX: 0 } });
+
+    expect(screen.getByLabelText('1998, 1 day')).toBeOnTheScreen();
+  });
+
+  it('announces the point that a button selects', async () => {
+    await pressButton('Previous year');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2026, 0 days');
+  });
+
+  it('wraps from the last point to the first', async () => {
+    await pressButton('Next year');
+
+    expect(screen.getByLabelText('1998, 1 day')).toBeOnTheScreen();
   });
 });

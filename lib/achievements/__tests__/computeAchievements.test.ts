@@ -1,12 +1,12 @@
 import { COUNTRIES } from '@/lib/countries/countries';
 import { computeStatistics } from '@/lib/statistics/computeStatistics';
-import { createCountryTrip } from '@/tests/support/statisticsCases';
+import { createCountryTrip, createTripWithStops } from '@/tests/support/statisticsCases';
 import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
 
 import { computeAchievements } from '../computeAchievements';
 
-function computeTripAchievements(trips) {
-  return computeAchievements(computeStatistics(trips, { today: TODAY, year: null }));
+function computeTripAchievements(trips, options) {
+  return computeAchievements(computeStatistics(trips, { today: TODAY, year: null, ...options }));
 }
 
 function listTitles(milestones) {
@@ -41,6 +41,27 @@ describe('badges', () => {
     ]);
   });
 
+  it('earns no badge for a stop that is not reached yet', () => {
+    const trip = createTripWithStops(
+      [
+        ['NL', '2026-06-19'],
+        ['DE', '2026-06-22'],
+        ['CZ', '2026-06-26'],
+      ],
+      '2026-07-02',
+    );
+
+    const { earnedBadges } = computeTripAchievements([trip], { today: '2026-06-24' });
+
+    expect(earnedBadges.map((badge) => badge.country.code)).toEqual(['DE', 'NL']);
+  });
+
+  it('earns a badge for a country marked as visited', () => {
+    const { earnedBadges } = computeTripAchievements([], { visitedCountries: { GR: null } });
+
+    expect(earnedBadges.map((badge) => badge.country.code)).toEqual(['GR']);
+  });
+
   it('lists every other country as unearned', () => {
     const { unearnedBadges } = computeTripAchievements([createCountryTrip('FR', '2026-01-01')]);
 
@@ -62,6 +83,16 @@ describe('milestones', () => {
     const trips = [createTestTrip(createRelativeDates(1 - currentDay, 100))];
 
     expect(listTitles(computeTripAchievements(trips).reachedMilestones)).toEqual(expectedTitles);
+  });
+
+  it('reaches only country milestones with countries marked as visited', () => {
+    const visitedCountries = Object.fromEntries(
+      COUNTRIES.slice(0, 10).map(({ code }) => [code, null]),
+    );
+
+    const { reachedMilestones } = computeTripAchievements([], { visitedCountries });
+
+    expect(listTitles(reachedMilestones)).toEqual(['1 country', '5 countries', '10 countries']);
   });
 
   it('orders pending milestones by progress', () => {

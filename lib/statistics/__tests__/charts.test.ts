@@ -17,9 +17,9 @@ const franceTrip = createCountryTrip('FR', '2026-04-01', '2026-04-02');
 const peruTrip = createCountryTrip('PE', '2027-02-01', '2027-02-02');
 const kenyaTrip = createCountryTrip('KE', '2024-10-01', '2024-10-02');
 
-function buildTestChart(buildChart, trips, year = null) {
-  const period = { today: TODAY, year };
-  return buildChart(computeStatistics(trips, period), period);
+function buildTestChart(buildChart, trips, overrides = {}) {
+  const options = { today: TODAY, year: null, hemisphere: 'north', ...overrides };
+  return buildChart(computeStatistics(trips, options), options);
 }
 
 describe('summaryText', () => {
@@ -31,9 +31,9 @@ describe('summaryText', () => {
     ['3 months tie at 2 days', buildMonthChart, [franceTrip, peruTrip, kenyaTrip]],
     ['2025 is your biggest year, with 10 days', buildYearChart, [portugalTrip, franceTrip]],
     ['2 days so far in your first year', buildYearChart, [peruTrip]],
-    ['One trip of 8–14 days', buildDurationChart, [portugalTrip]],
-    ['Every trip lasts 1–3 days', buildDurationChart, [franceTrip, peruTrip]],
-    ['2 of 3 trips last 1–3 days', buildDurationChart, [portugalTrip, franceTrip, peruTrip]],
+    ['One trip of 8 to 14 days', buildDurationChart, [portugalTrip]],
+    ['Every trip lasts 1 to 3 days', buildDurationChart, [franceTrip, peruTrip]],
+    ['2 of 3 trips last 1 to 3 days', buildDurationChart, [portugalTrip, franceTrip, peruTrip]],
     ['You like a mix of trip lengths', buildDurationChart, [portugalTrip, franceTrip]],
     ['Summer is your favourite season', buildSeasonChart, [portugalTrip, franceTrip]],
   ])('reads "%s"', (expectedText, buildChart, trips) => {
@@ -55,17 +55,34 @@ describe('buildCountryChart', () => {
       '6 countries tie at 1 day',
     );
   });
+
+  it('omits a country that is only marked as visited', () => {
+    const chart = buildTestChart(buildCountryChart, [peruTrip], { visitedCountries: { GR: null } });
+
+    expect(chart.points.map(({ name }) => name)).toEqual(['Peru']);
+  });
+});
+
+describe('buildSeasonChart', () => {
+  it.each([
+    ['north', 'Summer'],
+    ['south', 'Winter'],
+  ])('in hemisphere %s, assigns August to %s', (hemisphere, name) => {
+    const { points } = buildTestChart(buildSeasonChart, [portugalTrip], { hemisphere });
+
+    expect(points).toContainEqual({ name, label: name, caption: 'Jun – Aug', value: 10 });
+  });
 });
 
 describe('buildRunningTotalChart', () => {
   it('accumulates all twelve months of a past year', () => {
-    const { points } = buildTestChart(buildRunningTotalChart, [franceTrip], 2026);
+    const { points } = buildTestChart(buildRunningTotalChart, [franceTrip], { year: 2026 });
 
     expect(points.map((point) => point.value)).toEqual([0, 0, 0, 2, 2, 2, 2, 2, 2, 2, 2, 2]);
   });
 
   it('ends at the current month in the current year', () => {
-    const { points } = buildTestChart(buildRunningTotalChart, [peruTrip], 2027);
+    const { points } = buildTestChart(buildRunningTotalChart, [peruTrip], { year: 2027 });
 
     expect(points.map((point) => point.label)).toEqual(['Jan', 'Feb', 'Mar']);
   });

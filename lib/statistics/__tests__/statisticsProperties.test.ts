@@ -1,9 +1,10 @@
+import { sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { addDays } from '@/lib/dates/calendarDate';
 import { calendarDateArbitrary, PROPERTY_OPTIONS } from '@/tests/support/arbitraries';
 import { computeReferenceStatistics } from '@/tests/support/referenceStatistics';
-import { createCountryTrip } from '@/tests/support/statisticsCases';
+import { createTripWithStops } from '@/tests/support/statisticsCases';
 
 import { computeStatistics } from '../computeStatistics';
 
@@ -12,11 +13,37 @@ const COUNTRY_CODES = ['AQ', 'AU', 'AX', 'BR', 'FR', 'JP', 'KE', 'MX', 'XK'];
 /** A short window with New Year and 29 February, so that overlaps and ties are frequent. */
 const denseDateArbitrary = fc.nat(80).map((dayOffset) => addDays('2023-12-20', dayOffset));
 
+const countryCodeArbitrary = fc.constantFrom(...COUNTRY_CODES);
+const visitedCountriesArbitrary = fc.dictionary(
+  fc.constantFrom('FR', 'JP', 'GR', 'NZ'),
+  fc.constantFrom(null, 2009, 2024),
+);
+
+/** A merge can leave arrival dates out of order or outside the trip, so both are generated. */
 function createTripsArbitrary(dateArbitrary, maxDurationDays) {
+  const stopArbitrary = fc.record({
+    countryCode: fc.option(countryCodeArbitrary),
+    offsetDays: fc.integer({ min: -2, max: maxDurationDays }),
+  });
+  const stopsArbitrary = fc.array(stopArbitrary, { maxLength: 5 });
   const tripArbitrary = fc
-    .tuple(fc.constantFrom(...COUNTRY_CODES), dateArbitrary, fc.nat(maxDurationDays - 1))
-    .map(([countryCode, startDate, endOffsetDays]) =>
-      createCountryTrip(countryCode, startDate, addDays(startDate, endOffsetDays)),
+    .tuple(
+      countryCodeArbitrary,
+      dateArbitrary,
+      fc.nat(maxDurationDays - 1),
+      fc.oneof(
+        stopsArbitrary,
+        stopsArbitrary.map((stops) => sortBy(stops, ['offsetDays'])),
+      ),
+    )
+    .map(([countryCode, startDate, endOffsetDays, stops]) =>
+      createTripWithStops(
+        [
+          [countryCode, startDate],
+          ...stops.map((stop) => [stop.countryCode, addDays(startDate, stop.offsetDays)]),
+        ],
+        addDays(startDate, endOffsetDays),
+      ),
     );
   return fc.array(tripArbitrary, { maxLength: 20, size: 'max' });
 }
@@ -27,15 +54,20 @@ describe('computeStatistics', () => {
     { name: 'sparse', dates: calendarDateArbitrary, maxDurationDays: 40 },
     { name: 'multi-year', dates: calendarDateArbitrary, maxDurationDays: 800 },
   ])('equals a day-by-day count for $name trips', ({ dates, maxDurationDays }) => {
-    const periodArbitrary = fc.record({ today: dates, year: fc.constantFrom(null, 2023, 2024) });
+    const optionsArbitrary = fc.record({
+      today: dates,
+      year: fc.constantFrom(null, 2023, 2024),
+      visitedCountries: visitedCountriesArbitrary,
+      hemisphere: fc.constantFrom('north', 'south'),
+    });
 
     fc.assert(
       fc.property(
         createTripsArbitrary(dates, maxDurationDays),
-        periodArbitrary,
-        (trips, period) => {
-          expect(computeStatistics(trips, period)).toEqual(
-            computeReferenceStatistics(trips, period),
+        optionsArbitrary,
+        (trips, options) => {
+          expect(computeStatistics(trips, options)).toEqual(
+            computeReferenceStatistics(trips, options),
           );
         },
       ),

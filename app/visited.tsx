@@ -1,0 +1,1 @@
+export { VisitedScreen as default } from '@/components/world/VisitedScreen';
