@@ -1,8 +1,7 @@
 import { once } from 'es-toolkit';
 
-import { normalizeSearchText } from '@/lib/text/normalizeSearchText';
-
 import { COUNTRIES, type Country } from './countries';
+import { normalizeGeographicName } from './normalizeGeographicName';
 
 interface SearchEntry {
   country: Country;
@@ -24,8 +23,8 @@ const MATCHERS: readonly Matcher[] = [
 const getSearchEntries = once((): SearchEntry[] =>
   COUNTRIES.map((country) => ({
     country,
-    name: normalizeSearchText(country.name),
-    alternativeNames: country.alternativeNames.map(normalizeSearchText),
+    name: normalizeGeographicName(country.name),
+    alternativeNames: country.alternativeNames.map(normalizeGeographicName),
   })),
 );
 
@@ -40,7 +39,7 @@ const getCountriesByAlternativeName = once(
 
 /** Returns the countries that match `query`, by relevance and then name; all if it is blank. */
 export function searchCountries(query: string): Country[] {
-  const normalizedQuery = normalizeSearchText(query);
+  const normalizedQuery = normalizeGeographicName(query);
   const matches = MATCHERS.flatMap((isMatch) =>
     getSearchEntries().filter((entry) => isMatch(entry, normalizedQuery)),
   );
@@ -49,5 +48,5 @@ export function searchCountries(query: string): Country[] {
 
 /** Returns the country with an alternative name equal to `query`, ignoring case and accents. */
 export function findCountryByAlternativeName(query: string): Country | undefined {
-  return getCountriesByAlternativeName().get(normalizeSearchText(query));
+  return getCountriesByAlternativeName().get(normalizeGeographicName(query));
 }

@@ -2,6 +2,8 @@ import { once } from 'es-toolkit';
 
 import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName';
 
+import { appendToGroup } from './groups';
+
 /** A town, island, region, park or landmark. */
 export interface Destination {
   name: string;
@@ -34,58 +36,80 @@ export interface DestinationFile {
   airports: Record<string, number>;
 }
 
-/** One name of a destination. */
-export interface NameEntry {
-  /** The result of `normalizeGeographicName`. */
+/** A destination under one of its names. */
+export interface DestinationEntry extends Omit<Destination, 'region'> {
+  type: 'destination';
+  /** The result of `normalizeGeographicName` for `name` or for an alternative name. */
   normalizedName: string;
+  /** An index into `DestinationFile.destinations`. */
+  rowIndex: number;
+  regionIndex: number;
   score: number;
-  row: DestinationRow;
 }
+
+const FIRST_ALTERNATIVE_NAME_INDEX = 6;
 
 export const loadDestinationFile = once(
   // An import statement would evaluate the file together with any screen that imports this module.
   (): DestinationFile => require('@/assets/data/destinations.json'),
 );
 
+function createEntry(row: DestinationRow, rowIndex: number, name: string): DestinationEntry {
+  // Array destructuring creates an iterator, which is slow without a JIT compiler.
+  return {
+    type: 'destination',
+    normalizedName: normalizeGeographicName(name),
+    rowIndex,
+    name: row[0],
+    countryCode: row[1],
+    lat: row[2],
+    lng: row[3],
+    regionIndex: row[4],
+    score: row[5],
+  };
+}
+
 /** Returns an entry for each name and alternative name, in descending order of score. */
-export const listNameEntries = once((): NameEntry[] => {
-  const entries: NameEntry[] = [];
-  for (const row of loadDestinationFile().destinations) {
-    const score = row[5];
-    entries.push({ normalizedName: normalizeGeographicName(row[0]), score, row });
-    if (row.length === 6) continue;
-    const [, , , , , , ...alternativeNames] = row;
-    for (const name of alternativeNames) {
-      entries.push({ normalizedName: normalizeGeographicName(name), score, row });
+export const listEntries = once((): DestinationEntry[] => {
+  const entries: DestinationEntry[] = [];
+  loadDestinationFile().destinations.forEach((row, rowIndex) => {
+    entries.push(createEntry(row, rowIndex, row[0]));
+    for (let index = FIRST_ALTERNATIVE_NAME_INDEX; index < row.length; index += 1) {
+      entries.push(createEntry(row, rowIndex, String(row[index])));
     }
-  }
+  });
   return entries;
 });
 
 /** Omits spaces, because transliterations differ in them: "Ha Long" and "Halong". */
-function getNameKey(normalizedName: string): string {
+export function getNameKey(normalizedName: string): string {
   return normalizedName.replaceAll(' ', '');
 }
 
-export const getEntriesByName = once((): Map<string, NameEntry[]> => {
-  const entriesByName = new Map<string, NameEntry[]>();
-  for (const entry of listNameEntries()) {
-    const key = getNameKey(entry.normalizedName);
-    const entries = entriesByName.get(key);
-    if (entries) entries.push(entry);
-    else entriesByName.set(key, [entry]);
+export const getEntriesByName = once((): Map<string, DestinationEntry[]> => {
+  const entriesByName = new Map<string, DestinationEntry[]>();
+  for (const entry of listEntries()) {
+    appendToGroup(entriesByName, getNameKey(entry.normalizedName), entry);
   }
   return entriesByName;
 });
 
 /** Returns the entries whose name equals `normalizedName`, in descending order of score. */
-export function findNameEntries(normalizedName: string): readonly NameEntry[] {
+export function findEntries(normalizedName: string): readonly DestinationEntry[] {
   return getEntriesByName().get(getNameKey(normalizedName)) ?? [];
 }
 
-export function createDestination(row: DestinationRow): Destination {
-  const [name, countryCode, lat, lng, regionIndex] = row;
-  const isNameRepeated = findNameEntries(normalizeGeographicName(name)).length > 1;
+export function createDestination(entry: DestinationEntry): Destination {
+  const { name, countryCode, lat, lng, regionIndex } = entry;
+  const isNameRepeated = findEntries(normalizeGeographicName(name)).length > 1;
   const regionName = loadDestinationFile().regions[regionIndex]?.[1] ?? null;
   return { name, countryCode, lat, lng, region: isNameRepeated ? regionName : null };
+}
+
+/** Returns the destination that the airport with the upper-case `iataCode` serves. */
+export function findAirportDestination(iataCode: string): Destination | undefined {
+  const { airports, destinations } = loadDestinationFile();
+  const rowIndex = airports[iataCode] ?? -1;
+  const row = destinations[rowIndex];
+  return row && createDestination(createEntry(row, rowIndex, row[0]));
 }

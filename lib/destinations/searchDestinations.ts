@@ -1,18 +1,18 @@
-import { once, uniq } from 'es-toolkit';
+import { memoize, once, uniqBy } from 'es-toolkit';
 
 import { getCountry } from '@/lib/countries/countries';
 import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName';
 
 import {
   createDestination,
-  findNameEntries,
+  findEntries,
   getEntriesByName,
-  listNameEntries,
+  listEntries,
   loadDestinationFile,
   type Destination,
-  type DestinationRow,
-  type NameEntry,
+  type DestinationEntry,
 } from './destinations';
+import { appendToGroup } from './groups';
 
 const MAX_RESULT_COUNT = 20;
 const INDEXED_PREFIX_LENGTH = 2;
@@ -21,58 +21,63 @@ const INDEXED_PREFIX_LENGTH = 2;
 const EXACT_MATCH_BONUS = 20;
 const LATER_WORD_BONUS = -8;
 
-const getEntriesByWordPrefix = once((): Map<string, NameEntry[]> => {
-  const entriesByPrefix = new Map<string, NameEntry[]>();
-  for (const entry of listNameEntries()) {
+/** Words that users add to a name which the list has without them: "Phuket island". */
+const GENERIC_WORDS =
+  /\b(national park|park|islands?|isle of|lake|mount|mountains?|beach|coast|bay|valley|desert|city|old town|town|region|county|province|state|resort)\b/g;
+
+const getEntriesByWordPrefix = once((): Map<string, DestinationEntry[]> => {
+  const entriesByPrefix = new Map<string, DestinationEntry[]>();
+  for (const entry of listEntries()) {
     for (const word of entry.normalizedName.split(' ')) {
-      const prefix = word.slice(0, INDEXED_PREFIX_LENGTH);
-      const entries = entriesByPrefix.get(prefix);
-      if (entries) entries.push(entry);
-      else entriesByPrefix.set(prefix, [entry]);
+      appendToGroup(entriesByPrefix, word.slice(0, INDEXED_PREFIX_LENGTH), entry);
     }
   }
   return entriesByPrefix;
 });
 
-/** Returns the rows with a name in which `query` starts at a word, best first. */
-function searchByName(query: string): DestinationRow[] {
-  const matches = findNameEntries(query).map(({ row, score }) => ({
-    row,
-    score: score + EXACT_MATCH_BONUS,
+/** Returns the entries in which `query` starts at a word, best first. */
+function searchByName(query: string): DestinationEntry[] {
+  const matches = findEntries(query).map((entry) => ({
+    entry,
+    score: entry.score + EXACT_MATCH_BONUS,
   }));
   const laterWordQuery = ` ${query}`;
-  let prefixMatchCount = 0;
+  const prefixRowIndexes = new Set<number>();
   for (const entry of getEntriesByWordPrefix().get(query.slice(0, INDEXED_PREFIX_LENGTH)) ?? []) {
     if (entry.normalizedName.startsWith(query)) {
-      matches.push(entry);
-      prefixMatchCount += 1;
+      matches.push({ entry, score: entry.score });
+      prefixRowIndexes.add(entry.rowIndex);
       // Scores descend, so no later entry can enter the results.
-      if (prefixMatchCount === MAX_RESULT_COUNT) break;
+      if (prefixRowIndexes.size === MAX_RESULT_COUNT) break;
     } else if (entry.normalizedName.includes(laterWordQuery)) {
-      matches.push({ row: entry.row, score: entry.score + LATER_WORD_BONUS });
+      matches.push({ entry, score: entry.score + LATER_WORD_BONUS });
     }
   }
-  return uniq(matches.sort((first, second) => second.score - first.score).map(({ row }) => row));
+  return matches.sort((first, second) => second.score - first.score).map(({ entry }) => entry);
 }
 
+// Its arguments are the bundled country and region names, so the cache is bounded.
+const normalizeAreaName = memoize(normalizeGeographicName);
+
 function matchesQualifier(
-  [, countryCode, , , regionIndex]: DestinationRow,
+  { countryCode, regionIndex }: DestinationEntry,
   qualifier: string,
 ): boolean {
   const { name, alternativeNames } = getCountry(countryCode);
   const regionNames = loadDestinationFile().regions[regionIndex] ?? [];
   return [name, ...alternativeNames, ...regionNames].some((areaName) =>
-    normalizeGeographicName(areaName).startsWith(qualifier),
+    normalizeAreaName(areaName).startsWith(qualifier),
   );
 }
 
 /** Reads `query` as a whole name, then the start of its country or region: "paris tex". */
-function searchByQualifiedName(query: string): DestinationRow[] {
+function searchByQualifiedName(query: string): DestinationEntry[] {
   for (let end = query.lastIndexOf(' '); end > 0; end = query.lastIndexOf(' ', end - 1)) {
-    const rows = findNameEntries(query.slice(0, end))
-      .map(({ row }) => row)
-      .filter((row) => matchesQualifier(row, query.slice(end + 1)));
-    if (rows.length > 0) return rows;
+    const qualifier = query.slice(end + 1);
+    const entries = findEntries(query.slice(0, end)).filter((entry) =>
+      matchesQualifier(entry, qualifier),
+    );
+    if (entries.length > 0) return entries;
   }
   return [];
 }
@@ -87,6 +92,11 @@ export function prepareDestinationSearch(): void {
 export function searchDestinations(query: string): Destination[] {
   const normalizedQuery = normalizeGeographicName(query);
   if (normalizedQuery.length < INDEXED_PREFIX_LENGTH) return [];
-  const rows = uniq([...searchByName(normalizedQuery), ...searchByQualifiedName(normalizedQuery)]);
-  return rows.slice(0, MAX_RESULT_COUNT).map(createDestination);
+
+  const matches = [...searchByName(normalizedQuery), ...searchByQualifiedName(normalizedQuery)];
+  const entries =
+    matches.length > 0 ? matches : findEntries(normalizedQuery.replace(GENERIC_WORDS, ''));
+  return uniqBy(entries, ({ rowIndex }) => rowIndex)
+    .slice(0, MAX_RESULT_COUNT)
+    .map(createDestination);
 }

@@ -2,8 +2,11 @@ import { round } from 'es-toolkit';
 
 import type { DestinationRow } from '@/lib/destinations/destinations';
 
-import { serializeArray, writeDataFile } from '../dataFile';
+import { serializeArray, serializeMap, writeDataFile } from '../dataFile';
+import { buildAirportIndexes } from './airports';
+import { buildCountryTranslations } from './countryTranslations';
 import { buildRegionRecords, buildRegionRows } from './regions';
+import { selectRecords } from './selection';
 import { applySupplement } from './supplement';
 import { readTowns } from './towns';
 
@@ -11,9 +14,7 @@ import { readTowns } from './towns';
 const DECIMAL_COUNT = 2;
 
 const towns = readTowns();
-const records = applySupplement([...towns, ...buildRegionRecords(towns)], towns)
-  .filter(({ isSelected }) => isSelected)
-  .sort((first, second) => second.score - first.score);
+const records = selectRecords(applySupplement([...towns, ...buildRegionRecords(towns)], towns));
 
 const usedRegionCodes = new Set(records.map(({ regionCode }) => regionCode));
 const regions = [...buildRegionRows()].filter(([code]) => usedRegionCodes.has(code));
@@ -29,7 +30,11 @@ const destinations = records.map((record): DestinationRow => [
   ...record.alternativeNames,
 ]);
 
-writeDataFile(
-  'destinations.json',
-  `{"destinations":${serializeArray(destinations)},"regions":${serializeArray(regions.map(([, row]) => row))},"airports":{}}`,
-);
+const sections = [
+  `"destinations":${serializeArray(destinations)}`,
+  `"regions":${serializeArray(regions.map(([, row]) => row))}`,
+  `"airports":${serializeMap(buildAirportIndexes(records))}`,
+];
+
+writeDataFile('destinations.json', `{${sections.join(',\n')}}`);
+writeDataFile('countryTranslations.json', serializeMap(buildCountryTranslations(records)));

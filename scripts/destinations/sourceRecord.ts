@@ -1,3 +1,8 @@
+import { memoize } from 'es-toolkit';
+
+import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName';
+import { getNameKey } from '@/lib/destinations/destinations';
+
 /** A destination from any source, before selection. */
 export interface SourceRecord {
   name: string;
@@ -17,3 +22,6 @@ export interface SourceRecord {
 export function convertWeightToScore(weight: number): number {
   return Math.round(10 * Math.log10(weight));
 }
+
+/** Returns a key that is equal for the names that the app treats as equal. */
+export const createNameKey = memoize((name: string) => getNameKey(normalizeGeographicName(name)));

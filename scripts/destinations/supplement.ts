@@ -2,13 +2,11 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { geoDistance } from 'd3-geo';
-import { groupBy, maxBy, memoize, uniqBy } from 'es-toolkit';
+import { groupBy, maxBy, uniqBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
-import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName';
-
 import { findNearestTown } from './regions';
-import type { SourceRecord } from './sourceRecord';
+import { createNameKey, type SourceRecord } from './sourceRecord';
 import type { Town } from './towns';
 
 /** Ranks a holiday destination with a city of about 600,000, or above its own source record. */
@@ -35,10 +33,8 @@ function readSupplement(): SupplementRow[] {
   }).data;
 }
 
-const getNameKey = memoize((name: string) => normalizeGeographicName(name).replaceAll(' ', ''));
-
 function findSourceRecord(records: SourceRecord[], nameKeys: string[]): SourceRecord | undefined {
-  const isMatch = (name: string): boolean => nameKeys.includes(getNameKey(name));
+  const isMatch = (name: string): boolean => nameKeys.includes(createNameKey(name));
   const findBest = (matches: SourceRecord[]): SourceRecord | undefined =>
     maxBy(matches, ({ score }) => score);
   return (
@@ -62,7 +58,7 @@ export function applySupplement(records: SourceRecord[], towns: Town[]): SourceR
 
   for (const { countryCode, lat, lng, ...row } of readSupplement()) {
     const names = row.names.split('|');
-    const nameKeys = names.map(getNameKey);
+    const nameKeys = names.map(createNameKey);
     const countryRecords = recordsByCountry[countryCode] ?? [];
     const source =
       lat === null || lng === null ? findSourceRecord(countryRecords, nameKeys) : undefined;
@@ -75,14 +71,14 @@ export function applySupplement(records: SourceRecord[], towns: Town[]): SourceR
     const duplicates = countryRecords.filter(
       (record) =>
         record === source ||
-        (nameKeys.includes(getNameKey(record.name)) &&
+        (nameKeys.includes(createNameKey(record.name)) &&
           geoDistance([record.lng, record.lat], [point.lng, point.lat]) <
             DUPLICATE_DISTANCE_RADIANS),
     );
     duplicates.forEach((record) => replacedRecords.add(record));
     const [name = '', ...alternativeNames] = uniqBy(
       [...names, ...duplicates.map((record) => record.name)],
-      getNameKey,
+      createNameKey,
     );
     addedRecords.push({
       name,

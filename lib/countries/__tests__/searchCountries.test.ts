@@ -14,12 +14,19 @@ describe('searchCountries', () => {
     [' JAPAN ', 'JP'],
     ['sao tome', 'ST'],
     ['Côte d’Ivoire', 'CI'],
+    ['trinidad & tobago', 'TT'],
+    ['guinea bissau', 'GW'],
+    ['st. vincent', 'VC'],
   ])('normalizes the query %p to match %s', (query, expectedCode) => {
     expect(searchCodes(query)).toEqual([expectedCode]);
   });
 
   it('ranks an exact alternative name above a name prefix', () => {
     expect(searchCodes('uk').slice(0, 2)).toEqual(['GB', 'UA']);
+  });
+
+  it('ranks South Korea above North Korea for "Korea"', () => {
+    expect(searchCodes('Korea')).toEqual(['KR', 'KP']);
   });
 
   it('ranks name prefixes above other name substrings', () => {

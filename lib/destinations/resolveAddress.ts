@@ -1,0 +1,90 @@
+import type { AddressPart } from './addressParts';
+import { filterWithin, type Interpretation } from './interpretations';
+import {
+  createMatch,
+  filterPlausible,
+  listChoices,
+  resolveChoices,
+  suggestChoices,
+  UNKNOWN_LOCATION,
+  type LocationResolution,
+} from './locationResolution';
+
+/**
+ * The list includes a namesake in every country for each destination with this score, so only such
+ * a destination is known to be absent from a country.
+ */
+export const MIN_CONTRADICTION_SCORE = 65;
+
+interface NarrowedAddress {
+  /** The interpretations of the innermost part that agrees with the parts after it. */
+  candidates: Interpretation[];
+  /** Whether any two parts agree. */
+  isConfirmed: boolean;
+  /** The interpretations of the parts that lie in other countries. */
+  conflicts: Interpretation[];
+}
+
+function narrowAddress(innerParts: AddressPart[], outerPart: AddressPart): NarrowedAddress {
+  const address: NarrowedAddress = { candidates: outerPart, isConfirmed: false, conflicts: [] };
+  for (const part of [...innerParts].reverse()) {
+    const plausible = filterPlausible(part);
+    const contained = filterWithin(part, address.candidates);
+    // In a list such as "Seville, Granada", neither contains the other but they share a country.
+    const agreeing =
+      contained.length > 0
+        ? contained
+        : address.candidates.filter(({ countryCode }) =>
+            plausible.some((other) => other.countryCode === countryCode),
+          );
+    if (agreeing.length > 0) {
+      address.candidates = agreeing;
+      address.isConfirmed = true;
+    } else {
+      address.conflicts.unshift(...plausible);
+    }
+  }
+  return address;
+}
+
+function resolveConflict(
+  candidates: Interpretation[],
+  conflicts: Interpretation[],
+): LocationResolution {
+  const area = candidates[0];
+  const conflict = conflicts[0];
+  if (!area || area.type === 'destination' || conflict?.type !== 'destination') {
+    return suggestChoices(listChoices([...conflicts, ...candidates]));
+  }
+  const otherChoices = listChoices([...candidates, ...conflicts]).slice(1);
+  return {
+    status: 'contradictory',
+    choices: [createMatch(area.countryCode, candidates), ...otherChoices],
+    destinationName: conflict.name,
+  };
+}
+
+/** Resolves `parts`, which run from the most specific to the most general, as in a postal address. */
+export function resolveAddress(parts: AddressPart[]): LocationResolution {
+  const outerIndex = parts.findLastIndex((part) => part.length > 0);
+  const outerPart = parts[outerIndex];
+  if (!outerPart) return UNKNOWN_LOCATION;
+
+  const { candidates, isConfirmed, conflicts } = narrowAddress(
+    parts.slice(0, outerIndex),
+    outerPart,
+  );
+  const plausible = filterPlausible(candidates);
+  // Two letters can also be a province or a department: "Greve, FI" and "Room 4, HR".
+  const isBareCode = !isConfirmed && plausible.some(({ type }) => type === 'isoCode');
+  const certainConflicts = conflicts.filter(
+    ({ type, score }) =>
+      type === 'country' || (!isConfirmed && (isBareCode || score >= MIN_CONTRADICTION_SCORE)),
+  );
+  if (certainConflicts.length > 0) return resolveConflict(plausible, certainConflicts);
+  if (isBareCode) return suggestChoices(listChoices(plausible));
+
+  // An unknown last part may select a little-known namesake: "Boston, Lincolnshire".
+  const hasUnknownQualifier = !isConfirmed && outerIndex < parts.length - 1;
+  return resolveChoices(listChoices(hasUnknownQualifier ? candidates : plausible));
+}

@@ -1,0 +1,95 @@
+import { getCountry, type Country } from '@/lib/countries/countries';
+import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName';
+
+import { interpretAddress, splitAddress, type AddressPart } from './addressParts';
+import { interpretCountry } from './interpretations';
+import {
+  listChoices,
+  resolveChoices,
+  suggestChoices,
+  type LocationMatch,
+  type LocationResolution,
+} from './locationResolution';
+import { listNearbyCountryCodes, type Point } from './nearbyCountries';
+import { resolveAddress } from './resolveAddress';
+import { resolveTitle } from './resolveTitle';
+
+export interface LocationQuery {
+  /** Text that is meant to name a country, such as a spreadsheet's Country cell. */
+  country?: string;
+  /** A destination or a postal address. */
+  location?: string;
+  /** Prose such as "Holiday in Portugal". It decides only what the other fields leave open. */
+  title?: string;
+  point?: Point;
+}
+
+const STATE_AND_ZIP_CODE = /\b[A-Z]{2},? \d{5}(?:-\d{4})?$/;
+
+function parseAddress(text: string): AddressPart[] {
+  return interpretAddress(splitAddress(text));
+}
+
+function resolveFields(country: string, location: string): LocationResolution {
+  const statedCountries = interpretCountry(normalizeGeographicName(country));
+  if (statedCountries.length === 0) return resolveAddress(parseAddress(`${location},${country}`));
+
+  const resolution = resolveAddress([...parseAddress(location), statedCountries]);
+  // A stated country stands unless its location contradicts it, also when it is a bare code.
+  return resolution.status === 'ambiguous'
+    ? resolveChoices(listChoices(statedCountries))
+    : resolution;
+}
+
+/** Keeps the choices in `countryCodes`, if `resolution` has any. */
+function narrowChoices(resolution: LocationResolution, countryCodes: string[]): LocationResolution {
+  if (!('choices' in resolution)) return resolution;
+  const choices = resolution.choices.filter(({ countryCode }) =>
+    countryCodes.includes(countryCode),
+  );
+  return choices.length > 0 ? resolveChoices(choices) : resolution;
+}
+
+function applyProse(resolution: LocationResolution, prose: string): LocationResolution {
+  if (prose === '' || resolution.status === 'clear' || resolution.status === 'contradictory')
+    return resolution;
+  const proseResolution = resolveTitle(prose);
+  if (resolution.status === 'unknown') return proseResolution;
+  return proseResolution.status === 'clear'
+    ? narrowChoices(resolution, [proseResolution.match.countryCode])
+    : resolution;
+}
+
+function applyPoint(resolution: LocationResolution, point: Point): LocationResolution {
+  const countryCodes = listNearbyCountryCodes(point);
+  if (countryCodes.length === 0) return resolution;
+  const choices = countryCodes.map((countryCode): LocationMatch => ({
+    countryCode,
+    destination: null,
+  }));
+  if (resolution.status === 'unknown') return resolveChoices(choices);
+  if (resolution.status !== 'clear') return narrowChoices(resolution, countryCodes);
+  return countryCodes.includes(resolution.match.countryCode)
+    ? resolution
+    : suggestChoices([...choices, resolution.match]);
+}
+
+/** Finds the country and destination in free text. The result is clear only if no rival is likely. */
+export function resolveLocation({
+  country = '',
+  location = '',
+  title = '',
+  point,
+}: LocationQuery): LocationResolution {
+  let resolution = resolveFields(country, location);
+  if (STATE_AND_ZIP_CODE.test(location)) resolution = narrowChoices(resolution, ['US']);
+  resolution = applyProse(resolution, title);
+  if (resolution.status === 'unknown') resolution = applyProse(resolution, location);
+  return point ? applyPoint(resolution, point) : resolution;
+}
+
+/** Returns the country with `text` as its flag, its ISO code or its name in any language. */
+export function findCountryByName(text: string): Country | undefined {
+  const [country, rival] = interpretCountry(normalizeGeographicName(text));
+  return country && !rival ? getCountry(country.countryCode) : undefined;
+}
