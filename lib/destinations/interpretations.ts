@@ -12,6 +12,8 @@ export type Interpretation =
   | { type: 'region'; countryCode: string; score: number; regionIndex: number }
   | DestinationEntry;
 
+/** An interpretation is implausible if another is ten times as well known. */
+const SCORE_MARGIN = 10;
 /** On the scale of `DestinationRow`, so a country outranks each town that shares its name. */
 const COUNTRY_SCORE = 80;
 /** For ISO codes and regions. A well-known region is a destination too, with its own score. */
@@ -75,7 +77,17 @@ export function isWithin(inner: Interpretation, outer: Interpretation): boolean 
   }
 }
 
-/** Returns the `inner` interpretations that lie within any of `outer`. */
+/** `interpretations` must be in descending order of score. */
+export function filterPlausible<Item extends Interpretation>(interpretations: Item[]): Item[] {
+  const maxScore = interpretations[0]?.score ?? 0;
+  return interpretations.filter(({ score }) => score > maxScore - SCORE_MARGIN);
+}
+
+/**
+ * Returns the `inner` interpretations that lie within any of `outer`. An implausible destination
+ * contains none, or "Paris, Rome" would be read as two neighbouring towns in Maine.
+ */
 export function filterWithin(inner: Interpretation[], outer: Interpretation[]): Interpretation[] {
-  return inner.filter((candidate) => outer.some((area) => isWithin(candidate, area)));
+  const areas = filterPlausible(outer).concat(outer.filter(({ type }) => type !== 'destination'));
+  return inner.filter((candidate) => areas.some((area) => isWithin(candidate, area)));
 }

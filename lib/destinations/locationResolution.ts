@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import { createDestination, type Destination } from './destinations';
-import { isWithin, type Interpretation } from './interpretations';
+import { filterPlausible, isWithin, type Interpretation } from './interpretations';
 
 export interface LocationMatch {
   countryCode: string;
@@ -23,15 +23,7 @@ export type LocationResolution =
 
 export const UNKNOWN_LOCATION: LocationResolution = { status: 'unknown' };
 
-/** An interpretation is disregarded if another is ten times as well known. */
-const SCORE_MARGIN = 10;
 const MAX_CHOICE_COUNT = 4;
-
-/** `interpretations` must be in descending order of score. */
-export function filterPlausible<Item extends Interpretation>(interpretations: Item[]): Item[] {
-  const maxScore = interpretations[0]?.score ?? 0;
-  return interpretations.filter(({ score }) => score > maxScore - SCORE_MARGIN);
-}
 
 export function createMatch(countryCode: string, interpretations: Interpretation[]): LocationMatch {
   const entries = filterPlausible(

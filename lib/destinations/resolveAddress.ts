@@ -1,8 +1,7 @@
 import type { AddressPart } from './addressParts';
-import { filterWithin, type Interpretation } from './interpretations';
+import { filterPlausible, filterWithin, type Interpretation } from './interpretations';
 import {
   createMatch,
-  filterPlausible,
   listChoices,
   resolveChoices,
   suggestChoices,

@@ -1,7 +1,6 @@
 import { interpretAddress, MAX_NAME_WORD_COUNT, splitAddress } from './addressParts';
-import { interpretName, type Interpretation } from './interpretations';
+import { filterPlausible, interpretName, type Interpretation } from './interpretations';
 import {
-  filterPlausible,
   listChoices,
   suggestChoices,
   type LocationResolution,
