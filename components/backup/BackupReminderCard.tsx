@@ -18,14 +18,15 @@ import { BackupSavedQuestion } from './BackupSavedQuestion';
 import { useBackup } from './useBackup';
 import { useIsReminderDue } from './useIsReminderDue';
 
-export function BackupReminderCard(): ReactNode {
+/** Shows `fallback` while no reminder is due. */
+export function BackupReminderCard({ fallback }: { fallback?: ReactNode }): ReactNode {
   const isLargeText = useIsLargeText();
   const { backupStore } = useStores();
   const account = useAccount();
   const isDue = useIsReminderDue();
   const backup = useBackup();
   const dismissAction = useAsyncAction(backupStore.dismissReminder);
-  if (account || !isDue) return null;
+  if (account || !isDue) return fallback;
 
   if (backup.unconfirmedStatus) {
     return (
