@@ -32,6 +32,11 @@ const services: AppServices = {
     ios: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY,
   }),
   network: networkMonitor,
+  publisherLinks: {
+    privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+    accountDeletionUrl: process.env.EXPO_PUBLIC_ACCOUNT_DELETION_URL,
+    supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
+  },
   storage: AsyncStorage,
   widgetPublisher: initializeWidgets(AsyncStorage),
 };

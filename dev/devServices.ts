@@ -34,6 +34,11 @@ export const devServices: AppServices = {
   logger: createLogger(console.warn),
   MapCanvas: StandInMap,
   network: networkMonitor,
+  publisherLinks: {
+    privacyPolicyUrl: 'https://daybound.test/privacy.html',
+    accountDeletionUrl: 'https://daybound.test/delete-account.html',
+    supportEmail: 'help@daybound.test',
+  },
   storage: isBrowser ? indexedDbStorage : AsyncStorage,
   widgetPublisher: stubWidgetPublisher,
 };

@@ -8,6 +8,13 @@ import type { CloudLoader } from './sync/cloudService';
 import type { NativeAppearance } from './theme/nativeAppearance';
 import type { WidgetPublisher } from './widgets/widgetPublisher';
 
+/** The addresses of the app's publisher. The interface omits each one that a build does not set. */
+interface PublisherLinks {
+  privacyPolicyUrl?: string;
+  accountDeletionUrl?: string;
+  supportEmail?: string;
+}
+
 /** The platform capabilities that an entry point supplies to the app. */
 export interface AppServices {
   appearance: NativeAppearance;
@@ -20,6 +27,7 @@ export interface AppServices {
   /** Null when the build cannot show a map. */
   MapCanvas: MapCanvasComponent | null;
   network: NetworkMonitor;
+  publisherLinks: PublisherLinks;
   storage: KeyValueStorage;
   widgetPublisher: WidgetPublisher;
 }

@@ -46,6 +46,7 @@ export function createTestServices(overrides = {}) {
     logger: { logError: jest.fn() },
     MapCanvas: StubMapCanvas,
     network: createFakeNetworkMonitor(),
+    publisherLinks: {},
     storage: createInMemoryStorage(),
     widgetPublisher: createFakeWidgetPublisher(),
     ...overrides,
