@@ -7,6 +7,8 @@ import { COLORS } from './lib/theme/colors';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.daybound';
+/** Each upload to a store needs a higher number. */
+const BUILD_NUMBER = 2;
 
 const config: ExpoConfig = {
   name: 'Daybound',
@@ -18,9 +20,16 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   primaryColor: COLORS.light.primary,
   icon: './assets/brand/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
+    supportsTablet: true,
+    // The only encryption is the system's HTTPS.
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-foreground.png',
       backgroundImage: './assets/brand/adaptive-background.png',
@@ -28,6 +37,9 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    // iOS 27 asserts at launch unless the app adopts the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    '@react-native-vector-icons/ionicons',
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
@@ -47,8 +59,9 @@ const config: ExpoConfig = {
     ],
     './plugins/withAsyncStorageSize.ts',
     './plugins/withIosSourceMap.ts',
-    './plugins/withWidgets.ts',
+    // Mods run in reverse order, and withPrivacy edits the Xcode target that withWidgets adds.
     './plugins/withPrivacy.ts',
+    './plugins/withWidgets.ts',
   ],
 };
 

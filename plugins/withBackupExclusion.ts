@@ -13,22 +13,23 @@ import {
 const RULES_RESOURCE_NAME = 'data_extraction_rules';
 const STORAGE_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 
+const EXTRACTION_RULES = {
+  'cloud-backup': { exclude: STORAGE_DOMAINS.map((domain) => ({ $: { domain, path: '.' } })) },
+  // AsyncStorage's database holds the trips, the settings and the sign-in.
+  'device-transfer': { include: { $: { domain: 'database', path: '.' } } },
+};
+
 /** From Android 12, `allowBackup` no longer governs device-to-device transfer. These rules do. */
 const withDataExtractionRules: ConfigPlugin = (config) =>
   withDangerousMod(config, [
     'android',
     async (modConfig) => {
-      const exclusions = {
-        exclude: STORAGE_DOMAINS.map((domain) => ({ $: { domain, path: '.' } })),
-      };
       await XML.writeXMLAsync({
         path: path.join(
           modConfig.modRequest.platformProjectRoot,
           `app/src/main/res/xml/${RULES_RESOURCE_NAME}.xml`,
         ),
-        xml: {
-          'data-extraction-rules': { 'cloud-backup': exclusions, 'device-transfer': exclusions },
-        },
+        xml: { 'data-extraction-rules': EXTRACTION_RULES },
       });
       return modConfig;
     },

@@ -1,4 +1,5 @@
-import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
+// The static entry uses the font in the native build, so an icon draws in its first frame.
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import type { ReactNode } from 'react';
 
 import type { ColorName } from '@/lib/theme/colors';

@@ -1,12 +1,11 @@
 import { existsSync } from 'node:fs';
 
-import plist from '@expo/plist';
 import { difference } from 'es-toolkit';
-import { XML } from 'expo/config-plugins';
+import { IOSConfig, XML } from 'expo/config-plugins';
 
 import lockfile from '@/package-lock.json';
 
-import { readOutputFile } from './buildOutput';
+import { readOutputFile, readPlistFile } from './buildOutput';
 
 const APP_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 
@@ -14,8 +13,18 @@ function readXmlFile(relativePath) {
   return XML.parseXMLAsync(readOutputFile(relativePath));
 }
 
-function readPlistFile(fileName) {
-  return plist.parse(readOutputFile(`ios/Daybound/${fileName}`));
+function listResourceNames(targetName) {
+  const project = IOSConfig.XcodeUtils.getPbxproj('.');
+  const { buildPhases } = project.pbxTargetByName(targetName);
+  const resourcePhases = project.hash.project.objects.PBXResourcesBuildPhase;
+  return buildPhases
+    .flatMap(({ value }) => resourcePhases[value]?.files ?? [])
+    .map(({ value }) => project.pbxBuildFileSection()[value].fileRef_comment);
+}
+
+async function readExtractionRules(mode) {
+  const rules = await readXmlFile('android/app/src/main/res/xml/data_extraction_rules.xml');
+  return rules['data-extraction-rules'][mode][0];
 }
 
 /** Applies the manifest merger's rule to the app's manifest and that of every npm package. */
@@ -52,38 +61,43 @@ describe('Android', () => {
     });
   });
 
-  it.each(['cloud-backup', 'device-transfer'])('excludes app data from %s', async (mode) => {
-    const rules = await readXmlFile('android/app/src/main/res/xml/data_extraction_rules.xml');
+  it('excludes app data from cloud backup', async () => {
+    const domains = ['root', 'file', 'database', 'sharedpref', 'external'];
 
-    expect(rules['data-extraction-rules'][mode][0].exclude.map(({ $ }) => $)).toEqual(
-      ['root', 'file', 'database', 'sharedpref', 'external'].map((domain) => ({
-        domain,
-        path: '.',
-      })),
-    );
+    expect(await readExtractionRules('cloud-backup')).toEqual({
+      exclude: domains.map((domain) => ({ $: { domain, path: '.' } })),
+    });
+  });
+
+  it('includes the databases in a device-to-device transfer', async () => {
+    expect(await readExtractionRules('device-transfer')).toEqual({
+      include: [{ $: { domain: 'database', path: '.' } }],
+    });
   });
 });
 
 describe('iOS', () => {
   it('declares no location or tracking permission', () => {
-    const keys = Object.keys(readPlistFile('Info.plist'));
+    const keys = Object.keys(readPlistFile('Daybound/Info.plist'));
 
     expect(keys.filter((key) => /^NS(Location|UserTracking)/.test(key))).toEqual([]);
   });
 
   it('excludes AsyncStorage from the system backup', () => {
-    expect(readPlistFile('Info.plist').RCTAsyncStorageExcludeFromBackup).toBe(true);
+    expect(readPlistFile('Daybound/Info.plist').RCTAsyncStorageExcludeFromBackup).toBe(true);
   });
 
   it('declares no tracking in the privacy manifest', () => {
-    expect(readPlistFile('PrivacyInfo.xcprivacy')).toMatchObject({
+    expect(readPlistFile('Daybound/PrivacyInfo.xcprivacy')).toMatchObject({
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
     });
   });
 
   it('declares only the data of an account as collected', () => {
-    const { NSPrivacyCollectedDataTypes: dataTypes } = readPlistFile('PrivacyInfo.xcprivacy');
+    const { NSPrivacyCollectedDataTypes: dataTypes } = readPlistFile(
+      'Daybound/PrivacyInfo.xcprivacy',
+    );
 
     expect(dataTypes.map((dataType) => dataType.NSPrivacyCollectedDataType)).toEqual([
       'NSPrivacyCollectedDataTypeEmailAddress',
@@ -92,9 +106,22 @@ describe('iOS', () => {
     ]);
   });
 
-  it('bundles the privacy manifest', () => {
-    expect(readOutputFile('ios/Daybound.xcodeproj/project.pbxproj')).toContain(
-      'PrivacyInfo.xcprivacy in Resources',
+  it('declares the widget extension’s use of the app group’s UserDefaults', () => {
+    const manifest = readPlistFile('ExpoWidgetsTarget/PrivacyInfo.xcprivacy');
+
+    expect(manifest.NSPrivacyAccessedAPITypes).toEqual([
+      {
+        NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+        NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+      },
+    ]);
+  });
+
+  it.each(['Daybound', 'ExpoWidgetsTarget'])('bundles one privacy manifest in %s', (targetName) => {
+    const manifestNames = listResourceNames(targetName).filter((name) =>
+      name.endsWith('.xcprivacy'),
     );
+
+    expect(manifestNames).toEqual(['PrivacyInfo.xcprivacy']);
   });
 });

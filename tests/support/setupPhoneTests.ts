@@ -12,11 +12,6 @@ jest.mock(
 );
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./FakeModal'));
 
-// The static icon set renders the same glyphs without loading its font asynchronously.
-jest.mock('@react-native-vector-icons/ionicons', () =>
-  jest.requireActual('@react-native-vector-icons/ionicons/static'),
-);
-
 // FlashList's own jestSetup replaces the list with an export that does not exist.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
