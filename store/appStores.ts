@@ -22,10 +22,10 @@ export interface AppStores extends SyncedStores {
 export function createAppStores(services: AppServices, getDeviceTime = Date.now): AppStores {
   const { files, lifecycle, loadCloud, storage } = services;
   const syncedStores = createSyncedStores(services, getDeviceTime);
-  const { settingsStore, tripStore } = syncedStores;
+  const { getEditContext, settingsStore, tripStore } = syncedStores;
   const stores = {
     ...syncedStores,
-    backupStore: createBackupStore(storage, files, tripStore, settingsStore),
+    backupStore: createBackupStore(storage, files, tripStore, settingsStore, getEditContext),
     clockStore: createClockStore(lifecycle),
     tripListStore: createTripListStore(),
   };

@@ -6,24 +6,26 @@ import {
   listBackupItems,
   type BackupStatus,
 } from '@/lib/backup/backupStatus';
-import { createBackupFile } from '@/lib/backup/createBackupFile';
 import {
-  groupByRestoreOutcome,
-  mergeSettings,
-  planRestore,
-  type RestoreOutcomes,
-} from '@/lib/backup/restorePlan';
+  compareSettings,
+  compareTrips,
+  type SettingsDifference,
+  type TripComparison,
+} from '@/lib/backup/compareBackup';
+import { createBackupFile } from '@/lib/backup/createBackupFile';
+import { planRestore, restoreSettings, type RestoreChoices } from '@/lib/backup/restorePlan';
 import type { ProgressListener } from '@/lib/batches';
 import type { FileService } from '@/lib/files/fileService';
+import { hasTravelHistory } from '@/lib/settings/settingsGroups';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
-import type { Versioned } from '@/lib/storage/localRecord';
+import type { EditContext, Versioned } from '@/lib/storage/localRecord';
 
 import { createDocumentStore, type DocumentStore } from './documentStore';
 import type { SettingsStore } from './settingsStore';
 import type { TripStore } from './tripStore';
 
-export interface RestorePreview extends RestoreOutcomes {
-  hasNewerSettings: boolean;
+export interface RestorePreview extends TripComparison {
+  settingsDifference: SettingsDifference | null;
 }
 
 export interface BackupStore extends DocumentStore<BackupStatus> {
@@ -35,7 +37,11 @@ export interface BackupStore extends DocumentStore<BackupStatus> {
   recordBackup(status: BackupStatus): Promise<void>;
   previewRestore(backup: Backup): RestorePreview;
   /** Idempotent, so an interrupted restore is completed by running it again. */
-  restoreBackup(backup: Backup, onProgress?: ProgressListener): Promise<void>;
+  restoreBackup(
+    backup: Backup,
+    onProgress?: ProgressListener,
+    choices?: RestoreChoices,
+  ): Promise<void>;
   dismissReminder(): Promise<void>;
   /** Stores `firstChangeAt` once, so that repeated edits of one field cannot postpone the reminder. */
   recordFirstChange(): Promise<void>;
@@ -46,6 +52,7 @@ export function createBackupStore(
   files: FileService,
   tripStore: TripStore,
   settingsStore: SettingsStore,
+  getEditContext: () => EditContext,
 ): BackupStore {
   const store = createDocumentStore(storage, BACKUP_STATUS_DOCUMENT);
 
@@ -65,30 +72,38 @@ export function createBackupStore(
     return store.updateDocument(() => status);
   }
 
-  function previewRestore({ trips, settings }: Backup): RestorePreview {
+  function previewRestore(backup: Backup): RestorePreview {
+    const context = getEditContext();
     const { unreadableRecords } = tripStore.getState();
-    const settingsRecord = settingsStore.getState();
     return {
-      ...groupByRestoreOutcome(trips, tripStore.getRecords(), unreadableRecords),
-      hasNewerSettings: mergeSettings(settingsRecord, settings) !== settingsRecord,
+      ...compareTrips(backup, tripStore.getRecords(), unreadableRecords, context),
+      settingsDifference: compareSettings(backup, settingsStore.getState().value, context.now),
     };
   }
 
-  /** A restored file that holds every trip on the phone counts as the phone's last backup. */
+  /** A restored file that holds everything on the phone counts as the phone's last backup. */
   function getRestoredStatus(status: BackupStatus, backup: Backup): BackupStatus {
-    const { trips } = tripStore.getState();
-    const updatedAtById = new Map(backup.trips.map(({ id, updatedAt }) => [id, updatedAt]));
-    const hasEveryTrip = trips.every(({ id, updatedAt }) => updatedAtById.get(id) === updatedAt);
-    if (!hasEveryTrip || backup.createdAt <= (status.lastBackupAt ?? 0)) return status;
+    if (backup.createdAt <= (status.lastBackupAt ?? 0)) return status;
+    const { identicalTrips, settingsDifference } = previewRestore(backup);
+    if (identicalTrips.length < tripStore.getState().trips.length) return status;
+    if (settingsDifference && hasTravelHistory(settingsDifference.currentValue)) return status;
     return { lastBackupAt: backup.createdAt, reminderCursor: getReminderCursor(listItems()) };
   }
 
-  async function restoreBackup(backup: Backup, onProgress?: ProgressListener): Promise<void> {
+  async function restoreBackup(
+    backup: Backup,
+    onProgress?: ProgressListener,
+    choices: RestoreChoices = new Map(),
+  ): Promise<void> {
     await tripStore.applyChanges(
-      (records, context) => planRestore(backup.trips, records, context),
+      (records, context) => planRestore(previewRestore(backup), choices, records, context),
       onProgress,
     );
-    await settingsStore.updateDocument((record) => mergeSettings(record, backup.settings));
+    await settingsStore.updateDocument((record) => {
+      const context = getEditContext();
+      const difference = compareSettings(backup, record.value, context.now);
+      return difference ? restoreSettings(record, difference, choices, context) : record;
+    });
     await store.updateDocument((status) => getRestoredStatus(status, backup));
   }
 

@@ -7,14 +7,24 @@ import { formatCount } from '@/lib/text/formatCount';
 import type { RestorePreview } from '@/store/backupStore';
 import { useStores } from '@/store/StoreProvider';
 
-function buildGroups({ added, updated, unchanged }: RestorePreview): PreviewGroup[] {
+function listUpdatedTrips({ differences }: RestorePreview): PreviewGroup['trips'] {
+  return differences
+    .filter(({ newerGroups }) => newerGroups.length > 0)
+    .map(({ backupValue }) => backupValue);
+}
+
+function buildGroups(preview: RestorePreview): PreviewGroup[] {
   return [
-    { title: 'To add', trips: added },
-    { title: 'To update', description: 'The backup has a newer version.', trips: updated },
+    { title: 'To add', trips: preview.newTrips },
+    {
+      title: 'To update',
+      description: 'The backup has a newer version.',
+      trips: listUpdatedTrips(preview),
+    },
     {
       title: 'Left alone',
       description: 'This phone has the same version or a later change.',
-      trips: unchanged,
+      trips: preview.identicalTrips,
     },
   ];
 }
@@ -37,7 +47,7 @@ export function RestoreConfirmation({
 }: RestoreConfirmationProps): ReactNode {
   const { backupStore } = useStores();
   const [preview] = useState(() => backupStore.previewRestore(backup));
-  const tripCount = preview.added.length + preview.updated.length;
+  const tripCount = preview.newTrips.length + listUpdatedTrips(preview).length;
   const subject = tripCount > 0 ? formatCount(tripCount, 'trip') : 'your settings';
   return (
     <SaveSteps
@@ -45,7 +55,9 @@ export function RestoreConfirmation({
       groups={buildGroups(preview)}
       rejectedEntries={rejectedEntries}
       footnote={
-        preview.hasNewerSettings ? 'Your settings will be restored from this backup.' : undefined
+        Boolean(preview.settingsDifference?.newerGroups.length)
+          ? 'Your settings will be restored from this backup.'
+          : undefined
       }
       labels={{
         saveButton: `Restore ${subject}`,
@@ -55,7 +67,7 @@ export function RestoreConfirmation({
         successTitle: 'Restore complete',
         successDescription: describeResult(subject, rejectedEntries.length),
       }}
-      hasChanges={tripCount > 0 || preview.hasNewerSettings}
+      hasChanges={tripCount > 0 || Boolean(preview.settingsDifference?.newerGroups.length)}
       onSave={(onProgress) => backupStore.restoreBackup(backup, onProgress)}
       onChooseFile={onChooseFile}
     />

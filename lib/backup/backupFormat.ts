@@ -22,6 +22,9 @@ export type BackupTrip = z.infer<typeof backupTripSchema>;
 
 export interface Backup {
   createdAt: number;
-  settings: Settings;
+  /** Null if the file's settings are invalid. */
+  settings: Settings | null;
   trips: readonly BackupTrip[];
+  /** The fields that the file's format lacks. A restore never applies their default values. */
+  missingFields?: readonly string[];
 }

@@ -1,12 +1,12 @@
-import { attempt } from 'es-toolkit';
+import { attempt, isEmptyObject } from 'es-toolkit';
 import { z } from 'zod';
 
 import { processInBatches, type ProgressListener } from '@/lib/batches';
 import type { TextFileResult } from '@/lib/files/pickTextFile';
 import { isJsonObject } from '@/lib/formats/migration';
-import { FORMAT_VERSION, migrateRecord } from '@/lib/formats/migrations';
+import { FORMAT_VERSION, listFieldsAddedAfter, migrateRecord } from '@/lib/formats/migrations';
 import { describeTripError, type RejectedEntry } from '@/lib/imports/rejectedEntry';
-import { DEFAULT_SETTINGS, settingsSchema } from '@/lib/settings/settings';
+import { settingsSchema } from '@/lib/settings/settings';
 import { formatNumber } from '@/lib/text/formatCount';
 import { tripInputSchema } from '@/lib/trips/tripInput';
 
@@ -44,9 +44,11 @@ const envelopeSchema = z.object({
   settings: z.looseObject({}).catch({}),
   trips: z.array(z.unknown()),
 });
-const backupSettingsSchema = settingsSchema
-  .extend({ updatedAt: backupTimestampSchema })
-  .catch(DEFAULT_SETTINGS);
+
+const REJECTED_SETTINGS: RejectedEntry = {
+  label: 'Settings, visited countries and stay limits',
+  reason: 'Damaged in this file',
+};
 
 function rejectMalformedFile(filePrefix: string): BackupResult {
   const hasSignature = filePrefix.includes(`"${BACKUP_FORMAT_NAME}"`);
@@ -86,11 +88,11 @@ export async function parseBackup(
   if (!envelope.success) return { success: false, reason: 'corrupt' };
 
   const { formatVersion, createdAt, trips: entries } = envelope.data;
-  const settings = backupSettingsSchema.parse(
-    migrateRecord('settings', envelope.data.settings, formatVersion),
-  );
+  const settingsJson = migrateRecord('settings', envelope.data.settings, formatVersion);
+  const settings = settingsSchema.safeParse(settingsJson).data ?? null;
   const tripsById = new Map<string, BackupTrip>();
   const rejectedEntries: RejectedEntry[] = [];
+  if (!settings && !isEmptyObject(envelope.data.settings)) rejectedEntries.push(REJECTED_SETTINGS);
 
   function collectEntry(entry: unknown, index: number): void {
     const result = parseEntry(
@@ -104,6 +106,11 @@ export async function parseBackup(
   }
 
   await processInBatches(entries, collectEntry, onProgress);
-  const backup = { createdAt, settings, trips: [...tripsById.values()] };
+  const backup = {
+    createdAt,
+    settings,
+    trips: [...tripsById.values()],
+    missingFields: listFieldsAddedAfter(formatVersion),
+  };
   return { success: true, fileName: file.fileName, backup, rejectedEntries };
 }

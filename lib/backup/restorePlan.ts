@@ -1,58 +1,121 @@
-import type { UnreadableReason } from '@/lib/formats/migrations';
-import type { Settings } from '@/lib/settings/settings';
 import type { SettingsRecord } from '@/lib/settings/settingsDocument';
-import { getNextMarker, type EditContext } from '@/lib/storage/localRecord';
+import { SETTINGS_GROUPING } from '@/lib/settings/settingsGroups';
+import { mergeGroups, TRIP_GROUPING } from '@/lib/storage/fieldGroups';
+import {
+  createPendingMarker,
+  createPendingRecord,
+  getNextMarker,
+  getNextUpdatedAt,
+  type EditContext,
+} from '@/lib/storage/localRecord';
+import { addConflicts, createConflicts } from '@/lib/storage/tripConflicts';
+import { createEditedRecord } from '@/lib/storage/tripEdits';
 import type { TripChanges, TripRecord, TripRecords } from '@/lib/storage/tripRecords';
 
 import type { BackupTrip } from './backupFormat';
+import type { SettingsDifference, TripComparison, TripDifference } from './compareBackup';
 
-export type RestoreOutcomes = Record<'added' | 'updated' | 'unchanged', BackupTrip[]>;
+/**
+ * `merge` adds a new trip, or takes the groups that are newer in the backup. It keeps the file's
+ * group timestamps, so it never beats a newer edit elsewhere. `replace` is an ordinary edit.
+ */
+export type RestoreChoice = 'merge' | 'replace' | 'skip';
 
-function isNewerThanRecord(trip: BackupTrip, records: TripRecords): boolean {
-  const record = records.get(trip.id);
-  return record === undefined || trip.updatedAt > record.value.updatedAt;
+/** By trip id or `SETTINGS_CHOICE_ID`. */
+export type RestoreChoices = ReadonlyMap<string, RestoreChoice>;
+
+export const SETTINGS_CHOICE_ID = 'settings';
+
+export function getRestoreChoice(
+  choices: RestoreChoices,
+  id: string,
+  difference?: TripDifference | SettingsDifference,
+): RestoreChoice {
+  const choice = choices.get(id) ?? 'merge';
+  return choice === 'merge' && difference?.newerGroups.length === 0 ? 'skip' : choice;
 }
 
-/** Keeps the file's `updatedAt`, so that an old backup never beats newer edits in an account. */
-function createRestoredRecord(
-  trip: BackupTrip,
-  previous: TripRecord | undefined,
+/**
+ * `updatedAt` is the time of the restore, so the trip beats any earlier deletion. The marker names no
+ * server version, so the trip is merged with a live one before it is uploaded.
+ */
+function createNewRecord(trip: BackupTrip, records: TripRecords, context: EditContext): TripRecord {
+  const tombstone = records.get(trip.id);
+  const ownerId = tombstone?.value.ownerId ?? context.ownerId;
+  const updatedAt = getNextUpdatedAt(tombstone, context.now);
+  return {
+    value: { ...trip, ownerId, updatedAt, deletedAt: null },
+    pending: createPendingMarker(),
+  };
+}
+
+/** A replaced edit is kept as a conflict, because the backup's device may never have seen it. */
+function createMergedRecord(
+  { currentValue, backupValue, newerGroups }: TripDifference,
+  records: TripRecords,
+  { now }: EditContext,
+): TripRecord {
+  const previous = records.get(currentValue.id);
+  const { createdAt, fieldUpdatedAt } = currentValue;
+  const editedGroups = newerGroups.filter(
+    (group) => (fieldUpdatedAt[group] ?? createdAt) !== createdAt,
+  );
+  const value = {
+    ...mergeGroups(TRIP_GROUPING, currentValue, backupValue, newerGroups),
+    updatedAt: getNextUpdatedAt(previous, now),
+  };
+  return addConflicts(
+    { ...previous, value, pending: getNextMarker(previous) },
+    createConflicts(currentValue, editedGroups),
+  );
+}
+
+function createReplacedRecord(
+  { currentValue, backupValue, differentGroups }: TripDifference,
+  records: TripRecords,
   context: EditContext,
 ): TripRecord {
-  const ownerId = previous?.value.ownerId ?? context.ownerId;
-  return { value: { ...trip, ownerId, deletedAt: null }, pending: getNextMarker(previous) };
+  const content = TRIP_GROUPING.copyGroups(currentValue, backupValue, differentGroups);
+  return createEditedRecord(records, currentValue.id, content, context);
 }
 
-/** Merges `trips` by id. The newer `updatedAt` wins, and nothing is removed. */
+/** Never removes a trip. */
 export function planRestore(
-  trips: readonly BackupTrip[],
+  { newTrips, differences }: TripComparison,
+  choices: RestoreChoices,
   records: TripRecords,
   context: EditContext,
 ): TripChanges {
-  const writes = trips
-    .filter((trip) => isNewerThanRecord(trip, records))
-    .map((trip) => createRestoredRecord(trip, records.get(trip.id), context));
+  const writes = newTrips
+    .filter(({ id }) => getRestoreChoice(choices, id) !== 'skip')
+    .map((trip) => createNewRecord(trip, records, context));
+  for (const difference of differences) {
+    const choice = getRestoreChoice(choices, difference.currentValue.id, difference);
+    if (choice === 'merge') writes.push(createMergedRecord(difference, records, context));
+    if (choice === 'replace') writes.push(createReplacedRecord(difference, records, context));
+  }
   return { writes, purgedIds: [] };
 }
 
-/** Groups `trips` by what a restore does to them. The trip store never replaces a newer format. */
-export function groupByRestoreOutcome(
-  trips: readonly BackupTrip[],
-  records: TripRecords,
-  unreadableRecords: ReadonlyMap<string, UnreadableReason>,
-): RestoreOutcomes {
-  const outcomes: RestoreOutcomes = { added: [], updated: [], unchanged: [] };
-  for (const trip of trips) {
-    const isWritable = unreadableRecords.get(trip.id) !== 'newerFormat';
-    if (!isWritable || !isNewerThanRecord(trip, records)) outcomes.unchanged.push(trip);
-    else if (records.get(trip.id)?.value.deletedAt === null) outcomes.updated.push(trip);
-    else outcomes.added.push(trip);
+/** Returns `record` itself if nothing is restored. */
+export function restoreSettings(
+  record: SettingsRecord,
+  difference: SettingsDifference,
+  choices: RestoreChoices,
+  { ownerId, now }: EditContext,
+): SettingsRecord {
+  const { currentValue, backupValue, differentGroups, newerGroups } = difference;
+  switch (getRestoreChoice(choices, SETTINGS_CHOICE_ID, difference)) {
+    case 'skip':
+      return record;
+    case 'merge': {
+      const settings = mergeGroups(SETTINGS_GROUPING, currentValue, backupValue, newerGroups);
+      const value = { ...settings, updatedAt: getNextUpdatedAt(record, now) };
+      return { value, pending: getNextMarker(record), ownerId };
+    }
+    case 'replace': {
+      const settings = SETTINGS_GROUPING.copyGroups(currentValue, backupValue, differentGroups);
+      return { ...createPendingRecord(settings, differentGroups, record, now), ownerId };
+    }
   }
-  return outcomes;
-}
-
-/** Returns `record` itself unless `settings` is newer. */
-export function mergeSettings(record: SettingsRecord, settings: Settings): SettingsRecord {
-  if (settings.updatedAt <= record.value.updatedAt) return record;
-  return { ...record, value: settings, pending: getNextMarker(record) };
 }

@@ -48,6 +48,7 @@ function migrateLocalRecord(
 }
 
 export const MIGRATION_TO_FORMAT_2: Migration = {
+  addedFields: ['departureTime', 'additionalStops', 'hemisphere', 'visitedCountries', 'stayLimits'],
   trip: migrateTrip,
   settings: migrateSettings,
   tripRecord: (record) => migrateLocalRecord(record, migrateTrip),

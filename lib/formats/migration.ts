@@ -4,7 +4,10 @@ export type JsonObject = Record<string, unknown>;
 export type RecordKind = 'trip' | 'settings' | 'tripRecord' | 'settingsRecord' | 'session';
 
 /** Pure functions that never throw: invalid input is left for the schema to reject. */
-export type Migration = Record<RecordKind, (json: JsonObject) => JsonObject>;
+export interface Migration extends Record<RecordKind, (json: JsonObject) => JsonObject> {
+  /** The trip and settings fields that the user cannot enter in the earlier format. */
+  addedFields: readonly string[];
+}
 
 export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null;

@@ -9,6 +9,10 @@ const MIGRATIONS: readonly Migration[] = [MIGRATION_TO_FORMAT_2];
 /** The version of storage, the backup file and Firestore documents. */
 export const FORMAT_VERSION = MIGRATIONS.length + 1;
 
+export function listFieldsAddedAfter(formatVersion: number): string[] {
+  return MIGRATIONS.slice(formatVersion - 1).flatMap(({ addedFields }) => addedFields);
+}
+
 export type UnreadableReason = 'corrupt' | 'newerFormat';
 
 export type ParseResult<Value> =

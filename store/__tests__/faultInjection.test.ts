@@ -11,12 +11,22 @@ import { launchStores } from '@/tests/support/stores';
 import { createTestTrip, NOW, TODAY } from '@/tests/support/trips';
 
 const now = Date.parse(NOW);
-const initialTrips = [createTestTrip(), createTestTrip(), createTestTrip({ ownerId: 'account' })];
+const ownerId = 'account';
+const initialTrips = [createTestTrip({ ownerId }), createTestTrip(), createTestTrip({ ownerId })];
 const [firstTrip, secondTrip, ownedTrip] = initialTrips;
-const newTrip = createTestTrip({ createdAt: now, updatedAt: now });
-const editedTrip = { ...firstTrip, title: 'Edited', notes: 'Edited too', updatedAt: now };
+const newTrip = createTestTrip({ ownerId, createdAt: now, updatedAt: now });
+const editedTrip = {
+  ...firstTrip,
+  title: 'Edited',
+  notes: 'Edited too',
+  updatedAt: now,
+  fieldUpdatedAt: { ...firstTrip.fieldUpdatedAt, title: now, notes: now },
+};
 /** Enough trips for three write batches. */
-const backupTrips = [editedTrip, ...generateTrips(1100, { today: TODAY })];
+const backupTrips = [
+  editedTrip,
+  ...generateTrips(1100, { today: TODAY }).map((trip) => ({ ...trip, ownerId, updatedAt: now })),
+];
 
 const OPERATIONS = [
   {
@@ -31,8 +41,8 @@ const OPERATIONS = [
   },
   {
     name: 'deleting a trip',
-    runOperation: ({ tripStore }) => tripStore.deleteTrip(firstTrip.id),
-    expectedTrips: [secondTrip, ownedTrip],
+    runOperation: ({ tripStore }) => tripStore.deleteTrip(secondTrip.id),
+    expectedTrips: [firstTrip, ownedTrip],
   },
   {
     name: 'deleting the trip of an account',

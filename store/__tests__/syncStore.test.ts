@@ -67,6 +67,17 @@ it('saves an edit made during its own upload, and uploads it next', async () => 
   expect((await launchTablet()).listTitles()).toEqual(['Second edit']);
 });
 
+it('keeps no conflict for an edit made during the upload of an earlier one', async () => {
+  writeTrips.mockImplementationOnce(async (sendRequest) => {
+    await phone.saveTrip(trip, { title: 'Second edit' });
+    return sendRequest();
+  });
+
+  await queueTrips([trip]);
+
+  expect(phone.listConflicts(trip)).toEqual([]);
+});
+
 it('stops rereading a trip after the follow-up cycle', async () => {
   await queueTrips([trip]);
   await jest.advanceTimersByTimeAsync(61_000);
@@ -76,14 +87,21 @@ it('stops rereading a trip after the follow-up cycle', async () => {
   expect((await fetchChangedTrips.mock.results.at(-1).value).documents).toEqual([]);
 });
 
-it('drops a stale edit whose tombstone lies behind the cursor', async () => {
-  await queueTrips([trip]);
-  await phone.deleteTrip(trip);
-  await jest.runAllTimersAsync();
+describe('a stale edit whose tombstone lies behind the cursor', () => {
+  beforeEach(async () => {
+    await queueTrips([trip]);
+    await phone.deleteTrip(trip);
+    await jest.runAllTimersAsync();
+    await queueTrips([trip]);
+  });
 
-  await queueTrips([trip]);
+  it('is dropped', () => {
+    expect(phone.listTrips()).toEqual([]);
+  });
 
-  expect([phone.listTrips(), phone.getSyncState().status]).toEqual([[], 'idle']);
+  it('is not an error', () => {
+    expect(phone.getSyncState().status).toBe('idle');
+  });
 });
 
 it('stores no clock offset from a request during which the app was suspended', async () => {
@@ -120,26 +138,34 @@ it('pulls a trip again after storing it failed', async () => {
 
   await tablet.stores.accountActions.signIn(credentials);
   await jest.advanceTimersByTimeAsync(0);
-  expect(tablet.getSyncState().status).toBe('error');
+  expect(tablet.getSyncState().errorCode).toBe('storageFailed');
   await jest.advanceTimersByTimeAsync(2000);
 
   expect(tablet.listTitles()).toEqual(['Kyoto']);
 });
 
-it('receives an edit to a newer-format record once the record is readable again', async () => {
-  await queueTrips([trip]);
-  const { values } = phone.services.storage;
-  const readableText = values.get(getTripKey(trip.id));
-  values.set(getTripKey(trip.id), '{"formatVersion":99}');
-  await phone.restartApp();
-  await (await launchTablet()).saveTrip(trip, { title: 'Osaka' });
-  await jest.runAllTimersAsync();
+describe('a newer-format record that is readable again', () => {
+  beforeEach(async () => {
+    await queueTrips([trip]);
+    const { values } = phone.services.storage;
+    const readableText = values.get(getTripKey(trip.id));
+    values.set(getTripKey(trip.id), '{"formatVersion":99}');
+    await phone.restartApp();
+    await (await launchTablet()).saveTrip(trip, { title: 'Osaka' });
+    await jest.runAllTimersAsync();
 
-  values.set(getTripKey(trip.id), readableText);
-  await phone.restartApp();
-  await syncDevices(phone);
+    values.set(getTripKey(trip.id), readableText);
+    await phone.restartApp();
+    await syncDevices(phone);
+  });
 
-  expect([phone.listTitles(), phone.getSession().skippedIds]).toEqual([['Osaka'], []]);
+  it('receives the edit that was skipped', () => {
+    expect(phone.listTitles()).toEqual(['Osaka']);
+  });
+
+  it('is no longer listed as skipped', () => {
+    expect(phone.getSession().skippedIds).toEqual([]);
+  });
 });
 
 describe('a server that rejects every write', () => {

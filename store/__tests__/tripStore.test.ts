@@ -94,7 +94,7 @@ describe('deleteTrip', () => {
     const timestamps = { updatedAt: expect.any(Number), deletedAt: expect.any(Number) };
     expect(record).toEqual({
       value: { id: trip.id, ownerId: 'alice', ...timestamps },
-      pending: { serverUpdatedAt: 0 },
+      pending: { serverUpdatedAt: 0, serverFieldUpdatedAt: {} },
     });
   });
 });
@@ -148,6 +148,20 @@ describe('applyChanges', () => {
     await tripStore.applyChanges(planWrites([trip]));
 
     expect(tripStore.getState()).toEqual({ trips: [trip], unreadableRecords: new Map() });
+  });
+
+  it('rereads a batch that was stored in part', async () => {
+    const tripStore = await launchTripStore();
+    const { multiSet } = services.storage;
+    jest.spyOn(services.storage, 'multiSet').mockImplementationOnce(async (entries) => {
+      await multiSet(entries.slice(0, 4));
+      throw new Error('disk full');
+    });
+
+    const result = tripStore.applyChanges(planWrites(generateTrips(10, { today: TODAY })));
+
+    await expect(result).rejects.toThrow('disk full');
+    expect(tripStore.getState().trips).toHaveLength(4);
   });
 
   it('keeps the batches stored before a failure', async () => {

@@ -1,9 +1,8 @@
-import { getTripKey } from '@/lib/storage/tripStorage';
-import { deleteAllData } from '@/store/deleteAllData';
 import { createTestBackup } from '@/tests/support/backups';
 import {
   disconnectDevice,
   reconnectDevice,
+  registerDevice,
   signInDevice,
   syncDevices,
 } from '@/tests/support/sync/device';
@@ -11,84 +10,98 @@ import { createTestTrip } from '@/tests/support/trips';
 
 import { launchEmulatorDevice, launchSyncedPair, readServerDocuments } from './support/emulator';
 
-const trip = createTestTrip({ title: 'In the backup' });
+const trip = createTestTrip({ title: 'In the backup', notes: 'Old notes' });
 const backup = createTestBackup([trip]);
-let phone, tablet, credentials, uid;
 
-beforeEach(async () => {
-  ({ phone, tablet, credentials, uid } = await launchSyncedPair({ trips: [trip] }));
+it('keeps the newer notes of a device that signs in after another restored its old backup', async () => {
+  const phone = await launchEmulatorDevice({ trips: [trip] });
+  await phone.editTrip(trip, { notes: 'New notes' });
+  const tablet = await launchEmulatorDevice();
+  const credentials = await registerDevice(tablet);
+  await tablet.stores.backupStore.restoreBackup(backup);
+  await syncDevices(tablet);
+
+  await signInDevice(phone, credentials);
+  await syncDevices(tablet);
+
+  expect([phone, tablet].map((device) => device.listTrips()[0].notes)).toEqual([
+    'New notes',
+    'New notes',
+  ]);
 });
 
-describe('restoring an old backup', () => {
-  it('before signing in overwrites no newer edit', async () => {
-    await phone.saveTrip(trip, { title: 'Newer' });
-    await syncDevices(phone);
+describe('an old backup overwrites no newer edit in the account', () => {
+  let phone, tablet, credentials, uid;
+
+  beforeEach(async () => {
+    ({ phone, tablet, credentials, uid } = await launchSyncedPair({ trips: [trip] }));
+    await phone.editTrip(trip, { title: 'Newer' });
+    await syncDevices(phone, tablet);
+  });
+
+  it('when it is restored before signing in', async () => {
     const device = await launchEmulatorDevice();
 
     await device.stores.backupStore.restoreBackup(backup);
     await signInDevice(device, credentials);
 
-    expect(device.listTitles()).toEqual(['Newer']);
     expect(await readServerDocuments(uid)).toMatchObject([{ title: 'Newer' }]);
   });
 
-  it('signed in but before the first pull overwrites no newer edit', async () => {
-    await phone.saveTrip(trip, { title: 'Newer' });
-    await syncDevices(phone);
-    const device = await launchEmulatorDevice();
-    device.services.network.setIsOnline(false);
-    await device.stores.accountActions.signIn(credentials);
-
-    await device.stores.backupStore.restoreBackup(backup);
-    await reconnectDevice(device);
-
-    expect(await readServerDocuments(uid)).toMatchObject([{ title: 'Newer' }]);
-  });
-
-  it('while signed in brings back a deleted trip on every device', async () => {
+  it('when it is restored over a deletion that has not synced', async () => {
+    await disconnectDevice(tablet);
+    await tablet.stores.sessionStore.updateDocument((session) => ({
+      ...session,
+      cursor: Date.now(),
+    }));
     await tablet.deleteTrip(trip);
-    await syncDevices(tablet);
 
-    await phone.stores.backupStore.restoreBackup(backup);
-    await syncDevices(phone, tablet);
+    await tablet.stores.backupStore.restoreBackup(backup);
+    await reconnectDevice(tablet);
 
-    expect([phone.listTitles(), tablet.listTitles()]).toEqual([
-      ['In the backup'],
-      ['In the backup'],
-    ]);
+    expect(await readServerDocuments(uid)).toMatchObject([{ title: 'Newer' }]);
   });
 });
 
-describe('Delete all data', () => {
-  it('deletes the trips and settings on every device, after an offline restart too', async () => {
-    await phone.stores.settingsStore.updateSettings({ theme: 'dark' });
-    await syncDevices(phone, tablet);
+describe('a backup that was made before Delete all data', () => {
+  let phone, tablet, credentials, fullBackup;
+
+  async function restoreSignedOut() {
+    const device = await launchEmulatorDevice();
+    await device.stores.backupStore.restoreBackup(fullBackup);
+    await signInDevice(device, credentials);
+  }
+
+  async function restoreOffline() {
     await disconnectDevice(phone);
-
-    await deleteAllData(phone.stores, phone.services);
-    await phone.restartApp();
+    await phone.stores.backupStore.restoreBackup(fullBackup);
     await reconnectDevice(phone);
-    await syncDevices(tablet);
+  }
 
-    expect([tablet.listTrips(), tablet.getSettings().theme]).toEqual([[], 'system']);
-  });
-
-  it('writes a tombstone for a trip whose local record is unreadable', async () => {
-    phone.services.storage.values.set(getTripKey(trip.id), '{"formatVersion":99}');
-    await phone.restartApp();
-
-    await deleteAllData(phone.stores, phone.services);
+  beforeEach(async () => {
+    const trips = [trip, createTestTrip(), createTestTrip()];
+    ({ phone, tablet, credentials } = await launchSyncedPair({ trips }));
+    await phone.updateSettings({ visitedCountries: { GR: 2009 } });
+    fullBackup = createTestBackup(trips, { settings: phone.getSettings() });
+    await phone.deleteAllData();
     await syncDevices(phone);
-
-    expect(await readServerDocuments(uid)).toMatchObject([{ deletedAt: expect.any(Number) }]);
   });
 
-  it('leaves the account alone while signed out', async () => {
-    await phone.signOut('keepTrips');
+  describe.each([
+    ['on a signed-out phone that then signs in', restoreSignedOut],
+    ['on an offline phone', restoreOffline],
+  ])('and is restored %s', (_, restoreBackup) => {
+    beforeEach(async () => {
+      await restoreBackup();
+      await syncDevices(tablet);
+    });
 
-    await deleteAllData(phone.stores, phone.services);
-    await signInDevice(phone, credentials);
+    it('brings back the trips', () => {
+      expect(tablet.listTrips()).toHaveLength(3);
+    });
 
-    expect(phone.listTitles()).toEqual(['In the backup']);
+    it('brings back the visited countries', () => {
+      expect(tablet.getSettings().visitedCountries).toEqual({ GR: 2009 });
+    });
   });
 });

@@ -13,7 +13,13 @@ it('leaves no content of a deleted trip on the server', async () => {
   await syncDevices(phone);
 
   const [document] = await readServerDocuments(uid);
-  expect(Object.keys(document).sort()).toEqual(['deletedAt', 'syncedAt', 'updatedAt']);
+  expect(Object.keys(document).sort()).toEqual([
+    'baseUpdatedAt',
+    'deletedAt',
+    'formatVersion',
+    'syncedAt',
+    'updatedAt',
+  ]);
 });
 
 it('purges a deleted trip from the storage of both devices', async () => {

@@ -1,7 +1,13 @@
 import { createPendingMarker } from '@/lib/storage/localRecord';
 import { getTripKey } from '@/lib/storage/tripStorage';
 import { TRIP_LIMITS } from '@/lib/trips/trip';
-import { signInDevice, syncDevices, waitForState } from '@/tests/support/sync/device';
+import {
+  disconnectDevice,
+  reconnectDevice,
+  signInDevice,
+  syncDevices,
+  waitForState,
+} from '@/tests/support/sync/device';
 import { createTestTrip } from '@/tests/support/trips';
 
 import {
@@ -24,6 +30,14 @@ describe('trips', () => {
       emoji: '👩🏻‍❤️‍💋‍👨🏿',
       lat: -90,
       lng: 180,
+      departureTime: '23:59',
+      additionalStops: Array(TRIP_LIMITS.additionalStopCount).fill({
+        countryCode: null,
+        location: '🌸'.repeat(TRIP_LIMITS.locationLength),
+        lat: 1,
+        lng: 2,
+        arrivalDate: trip.startDate,
+      }),
     };
 
     // The second save is an update, for which the rules evaluate more expressions.
@@ -91,7 +105,80 @@ describe('trips', () => {
   });
 });
 
+describe('a trip whose server document has a newer format', () => {
+  let phone, uid;
+
+  function writeNewerTrip() {
+    const fields = { ...trip, ownerId: uid, notes: 'Newer notes', formatVersion: 99 };
+    return writeServerDocument(`users/${uid}/trips/${trip.id}`, fields);
+  }
+
+  beforeEach(async () => {
+    ({ phone, uid } = await launchSyncedPair({ trips: [trip] }));
+  });
+
+  it('is read-only', async () => {
+    await writeNewerTrip();
+    await syncDevices(phone);
+
+    await expect(phone.editTrip(trip, { color: '#000000' })).rejects.toThrow('cannot read');
+  });
+
+  it('is not overwritten by an edit that was already queued', async () => {
+    await disconnectDevice(phone);
+    await phone.editTrip(trip, { color: '#000000' });
+    await writeNewerTrip();
+
+    await reconnectDevice(phone);
+
+    expect(await readServerDocuments(uid)).toMatchObject([{ notes: 'Newer notes' }]);
+  });
+});
+
 describe('settings', () => {
+  it('are not overwritten when they have a newer format', async () => {
+    const { phone, uid } = await launchSyncedPair();
+    await writeServerDocument(`users/${uid}/settings/main`, { formatVersion: 99, updatedAt: 0 });
+
+    await phone.updateSettings({ theme: 'dark' });
+    await syncDevices(phone);
+
+    expect(await readServerDocuments(uid, 'settings')).toMatchObject([{ formatVersion: 99 }]);
+  });
+
+  it('carry the hemisphere, visited countries and stay limits', async () => {
+    const { phone, tablet } = await launchSyncedPair();
+    const limit = {
+      name: 'Tax year',
+      countries: { GB: null, HR: '2023-01-01' },
+      maxDayCount: 182,
+      window: { type: 'yearly', startMonthDay: '04-06' },
+      excludedTripIds: [trip.id],
+    };
+    const changes = {
+      hemisphere: 'south',
+      visitedCountries: { GR: 2009, PE: null },
+      stayLimits: { [trip.id]: limit },
+    };
+
+    await phone.updateSettings(changes);
+    await syncDevices(phone, tablet);
+
+    expect(tablet.getSettings()).toMatchObject(changes);
+  });
+
+  it('lose a removed entry on the server', async () => {
+    const { phone, uid } = await launchSyncedPair();
+    await phone.updateSettings({ visitedCountries: { GR: 2009, PE: null } });
+    await syncDevices(phone);
+
+    await phone.updateSettings({ visitedCountries: { PE: null } });
+    await syncDevices(phone);
+
+    const [{ visitedCountries }] = await readServerDocuments(uid, 'settings');
+    expect(visitedCountries).toEqual({ PE: null });
+  });
+
   it('reach a second device without any action there', async () => {
     const { phone, tablet } = await launchSyncedPair();
 

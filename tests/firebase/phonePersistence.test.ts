@@ -3,6 +3,7 @@
  *
  * @jest-environment-options {"customExportConditions": ["react-native"]}
  */
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteApp, getApp } from 'firebase/app';
 import { getAuth } from 'firebase/auth';
 
@@ -28,12 +29,26 @@ function launchCloud() {
 
 afterEach(() => deleteApp(getApp()));
 
-it('restores the signed-in user from AsyncStorage after a restart', async () => {
-  const { uid } = await (await launchCloud()).signIn(TEST_LOGIN);
+async function readUserAfterRestart() {
   await deleteApp(getApp());
-
   await launchCloud();
   await getAuth().authStateReady();
+  return getAuth().currentUser;
+}
 
-  expect(getAuth().currentUser.uid).toBe(uid);
+beforeEach(() => AsyncStorage.clear());
+
+it('restores the signed-in user from AsyncStorage after a restart', async () => {
+  const cloud = await launchCloud();
+  const { uid } = await cloud.signIn(TEST_LOGIN);
+
+  await cloud.persistSignIn();
+
+  expect((await readUserAfterRestart()).uid).toBe(uid);
+});
+
+it('stores no token for a sign-in that is waiting for consent', async () => {
+  await (await launchCloud()).signIn(TEST_LOGIN);
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });

@@ -15,6 +15,7 @@ import {
 } from 'firebase/firestore';
 
 import { DEFAULT_SETTINGS, settingsSchema } from '@/lib/settings/settings';
+import { STAY_LIMIT_BOUNDS } from '@/lib/settings/stayLimit';
 import { TRIP_LIMITS } from '@/lib/trips/trip';
 import { createTestTrip } from '@/tests/support/trips';
 
@@ -24,6 +25,8 @@ const TRIP = createTestTrip({ ownerId: 'alice', updatedAt: 1000 });
 const TRIP_PATH = `users/alice/trips/${TRIP.id}`;
 const SETTINGS = { ...DEFAULT_SETTINGS, updatedAt: 1000 };
 const SETTINGS_PATH = 'users/alice/settings/main';
+const MARKER_PATH = 'users/alice/account/deletion';
+const OTHER_CLIENT_NAMES = ['another user', 'a signed-out client'];
 const TOMBSTONE = { updatedAt: 1000, deletedAt: 1000 };
 const DOCUMENTS = [
   ['trip', TRIP_PATH, TRIP],
@@ -34,7 +37,16 @@ const DOCUMENTS = [
 let clients;
 
 function writeDocument(path, fields, client = clients.owner) {
-  return setDoc(doc(client, path), { syncedAt: serverTimestamp(), ...fields });
+  return setDoc(doc(client, path), {
+    formatVersion: 2,
+    baseUpdatedAt: 1000,
+    syncedAt: serverTimestamp(),
+    ...fields,
+  });
+}
+
+function writeMarker(client = clients.owner, fields = {}) {
+  return setDoc(doc(client, MARKER_PATH), { requestedAt: serverTimestamp(), ...fields });
 }
 
 /** Returns a text one UTF-16 unit longer than the rules allow for `lengthLimit` code points. */
@@ -52,7 +64,9 @@ beforeAll(() => {
 });
 
 beforeEach(() =>
-  Promise.all([TRIP_PATH, SETTINGS_PATH].map((path) => deleteDoc(doc(clients.owner, path)))),
+  Promise.all(
+    [TRIP_PATH, SETTINGS_PATH, MARKER_PATH].map((path) => deleteDoc(doc(clients.owner, path))),
+  ),
 );
 
 describe.each(DOCUMENTS)('a %s', (_, path, fields) => {
@@ -71,7 +85,7 @@ describe.each(DOCUMENTS)('a %s', (_, path, fields) => {
 
     it('is allowed for the owner', () => assertSucceeds(sendRequest(clients.owner)));
 
-    it.each(['another user', 'a signed-out client'])('is denied for %s', (clientName) =>
+    it.each(OTHER_CLIENT_NAMES)('is denied for %s', (clientName) =>
       assertFails(sendRequest(clients[clientName])),
     );
   });
@@ -84,6 +98,39 @@ describe.each(DOCUMENTS)('a %s', (_, path, fields) => {
   ])('is denied with %s', (_, changes) =>
     assertFails(writeDocument(path, { ...fields, ...changes })),
   );
+
+  describe.each(['owner', ...OTHER_CLIENT_NAMES])('written by %s', (clientName) => {
+    const writeNextVersion = (changes) =>
+      writeDocument(path, { ...fields, updatedAt: 2000, ...changes }, clients[clientName]);
+
+    it.each([1, 3])('is denied with formatVersion %i', (formatVersion) =>
+      assertFails(writeNextVersion({ formatVersion })),
+    );
+
+    it('is denied without a version, as Daybound 1.0 writes it', () =>
+      assertFails(
+        setDoc(doc(clients[clientName], path), { ...fields, syncedAt: serverTimestamp() }),
+      ));
+
+    it.each([0, 999, 1001])('is denied with baseUpdatedAt %i over 1000', async (baseUpdatedAt) => {
+      await writeDocument(path, fields);
+
+      await assertFails(writeNextVersion({ baseUpdatedAt }));
+    });
+
+    it('is denied while the deletion marker exists', async () => {
+      await writeMarker();
+
+      await assertFails(writeNextVersion({}));
+    });
+  });
+
+  it('can be deleted while the deletion marker exists', async () => {
+    await writeDocument(path, fields);
+    await writeMarker();
+
+    await assertSucceeds(deleteDoc(doc(clients.owner, path)));
+  });
 
   it('is denied a role in an update', async () => {
     await writeDocument(path, fields);
@@ -104,12 +151,31 @@ describe.each(DOCUMENTS)('a %s', (_, path, fields) => {
     assertFails(writeDocument(path, { ...fields, updatedAt: Date.now() + 360_000 })));
 });
 
+describe('the deletion marker', () => {
+  describe.each([
+    ['write', writeMarker],
+    ['get', (client) => getDoc(doc(client, MARKER_PATH))],
+    ['delete', (client) => deleteDoc(doc(client, MARKER_PATH))],
+  ])('%s', (_, sendRequest) => {
+    it('is allowed for the owner', () => assertSucceeds(sendRequest(clients.owner)));
+
+    it.each(OTHER_CLIENT_NAMES)('is denied for %s', (clientName) =>
+      assertFails(sendRequest(clients[clientName])),
+    );
+  });
+
+  it.each([
+    ['a role', { role: 'admin' }],
+    ['a client-chosen requestedAt', { requestedAt: Timestamp.fromMillis(1000) }],
+  ])('is denied with %s', (_, fields) => assertFails(writeMarker(clients.owner, fields)));
+});
+
 describe('listing trips', () => {
   const listTrips = (client) => getDocs(doc(client, TRIP_PATH).parent);
 
   it('is allowed for the owner', () => assertSucceeds(listTrips(clients.owner)));
 
-  it.each(['another user', 'a signed-out client'])('is denied for %s', (clientName) =>
+  it.each(OTHER_CLIENT_NAMES)('is denied for %s', (clientName) =>
     assertFails(listTrips(clients[clientName])),
   );
 
@@ -135,7 +201,11 @@ describe('trip fields', () => {
     ['an end before the start', { endDate: '2000-01-01' }],
     ['a latitude out of range', { lat: 90.5, lng: 0 }],
     ['a longitude out of range', { lat: 0, lng: -181 }],
-    ['half a pin', { lat: 10 }],
+    ['a latitude without a longitude', { lat: 10 }],
+    ['a departure time out of range', { departureTime: '24:00' }],
+    ['a map as additionalStops', { additionalStops: { role: 'admin' } }],
+    ['too many stops', { additionalStops: Array(TRIP_LIMITS.additionalStopCount + 1).fill({}) }],
+    ['an unknown field group', { fieldUpdatedAt: { role: 1 } }],
     ['text as createdAt', { createdAt: 'today' }],
     ['a deletion that keeps the content', { deletedAt: 1000 }],
   ])('deny %s', (_, changes) => assertFails(writeDocument(TRIP_PATH, { ...TRIP, ...changes })));
@@ -152,7 +222,7 @@ describe('trip fields', () => {
 });
 
 describe('settings fields', () => {
-  const choices = ['theme', 'sort', 'weekStart'].flatMap((field) =>
+  const choices = ['theme', 'sort', 'weekStart', 'hemisphere'].flatMap((field) =>
     settingsSchema.shape[field].options.map((value) => [field, value]),
   );
 
@@ -160,14 +230,27 @@ describe('settings fields', () => {
     assertSucceeds(writeDocument(SETTINGS_PATH, { ...SETTINGS, [field]: value })),
   );
 
-  it.each(['theme', 'sort', 'weekStart', 'widgetTripId'])('deny an unknown %s', (field) =>
-    assertFails(writeDocument(SETTINGS_PATH, { ...SETTINGS, [field]: 'premium' })),
+  it.each(['theme', 'sort', 'weekStart', 'hemisphere', 'widgetTripId'])(
+    'deny an unknown %s',
+    (field) => assertFails(writeDocument(SETTINGS_PATH, { ...SETTINGS, [field]: 'premium' })),
+  );
+
+  it.each([
+    ['a role as a visited country', { visitedCountries: { role: 1 } }],
+    ['a list as stayLimits', { stayLimits: [] }],
+    [
+      'too many stay limits',
+      { stayLimits: { ...Array(STAY_LIMIT_BOUNDS.limitCount + 1).fill({}) } },
+    ],
+  ])('deny %s', (_, changes) =>
+    assertFails(writeDocument(SETTINGS_PATH, { ...SETTINGS, ...changes })),
   );
 });
 
 describe.each([
   'users/alice',
   'users/alice/settings/other',
+  'users/alice/account/role',
   'users/alice/entitlements/premium',
   `${TRIP_PATH}/photos/first`,
   'roles/alice',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { pressButton, typeText } from '@/tests/support/actions';
@@ -21,9 +21,37 @@ it('says that sync is not set up in a build with no Firebase settings', async ()
 });
 
 describe('signing in', () => {
-  it('is reached from Settings, and ignores the case and outer spaces of the address', async () => {
+  it('is reached from Settings', async () => {
     await renderSignedOut({ initialUrl: '/settings' });
+
     await pressButton(/^Sign in/);
+
+    expect(screen.getByLabelText('Email')).toBeVisible();
+  });
+
+  it('says what would be uploaded', async () => {
+    const { stores } = await renderSignedOut({ trips: [createTestTrip(), createTestTrip()] });
+    await act(() => stores.settingsStore.updateSettings({ visitedCountries: { GR: null } }));
+
+    await submitCredentials('Sign in');
+
+    expect(screen.getByText(/^2 trips and 1 visited country on this phone/)).toBeVisible();
+  });
+
+  it.each([
+    ['Add to this account', 1],
+    ['Cancel sign-in', 0],
+  ])('after "%s" has uploaded %i trips', async (buttonName, expectedCount) => {
+    const { account, server } = await renderSignedOut({ trips: [createTestTrip()] });
+    await submitCredentials('Sign in');
+
+    await pressButton(buttonName);
+
+    expect(server.getDatabase(account.uid).trips.size).toBe(expectedCount);
+  });
+
+  it('ignores the case and outer spaces of the address', async () => {
+    await renderSignedOut();
 
     await submitCredentials('Sign in', { email: ' Ada@Daybound.test ' });
 
@@ -74,11 +102,11 @@ describe('signing in', () => {
   it.each([
     ['Remove and sign in', { tripCount: 0, isSignedIn: true }],
     ['Cancel sign-in', { tripCount: 1, isSignedIn: false }],
-  ])('over the trips of another account follows the answer "%s"', async (answer, expected) => {
+  ])('over the trips of another account follows the answer "%s"', async (buttonName, expected) => {
     const { stores } = await renderSignedOut({ trips: [createTestTrip({ ownerId: 'bob' })] });
     await submitCredentials('Sign in');
 
-    await pressButton(answer);
+    await pressButton(buttonName);
 
     expect({
       tripCount: stores.tripStore.getState().trips.length,

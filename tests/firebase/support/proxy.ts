@@ -3,10 +3,16 @@ import { connect, createServer } from 'node:net';
 
 const HOST = '127.0.0.1';
 
+function formatErrorResponse(status) {
+  const body = JSON.stringify({ error: { code: status, message: 'The service is unavailable.' } });
+  return `HTTP/1.1 ${status} Error\r\nContent-Length: ${body.length}\r\n\r\n${body}`;
+}
+
 /** Starts a loopback TCP proxy in front of `targetPort`, whose connections can be cut or paused. */
 export async function startProxy(targetPort) {
   const sockets = new Set();
   let mode = 'open';
+  let errorStatus = null;
 
   function applyMode(socket) {
     if (mode === 'cut') socket.destroy();
@@ -31,6 +37,8 @@ export async function startProxy(targetPort) {
   }
 
   const server = createServer({ noDelay: true }, (clientSocket) => {
+    if (errorStatus)
+      return clientSocket.once('data', () => clientSocket.end(formatErrorResponse(errorStatus)));
     const targetSocket = connect({ host: HOST, port: targetPort, noDelay: true });
     forwardData(clientSocket, targetSocket);
     forwardData(targetSocket, clientSocket);
@@ -40,6 +48,10 @@ export async function startProxy(targetPort) {
   return {
     port: server.address().port,
     setMode,
+    /** Answers each later connection itself. */
+    respondWithError(status) {
+      errorStatus = status;
+    },
     close() {
       server.close();
       setMode('cut');

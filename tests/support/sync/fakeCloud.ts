@@ -19,7 +19,7 @@ function createFakeConnection(client, database, account) {
 
   function sendRequest(handleRequest) {
     return client.sendRequest(() => {
-      if (isClosed) throw new CloudError('unknown');
+      if (isClosed) throw new CloudError('serverError');
       if (client.uid !== account.uid) throw new CloudError('permissionDenied');
       return handleRequest();
     });

@@ -1,0 +1,65 @@
+import { createTestTrip } from '@/tests/support/trips';
+
+import { getCurrentStopIndex, listTripCountryCodes, listTripStops } from '../tripStops';
+
+/** Returns a trip to the Netherlands from 10 to 20 June, with `[countryCode, dayOfMonth]` stops. */
+function createTripWithStops(...stops) {
+  const additionalStops = stops.map(([countryCode, day]) => ({
+    countryCode,
+    location: '',
+    lat: null,
+    lng: null,
+    arrivalDate: `2027-06-${day}`,
+  }));
+  return createTestTrip({
+    countryCode: 'NL',
+    startDate: '2027-06-10',
+    endDate: '2027-06-20',
+    additionalStops,
+  });
+}
+
+it.each([
+  ['no additional stop', [], ['NL 10-20']],
+  [
+    'stops inside the trip',
+    [
+      ['DE', '12'],
+      [null, '15'],
+    ],
+    ['NL 10-12', 'DE 12-15', 'null 15-20'],
+  ],
+  ['an arrival before the start', [['DE', '01']], ['NL 10-10', 'DE 10-20']],
+  ['an arrival after the end', [['DE', '30']], ['NL 10-20', 'DE 20-20']],
+  [
+    'arrivals out of order',
+    [
+      ['DE', '15'],
+      ['CZ', '12'],
+    ],
+    ['NL 10-15', 'DE 15-15', 'CZ 15-20'],
+  ],
+])('listTripStops returns the date ranges for %s', (_, stops, expected) => {
+  const ranges = listTripStops(createTripWithStops(...stops)).map(
+    ({ countryCode, startDate, endDate }) =>
+      `${countryCode} ${startDate.slice(8)}-${endDate.slice(8)}`,
+  );
+
+  expect(ranges).toEqual(expected);
+});
+
+it.each([
+  ['2027-06-01', 0],
+  ['2027-06-11', 0],
+  ['2027-06-12', 1],
+])('getCurrentStopIndex on %s returns %i', (date, expected) => {
+  expect(getCurrentStopIndex(listTripStops(createTripWithStops(['DE', '12'])), date)).toBe(
+    expected,
+  );
+});
+
+it('listTripCountryCodes omits repeated countries and days at sea', () => {
+  const trip = createTripWithStops([null, '11'], ['DE', '12'], ['NL', '15']);
+
+  expect(listTripCountryCodes(trip)).toEqual(['NL', 'DE']);
+});
