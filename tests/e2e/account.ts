@@ -14,7 +14,7 @@ export function waitForHeading(page, name) {
   return expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 }
 
-/** Creates a new account from the Account screen, and returns its credentials. */
+/** Creates an account from the Account screen of a device with trips, and returns its credentials. */
 export async function createAccount(page) {
   const credentials = {
     email: `ada.${randomUUID().slice(0, 6)}@daybound.test`,
@@ -22,5 +22,6 @@ export async function createAccount(page) {
   };
   await getButton(page, 'Create an account').click();
   await submitCredentials(page, 'Create account', credentials);
+  await getButton(page, 'Add to this account').click();
   return credentials;
 }
