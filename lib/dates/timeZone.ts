@@ -32,13 +32,16 @@ export function getDeviceTimeZone(): TimeZone {
     day: '2-digit',
     hour: '2-digit',
     minute: '2-digit',
-    hourCycle: 'h23',
+    // Hermes on Android treats 'h23' as 'h24', and formats 00:30 as 24:30.
+    hourCycle: 'h12',
   });
 
   /** Returns the local clock reading at `timestamp`, to the minute, encoded as a UTC timestamp. */
   function getLocalMs(timestamp: number): number {
-    const [month, day, year, hour, minute] = formatter.format(timestamp).split(/\D+/);
-    return Date.UTC(Number(year), Number(month) - 1, Number(day), Number(hour), Number(minute));
+    const text = formatter.format(timestamp);
+    const [month, day, year, hour, minute] = text.split(/\D+/);
+    const hourOfDay = (Number(hour) % 12) + (text.endsWith('PM') ? 12 : 0);
+    return Date.UTC(Number(year), Number(month) - 1, Number(day), hourOfDay, Number(minute));
   }
 
   function getOffsetMs(timestamp: number): number {

@@ -51,6 +51,8 @@ it('starts the day at 01:00 where a clock change skips midnight', () => {
 
 it.each([
   ['an ordinary time', 'Asia/Kathmandu', '2027-04-02', '06:40', '2027-04-02T06:40+05:45'],
+  ['the hour after midnight', 'UTC', '2027-04-02', '00:30', '2027-04-02T00:30Z'],
+  ['the hour after noon', 'UTC', '2027-04-02', '12:30', '2027-04-02T12:30Z'],
   ['a skipped time', 'Europe/London', '2027-03-28', '01:20', '2027-03-28T02:00+01:00'],
   ['a time before a gap', 'Europe/London', '2027-03-28', '00:59', '2027-03-28T00:59Z'],
   ['a repeated time', 'Europe/London', '2027-10-31', '01:20', '2027-10-31T01:20+01:00'],
