@@ -34,7 +34,7 @@ export function DetailHeader({ trip, today }: DetailHeaderProps): ReactNode {
       style={[styles.header, { paddingTop: insets.top + TOOLBAR_HEIGHT }]}
     >
       <View style={[layoutStyles.contentColumn, styles.content]}>
-        {outlineCountryCode !== null && <CountryOutline countryCode={outlineCountryCode} />}
+        <CountryOutline countryCode={outlineCountryCode} />
         <Emoji emoji={trip.emoji} size={48} />
         <AppText role="heading" variant="stat" color="onPrimary">
           {trip.title}

@@ -52,7 +52,7 @@ export function TripDates({ trip, today }: { trip: Trip; today: CalendarDate }):
           key={label}
           label={label}
           value={formatDate(date, 'ddd D MMM')}
-          caption={compact([!isWithinThisYear && getYear(date), time]).join(' · ')}
+          caption={compact([!isWithinThisYear && getYear(date), time && `at ${time}`]).join(' ')}
         />
       ))}
       <LabelledValue label="Duration" value={formatDuration(trip)} />

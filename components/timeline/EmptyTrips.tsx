@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BackupReminderCard } from '@/components/backup/BackupReminderCard';
 import { Button } from '@/components/ui/Button';
 import { openNewTrip, openVisitedCountries } from '@/components/ui/navigation';
 import { ScreenScrollView } from '@/components/ui/Screen';
@@ -14,7 +15,7 @@ import { TripsBanner } from './TripsBanner';
 export function EmptyTrips(): ReactNode {
   return (
     <ScreenScrollView>
-      <TripsBanner />
+      <TripsBanner fallback={<BackupReminderCard />} />
       <StateMessage
         illustration={<SuitcaseIllustration />}
         title="No trips yet"

@@ -1,11 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Emoji } from '@/components/ui/Emoji';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layout';
 import { openTripDetail } from '@/components/ui/navigation';
+import { useIsLargeText } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatRelativeDay } from '@/lib/dates/formatDate';
 import { OVERLAY_COLORS } from '@/lib/theme/colors';
@@ -15,18 +15,32 @@ import { useToday, useTrips } from '@/store/hooks';
 
 /** The foot of an ongoing trip's hero, which opens the earliest upcoming trip if there is one. */
 export function NextTripRow(): ReactNode {
+  const isLargeText = useIsLargeText();
   const trips = useTrips();
   const today = useToday();
   const trip = useMemo(() => findNextTrip(trips, today), [trips, today]);
   if (!trip) return null;
 
-  const label = `Next: ${trip.title} ${formatRelativeDay(trip.startDate, today)}`;
+  const relativeDay = formatRelativeDay(trip.startDate, today);
   return (
-    <Touchable aria-label={label} onPress={() => openTripDetail(trip.id)} style={styles.row}>
-      <Emoji emoji={trip.emoji} size={18} />
-      <AppText variant="caption" color="onPrimary" style={layoutStyles.fill}>
-        {label}
-      </AppText>
+    <Touchable
+      aria-label={`Next: ${trip.title} ${relativeDay}`}
+      onPress={() => openTripDetail(trip.id)}
+      style={styles.row}
+    >
+      <View style={[layoutStyles.fill, !isLargeText && styles.inlineText]}>
+        <AppText
+          variant="caption"
+          color="onPrimary"
+          numberOfLines={isLargeText ? undefined : 1}
+          style={!isLargeText && layoutStyles.fill}
+        >
+          Next: {trip.emoji} {trip.title}
+        </AppText>
+        <AppText variant="label" color="onPrimary">
+          {relativeDay}
+        </AppText>
+      </View>
       <Icon name="chevron-forward" size={16} color="onPrimary" />
     </Touchable>
   );
@@ -45,4 +59,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.hero - SPACING.sm,
     backgroundColor: OVERLAY_COLORS.darken,
   },
+  inlineText: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -40,7 +40,7 @@ export function TripHero({ trip, today }: TripHeroProps): ReactNode {
         onPress={() => openTripDetail(trip.id)}
         style={styles.content}
       >
-        {outlineCountryCode !== null && <CountryOutline countryCode={outlineCountryCode} />}
+        <CountryOutline countryCode={outlineCountryCode} />
         <AppText variant="overline" color="onPrimary" style={styles.overline}>
           {overline}
         </AppText>

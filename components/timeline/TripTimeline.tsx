@@ -68,10 +68,10 @@ export function TripTimeline(): ReactNode {
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <View style={[layoutStyles.contentColumn, styles.row, styles.header]}>
-          <TripsBanner />
           {heroTrip && <TripHero trip={heroTrip} today={today} />}
-          {!isSearching && <AnniversaryCard />}
-          {!isSearching && <BackupReminderCard />}
+          <TripsBanner
+            fallback={!isSearching && <BackupReminderCard fallback={<AnniversaryCard />} />}
+          />
           <TripListControls sortOrder={sortOrder} matchCount={matchingTrips.length} />
         </View>
       }

@@ -8,6 +8,11 @@ import { buildOutlinePath, OUTLINE_SIZE } from '@/lib/countries/outline';
 import { OVERLAY_COLORS } from '@/lib/theme/colors';
 import { getTripGradient } from '@/lib/theme/tripColors';
 
+/** Three wavy bands, in the coordinates of a country outline. */
+const WAVES_PATH = [50, 90, 130]
+  .map((y) => `M20 ${y}q20-18 40 0t40 0t40 0t40 0v18q-20 18-40 0t-40 0t-40 0t-40 0z`)
+  .join('');
+
 interface TripGradientProps {
   color: string;
   style?: StyleProp<ViewStyle>;
@@ -27,10 +32,13 @@ export function TripGradient({ color, style, children }: TripGradientProps): Rea
   );
 }
 
-/** The country's silhouette, behind the trailing side of its parent's content. */
-export function CountryOutline({ countryCode }: { countryCode: string }): ReactNode {
+/** The country's silhouette, or waves for null, behind the trailing side of its parent's content. */
+export function CountryOutline({ countryCode }: { countryCode: string | null }): ReactNode {
   const colors = useColors();
-  const outlinePath = useMemo(() => buildOutlinePath(countryCode), [countryCode]);
+  const outlinePath = useMemo(
+    () => (countryCode === null ? WAVES_PATH : buildOutlinePath(countryCode)),
+    [countryCode],
+  );
   return (
     <View aria-hidden style={styles.outline}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${OUTLINE_SIZE} ${OUTLINE_SIZE}`}>

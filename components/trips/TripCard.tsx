@@ -21,14 +21,18 @@ interface TripCardProps {
   /** In the editor's preview, `countryCode` may be empty and `endDate` may precede `startDate`. */
   trip: TripContent;
   today: CalendarDate;
+  /** Shows `departureTime` in place of "Day 1". */
+  isLeavingToday?: boolean;
 }
 
-export function TripCard({ trip, today }: TripCardProps): ReactNode {
+export function TripCard({ trip, today, isLeavingToday = false }: TripCardProps): ReactNode {
   const isLargeText = useIsLargeText();
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const hasDuration = trip.startDate <= trip.endDate;
   const status = getTripStatus(trip, today);
-  const { valueText, caption } = getStatusText(trip, today);
+  const { valueText, caption } = isLeavingToday
+    ? { valueText: trip.departureTime, caption: 'today' }
+    : getStatusText(trip, today);
   // Only the days to go are independent of `endDate`.
   const statusElement = (hasDuration || status === 'upcoming') && (
     <View style={isLargeText ? styles.inlineValue : styles.stackedValue}>
@@ -71,7 +75,7 @@ export function TripCard({ trip, today }: TripCardProps): ReactNode {
         {!isLargeText && statusElement}
       </View>
       {isLargeText && statusElement}
-      {status === 'ongoing' && (
+      {status === 'ongoing' && !isLeavingToday && (
         <ProgressBar
           label="Trip progress"
           progress={getTripProgress(trip, today)}

@@ -6,9 +6,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { RADIUS } from '@/lib/theme/metrics';
 import type { Trip } from '@/lib/trips/trip';
-import { describeTrip } from '@/lib/trips/tripText';
+import { describeDepartureToday, describeTrip, formatTripStatus } from '@/lib/trips/tripText';
 
 import { TripCard } from './TripCard';
+import { useIsLeavingToday } from './useCountdown';
 
 interface TripLinkProps {
   trip: Trip;
@@ -22,13 +23,15 @@ export const TripLink = memo(function TripLink({
   today,
   onOpen = openTripDetail,
 }: TripLinkProps): ReactNode {
+  const isLeavingToday = useIsLeavingToday(trip, today);
+  const statusText = isLeavingToday ? describeDepartureToday(trip) : formatTripStatus(trip, today);
   return (
     <Touchable
-      aria-label={describeTrip(trip, today)}
+      aria-label={describeTrip(trip, today, statusText)}
       onPress={() => onOpen(trip.id)}
       style={styles.link}
     >
-      <TripCard trip={trip} today={today} />
+      <TripCard trip={trip} today={today} isLeavingToday={isLeavingToday} />
     </Touchable>
   );
 });

@@ -15,7 +15,13 @@ import {
 import type { TripContent } from './trip';
 import { getTripStatus, type TripStatus } from './tripStatus';
 import { listTripStops } from './tripStops';
-import { describeTrip, formatSchedule, formatTripStatus, LEAVING_TODAY } from './tripText';
+import {
+  describeDepartureToday,
+  describeTrip,
+  formatSchedule,
+  formatTripStatus,
+  LEAVING_TODAY,
+} from './tripText';
 
 /** What the hero or the header of Trip detail shows around the live status. */
 export interface HeaderContent {
@@ -50,18 +56,20 @@ function formatCalendarCount(trip: DateRange, today: CalendarDate): string | nul
   }
 }
 
-/** Returns "🇯🇵 Kyoto · 2 – 11 Apr · 10 days". `departureText` replaces the duration. */
+/** Returns "🇯🇵 Kyoto · 2 – 11 Apr · 10 days". Several flags or `departureText` replace the duration. */
 function formatTripSummary(
   trip: TripContent,
   today: CalendarDate,
   departureText: string | null,
 ): string {
-  const routeText = listTripStops(trip).length === 1 ? formatStopName(trip) : formatRoute(trip);
-  const scheduleText =
-    departureText !== null
-      ? `${formatDateRange(trip, today)} · ${departureText}`
-      : formatSchedule(trip, today);
-  return `${formatFlags(trip)} ${routeText} · ${scheduleText}`;
+  const hasOneStop = listTripStops(trip).length === 1;
+  return compact([
+    `${formatFlags(trip)} ${hasOneStop ? formatStopName(trip) : formatRoute(trip)}`,
+    hasOneStop && departureText === null
+      ? formatSchedule(trip, today)
+      : formatDateRange(trip, today),
+    departureText,
+  ]).join(' · ');
 }
 
 /** Returns "leaves 06:40", or null if `trip` has no departure time or that time has passed. */
@@ -78,7 +86,7 @@ function formatDeparture(
 
 /** Returns "13 days to go, leaves 06:40" or "Day 3 of 7, 4 days left" for a screen reader. */
 function describeStatus(trip: TripContent, today: CalendarDate, isLeavingToday: boolean): string {
-  if (isLeavingToday) return `leaves today at ${trip.departureTime}`;
+  if (isLeavingToday) return describeDepartureToday(trip);
   const detailText =
     getTripStatus(trip, today) === 'ongoing'
       ? formatDaysLeft(trip, today)

@@ -65,6 +65,11 @@ export function formatSchedule(trip: DateRange, today: CalendarDate): string {
   return `${formatDateRange(trip, today)} · ${durationText}`;
 }
 
+/** Returns the status that a screen reader announces on `startDate` before `departureTime`. */
+export function describeDepartureToday({ departureTime }: TripContent): string {
+  return `leaves today at ${departureTime}`;
+}
+
 /** Returns the sentence that a screen reader announces for `trip`. */
 export function describeTrip(
   trip: TripContent,

@@ -40,3 +40,14 @@ test('the dates of a past trip fit one line of its card at a width of 320', asyn
     `${TYPOGRAPHY.caption.lineHeight}px`,
   );
 });
+
+test('an unbroken 120-character highlight wraps on Trip detail', async ({ page }) => {
+  const highlight = 'W'.repeat(120);
+  const trip = createTestTrip({ highlights: [highlight] });
+
+  await openApp(page, { trips: [trip], path: `/trip/${trip.id}` });
+
+  const { x, width } = await page.getByText(highlight).boundingBox();
+  expect(x + width).toBeLessThan(page.viewportSize().width);
+  await expectNoTruncation(page.getByText(highlight));
+});

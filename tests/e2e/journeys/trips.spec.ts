@@ -1,6 +1,13 @@
 import { expect, test } from '@playwright/test';
 
+import { createSampleTrips } from '@/dev/sampleTrips';
+import { TODAY } from '@/tests/support/trips';
+
 import { getButton, openApp } from '../app';
+import { activateWithKeyboard, focusWithTab } from '../keyboard';
+
+const sampleTrips = createSampleTrips(TODAY);
+const DURING_FIRST_TRIP = '2027-04-04T12:00:00Z';
 
 test('a new user adds a trip and finds it after a restart', async ({ page }) => {
   await openApp(page);
@@ -28,4 +35,38 @@ test('the desktop preview loads sample trips beside the phone frame', async ({ p
   await getButton(page, 'Load sample trips').click();
 
   await expect(page.frameLocator('iframe').getByText('Ring Road')).toBeVisible();
+});
+
+test('a trip card is visible below the hero and a banner at 390 by 844', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+
+  await openApp(page, { trips: sampleTrips, now: DURING_FIRST_TRIP });
+
+  await expect(page.getByText('Keep a copy')).toBeVisible();
+  await expect(getButton(page, /^Cherry blossom season, /)).toBeInViewport({ ratio: 1 });
+});
+
+test('the keyboard opens the next trip from the hero', async ({ page }) => {
+  await openApp(page, { trips: sampleTrips, now: DURING_FIRST_TRIP });
+
+  await activateWithKeyboard(getButton(page, /^Next: Ring Road/));
+
+  await expect(page.getByRole('heading', { name: 'Ring Road' })).toBeVisible();
+});
+
+test('Tab reaches a link in the notes', async ({ page }) => {
+  await openApp(page, { trips: sampleTrips, path: `/trip/${sampleTrips[0].id}` });
+  const link = page.getByRole('link', { name: 'Open example.com/booking' });
+
+  await focusWithTab(link);
+
+  await expect(link).toBeInViewport();
+});
+
+test('the keyboard opens the editor on a duplicate', async ({ page }) => {
+  await openApp(page, { trips: sampleTrips, path: `/trip/${sampleTrips[0].id}` });
+
+  await activateWithKeyboard(getButton(page, 'Duplicate trip'));
+
+  await expect(page.getByLabel('Title')).toHaveValue(/Cherry blossom season/);
 });
