@@ -1,3 +1,4 @@
+import * as ExpoLinking from 'expo-linking';
 import { ExpoRoot } from 'expo-router';
 import { cleanupAsync, getMockContext, render, screen } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
@@ -14,12 +15,6 @@ import { loadProductionServices, mockLoadFirebaseModule } from '@/tests/support/
 import { launchApp } from '@/tests/support/renderApp';
 import { createWidgetHost } from '@/tests/support/widgetHost';
 
-jest.mock('expo-constants', () => ({
-  ...jest.requireActual('expo-constants'),
-  __esModule: true,
-  default: { executionEnvironment: 'bare', expoConfig: { scheme: 'daybound' } },
-}));
-
 let services;
 let widgetHost;
 
@@ -32,11 +27,10 @@ async function addFirstTrip() {
   await pressButton('Save');
 }
 
-/** Starts the app with `url` in the native module from which the router reads a launch URL. */
+/** Starts the app with `url` in the module from which the router reads a launch URL. */
 async function launchFromUrl(url) {
   await cleanupAsync();
-  if (Platform.OS === 'ios')
-    jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValueOnce(url);
+  if (Platform.OS === 'ios') jest.spyOn(ExpoLinking, 'getLinkingURL').mockReturnValueOnce(url);
   else jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
   render(
     <AppProviders services={services}>
