@@ -11,7 +11,6 @@ import type { Viewport } from '@/lib/map/camera';
 import { createTripMarker } from '@/lib/map/markers';
 import { getTripCamera } from '@/lib/map/tripCameras';
 import { RADIUS, SIZE, SPACING } from '@/lib/theme/metrics';
-import { formatRoute } from '@/lib/trips/stopText';
 import type { Trip } from '@/lib/trips/trip';
 
 import { AppMap, MapFrame } from './MapFrame';
@@ -81,7 +80,7 @@ export function DetailMap({ trip, today }: DetailMapProps): ReactNode {
         )}
       </MapFrame>
       <Sheet
-        title={formatRoute(trip)}
+        title="Trip map"
         isFullHeight
         isVisible={isExpanded}
         onClose={() => setIsExpanded(false)}
