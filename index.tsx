@@ -9,7 +9,7 @@ import { appLifecycle } from '@/services/appLifecycle';
 import { createCloudLoader, selectAsyncStoragePersistence } from '@/services/cloudLoader';
 import { fileService } from '@/services/fileService';
 import { nativeKeyboard } from '@/services/keyboard/nativeKeyboard';
-import { createMapCanvas } from '@/services/map/NativeMap';
+import { createMapCanvas } from '@/services/map/createMapCanvas';
 import { nativeAppearance } from '@/services/nativeAppearance';
 import { networkMonitor } from '@/services/networkMonitor';
 import { initializeWidgets } from '@/widgets/initializeWidgets';

@@ -3,7 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type MapViewProps, type Region } from 'react-native-maps';
 
 import { getZoomRange, type MapCamera } from '@/lib/map/camera';
-import type { MapCanvasComponent, MapCanvasProps, MapMarker } from '@/lib/map/mapCanvas';
+import type { MapCanvasProps, MapMarker } from '@/lib/map/mapCanvas';
 import { MAP_COLORS } from '@/lib/map/mapColors';
 import { DURATION_MS } from '@/lib/theme/metrics';
 
@@ -24,7 +24,7 @@ const FIXED_PROPS = {
   ...Platform.select({ android: { moveOnMarkerPress: false, toolbarEnabled: false } }),
 } satisfies MapViewProps;
 
-function NativeMap({
+export function NativeMap({
   isGoogle,
   viewport,
   camera,
@@ -104,19 +104,4 @@ function NativeMap({
       {pin && <NativePin coordinate={pin} onDragEnd={onPinDragEnd} />}
     </MapView>
   );
-}
-
-/**
- * Returns Google Maps if `apiKeys` has a key for this platform. Otherwise returns Apple Maps on
- * iOS, and null on Android, where mounting a map without a key crashes the app.
- */
-export function createMapCanvas(apiKeys: {
-  android?: string;
-  ios?: string;
-}): MapCanvasComponent | null {
-  const isGoogle = Boolean(Platform.select(apiKeys));
-  if (!isGoogle && Platform.OS === 'android') return null;
-  return function MapCanvas(props) {
-    return <NativeMap isGoogle={isGoogle} {...props} />;
-  };
 }

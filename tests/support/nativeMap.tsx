@@ -1,7 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import MapView from 'react-native-maps';
 
-import { createMapCanvas } from '@/services/map/NativeMap';
+import { createMapCanvas } from '@/services/map/createMapCanvas';
 
 // Only the native module is replaced: the installed components run down to their host views.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));

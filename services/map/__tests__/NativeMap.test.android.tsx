@@ -1,6 +1,6 @@
 import { emitNativeEvent, getHostMap, renderNativeMap } from '@/tests/support/nativeMap';
 
-import { createMapCanvas } from '../NativeMap';
+import { createMapCanvas } from '../createMapCanvas';
 
 describe('map on Android', () => {
   it.each([{}, { android: '' }, { ios: 'ios-key' }])(
