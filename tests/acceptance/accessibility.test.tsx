@@ -3,7 +3,9 @@ import { AccessibilityInfo } from 'react-native';
 
 import { getTripCard, pressButton } from '@/tests/support/actions';
 import { advanceTime, renderApp } from '@/tests/support/renderApp';
-import { renderRoute, ROUTE_PATHS } from '@/tests/support/routes';
+import { renderRoute } from '@/tests/support/routes';
+import { SCREEN_STATES } from '@/tests/support/screenStates';
+import { inspectScreenAndSheets } from '@/tests/support/sheets';
 import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
 
 /** The control roles that reach both screen readers, each with the state that it must report. */
@@ -16,19 +18,16 @@ const REQUIRED_STATES = {
   tab: 'selected',
 };
 
-const SHEETS = [
-  ['/', /^Filters/],
-  ['/new-trip', /^Country:/],
-  ['/new-trip', /^Start date:/],
-  ['/settings', /^Keyboard shortcuts/],
-];
-
 function findHostElements(predicate, root = screen.UNSAFE_root) {
   return root.findAll((element) => typeof element.type === 'string' && predicate(element));
 }
 
 function getLabel({ props }) {
   return props['aria-label'] ?? props.accessibilityLabel;
+}
+
+function hasFocusTarget({ type, parent }) {
+  return type === 'FocusTarget' || (parent !== null && hasFocusTarget(parent));
 }
 
 function listControlViolations(control) {
@@ -42,6 +41,7 @@ function listControlViolations(control) {
     !getLabel(control) && 'has no label',
     state === undefined && 'has no supported role',
     state && accessibilityState[state] === undefined && `has no ${state} state`,
+    !hasFocusTarget(control) && 'cannot take keyboard focus',
     // Android makes every accessible view a separate stop for TalkBack and for Tab.
     focusableViews.length > 1 && 'contains an accessible view',
   ]
@@ -73,19 +73,11 @@ function listRawTexts(element) {
   });
 }
 
-describe('roles, labels, states and raw text', () => {
-  it.each(ROUTE_PATHS)('%s has no violation', async (path) => {
-    await renderRoute(path);
+describe('roles, labels, states, keyboard focus and raw text', () => {
+  it.each(Object.entries(SCREEN_STATES))('%s has no violation', async (_, renderState) => {
+    await renderState();
 
-    expect(listViolations()).toEqual([]);
-  });
-
-  it.each(SHEETS)('the sheet that %s opens with %s has no violation', async (path, openerName) => {
-    await renderRoute(path);
-
-    await pressButton(openerName);
-
-    expect(listViolations()).toEqual([]);
+    expect(await inspectScreenAndSheets(listViolations)).toEqual([]);
   });
 });
 

@@ -2,7 +2,8 @@ import { omit } from 'es-toolkit';
 
 import { loadProductionServices, mockLoadFirebaseModule } from '@/tests/support/productionEntry';
 import { advanceTime } from '@/tests/support/renderApp';
-import { renderRoute, ROUTE_PATHS } from '@/tests/support/routes';
+import { SIGNED_OUT_STATES } from '@/tests/support/screenStates';
+import { inspectSheets } from '@/tests/support/sheets';
 
 jest.mock('@/widgets/initializeWidgets', () => ({
   initializeWidgets: jest.requireActual('@/tests/support/fakeWidgetPublisher')
@@ -26,14 +27,18 @@ it('loads no Firebase module with the entry point of a build that has Firebase s
   expect(mockLoadFirebaseModule).not.toHaveBeenCalled();
 });
 
-it.each(ROUTE_PATHS)('sends no request and loads no Firebase module on %s', async (path) => {
-  const loadCloud = jest.spyOn(productionServices, 'loadCloud');
-  // The test defaults supply in-memory storage and a stub for the native map view.
-  await renderRoute(path, omit(productionServices, ['storage', 'MapCanvas']));
+it.each(Object.entries(SIGNED_OUT_STATES))(
+  'sends no request and loads no Firebase module on %s or in its sheets',
+  async (_, renderState) => {
+    const loadCloud = jest.spyOn(productionServices, 'loadCloud');
+    // The test defaults supply in-memory storage and files, and a stub for the native map view.
+    await renderState(omit(productionServices, ['storage', 'files', 'MapCanvas']));
 
-  await advanceTime(5000);
+    await inspectSheets(() => []);
+    await advanceTime(5000);
 
-  expect(sendRequest).not.toHaveBeenCalled();
-  expect(loadCloud).not.toHaveBeenCalled();
-  expect(mockLoadFirebaseModule).not.toHaveBeenCalled();
-});
+    expect(sendRequest).not.toHaveBeenCalled();
+    expect(loadCloud).not.toHaveBeenCalled();
+    expect(mockLoadFirebaseModule).not.toHaveBeenCalled();
+  },
+);

@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+
+import { createSampleTrips } from '@/dev/sampleTrips';
+
+import { pressButton, pressControl, typeText } from './actions';
+import { createBackupText } from './backups';
+import { emitMapEvent, getMapProps, layOutMaps } from './map';
+import { renderApp } from './renderApp';
+import { renderRoute, ROUTE_PATHS } from './routes';
+import { createTestServices } from './services';
+import { CREDENTIALS, renderSignedIn, renderSignedOut } from './sync/renderAccount';
+import { createRelativeDates, createTestTrip, TODAY } from './trips';
+
+const sampleTrips = createSampleTrips(TODAY);
+/** An ongoing, an upcoming and a completed trip, each with long text. */
+const longTextTrips = [-2, 400, -400].map((dayOffset) =>
+  createTestTrip({
+    title: 'Grandmother’s ninetieth birthday with the whole family',
+    countryCode: 'VC',
+    location: 'Port Elizabeth and Princess Margaret Beach, Bequia',
+    highlights: ['Snorkelling with the turtles at the Tobago Cays Marine Park'],
+    ...createRelativeDates(dayOffset, 120),
+  }),
+);
+
+async function openRoute(path, services) {
+  await renderRoute(path, services);
+  if (screen.queryByTestId('map-frame')) layOutMaps();
+}
+
+async function openWithTrips(initialUrl, trips, services) {
+  await renderApp({ initialUrl, trips, services });
+  if (screen.queryByTestId('map-frame')) layOutMaps();
+}
+
+function openOffline(path, services) {
+  const { network } = createTestServices();
+  network.setIsOnline(false);
+  return openRoute(path, { ...services, network });
+}
+
+async function openFile(path, content, services) {
+  const app = await renderRoute(path, services);
+  app.services.files.selectFile(content);
+  await pressButton('Choose a file');
+}
+
+/**
+ * By name, a function that renders the app in that state with the given service overrides. Every
+ * route is included, and `inspectSheets` finds each sheet that one button press opens. Add only a
+ * state that needs more set-up than that.
+ */
+export const SIGNED_OUT_STATES = {
+  ...Object.fromEntries(ROUTE_PATHS.map((path) => [path, (services) => openRoute(path, services)])),
+  '/ with no trips': (services) => openWithTrips('/', [], services),
+  '/ with long text': (services) => openWithTrips('/', longTextTrips, services),
+  '/ with no search result': async (services) => {
+    await openRoute('/', services);
+    await typeText('Search trips', 'Atlantis');
+  },
+  '/trip with long text': (services) =>
+    openWithTrips(`/trip/${longTextTrips[0].id}`, longTextTrips, services),
+  '/map with no trips': (services) => openWithTrips('/map', [], services),
+  '/map offline': (services) => openOffline('/map', services),
+  '/map with a callout': async (services) => {
+    await openWithTrips('/map', [longTextTrips[0]], services);
+    await emitMapEvent('onMarkerPress', getMapProps().markers[0].id);
+  },
+  '/insights with no trips': (services) => openWithTrips('/insights', [], services),
+  '/visited with the year sheet': async (services) => {
+    await openRoute('/visited', services);
+    await typeText(/^Search/, 'Grenadines');
+    await pressControl('checkbox', /Grenadines/);
+    await pressButton(/Grenadines/);
+  },
+  '/new-trip with errors': async (services) => {
+    await openRoute('/new-trip', services);
+    await pressButton('Save');
+  },
+  '/new-trip with the year grid': async (services) => {
+    await openRoute('/new-trip', services);
+    await pressButton(/^Start date:/);
+    await pressButton(/^Year:/);
+  },
+  '/new-trip with the discard question': async (services) => {
+    await openRoute('/new-trip', services);
+    await typeText('Title', 'Sakura');
+    await pressButton('Cancel');
+  },
+  '/import with a preview': (services) =>
+    openFile('/import', 'Country,From\nJapan,14/03/2026\nAtlantis,15/03/2026', services),
+  '/import with ambiguous dates': (services) =>
+    openFile('/import', 'Country,From\nJapan,03/04/2026', services),
+  '/import with an empty file': (services) => openFile('/import', '', services),
+  '/restore with a preview': async (services) =>
+    openFile('/restore', await createBackupText(longTextTrips), services),
+};
+
+export const SCREEN_STATES = {
+  ...SIGNED_OUT_STATES,
+  '/account with the upload question': async (services) => {
+    await renderSignedOut({ trips: sampleTrips, services });
+    await typeText('Email', CREDENTIALS.email);
+    await typeText('Password', CREDENTIALS.password);
+    await pressButton('Sign in');
+  },
+  '/account signed in': (services) => renderSignedIn({ trips: sampleTrips, services }),
+};
