@@ -19,22 +19,13 @@ const MATCHERS: readonly Matcher[] = [
   (entry, query) => entry.alternativeNames.some((name) => name.startsWith(query)),
 ];
 
-// Both indexes are built on first use, which keeps the normalization out of app start-up.
+// The index is built on first use, which keeps the normalization out of app start-up.
 const getSearchEntries = once((): SearchEntry[] =>
   COUNTRIES.map((country) => ({
     country,
     name: normalizeGeographicName(country.name),
     alternativeNames: country.alternativeNames.map(normalizeGeographicName),
   })),
-);
-
-const getCountriesByAlternativeName = once(
-  (): Map<string, Country> =>
-    new Map(
-      getSearchEntries().flatMap(({ country, alternativeNames }) =>
-        alternativeNames.map((name) => [name, country] as const),
-      ),
-    ),
 );
 
 /** Returns the countries that match `query`, by relevance and then name; all if it is blank. */
@@ -44,9 +35,4 @@ export function searchCountries(query: string): Country[] {
     getSearchEntries().filter((entry) => isMatch(entry, normalizedQuery)),
   );
   return [...new Set(matches)].map((entry) => entry.country);
-}
-
-/** Returns the country with an alternative name equal to `query`, ignoring case and accents. */
-export function findCountryByAlternativeName(query: string): Country | undefined {
-  return getCountriesByAlternativeName().get(normalizeGeographicName(query));
 }

@@ -3,19 +3,20 @@ import { once } from 'es-toolkit';
 import { COUNTRIES } from '@/lib/countries/countries';
 import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName';
 
-const getCodesByName = once(
-  (): Map<string, string[]> =>
-    new Map([
-      // The file is evaluated on first use. Its names are normalized, and some have two countries.
-      ...Object.entries<string[]>(require('@/assets/data/countryTranslations.json')),
-      ...COUNTRIES.flatMap(({ code, name, alternativeNames, flag }) =>
-        [name, flag, ...alternativeNames].map((text): [string, string[]] => [
-          normalizeGeographicName(text),
-          [code],
-        ]),
-      ),
-    ]),
-);
+import { appendToGroup } from './groups';
+
+const getCodesByName = once((): Map<string, string[]> => {
+  // An import statement would evaluate the file before its first use.
+  const translations: Record<string, string[]> = require('@/assets/data/countryTranslations.json');
+  const codesByName = new Map<string, string[]>();
+  for (const { code, name, flag, alternativeNames } of COUNTRIES) {
+    const names = [name, flag, ...alternativeNames, ...(translations[code] ?? [])];
+    for (const normalizedName of new Set(names.map(normalizeGeographicName))) {
+      appendToGroup(codesByName, normalizedName, code);
+    }
+  }
+  return codesByName;
+});
 
 const getCodesByIsoCode = once(
   (): Map<string, string> =>

@@ -1,9 +1,8 @@
-import { uniq } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import sourceCountries from 'world-countries';
 
 import { COUNTRIES } from '@/lib/countries/countries';
 import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName';
-import { appendToGroup } from '@/lib/destinations/groups';
 
 import type { SourceRecord } from './sourceRecord';
 
@@ -30,7 +29,7 @@ const ADDITIONAL_NAMES: Record<string, string[]> = {
   VI: ['Virgin Islands'],
 };
 
-/** Returns the country codes for each normalized name that countries.json does not have. */
+/** Returns, by country code, the names that countries.json does not have. */
 export function buildCountryTranslations(records: SourceRecord[]): Map<string, string[]> {
   const bundledNames = new Set(
     COUNTRIES.flatMap(({ name, alternativeNames }) => [name, ...alternativeNames]).map(
@@ -43,16 +42,18 @@ export function buildCountryTranslations(records: SourceRecord[]): Map<string, s
       .map(({ name, countryCode }) => [normalizeGeographicName(name), countryCode]),
   );
 
-  const codesByName = new Map<string, string[]>();
-  for (const { cca2, translations } of sourceCountries) {
-    const names = [
-      ...Object.values(translations).map(({ common }) => common),
-      ...(ADDITIONAL_NAMES[cca2] ?? []),
-    ];
-    for (const name of uniq(names.map(normalizeGeographicName))) {
-      const hasRival = (rivalCountryCodes.get(name) ?? cca2) !== cca2;
-      if (!bundledNames.has(name) && !hasRival) appendToGroup(codesByName, name, cca2);
-    }
-  }
-  return codesByName;
+  return new Map(
+    sourceCountries.map(({ cca2, translations }) => {
+      const names = [
+        ...Object.values(translations).map(({ common }) => common),
+        ...(ADDITIONAL_NAMES[cca2] ?? []),
+      ];
+      const newNames = uniqBy(names, normalizeGeographicName).filter((name) => {
+        const normalizedName = normalizeGeographicName(name);
+        const hasRival = (rivalCountryCodes.get(normalizedName) ?? cca2) !== cca2;
+        return !bundledNames.has(normalizedName) && !hasRival;
+      });
+      return [cca2, newNames];
+    }),
+  );
 }

@@ -5,6 +5,7 @@ import type { DestinationRow } from '@/lib/destinations/destinations';
 import { serializeArray, serializeMap, writeDataFile } from '../dataFile';
 import { buildAirportIndexes } from './airports';
 import { buildCountryTranslations } from './countryTranslations';
+import { buildIslandRecords } from './islands';
 import { buildRegionRecords, buildRegionRows } from './regions';
 import { selectRecords } from './selection';
 import { applySupplement } from './supplement';
@@ -14,7 +15,8 @@ import { readTowns } from './towns';
 const DECIMAL_COUNT = 2;
 
 const towns = readTowns();
-const records = selectRecords(applySupplement([...towns, ...buildRegionRecords(towns)], towns));
+const sourceRecords = [...towns, ...buildRegionRecords(towns), ...buildIslandRecords(towns)];
+const records = selectRecords(applySupplement(sourceRecords, towns));
 
 const usedRegionCodes = new Set(records.map(({ regionCode }) => regionCode));
 const regions = [...buildRegionRows()].filter(([code]) => usedRegionCodes.has(code));

@@ -21,6 +21,14 @@ describe('findCountryByName', () => {
     expect(COUNTRIES.map((country) => findCountryByName(country[property]))).toEqual(COUNTRIES);
   });
 
+  it('finds every country by each of its alternative names', () => {
+    const unmatchedNames = COUNTRIES.flatMap((country) =>
+      country.alternativeNames.filter((name) => findCountryByName(name) !== country),
+    );
+
+    expect(unmatchedNames).toEqual([]);
+  });
+
   it.each(['', 'N/A', 'Paris', 'Granada', 'Virgin Islands', 'constructor'])(
     'returns undefined for %p',
     (text) => {
