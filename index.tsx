@@ -3,8 +3,10 @@ import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 
 import { AppRoot } from '@/components/root/AppRoot';
+import { WidgetConfigurationRoot } from '@/components/widgets/WidgetConfigurationRoot';
 import { createLogger } from '@/lib/errors/logger';
 import type { AppServices } from '@/lib/services';
+import type { WidgetConfigurationProps } from '@/lib/widgets/widgetPublisher';
 import { appLifecycle } from '@/services/appLifecycle';
 import { createCloudLoader, selectAsyncStoragePersistence } from '@/services/cloudLoader';
 import { fileService } from '@/services/fileService';
@@ -38,11 +40,15 @@ const services: AppServices = {
     supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
   },
   storage: AsyncStorage,
-  widgetPublisher: initializeWidgets(AsyncStorage),
+  widgetPublisher: initializeWidgets(AsyncStorage, WidgetConfiguration),
 };
 
 function App(): ReactNode {
   return <AppRoot services={services} />;
+}
+
+function WidgetConfiguration(props: WidgetConfigurationProps): ReactNode {
+  return <WidgetConfigurationRoot services={services} {...props} />;
 }
 
 registerRootComponent(App);

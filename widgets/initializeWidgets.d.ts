@@ -1,8 +1,13 @@
+import type { ComponentType } from 'react';
+
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
-import type { WidgetPublisher } from '@/lib/widgets/widgetPublisher';
+import type { WidgetConfigurationProps, WidgetPublisher } from '@/lib/widgets/widgetPublisher';
 
 /**
- * Registers the platform's widget and returns its publisher. Call it while the entry module loads:
- * Android runs the widget task without mounting the app.
+ * Registers the platform's widgets and returns their publisher. Call it while the entry module
+ * loads: Android runs the widget task and `ConfigurationScreen` without mounting the app.
  */
-export function initializeWidgets(storage: KeyValueStorage): WidgetPublisher;
+export function initializeWidgets(
+  storage: KeyValueStorage,
+  ConfigurationScreen: ComponentType<WidgetConfigurationProps>,
+): WidgetPublisher;

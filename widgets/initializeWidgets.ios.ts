@@ -1,16 +1,23 @@
 import { createWidget } from 'expo-widgets';
 
-import { WIDGET_NAME } from '@/lib/widgets/widgetName';
+import { getDeviceTimeZone } from '@/lib/dates/timeZone';
+import { getPublishedSpan } from '@/lib/widgets/widgetDays';
+import { WIDGET_NAMES } from '@/lib/widgets/widgetName';
 import type { WidgetPublisher } from '@/lib/widgets/widgetPublisher';
-import { buildWidgetTimeline } from '@/lib/widgets/widgetTimeline';
+import { buildWidgetTimelines } from '@/lib/widgets/widgetTimeline';
 
-import { CountdownWidget } from './ios/CountdownWidget';
+import { WidgetLayout } from './ios/WidgetLayout';
 
 export function initializeWidgets(): WidgetPublisher {
-  const widget = createWidget(WIDGET_NAME, CountdownWidget);
   return {
     async publishSnapshots(snapshots) {
-      widget.updateTimeline(buildWidgetTimeline(snapshots, new Date()));
+      const today = getDeviceTimeZone().getDate(new Date());
+      const timelines = buildWidgetTimelines(snapshots, getPublishedSpan(today));
+      for (const widgetName of WIDGET_NAMES) {
+        // createWidget stores the layout. Calling it only here keeps an earlier app version's layout
+        // paired with that version's timeline until both are replaced.
+        createWidget(widgetName, WidgetLayout).updateTimeline(timelines[widgetName]);
+      }
     },
   };
 }

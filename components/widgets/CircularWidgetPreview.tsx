@@ -5,8 +5,6 @@ import Svg, { Circle } from 'react-native-svg';
 import { useColors } from '@/components/ui/theme';
 import { OVERLAY_COLORS } from '@/lib/theme/colors';
 import { RADIUS } from '@/lib/theme/metrics';
-import { getLockScreenText } from '@/lib/widgets/lockScreenText';
-import type { WidgetContent } from '@/lib/widgets/widgetContent';
 
 import { PreviewText } from './PreviewText';
 
@@ -36,15 +34,17 @@ function ProgressRing({ progress }: { progress: number }): ReactNode {
 }
 
 interface CircularWidgetPreviewProps {
-  content: WidgetContent | undefined;
+  lines: [string, string];
+  progress: number;
 }
 
-export function CircularWidgetPreview({ content }: CircularWidgetPreviewProps): ReactNode {
-  const [topText, bottomText] = getLockScreenText(content).circular;
-  const [topSize, bottomSize] = content?.isOngoing ? [10, 18] : [24, 11];
+export function CircularWidgetPreview({ lines, progress }: CircularWidgetPreviewProps): ReactNode {
+  const hasRing = progress > 0;
+  const [topText, bottomText] = lines;
+  const [topSize, bottomSize] = hasRing ? [10, 18] : [24, 11];
   return (
-    <View style={[styles.widget, !content?.isOngoing && styles.disc]}>
-      {content?.isOngoing && <ProgressRing progress={content.progress} />}
+    <View style={[styles.widget, !hasRing && styles.disc]}>
+      {hasRing && <ProgressRing progress={progress} />}
       <PreviewText size={Math.min(topSize, MAX_LINE_EXTENT / topText.length)}>
         {topText}
       </PreviewText>

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Emoji } from '@/components/ui/Emoji';
 import { Icon } from '@/components/ui/Icon';
@@ -9,65 +9,54 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useAppColorScheme, useColors } from '@/components/ui/theme';
 import { OVERLAY_COLORS } from '@/lib/theme/colors';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
-import { getWidgetGradient } from '@/lib/theme/tripColors';
-import { createDisplayStyle } from '@/lib/theme/typography';
-import { EMPTY_WIDGET_TEXT, type WidgetContent } from '@/lib/widgets/widgetContent';
-import { getWidgetMetrics, type WidgetMetrics, type WidgetSize } from '@/lib/widgets/widgetMetrics';
+import type { CountContent, MessageContent, WidgetContent } from '@/lib/widgets/widgetContent';
+import { getWidgetMetrics, type WidgetSize } from '@/lib/widgets/widgetMetrics';
 
-import { PreviewText } from './PreviewText';
+import { ListWidgetPreview } from './ListWidgetPreview';
+import { PreviewText, PreviewValue } from './PreviewText';
 
-/** The scale at which the system font is no wider than the condensed display font. */
-const SYSTEM_FONT_SCALE = 0.76;
-
-/** The iOS widget sets its value in the system font. */
-function getValueStyle(valueFontSize: number): TextStyle {
-  const displayStyle = createDisplayStyle(valueFontSize);
-  return Platform.OS === 'ios'
-    ? { fontSize: valueFontSize * SYSTEM_FONT_SCALE, lineHeight: displayStyle.lineHeight }
-    : { ...displayStyle, fontWeight: 'normal' };
+interface LayoutProps<Content extends WidgetContent> {
+  content: Content;
+  size: WidgetSize;
 }
 
-function EmptyLayout({ metrics }: { metrics: WidgetMetrics }): ReactNode {
+function EmptyLayout({ content, size }: LayoutProps<MessageContent>): ReactNode {
   const colors = useColors();
-  const { addIconSize, padding, titleSize } = metrics;
+  const { addIconSize, padding, titleSize } = getWidgetMetrics(size);
   return (
     <View style={[styles.emptyLayout, { padding, backgroundColor: colors.card }]}>
       <View style={[styles.addIcon, { width: addIconSize, backgroundColor: colors.primary }]}>
         <Icon name="add" size={addIconSize * 0.6} color="onPrimary" />
       </View>
-      <PreviewText size={titleSize} style={{ color: colors.label }}>
-        {EMPTY_WIDGET_TEXT}
+      <PreviewText size={titleSize} color="label" numberOfLines={2}>
+        {content.text}
       </PreviewText>
     </View>
   );
 }
 
-interface TripLayoutProps {
-  content: WidgetContent;
-  metrics: WidgetMetrics;
-}
-
-function TripLayout({ content, metrics }: TripLayoutProps): ReactNode {
+function CountLayout({ content, size }: LayoutProps<CountContent>): ReactNode {
   const colors = useColors();
   const colorScheme = useAppColorScheme();
-  const { snapshot, isOngoing } = content;
+  const { valueText, caption, statusLabel, progress } = content.count;
+  const metrics = getWidgetMetrics(size, valueText);
   const { captionSize, valueFontSize, isMedium, padding } = metrics;
   return (
     <LinearGradient
-      colors={getWidgetGradient(snapshot.color, colorScheme)}
+      colors={content.gradients[colorScheme]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={[styles.tripLayout, { padding }]}
+      style={[styles.countLayout, { padding }]}
     >
       <View style={[styles.topRow, { padding }]}>
-        <Emoji emoji={snapshot.emoji} size={metrics.emojiSize} />
-        {isMedium && <Emoji emoji={snapshot.flag} size={metrics.flagSize} />}
+        <Emoji emoji={content.emoji} size={metrics.emojiSize} />
+        {isMedium && <Emoji emoji={content.flag} size={metrics.flagSize} />}
       </View>
       <View style={styles.bottomRow}>
         {isMedium && (
           <View style={layoutStyles.fill}>
             <PreviewText size={metrics.titleSize} numberOfLines={metrics.titleLineCount}>
-              {snapshot.title}
+              {content.title}
             </PreviewText>
             <PreviewText size={captionSize} numberOfLines={2} style={styles.dates}>
               {content.dateText}
@@ -75,20 +64,18 @@ function TripLayout({ content, metrics }: TripLayoutProps): ReactNode {
           </View>
         )}
         <View style={isMedium && styles.trailingColumn}>
-          <PreviewText size={valueFontSize} style={getValueStyle(valueFontSize)}>
-            {content.valueText}
-          </PreviewText>
-          {!isOngoing && (
+          <PreviewValue size={valueFontSize}>{valueText}</PreviewValue>
+          {caption !== '' && (
             <PreviewText size={captionSize} style={{ marginTop: -0.05 * valueFontSize }}>
-              {content.unit} to go
+              {caption}
             </PreviewText>
           )}
         </View>
       </View>
-      {isOngoing && (
+      {progress > 0 && (
         <ProgressBar
-          label={content.statusLabel}
-          progress={content.progress}
+          label={statusLabel}
+          progress={progress}
           fillColor={colors.onPrimary}
           trackColor={OVERLAY_COLORS.lighten}
         />
@@ -97,23 +84,39 @@ function TripLayout({ content, metrics }: TripLayoutProps): ReactNode {
   );
 }
 
-interface HomeWidgetPreviewProps {
-  content: WidgetContent | undefined;
-  size: WidgetSize;
+function ContentLayout({ content, size }: LayoutProps<WidgetContent>): ReactNode {
+  switch (content.type) {
+    case 'count':
+      return <CountLayout content={content} size={size} />;
+    case 'list':
+      return <ListWidgetPreview content={content} height={size.height} />;
+    default:
+      return <EmptyLayout content={content} size={size} />;
+  }
 }
 
-export function HomeWidgetPreview({ content, size }: HomeWidgetPreviewProps): ReactNode {
-  const metrics = getWidgetMetrics(size, content?.valueText);
-  const label = metrics.isMedium
-    ? `Medium widget: ${content?.accessibilityLabel ?? EMPTY_WIDGET_TEXT}`
-    : `Small widget: ${content?.statusLabel ?? EMPTY_WIDGET_TEXT}`;
+function describeContent(content: WidgetContent, size: WidgetSize): string {
+  switch (content.type) {
+    case 'count':
+      return getWidgetMetrics(size).isMedium
+        ? content.accessibilityLabel
+        : content.count.statusLabel;
+    case 'list':
+      return content.rows.map((row) => row.accessibilityLabel).join('. ');
+    default:
+      return content.text;
+  }
+}
+
+export function HomeWidgetPreview({
+  name,
+  content,
+  size,
+}: LayoutProps<WidgetContent> & { name: string }): ReactNode {
+  const label = `${name} widget: ${describeContent(content, size)}`;
   return (
     <View accessible role="img" aria-label={label} style={[styles.widget, size]}>
-      {content ? (
-        <TripLayout content={content} metrics={metrics} />
-      ) : (
-        <EmptyLayout metrics={metrics} />
-      )}
+      <ContentLayout content={content} size={size} />
     </View>
   );
 }
@@ -127,7 +130,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
-  tripLayout: { flex: 1, justifyContent: 'flex-end', gap: SPACING.sm },
+  countLayout: { flex: 1, justifyContent: 'flex-end', gap: SPACING.sm },
   topRow: {
     position: 'absolute',
     top: 0,

@@ -5,37 +5,48 @@ import { StyleSheet, View } from 'react-native';
 import { formatDate } from '@/lib/dates/formatDate';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 import { LOCK_SCREEN_GRADIENT } from '@/lib/theme/wallpaperColors';
-import { getLockScreenText } from '@/lib/widgets/lockScreenText';
-import { EMPTY_WIDGET_TEXT, type WidgetContent } from '@/lib/widgets/widgetContent';
+import type { WidgetContent } from '@/lib/widgets/widgetContent';
+import { WIDGET_LABELS, type WidgetName } from '@/lib/widgets/widgetName';
 import { useToday } from '@/store/hooks';
 
 import { CircularWidgetPreview } from './CircularWidgetPreview';
 import { PreviewText } from './PreviewText';
 
-/** The inline, circular and rectangular widgets around a decorative clock. */
-export function LockScreenPreview({ content }: { content: WidgetContent | undefined }): ReactNode {
+interface LockScreenPreviewProps {
+  widgetName: WidgetName;
+  content: WidgetContent;
+}
+
+/** The inline, circular and rectangular forms around a decorative clock. A list has none. */
+export function LockScreenPreview({ widgetName, content }: LockScreenPreviewProps): ReactNode {
   const today = useToday();
-  const { inline, rectangular } = getLockScreenText(content);
-  const statusLabel = content?.statusLabel ?? EMPTY_WIDGET_TEXT;
+  if (content.type === 'list') return null;
+
+  const { title } = WIDGET_LABELS[widgetName];
+  const { lockScreen, statusLabel, progress } =
+    content.type === 'count'
+      ? content.count
+      : { lockScreen: content.lockScreen, statusLabel: content.text, progress: 0 };
+  const { inline, circular, rectangular } = lockScreen;
   return (
     <LinearGradient colors={LOCK_SCREEN_GRADIENT} style={styles.wallpaper}>
       <View
         accessible
         role="img"
-        aria-label={`Inline widget: ${statusLabel}`}
+        aria-label={`Inline ${title} widget: ${statusLabel}`}
         style={styles.dateRow}
       >
-        <PreviewText size={17}>{formatDate(today, 'ddd D')}</PreviewText>
-        <PreviewText size={17}>{inline}</PreviewText>
+        <PreviewText size={16}>{formatDate(today, 'ddd D')}</PreviewText>
+        <PreviewText size={16}>{inline}</PreviewText>
       </View>
       <PreviewText aria-hidden size={80} style={styles.clock}>
         9:41
       </PreviewText>
       <View style={styles.widgetRow}>
-        <View accessible role="img" aria-label={`Circular widget: ${statusLabel}`}>
-          <CircularWidgetPreview content={content} />
+        <View accessible role="img" aria-label={`Circular ${title} widget: ${statusLabel}`}>
+          <CircularWidgetPreview lines={circular} progress={progress} />
         </View>
-        <View accessible role="img" aria-label={`Rectangular widget: ${statusLabel}`}>
+        <View accessible role="img" aria-label={`Rectangular ${title} widget: ${statusLabel}`}>
           <PreviewText size={13}>{rectangular[0]}</PreviewText>
           <PreviewText size={21}>{rectangular[1]}</PreviewText>
         </View>

@@ -9,16 +9,27 @@ import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
 import type { Trip } from '@/lib/trips/trip';
 import { getTripStatus } from '@/lib/trips/tripStatus';
-import { useSettings, useToday } from '@/store/hooks';
+import { useToday } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
+
+import { usePinnedTrip } from './usePinnedTrip';
 
 const TITLE = 'Show on widget';
 
-/** Pins or unpins `trip`. It renders nothing for a completed trip, which widgets never show. */
+function describePin(trip: Trip, pinnedTrip: Trip | undefined): string {
+  if (!pinnedTrip) return 'Pin this trip until it ends';
+  return pinnedTrip.id === trip.id
+    ? 'Pinned until this trip ends'
+    : `Pin this trip in place of ${pinnedTrip.title}`;
+}
+
+/** Pins or unpins `trip`. It renders nothing for a completed trip, which has no countdown. */
 export function ShowOnWidgetRow({ trip }: { trip: Trip }): ReactNode {
   const { settingsStore } = useStores();
   const today = useToday();
-  const isPinned = useSettings().widgetTripId === trip.id;
+  const pinnedTrip = usePinnedTrip();
+  const isPinned = pinnedTrip?.id === trip.id;
+  const description = describePin(trip, pinnedTrip);
   const toggleAction = useAsyncAction(() =>
     settingsStore.updateSettings({ widgetTripId: isPinned ? null : trip.id }),
   );
@@ -30,13 +41,14 @@ export function ShowOnWidgetRow({ trip }: { trip: Trip }): ReactNode {
         <Touchable
           role="switch"
           aria-label={TITLE}
+          accessibilityHint={description}
           aria-checked={isPinned}
           onPress={() => toggleAction.runAction()}
         >
           <StaticRow
             icon="grid-outline"
             title={TITLE}
-            description={isPinned ? 'Pinned until this trip ends' : 'Pin this trip until it ends'}
+            description={description}
             trailing={
               <Icon
                 name={isPinned ? 'checkmark-circle' : 'ellipse-outline'}

@@ -8,28 +8,35 @@ import { OptionRow } from '@/components/ui/ListRow';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
 import { SPACING } from '@/lib/theme/metrics';
+import { findPinnedTrip } from '@/lib/trips/featuredTrip';
 import { sortTrips } from '@/lib/trips/sortTrips';
 import { getTripStatus } from '@/lib/trips/tripStatus';
 import { formatSchedule } from '@/lib/trips/tripText';
 import { useToday, useTrips } from '@/store/hooks';
-import { useStores } from '@/store/StoreProvider';
 
-import { usePinnedTrip } from './usePinnedTrip';
+interface WidgetTripPickerProps {
+  /** Null, or the id of a trip that has ended or is deleted, selects Automatic. */
+  selectedTripId: string | null;
+  automaticDescription?: string;
+  footnote: string;
+  onSelect: (tripId: string | null) => Promise<void>;
+}
 
 /** Offers the automatic choice, then every ongoing and upcoming trip by date. */
-export function WidgetTripPicker({ onSaved }: { onSaved: () => void }): ReactNode {
-  const { settingsStore } = useStores();
+export function WidgetTripPicker({
+  selectedTripId,
+  automaticDescription = 'The trip you’re on, or the next one',
+  footnote,
+  onSelect,
+}: WidgetTripPickerProps): ReactNode {
   const trips = useTrips();
   const today = useToday();
-  const pinnedTrip = usePinnedTrip();
+  const selectedTrip = findPinnedTrip(trips, selectedTripId, today);
   const selectableTrips = useMemo(() => {
     const activeTrips = trips.filter((trip) => getTripStatus(trip, today) !== 'completed');
     return sortTrips(activeTrips, 'dateAsc');
   }, [trips, today]);
-  const selectAction = useAsyncAction(async (widgetTripId: string | null) => {
-    await settingsStore.updateSettings({ widgetTripId });
-    onSaved();
-  });
+  const selectAction = useAsyncAction(onSelect);
 
   return (
     <>
@@ -46,8 +53,8 @@ export function WidgetTripPicker({ onSaved }: { onSaved: () => void }): ReactNod
           <OptionRow
             emoji="✨"
             title="Automatic"
-            description="The trip you’re on, or the next one"
-            isSelected={!pinnedTrip}
+            description={automaticDescription}
+            isSelected={!selectedTrip}
             onPress={() => selectAction.runAction(null)}
           />
         }
@@ -56,15 +63,15 @@ export function WidgetTripPicker({ onSaved }: { onSaved: () => void }): ReactNod
             emoji={trip.emoji}
             title={trip.title}
             description={formatSchedule(trip, today)}
-            isSelected={trip === pinnedTrip}
+            isSelected={trip === selectedTrip}
             onPress={() => selectAction.runAction(trip.id)}
           />
         )}
         ListFooterComponent={
           <AppText variant="caption" color="tertiaryLabel" style={styles.footnote}>
             {selectableTrips.length === 0
-              ? 'Add an upcoming trip and you can pin it here.'
-              : 'A pinned trip stays until it ends. Widgets then go back to Automatic.'}
+              ? 'Add an upcoming trip and you can choose it here.'
+              : footnote}
           </AppText>
         }
       />

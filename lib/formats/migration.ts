@@ -1,7 +1,8 @@
 export type JsonObject = Record<string, unknown>;
 
 /** `trip` includes tombstones. A `tripRecord` or `settingsRecord` wraps its value in storage. */
-export type RecordKind = 'trip' | 'settings' | 'tripRecord' | 'settingsRecord' | 'session';
+export type RecordKind =
+  'trip' | 'settings' | 'tripRecord' | 'settingsRecord' | 'session' | 'widgetSnapshots';
 
 /** Pure functions that never throw: invalid input is left for the schema to reject. */
 export interface Migration extends Record<RecordKind, (json: JsonObject) => JsonObject> {

@@ -1,4 +1,4 @@
-import { flatten, groupBy } from 'es-toolkit';
+import { groupBy, partition, takeWhile } from 'es-toolkit';
 
 import { addDays, type CalendarDate } from '@/lib/dates/calendarDate';
 import { compareStrings } from '@/lib/text/unicode';
@@ -6,9 +6,12 @@ import { compareStrings } from '@/lib/text/unicode';
 import type { Trip } from './trip';
 import { getTripStatus, type TripStatus } from './tripStatus';
 
-type TripComparator = (first: Trip, second: Trip) => number;
+/** The fields that decide precedence. */
+export type DatedTrip = Pick<Trip, 'id' | 'startDate' | 'endDate'>;
 
-function compareTiedTrips(first: Trip, second: Trip): number {
+type TripComparator = (first: DatedTrip, second: DatedTrip) => number;
+
+function compareTiedTrips(first: DatedTrip, second: DatedTrip): number {
   return compareStrings(first.endDate, second.endDate) || compareStrings(first.id, second.id);
 }
 
@@ -22,12 +25,12 @@ const PRECEDENCE: Record<TripStatus, TripComparator> = {
     compareStrings(second.endDate, first.endDate) || compareTiedTrips(first, second),
 };
 
-function findFirstTrip(
-  trips: readonly Trip[],
+function findFirstTrip<Item extends DatedTrip>(
+  trips: readonly Item[],
   status: TripStatus,
   today: CalendarDate,
-): Trip | undefined {
-  let firstTrip: Trip | undefined;
+): Item | undefined {
+  let firstTrip: Item | undefined;
   for (const trip of trips) {
     if (getTripStatus(trip, today) !== status) continue;
     if (!firstTrip || PRECEDENCE[status](trip, firstTrip) < 0) firstTrip = trip;
@@ -62,54 +65,44 @@ export function findPinnedTrip(
   );
 }
 
-/** `trip` is featured from `showFrom` until the next period starts or the trip ends. */
-export interface FeaturedPeriod {
-  trip: Trip;
-  showFrom: CalendarDate;
+export interface DailyTrips<Item extends DatedTrip> {
+  date: CalendarDate;
+  /** The ongoing trips, then the upcoming trips, by precedence. The first is the featured trip. */
+  activeTrips: Item[];
+  /** The completed trip that ended last. */
+  lastTrip: Item | undefined;
 }
 
-/** Sorts by precedence. Grouping by start date saves comparisons when many trips share one. */
-function sortUpcomingTrips(trips: readonly Trip[]): Trip[] {
-  const sortedGroups = Object.entries(groupBy(trips, (trip) => trip.startDate))
-    .sort(([firstDate], [secondDate]) => compareStrings(firstDate, secondDate))
-    .map(([, tiedTrips]) => tiedTrips.sort(compareTiedTrips));
-  return flatten(sortedGroups);
+interface DailyTripsOptions {
+  firstDate: CalendarDate;
+  dayCount: number;
+  maxActiveCount: number;
 }
 
-/**
- * Returns the successive results of `findFeaturedTrip` from `fromDate` on, at most `maxCount`.
- * It sorts once and visits only the dates on which a trip starts or the featured trip is over.
- */
-export function listFeaturedPeriods(
-  trips: readonly Trip[],
-  fromDate: CalendarDate,
-  maxCount: number,
-): FeaturedPeriod[] {
-  const ongoing = trips.filter((trip) => getTripStatus(trip, fromDate) === 'ongoing');
-  const upcoming = trips.filter((trip) => getTripStatus(trip, fromDate) === 'upcoming');
-  // The last trip of each stack takes precedence.
-  const ongoingStack = ongoing.sort(PRECEDENCE.ongoing).reverse();
-  const upcomingStack = sortUpcomingTrips(upcoming).reverse();
-  const periods: FeaturedPeriod[] = [];
-  let date = fromDate;
+/** Returns the leading trips on each of `dayCount` dates, without rescanning `trips` for each. */
+export function listDailyTrips<Item extends DatedTrip>(
+  trips: readonly Item[],
+  { firstDate, dayCount, maxActiveCount }: DailyTripsOptions,
+): DailyTrips<Item>[] {
+  const tripsByStatus: Partial<Record<TripStatus, Item[]>> = groupBy(trips, (trip) =>
+    getTripStatus(trip, firstDate),
+  );
+  const { completed = [], ongoing = [], upcoming = [] } = tripsByStatus;
+  const upcomingQueue = upcoming.sort(PRECEDENCE.upcoming);
+  let ongoingTrips = ongoing.sort(PRECEDENCE.ongoing);
+  let lastTrip = findFirstTrip(completed, 'completed', firstDate);
 
-  /** Removes and returns the top trips of `stack` that no longer have `status` on `date`. */
-  function popExpiredTrips(stack: Trip[], status: TripStatus): Trip[] {
-    return stack.splice(stack.findLastIndex((trip) => getTripStatus(trip, date) === status) + 1);
+  const days: DailyTrips<Item>[] = [];
+  for (let dayOffset = 0; dayOffset < dayCount; dayOffset += 1) {
+    const date = addDays(firstDate, dayOffset);
+    const startingTrips = takeWhile(upcomingQueue, ({ startDate }) => startDate === date);
+    upcomingQueue.splice(0, startingTrips.length);
+    const [endedTrips, continuingTrips] = partition(ongoingTrips, ({ endDate }) => endDate < date);
+    ongoingTrips = startingTrips.concat(continuingTrips);
+    lastTrip = findFirstTrip(endedTrips, 'completed', date) ?? lastTrip;
+
+    const activeTrips = ongoingTrips.concat(upcomingQueue.slice(0, maxActiveCount));
+    days.push({ date, activeTrips: activeTrips.slice(0, maxActiveCount), lastTrip });
   }
-
-  while (periods.length < maxCount) {
-    ongoingStack.push(...popExpiredTrips(upcomingStack, 'upcoming'));
-    popExpiredTrips(ongoingStack, 'ongoing');
-
-    const nextTrip = upcomingStack.at(-1);
-    const trip = ongoingStack.at(-1) ?? nextTrip;
-    if (!trip) break;
-    if (trip !== periods.at(-1)?.trip) periods.push({ trip, showFrom: date });
-    date =
-      nextTrip && nextTrip.startDate <= trip.endDate
-        ? nextTrip.startDate
-        : addDays(trip.endDate, 1);
-  }
-  return periods;
+  return days;
 }

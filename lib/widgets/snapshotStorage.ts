@@ -7,6 +7,7 @@ import { widgetSnapshotSchema, type WidgetSnapshot } from './widgetSnapshot';
 
 const SNAPSHOTS_DOCUMENT: StoredDocument<{ snapshots: readonly WidgetSnapshot[] }> = {
   name: 'widgetSnapshots',
+  kind: 'widgetSnapshots',
   schema: z.object({ snapshots: z.array(widgetSnapshotSchema) }),
   defaultValue: { snapshots: [] },
 };

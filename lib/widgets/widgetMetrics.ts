@@ -1,3 +1,7 @@
+import { clamp } from 'es-toolkit';
+
+import { SIZE } from '@/lib/theme/metrics';
+
 /** In density-independent pixels. */
 export interface WidgetSize {
   width: number;
@@ -27,7 +31,7 @@ const GLYPH_WIDTH = 0.46;
 /** The fraction of the content width that the value may take beside the title. */
 const MEDIUM_VALUE_WIDTH_RATIO = 0.42;
 
-/** Scales the home screen layout to a widget's size, so that `value` fits on one line. */
+/** Scales the home screen layout to a widget's size, so that `valueText` fits on one line. */
 export function getWidgetMetrics({ width, height }: WidgetSize, valueText = ''): WidgetMetrics {
   const isMedium = width >= MIN_MEDIUM_WIDTH;
   const scale = Math.min(MAX_SCALE, Math.min(width, height) / REFERENCE_SIDE);
@@ -44,4 +48,29 @@ export function getWidgetMetrics({ width, height }: WidgetSize, valueText = ''):
     valueFontSize: Math.floor(Math.min(68 * scale, valueWidth / (valueText.length * GLYPH_WIDTH))),
     addIconSize: Math.round(44 * scale),
   };
+}
+
+export const MAX_ROW_COUNT = 7;
+
+/** The sizes in a list widget, which do not scale. */
+export const LIST_METRICS = {
+  /** The list and each row both have this padding. */
+  padding: 8,
+  gap: 10,
+  tileSize: 36,
+  tileRadius: 11,
+  emojiSize: 19,
+  titleSize: 15,
+  detailSize: 12,
+  valueSize: 28,
+  unitSize: 14,
+} as const;
+
+const MAX_ROW_HEIGHT = 64;
+
+/** Divides a list widget's `height` into as many rows as are tall enough to tap. */
+export function getRowLayout(height: number): { rowCount: number; rowHeight: number } {
+  const contentHeight = height - 2 * LIST_METRICS.padding;
+  const rowCount = clamp(Math.floor(contentHeight / SIZE.touchTarget), 1, MAX_ROW_COUNT);
+  return { rowCount, rowHeight: Math.min(MAX_ROW_HEIGHT, Math.floor(contentHeight / rowCount)) };
 }

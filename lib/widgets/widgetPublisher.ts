@@ -1,3 +1,4 @@
+import type { WidgetName } from './widgetName';
 import type { WidgetSnapshot } from './widgetSnapshot';
 
 export interface WidgetPublisher {
@@ -7,5 +8,14 @@ export interface WidgetPublisher {
    * Opens the launcher's prompt to add a widget, and resolves to false if the launcher has none.
    * Undefined on iOS, where an app cannot add a widget.
    */
-  requestPlacement?: () => Promise<boolean>;
+  requestPlacement?: (widgetName: WidgetName) => Promise<boolean>;
+}
+
+/** The props of the screen that an Android launcher opens to configure one countdown widget. */
+export interface WidgetConfigurationProps {
+  /** Resolves to null while the widget is automatic. */
+  readTripId: () => Promise<string | null>;
+  /** Stores the choice, redraws the widget and closes the screen. */
+  saveTripId: (tripId: string | null) => Promise<void>;
+  onCancel: () => void;
 }

@@ -1,129 +1,92 @@
-import { memoize, range, takeWhile } from 'es-toolkit';
+import { compact, memoize, uniq } from 'es-toolkit';
 
-import {
-  addDays,
-  MILLISECONDS_PER_DAY,
-  toCalendarDate,
-  type CalendarDate,
-} from '@/lib/dates/calendarDate';
-import { formatDateRange } from '@/lib/dates/formatDate';
-import { getDeviceTimeZone, type TimeZone } from '@/lib/dates/timeZone';
-import type { ColorScheme } from '@/lib/theme/colors';
-import { getWidgetGradient } from '@/lib/theme/tripColors';
-import { getTripStatus } from '@/lib/trips/tripStatus';
+import { addDays, type CalendarDate } from '@/lib/dates/calendarDate';
+import { getDeviceTimeZone, MIDNIGHT } from '@/lib/dates/timeZone';
 
-import { getWidgetUrl } from './widgetContent';
-import { findCurrentSnapshot, type WidgetSnapshot } from './widgetSnapshot';
-
-const MAX_ENTRY_COUNT = 200;
-const MAX_ENTRY_SNAPSHOT_COUNT = 50;
-const MILLISECONDS_PER_HOUR = 3_600_000;
-const MIN_UTC_OFFSET_HOURS = -12;
-const MAX_UTC_OFFSET_HOURS = 14;
-/** A time zone change moves midnight and is likeliest on a trip, so trip days get more entries. */
-const FREQUENT_DAY_COUNT = 7;
-const FREQUENT_DAY_HOURS = range(0, 24, 3);
-
-/** A snapshot with the values that the iOS layout cannot derive without the app's modules. */
-export interface TimelineSnapshot extends WidgetSnapshot {
-  url: string;
-  gradients: Record<ColorScheme, string[]>;
-  /** The date range as it reads during the year of `endDate`, and during any other year. */
-  sameYearDateText: string;
-  otherYearDateText: string;
-}
+import { getPendingDepartureTime } from './countText';
+import { EXPIRED_CONTENT, getWidgetContent, type WidgetContent } from './widgetContent';
+import { listWidgetDays, type DaySpan } from './widgetDays';
+import type { WidgetName } from './widgetName';
+import type { WidgetSnapshot } from './widgetSnapshot';
+import { toWidgetTrip } from './widgetTrip';
 
 export interface TimelineProps {
-  /** Undefined in the placeholder that WidgetKit renders without a timeline. */
-  snapshots?: TimelineSnapshot[];
+  /** `YYYY-MM-DDTHH:mm`. On iOS, each reload resolves it in the device's current time zone. */
+  localTime: string;
+  content: WidgetContent;
 }
 
-interface TimelineEntry {
+/** A widget shows `props` from `date` until the next entry. */
+export interface TimelineEntry {
   date: Date;
   props: TimelineProps;
 }
 
-function toTimelineSnapshot(snapshot: WidgetSnapshot): TimelineSnapshot {
-  const { color, endDate } = snapshot;
+/** Returns the times on `date` at which the content of `trips` changes, in ascending order. */
+function listChangeTimes(trips: readonly WidgetSnapshot[], date: CalendarDate): string[] {
+  const startOfDay = { date, time: MIDNIGHT };
+  const departureTimes = compact(trips.map((trip) => getPendingDepartureTime(trip, startOfDay)));
+  return [MIDNIGHT, ...uniq(departureTimes).sort()];
+}
+
+/** Returns each widget's entries over `span`, followed by one entry of `EXPIRED_CONTENT`. */
+export function buildWidgetTimelines(
+  snapshots: readonly WidgetSnapshot[],
+  span: DaySpan,
+): Record<WidgetName, TimelineEntry[]> {
+  const timeZone = getDeviceTimeZone();
+  const getStartOfDay = memoize(timeZone.getStartOfDay);
+  const trips = snapshots.map(toWidgetTrip);
+  const pinnedTrip = trips.find(({ isPinned }) => isPinned);
+  const days = listWidgetDays(trips, pinnedTrip, span);
+
+  function createEntry(date: CalendarDate, time: string, content: WidgetContent): TimelineEntry {
+    return {
+      date: time === MIDNIGHT ? getStartOfDay(date) : timeZone.getInstant(date, time),
+      props: { localTime: `${date}T${time}`, content },
+    };
+  }
+
+  function buildTimeline(widgetName: WidgetName): TimelineEntry[] {
+    const entries: TimelineEntry[] = [];
+    for (const { date, tripsByWidget } of days) {
+      const shownTrips = tripsByWidget[widgetName];
+      // One entry covers consecutive days without a trip.
+      if (shownTrips.length === 0 && entries.at(-1)?.props.content.type === 'empty') continue;
+      for (const time of listChangeTimes(shownTrips, date)) {
+        const content = getWidgetContent(widgetName, shownTrips, { date, time });
+        entries.push(createEntry(date, time, content));
+      }
+    }
+    const expiryDate = addDays(span.firstDate, span.dayCount);
+    return [...entries, createEntry(expiryDate, MIDNIGHT, EXPIRED_CONTENT)];
+  }
+
   return {
-    ...snapshot,
-    url: getWidgetUrl(snapshot),
-    gradients: { light: getWidgetGradient(color, 'light'), dark: getWidgetGradient(color, 'dark') },
-    sameYearDateText: formatDateRange(snapshot, endDate),
-    otherYearDateText: formatDateRange(snapshot, addDays(endDate, 366)),
+    TripCountdown: buildTimeline('TripCountdown'),
+    ComingUp: buildTimeline('ComingUp'),
+    LastTrip: buildTimeline('LastTrip'),
   };
 }
 
-/** Returns the first instant of `date`. Only a day after a clock change needs the slower search. */
-function getNextMidnight(timeZone: TimeZone, previousMidnight: number, date: CalendarDate): number {
-  const midnight = previousMidnight + MILLISECONDS_PER_DAY;
-  const isExact = timeZone.getDate(new Date(midnight - 1)) !== timeZone.getDate(new Date(midnight));
-  return isExact ? midnight : timeZone.getStartOfDay(date).getTime();
+interface WidgetState {
+  content: WidgetContent;
+  /** The next local midnight, or an earlier departure time. */
+  nextChange: Date;
 }
 
-/** Returns `now` and the later entry timestamps, up to the first midnight without a trip. */
-function listEntryTimestamps(snapshots: readonly WidgetSnapshot[], now: Date): number[] {
-  const timeZone = getDeviceTimeZone();
-  const timestamps = [now.getTime()];
-  let date = timeZone.getDate(now);
-  let midnight = timeZone.getStartOfDay(date).getTime();
-  let frequentDayCount = 0;
-
-  while (timestamps.length < MAX_ENTRY_COUNT) {
-    const snapshot = findCurrentSnapshot(snapshots, date);
-    const isTripDay = snapshot !== undefined && getTripStatus(snapshot, date) === 'ongoing';
-    const isFrequentDay = isTripDay && frequentDayCount < FREQUENT_DAY_COUNT;
-    if (isFrequentDay) frequentDayCount += 1;
-
-    for (const hour of isFrequentDay ? FREQUENT_DAY_HOURS : [0]) {
-      const timestamp = midnight + hour * MILLISECONDS_PER_HOUR;
-      if (timestamp > now.getTime()) timestamps.push(timestamp);
-    }
-    if (!snapshot) break;
-    date = addDays(date, 1);
-    midnight = getNextMidnight(timeZone, midnight, date);
-  }
-  return timestamps.slice(0, MAX_ENTRY_COUNT);
-}
-
-function getDateAtOffset(timestamp: number, utcOffsetHours: number): CalendarDate {
-  const localTimestamp = timestamp + utcOffsetHours * MILLISECONDS_PER_HOUR;
-  return toCalendarDate(Math.floor(localTimestamp / MILLISECONDS_PER_DAY));
-}
-
-/**
- * Returns the snapshots that are current in some time zone from `startTimestamp` until
- * `endTimestamp`, which is undefined for the last entry.
- */
-function selectEntrySnapshots(
-  snapshots: readonly WidgetSnapshot[],
-  startTimestamp: number,
-  endTimestamp: number | undefined,
-): WidgetSnapshot[] {
-  const earliestDate = getDateAtOffset(startTimestamp, MIN_UTC_OFFSET_HOURS);
-  const firstSnapshot = findCurrentSnapshot(snapshots, earliestDate);
-  if (!firstSnapshot) return [];
-
-  const firstIndex = snapshots.indexOf(firstSnapshot);
-  const remainingSnapshots = snapshots.slice(firstIndex, firstIndex + MAX_ENTRY_SNAPSHOT_COUNT);
-  if (endTimestamp === undefined) return remainingSnapshots;
-
-  const latestDate = getDateAtOffset(endTimestamp - 1, MAX_UTC_OFFSET_HOURS);
-  return takeWhile(remainingSnapshots, ({ showFrom }) => showFrom <= latestDate);
-}
-
-/** Builds the WidgetKit timeline from `now` on. Each entry stores its own copy of its props. */
-export function buildWidgetTimeline(
+/** Returns what widget `widgetName` shows at `now`, and until when. */
+export function getWidgetState(
+  widgetName: WidgetName,
   snapshots: readonly WidgetSnapshot[],
   now: Date,
-): TimelineEntry[] {
-  const timestamps = listEntryTimestamps(snapshots, now);
-  const getTimelineSnapshot = memoize(toTimelineSnapshot);
-  return timestamps.map((timestamp, index) => {
-    const entrySnapshots = selectEntrySnapshots(snapshots, timestamp, timestamps[index + 1]);
-    return {
-      date: new Date(timestamp),
-      props: { snapshots: entrySnapshots.map(getTimelineSnapshot) },
-    };
-  });
+): WidgetState {
+  const today = getDeviceTimeZone().getDate(now);
+  const entries = buildWidgetTimelines(snapshots, { firstDate: today, dayCount: 1 })[widgetName];
+  const currentEntry = entries.findLast(({ date }) => date <= now);
+  const nextEntry = entries.find(({ date }) => date > now);
+  if (!currentEntry || !nextEntry) {
+    throw new RangeError(`now (${now.toISOString()}) is outside the local day ${today}`);
+  }
+  return { content: currentEntry.props.content, nextChange: nextEntry.date };
 }

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
 import { DISPLAY_FONT_FAMILY } from '@/lib/theme/typography';
-import { WIDGET_NAME } from '@/lib/widgets/widgetName';
+import { WIDGET_NAMES } from '@/lib/widgets/widgetName';
 
 import { PLATFORMS, readBundleFile, readOutputFile } from './buildOutput';
 
@@ -10,6 +10,29 @@ const ANDROID_DIRECTORY = 'android/app/src/main';
 const LIBRARY_SOURCE_DIRECTORY =
   'node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget';
 
+const LOCK_SCREEN_FAMILIES = '.accessoryInline, .accessoryCircular, .accessoryRectangular';
+
+function resolveAutolinking(platform) {
+  const output = execFileSync(
+    'npx',
+    ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'],
+    { stdio: 'pipe' },
+  );
+  return JSON.parse(output);
+}
+
+function readManifestElement(tagName, className) {
+  const manifest = readOutputFile(`${ANDROID_DIRECTORY}/AndroidManifest.xml`);
+  const elements = manifest.match(new RegExp(`<${tagName} .*?</${tagName}>`, 'gs'));
+  return elements.find((element) => element.includes(`android:name="${className}"`));
+}
+
+function readProviderXml(widgetName) {
+  return readOutputFile(
+    `${ANDROID_DIRECTORY}/res/xml/widgetprovider_${widgetName.toLowerCase()}.xml`,
+  );
+}
+
 describe('the iOS project', () => {
   it('has a widget extension target', () => {
     expect(readOutputFile('ios/Daybound.xcodeproj/project.pbxproj')).toMatch(
@@ -17,10 +40,38 @@ describe('the iOS project', () => {
     );
   });
 
-  it('declares the five widget families', () => {
-    expect(readOutputFile(`ios/ExpoWidgetsTarget/${WIDGET_NAME}.swift`)).toContain(
-      '.supportedFamilies([.systemSmall, .systemMedium, .accessoryInline, .accessoryCircular, .accessoryRectangular])',
-    );
+  describe.each([
+    ['TripCountdown', `.systemSmall, .systemMedium, ${LOCK_SCREEN_FAMILIES}`],
+    ['ComingUp', '.systemMedium, .systemLarge'],
+    ['LastTrip', `.systemSmall, ${LOCK_SCREEN_FAMILIES}`],
+  ])('widget %s', (widgetName, families) => {
+    it('is in the widget bundle', () => {
+      expect(readOutputFile('ios/ExpoWidgetsTarget/index.swift')).toContain(`${widgetName}()`);
+    });
+
+    it('declares its families', () => {
+      expect(readOutputFile(`ios/ExpoWidgetsTarget/${widgetName}.swift`)).toContain(
+        `.supportedFamilies([${families}])`,
+      );
+    });
+
+    it('uses the patched timeline provider', () => {
+      expect(readOutputFile(`ios/ExpoWidgetsTarget/${widgetName}.swift`)).toContain(
+        'provider: WidgetsTimelineProvider(name: name)',
+      );
+    });
+  });
+
+  it('builds expo-widgets from source, because a precompiled framework lacks the patch', () => {
+    expect(resolveAutolinking('apple').configuration.buildFromSource).toContain('expo-widgets');
+  });
+
+  it.each([
+    ['a limited entry count', 'Widgets/Utils.swift', '.prefix(maxEntryCount)'],
+    ['local entry times', 'Widgets/Utils.swift', 'props["localTime"]'],
+    ['backup exclusion', 'WidgetsStorage.swift', 'isExcludedFromBackup = true'],
+  ])('builds expo-widgets with the patch for %s', (_, filePath, expectedCode) => {
+    expect(readOutputFile(`node_modules/expo-widgets/ios/${filePath}`)).toContain(expectedCode);
   });
 
   it('declares no Live Activities', () => {
@@ -45,44 +96,84 @@ describe('the iOS project', () => {
 });
 
 describe('the Android project', () => {
-  it('has a widget receiver that is not exported', () => {
-    expect(readOutputFile(`${ANDROID_DIRECTORY}/AndroidManifest.xml`)).toContain(
-      `<receiver android:name=".widget.${WIDGET_NAME}" android:exported="false"`,
+  describe.each(WIDGET_NAMES)('widget %s', (widgetName) => {
+    const previewName = `${widgetName.toLowerCase()}_preview`;
+
+    it('has a receiver that is not exported', () => {
+      expect(readManifestElement('receiver', `.widget.${widgetName}`)).toContain(
+        'android:exported="false"',
+      );
+    });
+
+    it.each([
+      'android:resizeMode="horizontal|vertical"',
+      'android:updatePeriodMillis="1800000"',
+      'android:widgetCategory="home_screen|not_keyguard"',
+      `android:previewImage="@drawable/${previewName}"`,
+    ])('is configured with %s', (attribute) => {
+      expect(readProviderXml(widgetName)).toContain(attribute);
+    });
+
+    it.each([`res/drawable/${previewName}.png`, `java/app/daybound/widget/${widgetName}.java`])(
+      'has the file %s',
+      (filePath) => {
+        expect(readOutputFile(`${ANDROID_DIRECTORY}/${filePath}`)).not.toBe('');
+      },
+    );
+  });
+
+  it('includes the display font', () => {
+    expect(readOutputFile(`${ANDROID_DIRECTORY}/assets/fonts/${DISPLAY_FONT_FAMILY}.ttf`)).not.toBe(
+      '',
+    );
+  });
+
+  it('lets only the countdown be configured, and does not require it', () => {
+    const configurableNames = WIDGET_NAMES.filter((widgetName) =>
+      readProviderXml(widgetName).includes('"reconfigurable|configuration_optional"'),
+    );
+
+    expect(configurableNames).toEqual(['TripCountdown']);
+  });
+
+  it('has the configuration activity', () => {
+    expect(readManifestElement('activity', '.WidgetConfigurationActivity')).toContain(
+      'android.appwidget.action.APPWIDGET_CONFIGURE',
     );
   });
 
   it.each([
-    'android:resizeMode="horizontal|vertical"',
-    'android:updatePeriodMillis="1800000"',
-    'android:widgetCategory="home_screen|not_keyguard"',
-    'android:previewImage="@drawable/tripcountdown_preview"',
-  ])('configures the widget with %s', (attribute) => {
+    'android:exported="false"',
+    'android.intent.action.TIMEZONE_CHANGED',
+    'android.intent.action.TIME_SET',
+  ])('declares the redraw receiver with %s', (expectedText) => {
     expect(
-      readOutputFile(`${ANDROID_DIRECTORY}/res/xml/widgetprovider_tripcountdown.xml`),
-    ).toContain(attribute);
+      readManifestElement('receiver', 'app.daybound.widgetalarm.WidgetRedrawReceiver'),
+    ).toContain(expectedText);
   });
 
-  it.each(['res/drawable/tripcountdown_preview.png', `assets/fonts/${DISPLAY_FONT_FAMILY}.ttf`])(
-    'includes %s',
-    (filePath) => {
-      expect(readOutputFile(`${ANDROID_DIRECTORY}/${filePath}`)).not.toBe('');
-    },
-  );
+  it('requests no exact alarm permission', () => {
+    expect(readOutputFile(`${ANDROID_DIRECTORY}/AndroidManifest.xml`)).not.toContain('EXACT_ALARM');
+  });
 
-  it('does not link expo-widgets', () => {
-    const output = execFileSync(
-      'npx',
-      ['expo-modules-autolinking', 'resolve', '--platform', 'android', '--json'],
-      { stdio: 'pipe' },
-    );
-    const packageNames = JSON.parse(output).modules.map(({ packageName }) => packageName);
+  describe('autolinking', () => {
+    let packageNames;
+    beforeAll(() => {
+      packageNames = resolveAutolinking('android').modules.map(({ packageName }) => packageName);
+    });
 
-    expect(packageNames).toContain('expo');
-    expect(packageNames).not.toContain('expo-widgets');
+    it('includes the alarm module', () => {
+      expect(packageNames).toContain('widget-alarm');
+    });
+
+    it('excludes expo-widgets', () => {
+      expect(packageNames).not.toContain('expo-widgets');
+    });
   });
 
   it.each([
     ['random image names', 'RNWidget.java', 'UUID.randomUUID()'],
+    ['direct taps', 'RNWidget.java', 'PendingIntent.getActivity('],
     ['the portrait size on phones', 'RNWidgetUtil.java', 'isLauncherPortrait(context)'],
   ])('builds the widget library with the patch for %s', (_, fileName, expectedCode) => {
     expect(readOutputFile(`${LIBRARY_SOURCE_DIRECTORY}/${fileName}`)).toContain(expectedCode);

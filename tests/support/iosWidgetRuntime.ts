@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createContext, runInContext } from 'node:vm';
 
-import { once } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const BUILD_SCRIPT = path.join(
@@ -32,12 +32,9 @@ const buildRuntimeScript = once(() => {
 });
 
 /** Evaluates the compiled `layout` in the expo-widgets runtime and returns its render function. */
-export function loadWidgetLayout(layout) {
+export const loadWidgetLayout = memoize((layout) => {
   const context = createContext({});
   runInContext(buildRuntimeScript(), context);
-  runInContext(`__expoWidgetLayout = (${layout}); Date.now = () => renderTimestamp;`, context);
-  return (props, environment, renderTimestamp) => {
-    context.renderTimestamp = renderTimestamp;
-    return context.__expoWidgetRender(props, environment);
-  };
-}
+  runInContext(`__expoWidgetLayout = (${layout});`, context);
+  return context.__expoWidgetRender;
+});

@@ -1,12 +1,15 @@
 import ExpoWidgetsModule from 'expo-widgets/build/ExpoWidgets';
 
+import { createInMemoryStorage } from '@/dev/inMemoryStorage';
 import { initializeWidgets } from '@/widgets/initializeWidgets';
 
 import { loadWidgetLayout } from './iosWidgetRuntime';
+import { setTimeZone } from './timeZone';
 
 jest.mock('expo-widgets/build/ExpoWidgets', () => ({ Widget: jest.fn() }));
 
-const HOME_SCREEN_FAMILIES = { small: 'systemSmall', medium: 'systemMedium' };
+const HOME_SCREEN_FAMILIES = { small: 'systemSmall', medium: 'systemMedium', large: 'systemLarge' };
+const MAX_ENTRY_COUNT = 31;
 const DEFAULT_ENVIRONMENT = {
   colorScheme: 'light',
   widgetRenderingMode: 'fullColor',
@@ -21,59 +24,90 @@ export function findModifier(node, type) {
   return node.props.modifiers?.find((modifier) => modifier.$type === type);
 }
 
+function describeLink(node) {
+  return {
+    url: node.props.destination,
+    accessibilityLabel: findModifier(node, 'accessibilityLabel').label,
+  };
+}
+
 function describeTree(root) {
   const nodes = listNodes(root);
   const { color, colors } = findModifier(root, 'containerBackground').style;
   return {
     nodes,
     texts: nodes.filter(({ type }) => type === 'TextView').map(({ props }) => props.text),
-    url: findModifier(root, 'widgetURL').url,
-    accessibilityLabel: findModifier(root, 'accessibilityLabel').label,
+    url: findModifier(root, 'widgetURL')?.url,
+    accessibilityLabel: findModifier(root, 'accessibilityLabel')?.label,
+    rows: nodes.filter(({ type }) => type === 'LinkView').map(describeLink),
     textColors: [findModifier(root, 'foregroundStyle').style.color],
     backgroundColors: colors ?? [color],
   };
 }
 
+/** Models `parseTimeline` in patches/expo-widgets: the current entry and those that follow it. */
+function provideEntries(storedEntries, reloadTimestamp) {
+  const entries = storedEntries.map(({ props }) => ({
+    timestamp: new Date(props.localTime).getTime(),
+    props,
+  }));
+  const currentIndex = entries.findLastIndex(({ timestamp }) => timestamp <= reloadTimestamp);
+  return entries.slice(Math.max(0, currentIndex)).slice(0, MAX_ENTRY_COUNT);
+}
+
 /** Runs the real publisher, layout and runtime against a model of WidgetKit. */
 export function createWidgetHost() {
-  let renderLayout;
-  let entries = [];
-  let reloadTimestamp;
+  const widgets = new Map();
+
+  function reloadTimeline(widget, timestamp = Date.now()) {
+    widget.entries = provideEntries(widget.storedEntries, timestamp);
+  }
+
   ExpoWidgetsModule.Widget.mockImplementation((name, layout) => {
-    renderLayout = loadWidgetLayout(layout);
+    const widget = { layout };
+    widgets.set(name, widget);
     return {
-      updateTimeline(newEntries) {
-        entries = JSON.parse(JSON.stringify(newEntries));
-        reloadTimestamp = Date.now();
+      updateTimeline(entries) {
+        widget.storedEntries = JSON.parse(JSON.stringify(entries));
+        reloadTimeline(widget);
       },
     };
   });
 
-  /** WidgetKit renders entries in advance, and renders the last one again on each later reload. */
-  async function readWidget({ size = 'small', ...environment } = {}) {
-    const placeholderEntry = { timestamp: Date.now(), props: {} };
-    const entry = entries.findLast(({ timestamp }) => timestamp <= Date.now()) ?? placeholderEntry;
-    const isExhausted = entries.every(({ timestamp }) => timestamp <= Date.now());
-    const root = renderLayout(
-      entry.props,
-      {
-        ...DEFAULT_ENVIRONMENT,
-        widgetFamily: HOME_SCREEN_FAMILIES[size],
-        timestamp: entry.timestamp,
-        ...environment,
-      },
-      isExhausted ? Date.now() : reloadTimestamp,
-    );
+  /** Applies the `.atEnd` policy: WidgetKit reloads when it reaches the last entry that it holds. */
+  function findCurrentEntry(widget) {
+    while (widget.entries.length > 1 && widget.entries.at(-1).timestamp <= Date.now()) {
+      reloadTimeline(widget, widget.entries.at(-1).timestamp);
+    }
+    return widget.entries.findLast(({ timestamp }) => timestamp <= Date.now());
+  }
+
+  /** `props` replaces those of the current entry. */
+  async function readWidget({
+    widgetName = 'TripCountdown',
+    size = 'small',
+    props,
+    ...environment
+  } = {}) {
+    const widget = widgets.get(widgetName);
+    if (!widget) throw new Error(`widget ${widgetName} has not been published`);
+    const entry = findCurrentEntry(widget);
+    const root = loadWidgetLayout(widget.layout)(props ?? entry.props, {
+      ...DEFAULT_ENVIRONMENT,
+      widgetFamily: HOME_SCREEN_FAMILIES[size],
+      timestamp: entry.timestamp,
+      ...environment,
+    });
     return describeTree(root);
   }
 
   return {
-    services: { widgetPublisher: initializeWidgets() },
+    services: { storage: createInMemoryStorage(), widgetPublisher: initializeWidgets() },
     readWidget,
-    /** Renders the stored timeline again, as WidgetKit does after a reboot. */
-    reloadTimeline() {
-      reloadTimestamp = Date.now();
+    async changeTimeZone(timeZone) {
+      setTimeZone(timeZone);
+      for (const widget of widgets.values()) reloadTimeline(widget);
     },
-    readStoredText: async () => JSON.stringify(entries),
+    readStoredText: async () => JSON.stringify([...widgets.values()]),
   };
 }

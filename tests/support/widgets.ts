@@ -1,7 +1,19 @@
+import { addDays } from '@/lib/dates/calendarDate';
 import { getDeviceTimeZone } from '@/lib/dates/timeZone';
 import { buildWidgetSnapshots } from '@/lib/widgets/widgetSnapshot';
 
-import { NOW } from './trips';
+import { NOW, TODAY } from './trips';
+
+/** Returns an additional stop that is reached `dayOffset` days after `TODAY`. */
+export function createRelativeStop(countryCode, dayOffset) {
+  return {
+    countryCode,
+    location: '',
+    lat: null,
+    lng: null,
+    arrivalDate: addDays(TODAY, dayOffset),
+  };
+}
 
 /** Returns the snapshots that the app publishes for `trips` at `now`. */
 export function buildTestSnapshots(trips, { now = NOW, pinnedTripId = null } = {}) {
@@ -15,5 +27,4 @@ export async function publishTrips(host, trips, { now = NOW, pinnedTripId } = {}
   jest.useFakeTimers({ now: new Date(now) });
   const snapshots = buildTestSnapshots(trips, { now, pinnedTripId });
   await host.services.widgetPublisher.publishSnapshots(snapshots);
-  return snapshots;
 }

@@ -1,6 +1,6 @@
 import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
 import { createWidgetHost } from '@/tests/support/widgetHost';
-import { publishTrips } from '@/tests/support/widgets';
+import { createRelativeStop, publishTrips } from '@/tests/support/widgets';
 
 const TRIP = createTestTrip({ title: 'Sakura', emoji: '🌸', ...createRelativeDates(13, 22) });
 
@@ -48,8 +48,14 @@ describe('the home screen widget', () => {
     expect((await host.readWidget({ size: 'medium' })).texts).toContain(title);
   });
 
-  it('shows "Add a trip" before the first publish', async () => {
-    expect((await host.readWidget()).texts).toContain('Add a trip');
+  it.each([
+    ['the first stop before the trip', createRelativeDates(1, 9), '🇯🇵'],
+    ['the stop that is reached today', createRelativeDates(-3, 9), '🇰🇷'],
+  ])('shows the flag of %s', async (_, dates, expectedFlag) => {
+    const additionalStops = [createRelativeStop('KR', 0), createRelativeStop('TW', 4)];
+    await publishTrips(host, [{ ...TRIP, ...dates, additionalStops }]);
+
+    expect((await host.readWidget({ size: 'medium' })).texts).toContain(expectedFlag);
   });
 
   it('stores no trip after an empty publish', async () => {

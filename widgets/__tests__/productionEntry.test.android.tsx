@@ -19,6 +19,6 @@ describe('the production entry point', () => {
 
     jest.requireActual('@/index');
 
-    expect((await host.runTask()).texts).toContain('Day 3/7');
+    expect((await host.readWidget()).texts).toContain('Day 3/7');
   });
 });

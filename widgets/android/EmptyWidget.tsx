@@ -1,29 +1,27 @@
 import type { ReactElement } from 'react';
-import { FlexWidget, type HexColor } from 'react-native-android-widget';
+import { FlexWidget } from 'react-native-android-widget';
 
-import { COLORS, type ColorName, type ColorScheme } from '@/lib/theme/colors';
 import { RADIUS } from '@/lib/theme/metrics';
-import { EMPTY_WIDGET_TEXT, getWidgetUrl } from '@/lib/widgets/widgetContent';
-import type { WidgetMetrics } from '@/lib/widgets/widgetMetrics';
+import type { MessageContent } from '@/lib/widgets/widgetContent';
+import { getWidgetMetrics } from '@/lib/widgets/widgetMetrics';
 
+import { FILL_STYLE, HEX_COLORS, type LayoutProps } from './layoutProps';
 import { WidgetText } from './WidgetText';
 
-interface EmptyWidgetProps {
-  metrics: WidgetMetrics;
-  colorScheme: ColorScheme;
-}
-
-export function EmptyWidget({ metrics, colorScheme }: EmptyWidgetProps): ReactElement {
-  const colors = COLORS[colorScheme] as Record<ColorName, HexColor>;
-  const { addIconSize, padding, titleSize } = metrics;
+export function EmptyWidget({
+  content,
+  size,
+  colorScheme,
+}: LayoutProps<MessageContent>): ReactElement {
+  const colors = HEX_COLORS[colorScheme];
+  const { addIconSize, padding, titleSize } = getWidgetMetrics(size);
   return (
     <FlexWidget
-      accessibilityLabel={EMPTY_WIDGET_TEXT}
+      accessibilityLabel={content.text}
       clickAction="OPEN_URI"
-      clickActionData={{ uri: getWidgetUrl() }}
+      clickActionData={{ uri: content.url }}
       style={{
-        width: 'match_parent',
-        height: 'match_parent',
+        ...FILL_STYLE,
         justifyContent: 'space-between',
         padding,
         borderRadius: RADIUS.hero,
@@ -43,7 +41,8 @@ export function EmptyWidget({ metrics, colorScheme }: EmptyWidgetProps): ReactEl
         <WidgetText text="+" style={{ fontSize: addIconSize * 0.7, fontWeight: '300' }} />
       </FlexWidget>
       <WidgetText
-        text={EMPTY_WIDGET_TEXT}
+        text={content.text}
+        maxLines={2}
         style={{ color: colors.label, fontSize: titleSize, fontWeight: '700' }}
       />
     </FlexWidget>

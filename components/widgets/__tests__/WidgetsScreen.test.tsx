@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { pressButton, pressControl } from '@/tests/support/actions';
 import { createFakeWidgetPublisher } from '@/tests/support/fakeWidgetPublisher';
-import { launchApp, renderApp } from '@/tests/support/renderApp';
+import { advanceTime, launchApp, renderApp } from '@/tests/support/renderApp';
 import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
 
 const NEXT_TRIP = createTestTrip({ title: 'Sakura', ...createRelativeDates(13, 22) });
@@ -24,8 +24,8 @@ async function chooseWidgetTrip(name) {
   await pressControl('radio', name);
 }
 
-function getPublishedTitle(services) {
-  return services.widgetPublisher.getSnapshots()[0].title;
+function getPinnedTitle(services) {
+  return services.widgetPublisher.getSnapshots().find(({ isPinned }) => isPinned)?.title;
 }
 
 function failNextWrite(services) {
@@ -45,15 +45,40 @@ describe('the Widgets screen', () => {
     await renderWidgetsScreen();
 
     const forms = screen
-      .getAllByLabelText(/^\w+ widget: /)
-      .map(({ props }) => props['aria-label'].split(' ')[0]);
+      .getAllByLabelText(/^[\w ]+ widget: /)
+      .map(({ props }) => props['aria-label'].split(' widget: ')[0]);
 
-    expect(forms).toEqual(
-      Platform.select({
-        ios: ['Small', 'Medium', 'Inline', 'Circular', 'Rectangular'],
-        android: ['Small', 'Medium'],
-      }),
+    const homeScreenForms = [
+      'Small Countdown',
+      'Wide Countdown',
+      'Wide Coming up',
+      'Small Last trip',
+    ];
+    const lockScreenForms = ['Countdown', 'Last trip'].flatMap((title) =>
+      ['Inline', 'Circular', 'Rectangular'].map((form) => `${form} ${title}`),
     );
+    expect(forms).toEqual(
+      Platform.select({ ios: [...homeScreenForms, ...lockScreenForms], android: homeScreenForms }),
+    );
+  });
+
+  it.each([
+    ['Wide Coming up', 'Ring Road'],
+    ['Small Last trip', '20'],
+  ])('previews %s with "%s"', async (form, expectedText) => {
+    await renderWidgetsScreen();
+
+    expect(getPreview(form).getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('changes its preview at the departure time', async () => {
+    const trip = createTestTrip({ ...createRelativeDates(0, 4), departureTime: '19:27' });
+    await renderWidgetsScreen({ trips: [trip] });
+    expect(getPreview('Small Countdown').getByText('Leaving today')).toBeOnTheScreen();
+
+    await advanceTime(60_000);
+
+    expect(getPreview('Small Countdown').getByText('Day 1/5')).toBeOnTheScreen();
   });
 
   it.each([
@@ -63,7 +88,7 @@ describe('the Widgets screen', () => {
   ])('previews "%s"', async (expectedText, trips) => {
     await renderWidgetsScreen({ trips });
 
-    expect(getPreview('Small').getByText(expectedText)).toBeOnTheScreen();
+    expect(getPreview('Small Countdown').getByText(expectedText)).toBeOnTheScreen();
   });
 });
 
@@ -73,12 +98,12 @@ describe('adding a widget from the app', () => {
     await renderWidgetsScreen({
       services: { widgetPublisher: { ...createFakeWidgetPublisher(), requestPlacement } },
     });
-    await pressButton('Add to home screen');
+    await pressButton('Add Coming up widget');
     return requestPlacement;
   }
 
-  it('opens the prompt of the launcher', async () => {
-    expect(await pressAddButton({ isSupported: true })).toHaveBeenCalledTimes(1);
+  it('opens the prompt of the launcher for that widget', async () => {
+    expect(await pressAddButton({ isSupported: true })).toHaveBeenCalledWith('ComingUp');
   });
 
   it('refers to the steps when the launcher has no prompt', async () => {
@@ -90,7 +115,7 @@ describe('adding a widget from the app', () => {
   it('is not offered where the platform cannot do it', async () => {
     await renderWidgetsScreen();
 
-    expect(screen.queryByRole('button', { name: 'Add to home screen' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Add Coming up widget' })).toBeNull();
   });
 });
 
@@ -111,16 +136,25 @@ describe('the widget trip choice', () => {
 
     await chooseWidgetTrip(/^Ring Road/);
 
-    expect(getPreview('Medium').getByText('Ring Road')).toBeOnTheScreen();
+    expect(getPreview('Wide Countdown').getByText('Ring Road')).toBeOnTheScreen();
   });
 
-  it('publishes the next trip again after Automatic is chosen', async () => {
+  it('publishes no pinned trip after Automatic is chosen', async () => {
     const { services } = await renderWidgetsScreen();
     await chooseWidgetTrip(/^Ring Road/);
 
     await chooseWidgetTrip(/^Automatic/);
 
-    expect(getPublishedTitle(services)).toBe('Sakura');
+    expect(getPinnedTitle(services)).toBeUndefined();
+  });
+
+  it('names the pinned trip that another choice replaces', async () => {
+    await renderWidgetsScreen();
+    await chooseWidgetTrip(/^Ring Road/);
+
+    await pressButton(/^Widget trip, /);
+
+    expect(screen.getByText('Pinning another trip replaces Ring Road.')).toBeOnTheScreen();
   });
 
   it('names the pinned trip in Settings after a restart', async () => {
@@ -160,7 +194,7 @@ describe('"Show on widget" in Trip detail', () => {
 
     await pressSwitch();
 
-    expect(getPublishedTitle(services)).toBe('Ring Road');
+    expect(getPinnedTitle(services)).toBe('Ring Road');
   });
 
   it('is checked once the trip is pinned', async () => {
@@ -171,13 +205,22 @@ describe('"Show on widget" in Trip detail', () => {
     expect(screen.getByRole('switch', { name: 'Show on widget' })).toBeChecked();
   });
 
+  it('names the pinned trip that it would replace', async () => {
+    const { services } = await renderDetail(LATER_TRIP);
+    await pressSwitch();
+
+    await launchApp(services, { initialUrl: `/trip/${NEXT_TRIP.id}` });
+
+    expect(screen.getByText('Pin this trip in place of Ring Road')).toBeOnTheScreen();
+  });
+
   it('unpins the trip on a second press', async () => {
     const { services } = await renderDetail(LATER_TRIP);
     await pressSwitch();
 
     await pressSwitch();
 
-    expect(getPublishedTitle(services)).toBe('Sakura');
+    expect(getPinnedTitle(services)).toBeUndefined();
   });
 
   it('is absent for a completed trip', async () => {

@@ -1,6 +1,10 @@
+import fc from 'fast-check';
+
+import { PROPERTY_OPTIONS } from '@/tests/support/arbitraries';
+import { listFeaturedTrips } from '@/tests/support/referenceWidgets';
 import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
 
-import { findFeaturedTrip, findHeroTrip } from '../featuredTrip';
+import { findFeaturedTrip, findHeroTrip, listDailyTrips } from '../featuredTrip';
 
 function createTrips(...dayOffsetPairs) {
   return dayOffsetPairs.map((offsets) => createTestTrip(createRelativeDates(...offsets)));
@@ -29,4 +33,37 @@ it('findHeroTrip falls back to the completed trip that ended last', () => {
   const trips = createTrips([-20, -15], [-30, -5]);
 
   expect(findHeroTrip(trips, TODAY)).toBe(trips[1]);
+});
+
+describe('listDailyTrips', () => {
+  /** Short date ranges, so that overlaps and ties are frequent. */
+  const tripArbitrary = fc
+    .tuple(fc.uuid(), fc.integer({ min: -15, max: 20 }), fc.nat(12))
+    .map(([id, startOffset, extraDays]) =>
+      createTestTrip({ id, ...createRelativeDates(startOffset, startOffset + extraDays) }),
+    );
+
+  function assertOnEveryDay(assertDay) {
+    fc.assert(
+      fc.property(fc.array(tripArbitrary, { maxLength: 25, size: 'max' }), (trips) => {
+        const days = listDailyTrips(trips, { firstDate: TODAY, dayCount: 35, maxActiveCount: 4 });
+        expect(days).toHaveLength(35);
+        for (const day of days) assertDay(trips, day);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  }
+
+  it('orders the active trips as findFeaturedTrip does', () => {
+    assertOnEveryDay((trips, { date, activeTrips }) => {
+      expect(activeTrips).toEqual(listFeaturedTrips(trips, date, 4));
+    });
+  });
+
+  it('selects the completed trip that findHeroTrip does', () => {
+    assertOnEveryDay((trips, { date, lastTrip }) => {
+      const completedTrips = trips.filter(({ endDate }) => endDate < date);
+      expect(lastTrip).toBe(findHeroTrip(completedTrips, date));
+    });
+  });
 });

@@ -1,73 +1,105 @@
-import { countBy, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 
 import { addDays } from '@/lib/dates/calendarDate';
+import { TRIP_LIMITS } from '@/lib/trips/trip';
 import { setTimeZone, TEST_TIME_ZONES } from '@/tests/support/timeZone';
 import { createRelativeDates, createTestTrip, NOW, TODAY } from '@/tests/support/trips';
 import { buildTestSnapshots } from '@/tests/support/widgets';
 
-import { buildWidgetTimeline } from '../widgetTimeline';
+import { getPublishedSpan } from '../widgetDays';
+import { buildWidgetTimelines, getWidgetState } from '../widgetTimeline';
 
-const DAILY_TRIPS = range(300).map((dayOffset) => createTestTrip(createRelativeDates(dayOffset)));
+const USER_DEFAULTS_MAX_BYTES = 4 * 1024 * 1024;
 
-function buildTimeline(trips, now = NOW) {
-  return buildWidgetTimeline(buildTestSnapshots(trips, { now }), new Date(now));
+function buildTimelines(trips) {
+  return buildWidgetTimelines(buildTestSnapshots(trips), getPublishedSpan(TODAY));
 }
 
-function getUtcDate({ date }) {
-  return date.toISOString().slice(0, 10);
+function listLocalTimes(timeline) {
+  return timeline.map(({ props }) => props.localTime);
 }
 
-describe('buildWidgetTimeline', () => {
-  it('has one empty entry without trips', () => {
-    expect(buildTimeline([])).toEqual([{ date: new Date(NOW), props: { snapshots: [] } }]);
+describe('buildWidgetTimelines', () => {
+  it('has one empty entry and the expired entry without trips', () => {
+    const types = buildTimelines([]).TripCountdown.map(({ props }) => props.content.type);
+
+    expect(types).toEqual(['empty', 'expired']);
   });
 
-  it.each(TEST_TIME_ZONES)('has an entry now and at the next 199 midnights in %s', (timeZone) => {
+  it.each(TEST_TIME_ZONES)('has an entry at each midnight from two days ago in %s', (timeZone) => {
     setTimeZone(timeZone);
-    const now = new Date(`${TODAY}T12:00:00`);
-    const midnights = range(1, 200).map(
+    const midnights = range(-2, 421).map(
       (dayOffset) => new Date(`${addDays(TODAY, dayOffset)}T00:00:00`),
     );
 
-    const timeline = buildTimeline([createTestTrip(createRelativeDates(300))], now);
+    const { TripCountdown } = buildTimelines([createTestTrip(createRelativeDates(500))]);
 
-    expect(timeline.map(({ date }) => date)).toEqual([now, ...midnights]);
+    expect(TripCountdown.map(({ date }) => date)).toEqual(midnights);
   });
 
-  it('has eight entries on each of the next seven trip days', () => {
-    const trips = [
-      createTestTrip(createRelativeDates(2, 4)),
-      createTestTrip(createRelativeDates(6, 11)),
-    ];
-
-    const entryCounts = Object.values(countBy(buildTimeline(trips), getUtcDate));
-
-    expect(entryCounts).toEqual([1, 1, 8, 8, 8, 1, 8, 8, 8, 8, 1, 1, 1]);
-  });
-
-  it('has at most 200 entries when a trip day crosses the limit', () => {
-    expect(buildTimeline([createTestTrip(createRelativeDates(197, 210))])).toHaveLength(200);
-  });
-
-  it('gives an entry only the snapshots within a day of it', () => {
-    const entry = buildTimeline(DAILY_TRIPS).find(
-      (candidate) => getUtcDate(candidate) === '2027-05-10',
+  it('has one entry for each distinct departure time, in order', () => {
+    const trips = ['18:00', '06:40', '18:00', '00:00'].map((departureTime) =>
+      createTestTrip({ ...createRelativeDates(1), departureTime }),
     );
 
-    expect(entry.props.snapshots.map(({ startDate }) => startDate)).toEqual([
-      '2027-05-09',
-      '2027-05-10',
-      '2027-05-11',
+    const localTimes = listLocalTimes(buildTimelines(trips).ComingUp);
+
+    expect(localTimes.filter((localTime) => localTime.startsWith('2027-03-21'))).toEqual([
+      '2027-03-21T00:00',
+      '2027-03-21T06:40',
+      '2027-03-21T18:00',
     ]);
   });
 
-  it('gives the last entry the remaining snapshots, up to 50', () => {
-    expect(buildTimeline(DAILY_TRIPS).at(-1).props.snapshots).toHaveLength(50);
-  });
-
   it('holds no null or undefined value, which UserDefaults rejects', () => {
-    const json = JSON.stringify(buildTimeline(DAILY_TRIPS), (_, value) => value ?? null);
+    const trip = createTestTrip({ ...createRelativeDates(3, 5), departureTime: '06:40' });
+
+    const json = JSON.stringify(buildTimelines([trip]), (_, value) => value ?? null);
 
     expect(json).not.toContain('null');
+  });
+
+  it('fits in UserDefaults when every row of every day has the longest title', () => {
+    const title = '🌸'.repeat(TRIP_LIMITS.titleLength);
+    const trips = [-900, ...range(1500, 1507)].map((dayOffset) =>
+      createTestTrip({ title, ...createRelativeDates(dayOffset, dayOffset + 400) }),
+    );
+
+    const byteCount = Buffer.byteLength(JSON.stringify(buildTimelines(trips)));
+
+    expect(byteCount).toBeLessThan(USER_DEFAULTS_MAX_BYTES);
+  });
+});
+
+describe('getWidgetState', () => {
+  function getCountdownState(fields, now) {
+    const snapshots = buildTestSnapshots([createTestTrip(fields)]);
+    return getWidgetState('TripCountdown', snapshots, new Date(now));
+  }
+
+  it.each([
+    [[12_345, 12_350], '12,345'],
+    [[-1200, 2000], 'Day 1,201/3,201'],
+  ])('groups the thousands for day offsets %j', (dayOffsets, expectedText) => {
+    const { content } = getCountdownState(createRelativeDates(...dayOffsets), NOW);
+
+    expect(content.count.valueText).toBe(expectedText);
+  });
+
+  describe('for a departure at 01:30 in London', () => {
+    beforeEach(() => setTimeZone('Europe/London'));
+    const createFields = (date) => ({ startDate: date, endDate: date, departureTime: '01:30' });
+
+    it('changes at the end of the hour that the clocks skip', () => {
+      const { nextChange } = getCountdownState(createFields('2027-03-28'), '2027-03-28T00:30:00Z');
+
+      expect(nextChange).toEqual(new Date('2027-03-28T01:00:00Z'));
+    });
+
+    it('stays departed in the hour that the clocks repeat', () => {
+      const { content } = getCountdownState(createFields('2027-10-31'), '2027-10-31T01:10:00Z');
+
+      expect(content.count.valueText).toBe('Day 1/1');
+    });
   });
 });

@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, OverlapWidget, type HexColor } from 'react-native-android-widget';
 
-import { OVERLAY_COLORS, type ColorScheme } from '@/lib/theme/colors';
+import { OVERLAY_COLORS } from '@/lib/theme/colors';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
-import { getWidgetGradient } from '@/lib/theme/tripColors';
 import { DISPLAY_FONT_FAMILY } from '@/lib/theme/typography';
-import { getWidgetUrl, type WidgetContent } from '@/lib/widgets/widgetContent';
-import type { WidgetMetrics } from '@/lib/widgets/widgetMetrics';
+import type { CountContent } from '@/lib/widgets/widgetContent';
+import { getWidgetMetrics, type WidgetMetrics } from '@/lib/widgets/widgetMetrics';
 
+import { FILL_STYLE, ROW_STYLE, type LayoutProps } from './layoutProps';
 import { WidgetText } from './WidgetText';
 
-const FILL_STYLE = { width: 'match_parent', height: 'match_parent' } as const;
-const ROW_STYLE = { width: 'match_parent', flexDirection: 'row' } as const;
 const BAR_STYLE = { height: 6, borderRadius: 3 } as const;
 
 interface SectionProps {
-  content: WidgetContent;
+  content: CountContent;
   metrics: WidgetMetrics;
 }
 
@@ -23,7 +21,7 @@ function TripSummary({ content, metrics }: SectionProps): ReactElement {
   return (
     <FlexWidget style={{ width: 0, flex: 1, marginRight: SPACING.md }}>
       <WidgetText
-        text={content.snapshot.title}
+        text={content.title}
         maxLines={metrics.titleLineCount}
         truncate="END"
         style={{ fontSize: metrics.titleSize, fontWeight: '700' }}
@@ -37,17 +35,18 @@ function TripSummary({ content, metrics }: SectionProps): ReactElement {
   );
 }
 
-function Countdown({ content, metrics }: SectionProps): ReactElement {
+function CountColumn({ content, metrics }: SectionProps): ReactElement {
+  const { valueText, caption } = content.count;
   const { captionSize, valueFontSize, isMedium } = metrics;
   return (
     <FlexWidget style={{ alignItems: isMedium ? 'flex-end' : 'flex-start' }}>
       <WidgetText
-        text={content.valueText}
+        text={valueText}
         style={{ fontFamily: DISPLAY_FONT_FAMILY, fontSize: valueFontSize }}
       />
-      {!content.isOngoing && (
+      {caption !== '' && (
         <WidgetText
-          text={`${content.unit} to go`}
+          text={caption}
           // Digits have no descender, so the caption moves up into that space.
           style={{ fontSize: captionSize, fontWeight: '700', marginTop: -0.1 * valueFontSize }}
         />
@@ -77,19 +76,20 @@ function ProgressBar({ progress }: { progress: number }): ReactElement {
 }
 
 /** The top row and the bottom section are separate layers, so neither can displace the other. */
-export function TripWidget({
+export function CountWidget({
   content,
-  metrics,
+  size,
   colorScheme,
-}: SectionProps & { colorScheme: ColorScheme }): ReactElement {
-  const { snapshot } = content;
+}: LayoutProps<CountContent>): ReactElement {
+  const { valueText, statusLabel, progress } = content.count;
+  const metrics = getWidgetMetrics(size, valueText);
   const { isMedium, padding } = metrics;
-  const [from, to] = getWidgetGradient(snapshot.color, colorScheme) as [HexColor, HexColor];
+  const [from, to] = content.gradients[colorScheme] as [HexColor, HexColor];
   return (
     <OverlapWidget
-      accessibilityLabel={isMedium ? content.accessibilityLabel : content.statusLabel}
+      accessibilityLabel={isMedium ? content.accessibilityLabel : statusLabel}
       clickAction="OPEN_URI"
-      clickActionData={{ uri: getWidgetUrl(snapshot) }}
+      clickActionData={{ uri: content.url }}
       style={{
         ...FILL_STYLE,
         borderRadius: RADIUS.hero,
@@ -99,15 +99,15 @@ export function TripWidget({
       <FlexWidget
         style={{ ...ROW_STYLE, justifyContent: 'space-between', alignItems: 'center', padding }}
       >
-        <WidgetText text={snapshot.emoji} style={{ fontSize: metrics.emojiSize }} />
-        {isMedium && <WidgetText text={snapshot.flag} style={{ fontSize: metrics.flagSize }} />}
+        <WidgetText text={content.emoji} style={{ fontSize: metrics.emojiSize }} />
+        {isMedium && <WidgetText text={content.flag} style={{ fontSize: metrics.flagSize }} />}
       </FlexWidget>
       <FlexWidget style={{ ...FILL_STYLE, justifyContent: 'flex-end', padding }}>
         <FlexWidget style={{ ...ROW_STYLE, alignItems: 'flex-end' }}>
           {isMedium && <TripSummary content={content} metrics={metrics} />}
-          <Countdown content={content} metrics={metrics} />
+          <CountColumn content={content} metrics={metrics} />
         </FlexWidget>
-        {content.isOngoing && <ProgressBar progress={content.progress} />}
+        {progress > 0 && <ProgressBar progress={progress} />}
       </FlexWidget>
     </OverlapWidget>
   );

@@ -1,21 +1,25 @@
 import { addDays } from '@/lib/dates/calendarDate';
 import { COLORS } from '@/lib/theme/colors';
-import { getWidgetUrl } from '@/lib/widgets/widgetContent';
-import { setTimeZone } from '@/tests/support/timeZone';
 import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
 import { createWidgetHost, findModifier } from '@/tests/support/widgetHost.ios';
 import { publishTrips } from '@/tests/support/widgets';
 
 const LOCK_SCREEN_FAMILIES = ['accessoryInline', 'accessoryCircular', 'accessoryRectangular'];
-const FAMILIES = ['systemSmall', 'systemMedium', ...LOCK_SCREEN_FAMILIES];
+const COUNTDOWN_FAMILIES = ['systemSmall', 'systemMedium', ...LOCK_SCREEN_FAMILIES];
+const FORMS = [
+  ...COUNTDOWN_FAMILIES.map((widgetFamily) => ({ widgetName: 'TripCountdown', widgetFamily })),
+  { widgetName: 'ComingUp', widgetFamily: 'systemMedium' },
+  { widgetName: 'ComingUp', widgetFamily: 'systemLarge' },
+];
 
 /** From DynamicView.swift in expo-widgets, which renders any type outside its list as nothing. */
-const CONTAINER_TYPES = ['HStackView', 'VStackView', 'ZStackView'];
+const CONTAINER_TYPES = ['HStackView', 'LinkView', 'VStackView', 'ZStackView'];
 const LEAF_TYPES = [
   'AccessoryWidgetBackgroundView',
   'GaugeView',
   'ImageView',
   'ProgressView',
+  'RectangleView',
   'SpacerView',
   'TextView',
 ];
@@ -26,11 +30,19 @@ const UPCOMING_TRIP = createTestTrip({
   ...createRelativeDates(12, 20),
 });
 const ONGOING_TRIP = { ...UPCOMING_TRIP, ...createRelativeDates(-2, 4) };
-const TRIPS_BY_STATE = { upcoming: [UPCOMING_TRIP], ongoing: [ONGOING_TRIP], empty: [] };
+const DEPARTING_TRIP = { ...UPCOMING_TRIP, ...createRelativeDates(0, 4), departureTime: '21:15' };
+const COMPLETED_TRIP = { ...UPCOMING_TRIP, ...createRelativeDates(-40, -30) };
+const TRIPS_BY_STATE = {
+  upcoming: [UPCOMING_TRIP],
+  departing: [DEPARTING_TRIP],
+  ongoing: [ONGOING_TRIP],
+  empty: [],
+};
 
 let host;
-beforeEach(() => {
+beforeEach(async () => {
   host = createWidgetHost();
+  await publishTrips(host, []);
 });
 
 async function readTexts(widgetFamily) {
@@ -50,10 +62,25 @@ describe('the lock screen widgets', () => {
     ['accessoryCircular', 'ongoing', ['DAY', '3/7']],
     ['accessoryRectangular', 'upcoming', ['Next trip', '12 days to go']],
     ['accessoryRectangular', 'ongoing', ['Travelling now', 'Day 3/7']],
-  ])('%s shows only the count of an %s trip', async (widgetFamily, state, expectedTexts) => {
+    ['accessoryInline', 'departing', ['✈ Leaving today 21:15']],
+    ['accessoryCircular', 'departing', ['21:15', 'TODAY']],
+    ['accessoryRectangular', 'departing', ['Leaving today', '21:15']],
+  ])('%s shows only the count of the %s trip', async (widgetFamily, state, expectedTexts) => {
     await publishTrips(host, TRIPS_BY_STATE[state]);
 
     expect(await readTexts(widgetFamily)).toEqual(expectedTexts);
+  });
+
+  it.each([
+    ['accessoryInline', ['✈ 30 days ago']],
+    ['accessoryCircular', ['30', 'DAYS AGO']],
+    ['accessoryRectangular', ['Last trip', '30 days ago']],
+  ])('%s shows only the count of the last trip', async (widgetFamily, expectedTexts) => {
+    await publishTrips(host, [COMPLETED_TRIP]);
+
+    const { texts } = await host.readWidget({ widgetName: 'LastTrip', widgetFamily });
+
+    expect(texts).toEqual(expectedTexts);
   });
 
   it.each(LOCK_SCREEN_FAMILIES)('%s announces no title or dates', async (widgetFamily) => {
@@ -71,26 +98,34 @@ describe('the lock screen widgets', () => {
   });
 });
 
-describe.each(FAMILIES)('%s', (widgetFamily) => {
-  it('reads "Add a trip" when its props are empty', async () => {
+describe.each(COUNTDOWN_FAMILIES)('%s', (widgetFamily) => {
+  it('reads "Add a trip" without a trip', async () => {
     expect((await readTexts(widgetFamily)).join(' ')).toContain('Add a trip');
   });
 
-  it('links to the editor when its props are empty', async () => {
-    expect((await host.readWidget({ widgetFamily })).url).toBe(getWidgetUrl());
+  it('links to the editor without a trip', async () => {
+    expect((await host.readWidget({ widgetFamily })).url).toBe('daybound:///new-trip');
   });
 
   it('links to the Trip detail of its trip', async () => {
-    const [snapshot] = await publishTrips(host, [UPCOMING_TRIP]);
+    await publishTrips(host, [UPCOMING_TRIP]);
 
-    expect((await host.readWidget({ widgetFamily })).url).toBe(getWidgetUrl(snapshot));
+    expect((await host.readWidget({ widgetFamily })).url).toBe(
+      `daybound:///trip/${UPCOMING_TRIP.id}`,
+    );
   });
 
+  it('has no text in the placeholder, whose props are empty', async () => {
+    expect((await host.readWidget({ widgetFamily, props: {} })).texts).toEqual([]);
+  });
+});
+
+describe.each(FORMS)('$widgetName as $widgetFamily', (form) => {
   describe.each(Object.keys(TRIPS_BY_STATE))('when %s', (state) => {
     beforeEach(() => publishTrips(host, TRIPS_BY_STATE[state]));
 
     it('uses only views that the extension renders', async () => {
-      const { nodes } = await host.readWidget({ widgetFamily });
+      const { nodes } = await host.readWidget(form);
 
       for (const { type, props } of nodes) {
         const hasChildren = [props.children].flat().some(Boolean);
@@ -102,7 +137,7 @@ describe.each(FAMILIES)('%s', (widgetFamily) => {
       'sets no foreground colour in %s mode',
       async (widgetRenderingMode) => {
         const modifiers = await listModifiers('foregroundStyle', {
-          widgetFamily,
+          ...form,
           widgetRenderingMode,
         });
 
@@ -131,10 +166,14 @@ describe('the home screen widget', () => {
     expect(await listModifiers('background')).toHaveLength(0);
   });
 
-  it('lets a locked phone redact the medium widget', async () => {
+  it.each([
+    ['TripCountdown', 'medium'],
+    ['ComingUp', 'medium'],
+    ['ComingUp', 'large'],
+  ])('lets a locked phone redact %s when %s', async (widgetName, size) => {
     await publishTrips(host, [UPCOMING_TRIP]);
 
-    const [root] = (await host.readWidget({ size: 'medium' })).nodes;
+    const [root] = (await host.readWidget({ widgetName, size })).nodes;
 
     expect(findModifier(root, 'privacySensitive')).toMatchObject({ sensitive: true });
   });
@@ -152,13 +191,14 @@ describe('the home screen widget', () => {
   });
 });
 
-it('shows the local day after a reload between two entries', async () => {
-  setTimeZone('Europe/Berlin');
-  await publishTrips(host, [UPCOMING_TRIP]);
-  setTimeZone('Asia/Tokyo');
-  jest.setSystemTime(new Date(`${addDays(TODAY, 3)}T00:30:00`));
+it('asks to open the app, and shows no stale count, after the last published day', async () => {
+  await publishTrips(host, [createTestTrip(createRelativeDates(500))]);
 
-  host.reloadTimeline();
+  jest.setSystemTime(new Date(`${addDays(TODAY, 420)}T00:00:00`));
 
-  expect(await readTexts('accessoryInline')).toEqual(['✈ 9 days']);
+  expect(await readTexts('systemSmall')).toEqual(['Open Daybound']);
+});
+
+it('leaves the layout that an earlier version stored until the first publish', async () => {
+  expect(await createWidgetHost().readStoredText()).toBe('[]');
 });
