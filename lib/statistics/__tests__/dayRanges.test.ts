@@ -1,0 +1,32 @@
+import { countDistinctDays, intersectRanges, mergeRanges, toRangeBounds } from '../dayRanges';
+
+function createRange([startDay, endDay]) {
+  return { startDay, endDay };
+}
+
+describe.each([
+  { name: 'no', pairs: [], expectedPairs: [], expectedDayCount: 0 },
+  { name: 'nested', pairs: [[1, 9], [3, 4]], expectedPairs: [[1, 9]], expectedDayCount: 9 },
+  { name: 'adjacent', pairs: [[3, 4], [1, 2]], expectedPairs: [[1, 4]], expectedDayCount: 4 },
+  { name: 'negative', pairs: [[-2, -1], [-10, -9]], expectedPairs: [[-10, -9], [-2, -1]], expectedDayCount: 4 },
+])('the union of $name ranges', ({ pairs, expectedPairs, expectedDayCount }) => {
+  const bounds = toRangeBounds(pairs.map(createRange));
+
+  it('is disjoint and ascending', () => {
+    expect(mergeRanges(bounds)).toEqual(expectedPairs.map(createRange));
+  });
+
+  it('counts each day once', () => {
+    expect(countDistinctDays(bounds)).toBe(expectedDayCount);
+  });
+});
+
+describe('intersectRanges', () => {
+  it('returns the one day that two ranges have in common', () => {
+    expect(intersectRanges(createRange([1, 3]), createRange([3, 5]))).toEqual(createRange([3, 3]));
+  });
+
+  it('returns null for adjacent ranges', () => {
+    expect(intersectRanges(createRange([1, 2]), createRange([3, 5]))).toBeNull();
+  });
+});
