@@ -5,6 +5,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFocusedTrips } from '@/components/trips/useFocusedTrips';
 import { ChipFilter } from '@/components/ui/ChipFilter';
 import { layoutStyles } from '@/components/ui/layout';
+import { LinkCard } from '@/components/ui/LinkCard';
+import { openPastTrip } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useStatistics } from '@/components/world/useStatistics';
@@ -64,7 +66,14 @@ export function InsightsScreen(): ReactNode {
               width={contentWidth}
             />
           )}
-          {hasOnlyMarkedCountries && <EmptyInsights year={year} hasCountries />}
+          {hasOnlyMarkedCountries && (
+            <LinkCard
+              icon="stats-chart-outline"
+              title="Add a past trip"
+              description="Trips add travel days and charts"
+              onPress={openPastTrip}
+            />
+          )}
         </View>
       </ScrollView>
     </Screen>

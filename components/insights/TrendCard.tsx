@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { createThemedStyles } from '@/components/ui/theme';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { describePoint, getMaxValue, type Chart } from '@/lib/statistics/charts';
 import { formatCount } from '@/lib/text/formatCount';
+import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
 import { ChartCard } from './ChartCard';
 import { TrendChart } from './TrendChart';
@@ -22,6 +24,7 @@ interface TrendCardProps {
  * two buttons also step through them, for a keyboard and a screen reader too.
  */
 export function TrendCard({ chart, interval, width }: TrendCardProps): ReactNode {
+  const styles = useStyles();
   const { points, unit } = chart;
   const [chosenName, setChosenName] = useState<string>();
   const chosenPoint = points.find(({ name }) => name === chosenName);
@@ -69,7 +72,14 @@ export function TrendCard({ chart, interval, width }: TrendCardProps): ReactNode
   );
 }
 
-const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center' },
+const useStyles = createThemedStyles((colors) => ({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: SPACING.xs,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.fill,
+  },
   selection: { flex: 1, alignItems: 'center' },
-});
+}));

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BackupReminderCard } from '@/components/backup/BackupReminderCard';
 import { Button } from '@/components/ui/Button';
@@ -12,12 +12,16 @@ import { SPACING } from '@/lib/theme/metrics';
 import { SuitcaseIllustration } from './SuitcaseIllustration';
 import { TripsBanner } from './TripsBanner';
 
+/** In a shorter window, the illustration would move the last actions out of view. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 660;
+
 export function EmptyTrips(): ReactNode {
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   return (
     <ScreenScrollView>
       <TripsBanner fallback={<BackupReminderCard />} />
       <StateMessage
-        illustration={<SuitcaseIllustration />}
+        illustration={hasIllustration && <SuitcaseIllustration />}
         title="No trips yet"
         description="Add one you’re looking forward to, or one you’ve already taken."
       >

@@ -47,7 +47,6 @@ export function VisitedCountryRow({
   const { tripCount = 0, markedYear } = visits ?? {};
   const isMarked = markedYear !== undefined;
   const description = describeTrips(tripCount, nextArrivalDate, today);
-  const cornerStyle = [isFirstInGroup && styles.topCorners, isLastInGroup && styles.bottomCorners];
 
   const checkboxProps = {
     role: 'checkbox',
@@ -56,7 +55,7 @@ export function VisitedCountryRow({
   } as const;
   const checkmark = (
     <View
-      style={[isMarked && !isLargeText && styles.afterYearButton, tripCount > 0 && styles.locked]}
+      style={[isMarked && !isLargeText && styles.afterYearButton, tripCount > 0 && styles.disabled]}
     >
       <Icon
         name={isVisited ? 'checkmark-circle' : 'ellipse-outline'}
@@ -75,7 +74,7 @@ export function VisitedCountryRow({
   );
 
   return (
-    <View style={[styles.row, isFirstInGroup && styles.firstRow, cornerStyle]}>
+    <View style={[styles.row, isFirstInGroup && styles.firstRow, isLastInGroup && styles.lastRow]}>
       {tripCount > 0 ? (
         <View accessible aria-disabled {...checkboxProps}>
           {content}
@@ -117,10 +116,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.separator,
     backgroundColor: colors.card,
   },
-  firstRow: { borderTopWidth: 1 },
-  topCorners: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  bottomCorners: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  locked: { opacity: 0.6 },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  disabled: { opacity: 0.6 },
   afterYearButton: { marginLeft: YEAR_BUTTON_WIDTH },
   yearButton: { justifyContent: 'center', minHeight: SIZE.touchTarget, borderRadius: RADIUS.field },
   inlineYearButton: {

@@ -23,7 +23,7 @@ import { VisitedCountryRow } from './VisitedCountryRow';
 import { VisitYearPicker } from './VisitYearPicker';
 
 interface VisitedListProps {
-  visitedCountries: readonly CountryStatistics[];
+  countryStatistics: readonly CountryStatistics[];
   query: string;
   continent: Continent | null;
   /** Scrolls with the list. */
@@ -31,7 +31,7 @@ interface VisitedListProps {
 }
 
 export function VisitedList({
-  visitedCountries,
+  countryStatistics,
   query,
   continent,
   header,
@@ -47,8 +47,8 @@ export function VisitedList({
   useScrollReset(listRef, `${continent}:${query}`);
 
   const items = useMemo(
-    () => buildVisitedList(visitedCountries, { query, continent }),
-    [visitedCountries, query, continent],
+    () => buildVisitedList(countryStatistics, { query, continent }),
+    [countryStatistics, query, continent],
   );
   const nextArrivalDates = useMemo(
     () => findNextArrivalDates(trips, { today, year: null }),

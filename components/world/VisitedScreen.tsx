@@ -62,7 +62,7 @@ export function VisitedScreen(): ReactNode {
         />
       )}
       <VisitedList
-        visitedCountries={selectStatistics(null).countries}
+        countryStatistics={selectStatistics(null).countries}
         query={query}
         continent={continent}
         header={isMapFixed || isSearching ? null : map}

@@ -45,7 +45,9 @@ export function WorldCard({ statuses }: WorldCardProps): ReactNode {
           </AppText>
         </Touchable>
       </View>
-      <WorldMap statuses={statuses} />
+      <View style={styles.map}>
+        <WorldMap statuses={statuses} />
+      </View>
       <WorldLegend statuses={statuses} />
     </Card>
   );
@@ -56,5 +58,7 @@ const styles = StyleSheet.create({
   header: { alignItems: 'flex-start', gap: SPACING.sm },
   headerRow: { flexDirection: 'row' },
   heading: { gap: 2 },
+  // The edges of the map are ocean, so it can extend into the card's padding.
+  map: { marginHorizontal: -SPACING.sm },
   addButton: { gap: 2, paddingLeft: SPACING.sm, paddingRight: SPACING.md },
 });

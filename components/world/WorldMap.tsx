@@ -28,7 +28,7 @@ export const WorldMap = memo(function WorldMap({ statuses }: WorldMapProps): Rea
   }));
 
   return (
-    <View aria-hidden testID="world-map" style={styles.map}>
+    <View aria-hidden style={styles.map}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WORLD_MAP_WIDTH} ${WORLD_MAP_HEIGHT}`}>
         <G stroke={colors.card} strokeWidth={BORDER_WIDTH} strokeLinejoin="round">
           <Path d={landPath} fill={colors.separator} />

@@ -33,10 +33,10 @@ interface VisitedListFilter {
 }
 
 export function buildVisitedList(
-  visitedCountries: readonly CountryStatistics[],
+  countryStatistics: readonly CountryStatistics[],
   { query, continent }: VisitedListFilter,
 ): VisitedListItem[] {
-  const visitsByCode = keyBy(visitedCountries, ({ countryCode }) => countryCode);
+  const visitsByCode = keyBy(countryStatistics, ({ countryCode }) => countryCode);
 
   function buildGroup(countries: readonly Country[]): CountryItem[] {
     return countries.map((country, index) => ({

@@ -9,11 +9,16 @@ function getShape(code) {
 }
 
 function parseRings(path) {
-  return path.match(/[^MZ]+/g).map((ring) => ring.split('L').map((point) => point.split(',').map(Number)));
+  return path
+    .match(/[^MZ]+/g)
+    .map((ring) => ring.split('L').map((point) => point.split(',').map(Number)));
 }
 
 function getAreaScale(code) {
-  const drawnArea = geoPath().area({ type: 'Polygon', coordinates: parseRings(getShape(code).path) });
+  const drawnArea = geoPath().area({
+    type: 'Polygon',
+    coordinates: parseRings(getShape(code).path),
+  });
   return drawnArea / sumBy(getSphericalPolygons(code), geoArea);
 }
 

@@ -6,9 +6,36 @@ function createRange([startDay, endDay]) {
 
 describe.each([
   { name: 'no', pairs: [], expectedPairs: [], expectedDayCount: 0 },
-  { name: 'nested', pairs: [[1, 9], [3, 4]], expectedPairs: [[1, 9]], expectedDayCount: 9 },
-  { name: 'adjacent', pairs: [[3, 4], [1, 2]], expectedPairs: [[1, 4]], expectedDayCount: 4 },
-  { name: 'negative', pairs: [[-2, -1], [-10, -9]], expectedPairs: [[-10, -9], [-2, -1]], expectedDayCount: 4 },
+  {
+    name: 'nested',
+    pairs: [
+      [1, 9],
+      [3, 4],
+    ],
+    expectedPairs: [[1, 9]],
+    expectedDayCount: 9,
+  },
+  {
+    name: 'adjacent',
+    pairs: [
+      [3, 4],
+      [1, 2],
+    ],
+    expectedPairs: [[1, 4]],
+    expectedDayCount: 4,
+  },
+  {
+    name: 'negative',
+    pairs: [
+      [-2, -1],
+      [-10, -9],
+    ],
+    expectedPairs: [
+      [-10, -9],
+      [-2, -1],
+    ],
+    expectedDayCount: 4,
+  },
 ])('the union of $name ranges', ({ pairs, expectedPairs, expectedDayCount }) => {
   const bounds = toRangeBounds(pairs.map(createRange));
 

@@ -11,7 +11,9 @@ describe('listLegendEntries', () => {
     [{ FR: 'completed', PE: 'ongoing' }, ['2 visited', 'Now in Peru']],
     [{ FR: 'ongoing', PE: 'ongoing', JP: 'ongoing' }, ['3 visited', 'Now in 3 countries']],
   ])('describes %j as %j', (statuses, expectedTexts) => {
-    expect(listLegendEntries(createStatuses(statuses)).map(({ text }) => text)).toEqual(expectedTexts);
+    expect(listLegendEntries(createStatuses(statuses)).map(({ text }) => text)).toEqual(
+      expectedTexts,
+    );
   });
 });
 
