@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import * as backdrop from '@/components/trips/TripBackdrop';
 import { seedStorage } from '@/dev/seedStorage';
-import * as outline from '@/lib/countries/outline';
 import { getTripKey } from '@/lib/storage/tripStorage';
 import { listCardTitles, pressButton } from '@/tests/support/actions';
 import { launchApp, renderApp } from '@/tests/support/renderApp';
@@ -51,11 +51,11 @@ it('reports a corrupt record above the other trips', async () => {
 
 it('recovers from a render error on "Try again"', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  const buildOutlinePath = jest.spyOn(outline, 'buildOutlinePath').mockImplementation(() => {
+  const outlineSpy = jest.spyOn(backdrop, 'CountryOutline').mockImplementation(() => {
     throw new Error('injected render error');
   });
   await renderApp({ trips });
-  buildOutlinePath.mockRestore();
+  outlineSpy.mockRestore();
   consoleError.mockRestore();
 
   await pressButton('Try again');

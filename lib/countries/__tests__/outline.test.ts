@@ -1,14 +1,16 @@
 import { geoIdentity, geoPath } from 'd3-geo';
 import { maxBy, sumBy } from 'es-toolkit';
 
+import { buildOutlinePath } from '@/scripts/countries/outlinePath';
+
 import { COUNTRIES } from '../countries';
-import { buildOutlinePath, OUTLINE_SIZE } from '../outline';
+import { getOutlinePath, OUTLINE_SIZE } from '../outline';
 
 const COUNTRY_CODES = COUNTRIES.map(({ code }) => code);
 const planarPath = geoPath(geoIdentity());
 
 function buildSubpaths(countryCode: string) {
-  return buildOutlinePath(countryCode)
+  return getOutlinePath(countryCode)
     .split('M')
     .slice(1)
     .map((subpath) => subpath.split('L').map((point) => point.split(',').map(Number)));
@@ -29,7 +31,15 @@ function measureBounds(subpaths: number[][][]) {
   };
 }
 
-describe('buildOutlinePath', () => {
+describe('getOutlinePath', () => {
+  it('matches the current borders', () => {
+    const staleCodes = COUNTRY_CODES.filter(
+      (code) => getOutlinePath(code) !== buildOutlinePath(code),
+    );
+
+    expect(staleCodes).toEqual([]);
+  });
+
   it('fits every outline to the square', () => {
     const sizes = COUNTRY_CODES.map((code) => measureBounds(buildSubpaths(code)).relativeSize);
 
@@ -67,6 +77,6 @@ describe('buildOutlinePath', () => {
   });
 
   it('throws a RangeError for an unknown countryCode', () => {
-    expect(() => buildOutlinePath('ZZ')).toThrow(RangeError);
+    expect(() => getOutlinePath('ZZ')).toThrow(RangeError);
   });
 });

@@ -1,0 +1,71 @@
+import { geoCentroid, geoCircle, geoDistance, geoPath } from 'd3-geo';
+import { uniqWith } from 'es-toolkit';
+import type { MultiLineString, Polygon, Position } from 'geojson';
+
+import { getMainPolygons } from '@/lib/countries/mainPolygons';
+import { OUTLINE_SIZE } from '@/lib/countries/outline';
+import { createLocalProjection, getSphericalPolygons } from '@/lib/countries/sphericalGeometry';
+
+/** Keeps a stroke inside the square. */
+const PADDING = 2;
+/** The latitude along which the border data closes Antarctica. */
+const POLAR_CUT_LATITUDE = -85;
+/** In these countries every island is invisible to scale, so each is a circle of this radius. */
+const ISLET_RADIUS_DEGREES: Record<string, number> = { MH: 0.24, MP: 0.18, MV: 0.13, TV: 0.15 };
+const CIRCLE_STEP_DEGREES = 24;
+
+/** Returns a circle for each of `polygons`, omitting those that would overlap an earlier one. */
+function createIsletCircles(polygons: Polygon[], radiusDegrees: number): Polygon[] {
+  const diameterRadians = (2 * radiusDegrees * Math.PI) / 180;
+  const centers = uniqWith(
+    polygons.map((polygon) => geoCentroid(polygon)),
+    (first, second) => geoDistance(first, second) < diameterRadians,
+  );
+  return centers.map((center) =>
+    geoCircle().center(center).radius(radiusDegrees).precision(CIRCLE_STEP_DEGREES)(),
+  );
+}
+
+function getOutlinePolygons(countryCode: string): Polygon[] {
+  const isletRadius = ISLET_RADIUS_DEGREES[countryCode];
+  return isletRadius === undefined
+    ? getMainPolygons(countryCode)
+    : createIsletCircles(getSphericalPolygons(countryCode), isletRadius);
+}
+
+function isOnAntimeridian(position: Position | undefined): boolean {
+  return position?.[0] === 180 || position?.[0] === -180;
+}
+
+/**
+ * Returns `ring` as a line without the edges that cutting the border introduced. SVG fills an open
+ * subpath as if it were closed, so the two sides of a cut join with no stroke between them.
+ */
+function removeCutEdges(ring: Position[]): Position[] {
+  const line = ring.filter(([, lat]) => lat !== POLAR_CUT_LATITUDE);
+  const cutEndIndex = line.findIndex(
+    (position, index) => isOnAntimeridian(position) && isOnAntimeridian(line[index - 1]),
+  );
+  return cutEndIndex === -1 ? line : [...line.slice(cutEndIndex), ...line.slice(1, cutEndIndex)];
+}
+
+/**
+ * Returns SVG path data for the country's main landmass, centred in an `OUTLINE_SIZE` square.
+ *
+ * @throws RangeError if `countryCode` is unknown.
+ */
+export function buildOutlinePath(countryCode: string): string {
+  const polygons = getOutlinePolygons(countryCode);
+  const outline: MultiLineString = {
+    type: 'MultiLineString',
+    coordinates: polygons.flatMap((polygon) => polygon.coordinates.map(removeCutEdges)),
+  };
+  const projection = createLocalProjection(polygons).fitExtent(
+    [
+      [PADDING, PADDING],
+      [OUTLINE_SIZE - PADDING, OUTLINE_SIZE - PADDING],
+    ],
+    outline,
+  );
+  return geoPath(projection).digits(1)(outline) ?? '';
+}
