@@ -19,49 +19,80 @@ const FIELD_ORDER = [
   'Highlight 1',
 ];
 
-test('a trip is added, found, edited and deleted by keyboard alone', async ({ page }) => {
-  const { keyboard } = page;
+async function chooseCountry(page, query) {
+  await activateWithKeyboard(getButton(page, /^Country:/));
+  await expect(page.getByLabel('Search countries')).toBeFocused();
+  await page.keyboard.type(`${query}\n`);
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('a trip is added by keyboard alone', async ({ page }) => {
   await openApp(page, { trips: [trip], now: null });
 
-  await test.step('add', async () => {
-    await keyboard.press('Control+n');
-    await focusWithTab(page.getByLabel('Title'));
-    await keyboard.type('Fado nights');
-    await activateWithKeyboard(getButton(page, /^Country:/));
-    await expect(page.getByLabel('Search countries')).toBeFocused();
-    await keyboard.type('portu\n');
-    await expect(page.getByRole('dialog')).toBeHidden();
-    await activateWithKeyboard(page.getByRole('radio', { name: 'Teal' }), 'Space');
-    await expect(page.getByRole('radio', { name: 'Teal' })).toBeChecked();
-    await focusWithTab(page.getByLabel('Highlight 1'));
-    await keyboard.type('Tram 28\n');
-    await expect(page.getByLabel('Highlight 2')).toBeFocused();
-    await keyboard.press('Enter');
-    await expect(getButton(page, /^Fado nights, Portugal/)).toBeVisible();
-  });
+  await page.keyboard.press('Control+n');
+  await focusWithTab(page.getByLabel('Title'));
+  await page.keyboard.type('Fado nights');
+  await chooseCountry(page, 'portu');
+  await activateWithKeyboard(page.getByLabel('Highlight 1'));
 
-  await test.step('find', async () => {
-    await keyboard.press('Control+f');
-    await expect(page.getByLabel('Search trips')).toBeFocused();
-    await keyboard.type('fado');
-    await expect(getButton(page, /^Sakura,/)).toBeHidden();
-    await activateWithKeyboard(getButton(page, /^Fado nights,/));
-    await expect(page.getByText('Tram 28')).toBeVisible();
-  });
+  await expect(getButton(page, /^Fado nights, Portugal/)).toBeVisible();
+});
 
-  await test.step('edit', async () => {
-    await activateWithKeyboard(getButton(page, 'Edit trip'));
-    await focusWithTab(page.getByLabel('Location'));
-    await keyboard.type('Lisbon');
-    await activateWithKeyboard(page.getByLabel('Highlight 2'));
-    await expect(page.getByLabel('Lisbon, Portugal', { exact: true })).toBeVisible();
-  });
+test('Space selects a colour', async ({ page }) => {
+  await openApp(page, { trips: [], path: '/new-trip' });
 
-  await test.step('delete', async () => {
-    await activateWithKeyboard(getButton(page, 'Delete trip'));
-    await activateWithKeyboard(getButton(page, 'Delete'));
-    await expect(page.getByText('No trips match')).toBeVisible();
-  });
+  await activateWithKeyboard(page.getByRole('radio', { name: 'Teal' }), 'Space');
+
+  await expect(page.getByRole('radio', { name: 'Teal' })).toBeChecked();
+});
+
+test('Enter in a highlight moves to the next one', async ({ page }) => {
+  await openApp(page, { trips: [], path: '/new-trip' });
+  await focusWithTab(page.getByLabel('Highlight 1'));
+
+  await page.keyboard.type('Tram 28\n');
+
+  await expect(page.getByLabel('Highlight 2')).toBeFocused();
+});
+
+test('a trip is found by keyboard alone', async ({ page }) => {
+  await openApp(page, { trips: [trip, createTestTrip({ title: 'Fado nights' })] });
+
+  await page.keyboard.press('Control+f');
+  await expect(page.getByLabel('Search trips')).toBeFocused();
+  await page.keyboard.type('fado');
+
+  await expect(getButton(page, /^Sakura,/)).toBeHidden();
+  await expect(getButton(page, /^Fado nights,/)).toBeVisible();
+});
+
+test('a trip is opened by keyboard alone', async ({ page }) => {
+  await openApp(page, { trips: [trip] });
+
+  await activateWithKeyboard(getButton(page, /^Sakura,/));
+
+  await expect(page).toHaveURL(`/trip/${trip.id}`);
+});
+
+test('a trip is edited by keyboard alone', async ({ page }) => {
+  await openApp(page, { trips: [trip], path: `/trip/${trip.id}` });
+
+  await activateWithKeyboard(getButton(page, 'Edit trip'));
+  await focusWithTab(page.getByLabel('Location'));
+  await page.keyboard.type('Kyoto');
+  await activateWithKeyboard(page.getByLabel('Highlight 1'));
+
+  await expect(page.getByLabel('Location')).toBeHidden();
+  await expect(page.getByText('Kyoto, Japan').filter({ visible: true })).toBeVisible();
+});
+
+test('a trip is deleted by keyboard alone', async ({ page }) => {
+  await openApp(page, { trips: [trip], path: `/trip/${trip.id}` });
+
+  await activateWithKeyboard(getButton(page, 'Delete trip'));
+  await activateWithKeyboard(getButton(page, 'Delete'));
+
+  await expect(page.getByText('No trips yet')).toBeVisible();
 });
 
 for (const [key, expectedOrder] of [
