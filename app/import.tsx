@@ -1,1 +1,1 @@
-export { ImportScreen as default } from '@/components/csv/ImportScreen';
+export { ImportScreen as default } from '@/components/imports/ImportScreen';

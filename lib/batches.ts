@@ -8,7 +8,7 @@ export interface BatchOptions {
   signal?: AbortSignal;
 }
 
-const BATCH_SIZE = 500;
+export const BATCH_SIZE = 500;
 
 /** Lets the interface draw and handle touches. Rejects if `signal` is aborted. */
 export function yieldToEventLoop(signal?: AbortSignal): Promise<void> {

@@ -6,6 +6,7 @@ import { createAccountActions, type AccountActions } from './accountActions';
 import { createBackupStore, type BackupStore } from './backupStore';
 import { createClockStore, type ClockStore } from './clockStore';
 import type { DocumentStore } from './documentStore';
+import { createImportStore, type ImportStore } from './importStore';
 import { removeLocalData } from './removeLocalData';
 import { createSyncedStores, type SyncedStores } from './syncedStores';
 import { createTripListStore, type TripListStore } from './tripListStore';
@@ -16,6 +17,7 @@ export interface AppStores extends SyncedStores {
   accountActions: AccountActions | null;
   backupStore: BackupStore;
   clockStore: ClockStore;
+  importStore: ImportStore;
   tripListStore: TripListStore;
 }
 
@@ -27,6 +29,7 @@ export function createAppStores(services: AppServices, getDeviceTime = Date.now)
     ...syncedStores,
     backupStore: createBackupStore(storage, files, tripStore, settingsStore, getEditContext),
     clockStore: createClockStore(lifecycle),
+    importStore: createImportStore(tripStore, settingsStore),
     tripListStore: createTripListStore(),
   };
   const accountActions =

@@ -1,10 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { FileFailure } from '@/components/imports/FileFailure';
-import {
-  FILE_FAILURE_MESSAGES,
-  type FailureMessage,
-} from '@/components/imports/fileFailureMessages';
+import { FILE_FAILURE_MESSAGES } from '@/components/imports/fileFailureMessages';
 import { ImportMessage } from '@/components/imports/ImportMessage';
 import { ProgressMessage } from '@/components/imports/ProgressMessage';
 import { Button } from '@/components/ui/Button';
@@ -12,13 +9,15 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useProgressAction } from '@/components/ui/useProgressAction';
 import { parseBackup, type BackupFailureReason, type BackupResult } from '@/lib/backup/parseBackup';
-import { pickTextFile } from '@/lib/files/pickTextFile';
-import { useServices } from '@/store/StoreProvider';
+import { pickTextFile, type TextFileResult } from '@/lib/files/pickTextFile';
+import { createEntryLimitError, type FileError } from '@/lib/imports/importLimits';
+import { useServices, useStores } from '@/store/StoreProvider';
 
 import { RestoreConfirmation } from './RestoreConfirmation';
 
-const FAILURE_MESSAGES: Record<BackupFailureReason, FailureMessage> = {
+const FAILURE_MESSAGES: Record<BackupFailureReason, FileError> = {
   ...FILE_FAILURE_MESSAGES,
+  tooManyTrips: createEntryLimitError('trips'),
   wrongFormat: {
     title: 'This isn’t a Daybound backup',
     description: 'Look for a file whose name starts with “daybound-backup”.',
@@ -35,11 +34,18 @@ const FAILURE_MESSAGES: Record<BackupFailureReason, FailureMessage> = {
 
 function RestoreSteps(): ReactNode {
   const { files } = useServices();
+  const { importStore } = useStores();
   const [result, setResult] = useState<BackupResult | null>(null);
-  const selectAction = useProgressAction(async (onProgress) => {
-    const file = await pickTextFile(files);
+  const selectAction = useProgressAction(async (onProgress, pickedFile?: TextFileResult) => {
+    const file = pickedFile ?? (await pickTextFile(files));
     if (file) setResult(await parseBackup(file, onProgress));
   });
+
+  const openPendingBackup = useEffectEvent(() => {
+    const file = importStore.takePendingBackup();
+    if (file) void selectAction.runAction(file);
+  });
+  useEffect(() => openPendingBackup(), []);
 
   if (selectAction.isRunning) {
     return <ProgressMessage title="Opening your backup" progress={selectAction.progress} />;

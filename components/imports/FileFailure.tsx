@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import type { FileError } from '@/lib/imports/importLimits';
 
-import type { FailureMessage } from './fileFailureMessages';
 import { ImportMessage } from './ImportMessage';
 
 interface FileFailureProps {
-  message: FailureMessage;
+  message: FileError;
   onChooseFile: () => void;
 }
 

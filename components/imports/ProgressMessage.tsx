@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useColors } from '@/components/ui/theme';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -11,10 +12,11 @@ import { SPACING } from '@/lib/theme/metrics';
 interface ProgressMessageProps {
   title: string;
   progress: Progress | null;
+  onCancel?: () => void;
 }
 
 /** Fills a screen during long work, with a spinner until the amount of work is known. */
-export function ProgressMessage({ title, progress }: ProgressMessageProps): ReactNode {
+export function ProgressMessage({ title, progress, onCancel }: ProgressMessageProps): ReactNode {
   const colors = useColors();
   useAnnouncement(title);
   return (
@@ -32,6 +34,7 @@ export function ProgressMessage({ title, progress }: ProgressMessageProps): Reac
       ) : (
         <ActivityIndicator aria-label={title} size="large" color={colors.primaryLabel} />
       )}
+      {onCancel && <Button label="Cancel" variant="plain" onPress={onCancel} />}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { BackupRow } from '@/components/backup/BackupRow';
-import { ExportRow } from '@/components/csv/ExportRow';
+import { ExportRow } from '@/components/imports/ExportRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 
@@ -24,7 +24,7 @@ export function DataSection(): ReactNode {
       <ListRow
         icon="download-outline"
         title="Import trips"
-        description="From a spreadsheet (CSV)"
+        description="From a spreadsheet or a calendar"
         onPress={() => router.navigate('/import')}
       />
       <ExportRow />

@@ -5,6 +5,7 @@ import { processInBatches, type ProgressListener } from '@/lib/batches';
 import type { TextFileResult } from '@/lib/files/pickTextFile';
 import { isJsonObject } from '@/lib/formats/migration';
 import { FORMAT_VERSION, listFieldsAddedAfter, migrateRecord } from '@/lib/formats/migrations';
+import { IMPORT_LIMITS } from '@/lib/imports/importLimits';
 import { describeTripError, type RejectedEntry } from '@/lib/imports/rejectedEntry';
 import { settingsSchema } from '@/lib/settings/settings';
 import { formatNumber } from '@/lib/text/formatCount';
@@ -18,7 +19,8 @@ import {
   type BackupTrip,
 } from './backupFormat';
 
-export type BackupFailureReason = 'tooLarge' | 'empty' | 'wrongFormat' | 'corrupt' | 'newerFormat';
+export type BackupFailureReason =
+  'tooLarge' | 'tooManyTrips' | 'empty' | 'wrongFormat' | 'corrupt' | 'newerFormat';
 
 export interface ParsedBackup {
   fileName: string;
@@ -88,6 +90,7 @@ export async function parseBackup(
   if (!envelope.success) return { success: false, reason: 'corrupt' };
 
   const { formatVersion, createdAt, trips: entries } = envelope.data;
+  if (entries.length > IMPORT_LIMITS.entryCount) return { success: false, reason: 'tooManyTrips' };
   const settingsJson = migrateRecord('settings', envelope.data.settings, formatVersion);
   const settings = settingsSchema.safeParse(settingsJson).data ?? null;
   const tripsById = new Map<string, BackupTrip>();

@@ -1,91 +1,67 @@
-import { createFileError, type CsvError } from './csvErrors';
-import { removeTime } from './dateCell';
-import {
-  ARRIVAL_KEYS,
-  CSV_FIELDS,
-  DEPARTURE_KEYS,
-  EXPORT_HEADERS,
-  HEADER_KEYS,
-  normalizeHeader,
-  type CsvField,
-} from './headers';
+import { range } from 'es-toolkit';
+
+import { normalizeValueCell } from './cells';
+import { normalizeHeader, type ColumnField } from './headers';
 import type { CsvRow, CsvTable } from './readTable';
 
-interface Column {
+export interface CsvColumn {
   index: number;
+  /** The header, or "Column 3" if there is none. */
+  name: string;
   /** The normalised header. */
   key: string;
+  /** The first non-empty values. */
+  samples: string[];
 }
 
-export type ColumnMap = Partial<Record<CsvField, Column>>;
+/** By field, the index of the column that holds it. */
+export type ColumnMap = Partial<Record<ColumnField, number>>;
 
-const REQUIRED_FIELDS = ['country', 'startDate'] as const;
+const SAMPLE_COUNT = 20;
+const SAMPLED_ROW_COUNT = 1000;
 
-/** Pairs of headers that label dates in some files, and places or times of day in others. */
-const AMBIGUOUS_KEY_PAIRS = [
-  ['from', 'to'],
-  ['departure', 'arrival'],
-];
-
-export function getCell({ cells }: CsvRow, column: Column | undefined): string {
-  return column ? (cells[column.index] ?? '') : '';
+export function getCell({ cells }: CsvRow, columnIndex: number | undefined): string {
+  return columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
 }
 
-function listValues(rows: readonly CsvRow[], columns: readonly Column[]): string[] {
-  return columns.flatMap((column) => rows.map((row) => getCell(row, column))).filter(Boolean);
+export function getValueCell(row: CsvRow, columnIndex: number | undefined): string {
+  const cell = getCell(row, columnIndex);
+  return cell && normalizeValueCell(cell);
 }
 
-function isMostlyText(values: readonly string[]): boolean {
-  return values.filter((value) => !/\d/.test(value)).length > values.length / 2;
+/** Returns whether `row` has a Daybound ID. */
+export function isExportedRow(row: CsvRow, columnMap: ColumnMap): boolean {
+  return getCell(row, columnMap.id) !== '';
 }
 
-function listNonDateColumns(rows: readonly CsvRow[], columns: readonly Column[]): Column[] {
-  return AMBIGUOUS_KEY_PAIRS.flatMap((keys) => {
-    const pair = columns.filter(({ key }) => keys.includes(key));
-    return isMostlyText(listValues(rows, pair).map(removeTime)) ? pair : [];
+export function findColumnField(columnMap: ColumnMap, index: number): ColumnField | undefined {
+  return (Object.keys(columnMap) as ColumnField[]).find((field) => columnMap[field] === index);
+}
+
+/** Gives `field` to the column at `index` alone. Without `field`, the column is left out. */
+export function assignColumn(columnMap: ColumnMap, index: number, field?: ColumnField): ColumnMap {
+  const otherEntries = Object.entries(columnMap).filter(([, value]) => value !== index);
+  return { ...Object.fromEntries(otherEntries), ...(field && { [field]: index }) };
+}
+
+/** Returns the columns that have a header or a value. */
+export function listColumns({ headers, rows }: CsvTable): CsvColumn[] {
+  const sampledRows = rows.slice(0, SAMPLED_ROW_COUNT);
+  const columnCount = Math.max(headers?.length ?? 0, ...sampledRows.map((row) => row.cells.length));
+  const columns = range(columnCount).map((index): CsvColumn => {
+    const header = headers?.[index] ?? '';
+    return {
+      index,
+      name: header || `Column ${index + 1}`,
+      key: normalizeHeader(header),
+      samples: [],
+    };
   });
-}
-
-/** Assigns each field its most preferred column. No column serves two fields. */
-export function mapColumns({ headers, rows }: CsvTable): ColumnMap {
-  const columns = headers.map((header, index) => ({ index, key: normalizeHeader(header) }));
-  const nonDateColumns = listNonDateColumns(rows, columns);
-  let candidates = columns.filter((column) => !nonDateColumns.includes(column));
-  const columnMap: ColumnMap = {};
-  for (const field of CSV_FIELDS) {
-    const [match] = HEADER_KEYS[field].flatMap((key) =>
-      candidates.filter((column) => column.key === key),
-    );
-    columnMap[field] = match;
-    candidates = candidates.filter((column) => column !== match);
+  for (const row of sampledRows) {
+    for (const { index, samples } of columns.slice(0, row.cells.length)) {
+      const value = samples.length < SAMPLE_COUNT && getValueCell(row, index);
+      if (value) samples.push(value);
+    }
   }
-  columnMap.location ??= nonDateColumns.find(
-    (column) => column.key === 'to' && isMostlyText(listValues(rows, [column])),
-  );
-  return columnMap;
-}
-
-export function findMissingColumnError(columns: ColumnMap): CsvError | null {
-  const headers = REQUIRED_FIELDS.filter((field) => !columns[field]).map(
-    (field) => `“${EXPORT_HEADERS[field]}”`,
-  );
-  if (headers.length === 0) return null;
-  return createFileError(
-    `This file has no ${headers.join(' or ')} column`,
-    `Each trip needs a country and a start date. Put ${headers.join(' and ')} in the row of headings above your trips, then try again.`,
-  );
-}
-
-/** Returns whether the dates are headed Arrival and Departure, either of which can be the start. */
-export function hasReversibleDates({ startDate, endDate }: ColumnMap): boolean {
-  return DEPARTURE_KEYS.includes(startDate?.key ?? '') && ARRIVAL_KEYS.includes(endDate?.key ?? '');
-}
-
-/** Returns the names of the columns that hold data but map to no field. */
-export function listIgnoredColumns({ headers, rows }: CsvTable, columns: ColumnMap): string[] {
-  const mappedIndexes = CSV_FIELDS.map((field) => columns[field]?.index);
-  return headers.flatMap((header, index) => {
-    const isIgnored = !mappedIndexes.includes(index) && rows.some(({ cells }) => cells[index]);
-    return isIgnored ? [header || `Column ${index + 1}`] : [];
-  });
+  return columns.filter(({ index, samples }) => samples.length > 0 || headers?.[index]);
 }

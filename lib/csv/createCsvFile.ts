@@ -7,8 +7,9 @@ import type { TextFile } from '@/lib/files/fileService';
 import { compareStrings } from '@/lib/text/unicode';
 import type { Trip } from '@/lib/trips/trip';
 
-import { joinHighlights } from './cells';
+import { joinListCell } from './cells';
 import { CSV_FIELDS, EXPORT_HEADERS, type CsvField } from './headers';
+import { formatStopsCell } from './stopsCell';
 import { escapeTextCell } from './textCell';
 
 /** Without it, Excel decodes the file in the system's legacy encoding. */
@@ -32,7 +33,8 @@ function formatTripLine(trip: Trip): string {
     country: getCountry(trip.countryCode).name,
     location: escapeTextCell(trip.location),
     notes: escapeTextCell(trip.notes),
-    highlights: escapeTextCell(joinHighlights(trip.highlights)),
+    additionalStops: escapeTextCell(formatStopsCell(trip.additionalStops)),
+    highlights: escapeTextCell(joinListCell(trip.highlights)),
   });
 }
 

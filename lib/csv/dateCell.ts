@@ -2,9 +2,10 @@ import dayjs from 'dayjs';
 import { range } from 'es-toolkit';
 import { z } from 'zod';
 
-import { addDays, type CalendarDate } from '@/lib/dates/calendarDate';
+import { addDays, getYear, type CalendarDate } from '@/lib/dates/calendarDate';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The date that `text` denotes in each order, or null where it is invalid. */
 export interface DateCell extends Record<DateOrder, CalendarDate | null> {
@@ -22,9 +23,9 @@ const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
 const ORDINAL_DAY = /(\d)(?:st|nd|rd|th)\b(?: of\b)?/i;
 /** A single hyphen or slash denotes a range, so "March 14-22" is not a date in 2022. */
 const DAY_RANGE = /^[^-/]*[-/][^-/]*$/;
-/** "24-03-14" has the year first in Sweden and Canada, and last in India and the Netherlands. */
-const AMBIGUOUS_YEAR = /^\d\d-\d\d-\d\d$/;
-const DATE_PART = /\d+|[^\d\s,./-]+/g;
+const DATE_PART = /\d+|[^\d\s,./'‘’年月日-]+/g;
+/** Longer text is prose, and is not searched for a date. */
+export const MAX_DATE_TEXT_LENGTH = 120;
 
 const CLOCK_TIME = /\d\d?(?::\d\d){1,2}(?:[.,]\d+)?(?:\s?[ap]\.?m\.?)?|\d\d?\s?[ap]m/;
 const TIME_ZONE = /(?:\s?[a-z]{1,5})?(?:\s?[+-]\d\d?(?::?\d\d)?)?/;
@@ -48,10 +49,6 @@ export function removeTime(text: string): string {
   return text.replace(TIME_SUFFIX, '');
 }
 
-export function hasAmbiguousYear(text: string): boolean {
-  return AMBIGUOUS_YEAR.test(removeTime(text));
-}
-
 export function isMonthName(word: string): boolean {
   return MONTH_NUMBERS_BY_NAME.has(word.toLowerCase());
 }
@@ -72,24 +69,22 @@ function createDate(year: string, month: string, day: string): CalendarDate | nu
   return z.regexes.date.test(date) ? date : null;
 }
 
-function splitDate(text: string): string[] {
+/** Returns the numbers and words of `text`, without its weekday and time. */
+export function splitDateParts(text: string): string[] {
   const dateText = removeTime(text)
     .replace(WEEKDAY_PREFIX, '')
     .replace(ORDINAL_DAY, '$1')
     .replace(COMPACT_DATE, '$1-$2-$3');
-  if (DAY_RANGE.test(dateText) || hasAmbiguousYear(text)) return [];
-  return dateText.match(DATE_PART) ?? [];
+  const parts = dateText.match(DATE_PART) ?? [];
+  return parts.length > 2 && DAY_RANGE.test(dateText) ? [] : parts;
 }
 
-function createOrderIndependentCell(text: string, date: CalendarDate | null): DateCell {
-  return { text, dayFirst: date, monthFirst: date };
+export function createOrderIndependentCell(text: string, date: CalendarDate | null): DateCell {
+  return { text, dayFirst: date, monthFirst: date, yearFirst: date };
 }
 
-export function parseDateCell(text: string): DateCell {
-  if (SERIAL_NUMBER.test(text)) {
-    return createOrderIndependentCell(text, addDays(SERIAL_EPOCH, parseInt(text, 10)));
-  }
-  const [first, second, third, extraPart] = splitDate(text);
+export function createDateCell(text: string, parts: readonly string[]): DateCell {
+  const [first, second, third, extraPart] = parts;
   if (!first || !second || !third || extraPart) return createOrderIndependentCell(text, null);
   if (/^\d{4}$/.test(first)) {
     return createOrderIndependentCell(text, createDate(first, second, third));
@@ -100,5 +95,44 @@ export function parseDateCell(text: string): DateCell {
     text,
     dayFirst: createDate(third, second, first),
     monthFirst: createDate(third, first, second),
+    yearFirst: createDate(first, second, third),
   };
+}
+
+export function parseDateCell(text: string): DateCell {
+  if (z.regexes.date.test(text)) return createOrderIndependentCell(text, text);
+  if (text === '' || text.length > MAX_DATE_TEXT_LENGTH) {
+    return createOrderIndependentCell(text, null);
+  }
+  if (SERIAL_NUMBER.test(text)) {
+    return createOrderIndependentCell(text, addDays(SERIAL_EPOCH, parseInt(text, 10)));
+  }
+  return createDateCell(text, splitDateParts(text));
+}
+
+export function isValidInAnyOrder({ dayFirst, monthFirst, yearFirst }: DateCell): boolean {
+  return (dayFirst ?? monthFirst ?? yearFirst) !== null;
+}
+
+/** Excludes a serial number, which only a header can tell from an amount. */
+export function isFullDate(text: string): boolean {
+  return !SERIAL_NUMBER.test(text) && isValidInAnyOrder(parseDateCell(text));
+}
+
+/** Replaces the date of each order in which `cell` is valid. */
+export function mapDateCell(
+  cell: DateCell,
+  mapDate: (date: CalendarDate, order: DateOrder) => CalendarDate | null,
+): DateCell {
+  const mappedCell = { ...cell };
+  for (const order of DATE_ORDERS) {
+    const date = cell[order];
+    mappedCell[order] = date && mapDate(date, order);
+  }
+  return mappedCell;
+}
+
+/** Returns null for 29 February in a common year. */
+export function addYears(date: CalendarDate, yearCount: number): CalendarDate | null {
+  return createDate(String(getYear(date) + yearCount), date.slice(5, 7), date.slice(8));
 }

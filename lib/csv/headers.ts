@@ -13,6 +13,8 @@ export const EXPORT_HEADERS = {
   lng: 'Longitude',
   emoji: 'Emoji',
   color: 'Colour',
+  departureTime: 'Departure time',
+  additionalStops: 'Stops',
   id: 'Daybound ID',
 } as const;
 
@@ -20,17 +22,41 @@ export type CsvField = keyof typeof EXPORT_HEADERS;
 
 export const CSV_FIELDS = Object.keys(EXPORT_HEADERS) as CsvField[];
 
+/** The label of everything that a column can hold, in the order that the interface lists them. */
+export const COLUMN_FIELD_LABELS = {
+  ...EXPORT_HEADERS,
+  dayCount: 'Number of days',
+  nightCount: 'Number of nights',
+  year: 'Year',
+  month: 'Month',
+  day: 'Day of the month',
+} as const;
+
+export type ColumnField = keyof typeof COLUMN_FIELD_LABELS;
+
+export const COLUMN_FIELDS = Object.keys(COLUMN_FIELD_LABELS) as ColumnField[];
+
 function listDateKeys(...words: string[]): string[] {
   return words.flatMap((word) => [`${word}date`, `date${word}`, `dateof${word}`, word]);
 }
 
-export const ARRIVAL_KEYS = listDateKeys('arrival', 'arrive', 'arrived');
-export const DEPARTURE_KEYS = listDateKeys('departure', 'depart', 'departed');
+const ARRIVAL_KEYS = listDateKeys('arrival', 'arrive', 'arrived', 'arr', 'in');
+const DEPARTURE_KEYS = listDateKeys('departure', 'depart', 'departed', 'dep', 'out');
+
+/** These label the start or the end, depending on whether they refer to home or the destination. */
+export const REVERSIBLE_DATE_KEYS = [
+  ...ARRIVAL_KEYS,
+  ...DEPARTURE_KEYS,
+  ...listDateKeys('entry', 'exit', 'leave', 'left'),
+];
 
 /** The normalised headers of each field, in descending order of preference. */
-export const HEADER_KEYS: Record<CsvField, readonly string[]> = {
-  title: ['title', 'triptitle', 'tripname', 'trip', 'name'],
-  country: ['country', 'countryname', 'countrycode', 'destinationcountry', 'countryregion', 'iso'],
+export const HEADER_KEYS: Record<ColumnField, readonly string[]> = {
+  title: ['title', 'triptitle', 'tripname', 'trip', 'name', 'event', 'occasion', 'why'],
+  country: [
+    ...['country', 'countryname', 'countrycode', 'destinationcountry', 'countryregion', 'iso'],
+    'countries',
+  ],
   startDate: [
     ...listDateKeys('start', 'tripstart', 'from', 'begin', 'entry', 'checkin', 'firstday'),
     ...listDateKeys('starts', 'started', 'starting'),
@@ -41,20 +67,29 @@ export const HEADER_KEYS: Record<CsvField, readonly string[]> = {
   endDate: [
     ...listDateKeys('end', 'tripend', 'to', 'until', 'return', 'exit', 'checkout', 'lastday'),
     ...listDateKeys('ends', 'ended', 'ending', 'till', 'returned', 'finish', 'leave', 'left'),
+    ...listDateKeys('back'),
     ...DEPARTURE_KEYS,
     ...ARRIVAL_KEYS,
   ],
-  location: ['location', 'city', 'destination', 'place', 'town', 'cities', 'where'],
+  location: ['location', 'city', 'destination', 'place', 'town', 'cities', 'where', 'to'],
   notes: ['notes', 'note', 'comments', 'comment', 'description', 'details', 'remarks'],
   highlights: ['highlights', 'highlight'],
   lat: ['latitude', 'lat'],
   lng: ['longitude', 'lng', 'lon', 'long'],
   emoji: ['emoji'],
   color: ['colour', 'color'],
+  departureTime: ['departuretime'],
+  additionalStops: ['stops'],
   id: ['dayboundid'],
+  dayCount: ['days', 'numberofdays', 'durationdays', 'duration'],
+  nightCount: ['nights', 'numberofnights', 'durationnights'],
+  year: ['year', 'yearvisited', 'years'],
+  month: ['month'],
+  day: ['day'],
 };
 
 const KNOWN_KEYS = new Set(Object.values(HEADER_KEYS).flat());
+const MAX_HEADER_LENGTH = 200;
 const BRACKETED_REMARK = /\([^()]*\)|\[[^[\]]*\]/g;
 
 /** A trailing "#" is spelled out, so that "Trip #" does not match "Trip". */
@@ -69,11 +104,11 @@ function createHeaderKey(header: string): string {
  * unless it completes a known header, as in "Date (to)".
  */
 export function normalizeHeader(header: string): string {
+  if (header === '' || header.length > MAX_HEADER_LENGTH) return '';
   const key = createHeaderKey(header);
   return KNOWN_KEYS.has(key) ? key : createHeaderKey(header.replace(BRACKETED_REMARK, ''));
 }
 
-export function countRecognizedFields(cells: readonly string[]): number {
-  const keys = new Set(cells.map(normalizeHeader));
-  return CSV_FIELDS.filter((field) => HEADER_KEYS[field].some((key) => keys.has(key))).length;
+export function countKnownHeaders(cells: readonly string[]): number {
+  return new Set(cells.map(normalizeHeader).filter((key) => KNOWN_KEYS.has(key))).size;
 }

@@ -1,65 +1,109 @@
-import type { TripContent } from '@/lib/trips/trip';
+import { mapInBatches, type BatchOptions } from '@/lib/batches';
+import type { FileError } from '@/lib/imports/importLimits';
+import {
+  createParsedImport,
+  createRefusedImport,
+  type ParsedImport,
+} from '@/lib/imports/parsedImport';
 
-import { findMissingColumnError, getCell, listIgnoredColumns, mapColumns } from './columns';
-import { createFileError, type CsvError } from './csvErrors';
-import type { DateOrder } from './dateCell';
-import { parseTripRow } from './parseTripRow';
-import { readTable } from './readTable';
-import { findDateExamples, inferDateOrder, orientDates, parseRowDates } from './rowDates';
+import { listColumns, type ColumnMap, type CsvColumn } from './columns';
+import { NO_ROWS_ERROR } from './csvErrors';
+import type { DateCell, DateOrder } from './dateCell';
+import { parseDatedRow, type DatedRow } from './datedRow';
+import { addDateOrderEvidence, createDateOrderEvidence, inferDateOrder } from './dateOrder';
+import { isYearlessDate } from './dateRangeCell';
+import { guessColumns, type ColumnGuess } from './guessColumns';
+import { createRowParser } from './parseTripRow';
+import { readTable, type CsvRow } from './readTable';
 
-interface TripCsvOptions {
-  /** Applies only if no date in the file determines the order. */
+/** The user's answers, each of which replaces what the parser would infer. */
+export interface CsvChoices {
+  hasHeaderRow?: boolean;
+  columnMap?: ColumnMap;
   dateOrder?: DateOrder;
+  /** For the rows that have no country of their own. */
+  countryCode?: string;
+  /** For the dates that have no year of their own. */
+  year?: number;
 }
 
-export interface TripCsv {
-  /** The valid rows in file order, duplicates included. */
-  trips: TripContent[];
-  /** By index in `trips`, the id that the trip was exported with, or an empty string. */
-  sourceIds: string[];
-  /** One error for each rejected row, or a single error for the whole file. */
-  errors: CsvError[];
-  ignoredColumns: string[];
+export interface TripCsv extends ParsedImport, ColumnGuess {
+  columns: CsvColumn[];
+  hasHeaderRow: boolean;
+  hasYearlessDates: boolean;
+  /** The orders that the file may be in. There is one if it is settled. */
+  dateOrders: DateOrder[];
+  /** A date from the file that depends on the order, or null if none does. */
+  dateExample: DateCell | null;
   /** A date from the file. It is set, and `trips` is empty, when `dateOrder` is required. */
   ambiguousDateExample?: string;
 }
 
-const NO_ROWS_ERROR = createFileError(
-  'This file has no trips',
-  'It has headings but nothing under them. Add a row for each trip, then try again.',
-);
-
-function createEmptyResult(errors: CsvError[] = []): TripCsv {
-  return { trips: [], sourceIds: [], errors, ignoredColumns: [] };
+function createRefusedCsv(fileError: FileError): TripCsv {
+  return {
+    ...createRefusedImport(fileError),
+    columns: [],
+    columnMap: {},
+    needsColumnReview: false,
+    hasHeaderRow: false,
+    hasYearlessDates: false,
+    dateOrders: [],
+    dateExample: null,
+  };
 }
 
-export function parseTripCsv(text: string, options: TripCsvOptions = {}): TripCsv {
-  const table = readTable(text);
-  if ('reason' in table) return createEmptyResult([table]);
+export async function parseTripCsv(
+  text: string,
+  { onProgress, signal, ...choices }: CsvChoices & BatchOptions = {},
+): Promise<TripCsv> {
+  const table = await readTable(text, { hasHeaderRow: choices.hasHeaderRow, signal });
+  if ('title' in table) return createRefusedCsv(table);
+  if (table.rows.length === 0) return createRefusedCsv(NO_ROWS_ERROR);
 
-  const columns = mapColumns(table);
-  const missingColumnError = findMissingColumnError(columns);
-  if (missingColumnError) return createEmptyResult([missingColumnError]);
-  if (table.rows.length === 0) return createEmptyResult([NO_ROWS_ERROR]);
+  const columns = listColumns(table);
+  const { columnMap, needsColumnReview } = choices.columnMap
+    ? { columnMap: choices.columnMap, needsColumnReview: false }
+    : guessColumns(columns, table.rows);
+  const listSamples = (...indexes: (number | undefined)[]): string[] =>
+    columns.filter(({ index }) => indexes.includes(index)).flatMap(({ samples }) => samples);
 
-  const rows = table.rows.map((row) => parseRowDates(row, columns));
-  const dateExamples = findDateExamples(rows);
-  const fileDateOrder = inferDateOrder(dateExamples) ?? options.dateOrder;
-  if (!fileDateOrder && dateExamples.ambiguous) {
-    return { ...createEmptyResult(), ambiguousDateExample: dateExamples.ambiguous };
+  const evidence = createDateOrderEvidence();
+
+  function parseDates(row: CsvRow): DatedRow {
+    const datedRow = parseDatedRow(row, columnMap, choices.year);
+    addDateOrderEvidence(evidence, datedRow);
+    return datedRow;
   }
 
-  const dateOrder = fileDateOrder === 'mixed' ? undefined : fileDateOrder;
-  const layout = { columns, columnCount: table.headers.length, dateOrder, dateExamples };
-  const csv = { ...createEmptyResult(), ignoredColumns: listIgnoredColumns(table, columns) };
-  for (const row of orientDates(rows, columns, dateOrder)) {
-    const result = parseTripRow(row, layout, csv.trips.length);
-    if ('reason' in result) {
-      csv.errors.push(result);
-    } else {
-      csv.trips.push(result);
-      csv.sourceIds.push(getCell(row, columns.id));
-    }
-  }
-  return csv;
+  const rows = await mapInBatches(table.rows, parseDates, { signal });
+  const { orders, isChoiceRequired } = choices.dateOrder
+    ? { orders: [choices.dateOrder], isChoiceRequired: false }
+    : inferDateOrder(evidence);
+
+  const parseRow = createRowParser({
+    columnMap,
+    delimiter: table.delimiter,
+    columnCount: Math.max(
+      table.headers?.length ?? Infinity,
+      Math.max(...Object.values(columnMap)) + 1,
+    ),
+    orders,
+    hasStartDates: listSamples(columnMap.startDate, columnMap.endDate, columnMap.year).length > 0,
+    hasEndDates:
+      listSamples(columnMap.endDate, columnMap.dayCount, columnMap.nightCount).length > 0,
+    defaultCountryCode: choices.countryCode,
+  });
+  const candidates = await mapInBatches(rows, parseRow, { onProgress, signal });
+  return {
+    ...(await createParsedImport(candidates, signal)),
+    ...(isChoiceRequired && { trips: [], ambiguousDateExample: evidence.ambiguousCell?.text }),
+    columns,
+    columnMap,
+    needsColumnReview,
+    hasHeaderRow: table.headers !== null,
+    hasYearlessDates:
+      !('year' in columnMap) && listSamples(columnMap.startDate).some(isYearlessDate),
+    dateOrders: orders,
+    dateExample: evidence.ambiguousCell ?? evidence.firstCell,
+  };
 }

@@ -1,90 +1,130 @@
-import { compact } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 
-import type { Country } from '@/lib/countries/countries';
-import type { DateRange } from '@/lib/dates/calendarDate';
-import { describeTripError } from '@/lib/imports/rejectedEntry';
-import { countCodePoints } from '@/lib/text/unicode';
-import { getDefaultTripColor } from '@/lib/theme/tripColors';
-import { TRIP_LIMITS, type TripContent } from '@/lib/trips/trip';
-import { DEFAULT_EMOJI, tripInputSchema } from '@/lib/trips/tripInput';
+import {
+  findCountryByName,
+  resolveLocation,
+  type LocationQuery,
+} from '@/lib/destinations/resolveLocation';
+import {
+  createOmissionIssue,
+  removeInvalidFields,
+  type ImportCandidate,
+  type ImportIssue,
+} from '@/lib/imports/importCandidate';
+import { convertResolution, type LocationFields } from '@/lib/imports/locationFields';
+import { hasVisibleText } from '@/lib/text/visibleText';
 
-import { normalizeValueCell, parseDegreesCell, splitHighlights } from './cells';
-import { getCell, type ColumnMap } from './columns';
-import { parseCountryCell } from './countryCell';
-import { quoteCell, type CsvError } from './csvErrors';
-import type { DateOrder } from './dateCell';
-import type { CsvField } from './headers';
-import { describeDateError, resolveDate, type DatedRow, type DateExamples } from './rowDates';
+import { normalizeCountryCell, parseDegreesCell, parseTimeCell, splitListCell } from './cells';
+import { getCell, getValueCell, isExportedRow } from './columns';
+import { quoteCell } from './csvErrors';
+import type { DatedRow } from './datedRow';
+import type { ColumnField } from './headers';
+import type { CsvRow } from './readTable';
+import { resolveRowDates, type DateLayout } from './rowDates';
+import { findStructureIssue, type RowStructure } from './rowStructure';
+import { parseStopsCell } from './stopsCell';
 import { unescapeTextCell } from './textCell';
 
 /** What is decided once for the whole file. */
-interface FileLayout {
-  columns: ColumnMap;
-  columnCount: number;
-  dateOrder: DateOrder | undefined;
-  dateExamples: DateExamples;
+export interface FileLayout extends DateLayout, RowStructure {
+  /** For the rows that have no country of their own. */
+  defaultCountryCode?: string;
 }
 
-const EXTRA_CELLS_REASON =
-  'This row has more cells than there are headings. Put quotation marks around text with a comma, or add the missing heading';
+type RowValues = Pick<ImportCandidate, 'fields' | 'issues'>;
 
-function getDefaultTitle(location: string, country: Country): string {
-  const isUsable = location !== '' && countCodePoints(location) <= TRIP_LIMITS.titleLength;
-  return isUsable ? location : country.name;
+function parsePin(row: CsvRow, { columnMap }: FileLayout): RowValues {
+  const lat = parseDegreesCell(getValueCell(row, columnMap.lat));
+  const lng = parseDegreesCell(getValueCell(row, columnMap.lng));
+  if (lat === null && lng === null) {
+    return { fields: 'lat' in columnMap && 'lng' in columnMap ? { lat, lng } : {}, issues: [] };
+  }
+  if (lat !== null && lng !== null && Math.abs(lat) <= 90 && Math.abs(lng) <= 180) {
+    return { fields: { lat, lng }, issues: [] };
+  }
+  const issue = createOmissionIssue('lat', 'it needs a latitude and a longitude in degrees');
+  return { fields: {}, issues: [issue] };
 }
 
-function describeCountryError(cell: string): string {
-  if (cell === '') return 'Missing';
-  return `${quoteCell(cell)} isn’t recognised. Use one country’s English name or its code`;
+/** An empty cell gives an empty value, unless the field has a default instead. */
+function parseOptionalFields(row: CsvRow, { columnMap, orders }: FileLayout): RowValues {
+  const getText = (field: ColumnField): string => unescapeTextCell(getCell(row, columnMap[field]));
+  const isExported = isExportedRow(row, columnMap);
+  const fields: RowValues['fields'] = {};
+  const issues: ImportIssue[] = [];
+
+  const title = getText('title');
+  const emoji = getValueCell(row, columnMap.emoji);
+  const color = getValueCell(row, columnMap.color);
+  if (isExported ? title !== '' : hasVisibleText(title)) fields.title = title;
+  if (emoji) fields.emoji = emoji;
+  if (color) fields.color = color;
+  if ('location' in columnMap) fields.location = getText('location');
+  if ('notes' in columnMap) fields.notes = getText('notes');
+  if ('highlights' in columnMap) fields.highlights = splitListCell(getText('highlights'));
+  if ('departureTime' in columnMap) {
+    const cell = getValueCell(row, columnMap.departureTime);
+    fields.departureTime = cell === '' ? null : (parseTimeCell(cell) ?? cell);
+  }
+  if ('additionalStops' in columnMap) {
+    const result = parseStopsCell(getText('additionalStops'), { orders, isExported });
+    if ('stops' in result) fields.additionalStops = result.stops;
+    else issues.push(createOmissionIssue('additionalStops', result.error));
+  }
+  return { fields, issues };
 }
 
-/** `tripIndex` selects the colour of a row that has none. */
-export function parseTripRow(
-  row: DatedRow,
-  { columns, columnCount, dateOrder, dateExamples }: FileLayout,
-  tripIndex: number,
-): TripContent | CsvError {
-  const getText = (field: CsvField): string => unescapeTextCell(getCell(row, columns[field]));
-  const getValue = (field: CsvField): string => normalizeValueCell(getCell(row, columns[field]));
+function resolveQuery(query: LocationQuery): LocationFields {
+  const resolution = resolveLocation(query);
+  const text = query.country || query.location;
+  if (resolution.status !== 'unknown' || !text) return convertResolution(resolution);
+  const message = `Which country is ${quoteCell(text)}${query.country ? '' : ' in'}?`;
+  return { fields: {}, issues: [{ subject: 'country', severity: 'error', message }] };
+}
 
-  function createRowError(reason: string): CsvError {
-    const name = getText('title') || getText('location') || getText('country');
-    const label = compact([`Row ${row.rowNumber}`, name]).join(': ');
-    return { rowNumber: row.rowNumber, label, reason };
+export function createRowParser(layout: FileLayout): (row: DatedRow) => ImportCandidate {
+  const { columnMap, defaultCountryCode } = layout;
+  // A file names few destinations many times.
+  const findCountry = memoize(findCountryByName);
+  const resolveCachedQuery = memoize(resolveQuery, { getCacheKey: JSON.stringify });
+
+  function resolveCountry(row: CsvRow, values: RowValues['fields']): LocationFields {
+    const { location, title, lat, lng } = values;
+    const country = normalizeCountryCell(getCell(row, columnMap.country));
+    const statedCountry = findCountry(country);
+    // An exported trip already has the pin that its owner chose, or none.
+    if (isExportedRow(row, columnMap) && (statedCountry || country === '')) {
+      return { fields: statedCountry ? { countryCode: statedCountry.code } : {}, issues: [] };
+    }
+    if (statedCountry) return resolveCachedQuery({ country, location });
+
+    const point = typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : undefined;
+    if (country || !defaultCountryCode)
+      return resolveCachedQuery({ country, location, title, point });
+    const { fields } = resolveCachedQuery({ country: defaultCountryCode, location });
+    const isConfirmed = fields.countryCode === defaultCountryCode;
+    return { fields: isConfirmed ? fields : { countryCode: defaultCountryCode }, issues: [] };
   }
 
-  function createContent(country: Country, { startDate, endDate }: DateRange): TripContent {
-    return {
-      title: getText('title') || getDefaultTitle(getText('location'), country),
-      countryCode: country.code,
-      location: getText('location'),
-      lat: parseDegreesCell(getValue('lat')),
-      lng: parseDegreesCell(getValue('lng')),
-      emoji: getValue('emoji') || DEFAULT_EMOJI,
-      color: getValue('color') || getDefaultTripColor(tripIndex),
-      startDate,
-      endDate,
-      departureTime: null,
-      additionalStops: [],
-      notes: getText('notes'),
-      highlights: splitHighlights(getText('highlights')),
-    };
-  }
-
-  if (row.cells.slice(columnCount).some(Boolean)) return createRowError(EXTRA_CELLS_REASON);
-
-  const country = parseCountryCell(getText('country'));
-  const startDate = resolveDate(row.start, dateOrder);
-  const endDate = row.end.text === '' ? startDate : resolveDate(row.end, dateOrder);
-  if (!country || !startDate || !endDate) {
-    const reasons = compact([
-      !country && `Country: ${describeCountryError(getText('country'))}`,
-      !startDate && `Start date: ${describeDateError(row.start, dateExamples)}`,
-      !endDate && row.end.text !== '' && `End date: ${describeDateError(row.end, dateExamples)}`,
-    ]);
-    return createRowError(reasons.join('\n'));
-  }
-
-  const result = tripInputSchema.safeParse(createContent(country, { startDate, endDate }));
-  return result.success ? result.data : createRowError(describeTripError(result.error));
+  return (row) => {
+    const pin = parsePin(row, layout);
+    const optional = parseOptionalFields(row, layout);
+    const values = { ...optional.fields, ...pin.fields };
+    const country = resolveCountry(row, values);
+    const dates = resolveRowDates(row, layout);
+    const statedPin = typeof pin.fields.lat === 'number' ? pin.fields : undefined;
+    return removeInvalidFields({
+      rowNumber: row.rowNumber,
+      sourceId: getCell(row, columnMap.id) || undefined,
+      visitYear: dates.visitYear,
+      fields: { ...values, ...country.fields, ...statedPin, ...dates.range },
+      issues: compact([
+        findStructureIssue(row, layout),
+        ...country.issues,
+        dates.issue,
+        ...pin.issues,
+        ...optional.issues,
+      ]),
+    });
+  };
 }

@@ -1,70 +1,45 @@
-import { maxBy } from 'es-toolkit';
-import { parse } from 'papaparse';
+import { dropRightWhile } from 'es-toolkit';
 
-import { formatNumber } from '@/lib/text/formatCount';
+import { yieldToEventLoop } from '@/lib/batches';
+import { createEntryLimitError, IMPORT_LIMITS, type FileError } from '@/lib/imports/importLimits';
 
-import { createFileError, type CsvError } from './csvErrors';
-import { countRecognizedFields } from './headers';
+import { COLUMN_LIMIT_ERROR, createLengthLimitError, createQuoteError } from './csvErrors';
+import { replaceDittoMarks } from './dittoMarks';
+import { readRecords, type CsvRecord } from './readRecords';
+import { detectTableLayout } from './tableLayout';
 
 export interface CsvRow {
   /** Counts as a spreadsheet does: empty rows are included, and a multi-line row counts once. */
   rowNumber: number;
+  /** Trimmed, and without the empty cells at the end. */
   cells: string[];
+  hasDittoMark: boolean;
 }
 
 export interface CsvTable {
-  headers: string[];
-  /** The non-empty rows below the header, with trimmed cells. */
+  delimiter: string;
+  /** Null if the file has no header row. */
+  headers: string[] | null;
+  /** The non-empty rows below the header. */
   rows: CsvRow[];
 }
 
-interface HeaderPosition {
-  delimiter: string;
-  rowNumber: number;
+interface TableOptions {
+  hasHeaderRow?: boolean;
+  signal?: AbortSignal;
 }
 
-const MAX_ROW_COUNT = 100_000;
 /** Bounds the work on empty rows. It exceeds the 1,048,576 rows of a full Excel worksheet. */
 const MAX_ROW_NUMBER = 1_100_000;
-const HEADER_SEARCH_LENGTH = 65_536;
-const HEADER_SEARCH_ROW_COUNT = 50;
-const DELIMITERS = [',', ';', '\t', '|'];
+/** The number of characters to read between two yields. */
+const BATCH_LENGTH = 30_000;
 /** Excel's delimiter declaration, which it does not show as a row. */
 const SEPARATOR_LINE = /^\uFEFF?"?sep=."?\n/i;
 
-const TOO_MANY_ROWS_ERROR = createFileError(
-  'This file has too many rows',
-  `Daybound imports up to ${formatNumber(MAX_ROW_COUNT)} rows at a time. Split it into smaller files.`,
-);
-
-function createQuoteError(rowNumber: number): CsvError {
-  return createFileError(
-    `Row ${rowNumber} has a stray quotation mark`,
-    'A cell starts with a quotation mark but doesn’t end with one, so the rows after it can’t be read. Remove the mark and try again.',
-  );
-}
-
 /** A file with LF line endings, such as an export, keeps the carriage returns inside its cells. */
 function normalizeLineEndings(text: string): string {
-  return /[\r\n]/.exec(text)?.[0] === '\r' ? text.replace(/\r\n?/g, '\n') : text;
-}
-
-/**
- * Returns the delimiter and row that yield the most known headers. Papa Parse's own detection
- * compares row lengths, which title rows and decimal commas distort.
- */
-function findHeader(text: string): HeaderPosition | null {
-  const prefix = text.slice(0, HEADER_SEARCH_LENGTH);
-  const candidates = DELIMITERS.flatMap((delimiter) => {
-    const config = { delimiter, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT } as const;
-    return parse<string[]>(prefix, config).data.map((cells, index) => ({
-      delimiter,
-      rowNumber: index + 1,
-      fieldCount: countRecognizedFields(cells),
-    }));
-  });
-  const header = maxBy(candidates, ({ fieldCount }) => fieldCount);
-  return header && header.fieldCount > 0 ? header : null;
+  const firstLineEnding = /[\r\n]/.exec(text.slice(0, IMPORT_LIMITS.rowLength))?.[0];
+  return firstLineEnding === '\r' ? text.replace(/\r\n?/g, '\n') : text;
 }
 
 /**
@@ -72,42 +47,61 @@ function findHeader(text: string): HeaderPosition | null {
  * text inside one is never changed.
  */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
-  if (!text.includes(' "')) return text;
-  const quotedCell = new RegExp(`(^|[\\n${delimiter}]) *((?:"[^"]*")+)`, 'g');
-  return text.replace(quotedCell, '$1$2');
+  if (delimiter === ' ' || !text.includes(' "')) return text;
+  // An unbounded repetition would overflow the regular expression engine's stack.
+  const quotedCell = `(?:"[^"]*"){1,${IMPORT_LIMITS.cellLength}}`;
+  return text.replace(new RegExp(`(^\uFEFF?|[\\n${delimiter}]) *(${quotedCell})`, 'g'), '$1$2');
 }
 
-/** The table is empty if the file has no known header. */
-export function readTable(fileText: string): CsvTable | CsvError {
-  const text = normalizeLineEndings(fileText).replace(SEPARATOR_LINE, '');
-  const header = findHeader(text);
-  const table: CsvTable = { headers: [], rows: [] };
-  if (!header) return table;
+function findRecordError({ cells, defect }: CsvRecord, rowNumber: number): FileError | null {
+  if (cells.length > IMPORT_LIMITS.columnCount) return COLUMN_LIMIT_ERROR;
+  if (defect === 'strayQuote') return createQuoteError(rowNumber);
+  if (defect === 'truncated' || cells.some((cell) => cell.length > IMPORT_LIMITS.cellLength)) {
+    return createLengthLimitError(rowNumber);
+  }
+  return null;
+}
 
-  const { delimiter, rowNumber: headerRowNumber } = header;
-  let fileError: CsvError | undefined;
-  let rowNumber = 0;
+export async function readTable(
+  fileText: string,
+  options: TableOptions,
+): Promise<CsvTable | FileError> {
+  const normalizedText = normalizeLineEndings(fileText).replace(SEPARATOR_LINE, '');
+  const { delimiter, firstRowNumber, hasHeaderRow } = detectTableLayout(normalizedText);
+  const text = removeSpacesBeforeQuotes(normalizedText, delimiter);
+  const table: CsvTable = { delimiter, headers: null, rows: [] };
 
-  function collectRow(cells: string[]): void {
+  function collectRecord(record: CsvRecord, rowNumber: number): void {
+    const cells = record.cells.map((cell) => cell.trim());
+    if (rowNumber === firstRowNumber && (options.hasHeaderRow ?? hasHeaderRow)) {
+      table.headers = cells;
+    }
     // Concatenated files repeat the header.
-    const hasData = cells.some((cell, index) => cell !== '' && cell !== table.headers[index]);
-    if (rowNumber === headerRowNumber) table.headers = cells;
-    else if (rowNumber > headerRowNumber && hasData) table.rows.push({ rowNumber, cells });
+    if (cells.every((cell, index) => cell === '' || cell === table.headers?.[index])) return;
+
+    const hasDittoMark = record.defect === 'dittoMark';
+    const values = hasDittoMark ? replaceDittoMarks(cells, table.rows.at(-1)?.cells ?? []) : cells;
+    table.rows.push({ rowNumber, cells: dropRightWhile(values, (cell) => !cell), hasDittoMark });
   }
 
-  parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
-    delimiter,
-    newline: '\n',
-    // Fast mode would split the whole text before the row limit could apply.
-    fastMode: false,
-    step({ data, errors }, parser) {
+  let rowNumber = 0;
+  let offset = 0;
+  let yieldOffset = BATCH_LENGTH;
+  while (offset < text.length) {
+    for (const record of readRecords(text, offset, delimiter)) {
       rowNumber += 1;
-      collectRow(data.map((cell) => cell.trim()));
-      const isOverLimit = table.rows.length > MAX_ROW_COUNT || rowNumber > MAX_ROW_NUMBER;
-      if (errors.length > 0) fileError = createQuoteError(rowNumber);
-      else if (isOverLimit) fileError = TOO_MANY_ROWS_ERROR;
-      if (fileError) parser.abort();
-    },
-  });
-  return fileError ?? table;
+      offset = record.endOffset;
+      const error = findRecordError(record, rowNumber);
+      if (error) return error;
+      if (rowNumber >= firstRowNumber) collectRecord(record, rowNumber);
+    }
+    if (table.rows.length > IMPORT_LIMITS.entryCount || rowNumber > MAX_ROW_NUMBER) {
+      return createEntryLimitError('rows');
+    }
+    if (offset > yieldOffset) {
+      yieldOffset = offset + BATCH_LENGTH;
+      await yieldToEventLoop(options.signal);
+    }
+  }
+  return table;
 }

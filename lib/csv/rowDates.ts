@@ -1,84 +1,123 @@
-import { sumBy } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 
-import type { CalendarDate } from '@/lib/dates/calendarDate';
-import { compareStrings } from '@/lib/text/unicode';
+import { addDays, type CalendarDate, type DateRange } from '@/lib/dates/calendarDate';
+import { formatDate } from '@/lib/dates/formatDate';
+import type { ImportIssue } from '@/lib/imports/importCandidate';
+import { formatCount } from '@/lib/text/formatCount';
+import { formatList } from '@/lib/text/formatList';
+import { getDurationDays } from '@/lib/trips/tripStatus';
 
-import { normalizeValueCell } from './cells';
-import { getCell, hasReversibleDates, type ColumnMap } from './columns';
+import { parseNightCount } from './cells';
+import { isOpenEnd } from './cellTypes';
+import { getValueCell, isExportedRow, type ColumnMap } from './columns';
 import { quoteCell } from './csvErrors';
-import { hasAmbiguousYear, parseDateCell, type DateCell, type DateOrder } from './dateCell';
-import type { CsvRow } from './readTable';
+import { DATE_ORDERS, type DateCell, type DateOrder } from './dateCell';
+import type { DatedRow } from './datedRow';
+import { isYearlessDate, parsePartialDateYear } from './dateRangeCell';
 
-export interface DatedRow extends CsvRow {
-  start: DateCell;
-  end: DateCell;
+/** What is decided about dates once for the whole file. */
+export interface DateLayout {
+  columnMap: ColumnMap;
+  orders: readonly DateOrder[];
+  hasStartDates: boolean;
+  hasEndDates: boolean;
 }
 
-/** The text of a file's first date that is valid only day first, only month first, and both ways. */
-export type DateExamples = Partial<Record<DateOrder | 'ambiguous', string>>;
-
-export function parseRowDates(row: CsvRow, columns: ColumnMap): DatedRow {
-  return {
-    rowNumber: row.rowNumber,
-    cells: row.cells,
-    start: parseDateCell(normalizeValueCell(getCell(row, columns.startDate))),
-    end: parseDateCell(normalizeValueCell(getCell(row, columns.endDate))),
-  };
+export interface RowDates {
+  range?: Partial<DateRange>;
+  visitYear?: number;
+  issue?: ImportIssue;
 }
 
-function isAmbiguous({ dayFirst, monthFirst }: DateCell): boolean {
-  return dayFirst !== null && monthFirst !== null && dayFirst !== monthFirst;
+export interface ResolvedDate {
+  /** The best reading, if there is one. */
+  date?: CalendarDate;
+  /** Shown in the interface. */
+  error?: string;
 }
 
-export function findDateExamples(rows: readonly DatedRow[]): DateExamples {
-  const cells = rows.flatMap(({ start, end }) => [start, end]);
-  return {
-    dayFirst: cells.find((cell) => cell.dayFirst && !cell.monthFirst)?.text,
-    monthFirst: cells.find((cell) => cell.monthFirst && !cell.dayFirst)?.text,
-    ambiguous: cells.find(isAmbiguous)?.text,
-  };
+const MAX_USUAL_DURATION_DAYS = 365;
+
+function createIssue(severity: ImportIssue['severity'], message: string): ImportIssue {
+  return { subject: 'dates', severity, message };
 }
 
-export function inferDateOrder(examples: DateExamples): DateOrder | 'mixed' | undefined {
-  if (examples.dayFirst && examples.monthFirst) return 'mixed';
-  if (examples.dayFirst) return 'dayFirst';
-  return examples.monthFirst ? 'monthFirst' : undefined;
+function listReadings(cell: DateCell, orders: readonly DateOrder[]): CalendarDate[] {
+  return uniq(compact(orders.map((order) => cell[order])));
 }
 
-/** Returns null if `cell` is invalid, or if it is ambiguous and `dateOrder` is undefined. */
-export function resolveDate(cell: DateCell, dateOrder?: DateOrder): CalendarDate | null {
-  if (!isAmbiguous(cell)) return cell.dayFirst ?? cell.monthFirst;
-  return dateOrder ? cell[dateOrder] : null;
-}
+export function resolveDate(cell: DateCell, orders: readonly DateOrder[]): ResolvedDate {
+  const dates = listReadings(cell, orders);
+  if (dates.length === 1) return { date: dates[0] };
 
-/** Explains why `resolveDate` returned null for `cell`. */
-export function describeDateError(cell: DateCell, examples: DateExamples): string {
-  if (cell.text === '') return 'Missing';
-  if (hasAmbiguousYear(cell.text)) {
-    return `${quoteCell(cell.text)} could start or end with the year. Write the year in full`;
+  const text = quoteCell(cell.text);
+  if (dates.length > 1) {
+    const readings = dates.map((date) => formatDate(date));
+    return { date: dates[0], error: `${text} could be ${formatList(readings, 'or')}` };
   }
-  const cause = isAmbiguous(cell)
-    ? `could be day or month first, as this file has both ${examples.dayFirst} and ${examples.monthFirst}`
-    : 'isn’t a date that Daybound can read';
-  return `${quoteCell(cell.text)} ${cause}. Write it like 14 Mar 2026`;
+  const [date] = listReadings(cell, DATE_ORDERS);
+  if (date) return { date, error: `${text} isn’t in the same order as your other dates` };
+  if (isOpenEnd(cell.text)) return { error: `The end date is ${text}` };
+  if (isYearlessDate(cell.text)) return { error: `${text} has no year` };
+  return { error: `${text} isn’t a date that Daybound can read` };
 }
 
-/**
- * Of Arrival and Departure, makes the start the column with the earlier date in most rows; on a
- * tie, the left column. Deciding per row would hide a mistyped date.
- */
-export function orientDates(
-  rows: readonly DatedRow[],
-  columns: ColumnMap,
-  dateOrder?: DateOrder,
-): readonly DatedRow[] {
-  if (!columns.startDate || !columns.endDate || !hasReversibleDates(columns)) return rows;
-  const comparisonSum = sumBy(rows, ({ start, end }) => {
-    const startDate = resolveDate(start, dateOrder);
-    const endDate = resolveDate(end, dateOrder);
-    return startDate && endDate ? compareStrings(startDate, endDate) : 0;
-  });
-  const isReversed =
-    comparisonSum === 0 ? columns.startDate.index > columns.endDate.index : comparisonSum > 0;
-  return isReversed ? rows.map((row) => ({ ...row, start: row.end, end: row.start })) : rows;
+function resolveUndatedRow(row: DatedRow, error: string, layout: DateLayout): RowDates {
+  const startYear = parsePartialDateYear(row.start.text);
+  const visitYear = startYear ?? parsePartialDateYear(getValueCell(row, layout.columnMap.year));
+  if (row.start.text !== '' && !startYear) return { visitYear, issue: createIssue('error', error) };
+  // Among dated rows, a row without a date may be a plan or a wish.
+  if (!visitYear && layout.hasStartDates) return { issue: createIssue('error', 'No start date') };
+  return { visitYear };
+}
+
+function resolveEndDate(row: DatedRow, startDate: CalendarDate, layout: DateLayout): ResolvedDate {
+  if (row.end) return resolveDate(row.end, layout.orders);
+  const nightText = getValueCell(row, layout.columnMap.nightCount);
+  const text = nightText || getValueCell(row, layout.columnMap.dayCount);
+  if (text === '') return {};
+  const nightCount = parseNightCount(text, nightText ? 'night' : 'day');
+  if (nightCount === null) return { error: `${quoteCell(text)} isn’t a number of days` };
+  return { date: addDays(startDate, nightCount) };
+}
+
+/** A trip of over a year usually has a mistyped year, or a year that was read as the day. */
+function findDurationIssue(row: DatedRow, range: DateRange): ImportIssue | undefined {
+  const dayCount = getDurationDays(range);
+  if (dayCount <= MAX_USUAL_DURATION_DAYS) return undefined;
+  const canStartWithYear = ![null, range.startDate].includes(row.start.yearFirst);
+  const message = `Did this trip last ${formatCount(dayCount, 'day')}?`;
+  return createIssue(canStartWithYear ? 'error' : 'warning', message);
+}
+
+/** An export from which a date column was removed must leave that date of the trip as it is. */
+function resolveSingleDate(
+  row: DatedRow,
+  { columnMap, orders, hasEndDates }: DateLayout,
+): RowDates | null {
+  const isEndOnly = !('startDate' in columnMap);
+  const isStartOnly = !('endDate' in columnMap) && !hasEndDates && !row.end;
+  const cell = isEndOnly ? row.end : isStartOnly && row.start;
+  if (!cell) return null;
+  const { date, error } = resolveDate(cell, orders);
+  if (error) return { issue: createIssue('error', error) };
+  return { range: isEndOnly ? { endDate: date } : { startDate: date } };
+}
+
+export function resolveRowDates(row: DatedRow, layout: DateLayout): RowDates {
+  const isExported = isExportedRow(row, layout.columnMap);
+  const singleDate = isExported && resolveSingleDate(row, layout);
+  if (singleDate) return singleDate;
+
+  const start = resolveDate(row.start, layout.orders);
+  if (!start.date) return resolveUndatedRow(row, start.error ?? '', layout);
+
+  const end = resolveEndDate(row, start.date, layout);
+  const range = { startDate: start.date, endDate: end.date ?? start.date };
+  const error = start.error ?? end.error;
+  if (error) return { range, issue: createIssue('error', error) };
+  if (!end.date && layout.hasEndDates) {
+    return { range, issue: createIssue('warning', 'No end date: added as one day') };
+  }
+  return { range, issue: isExported ? undefined : findDurationIssue(row, range) };
 }

@@ -8,14 +8,14 @@ export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1e6;
 export type TextFileResult =
   | { success: true; fileName: string; text: string }
   | { success: false; reason: 'tooLarge' | 'empty' }
-  | { success: false; reason: 'notUtf8'; bytes: Uint8Array };
+  | { success: false; reason: 'notUtf8'; fileName: string; bytes: Uint8Array };
 
 async function readTextFile(file: PickedFile): Promise<TextFileResult> {
   if (file.sizeBytes > MAX_FILE_SIZE_BYTES) return { success: false, reason: 'tooLarge' };
 
   const bytes = await file.readBytes();
   const [, text] = attempt(() => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  if (text === null) return { success: false, reason: 'notUtf8', bytes };
+  if (text === null) return { success: false, reason: 'notUtf8', fileName: file.name, bytes };
   if (text.trim() === '') return { success: false, reason: 'empty' };
   return { success: true, fileName: file.name, text };
 }

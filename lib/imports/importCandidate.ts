@@ -1,6 +1,7 @@
 import { omit, uniqBy } from 'es-toolkit';
 import type { z } from 'zod';
 
+import type { DateRange } from '@/lib/dates/calendarDate';
 import type { TripContent } from '@/lib/trips/trip';
 import {
   listGroupFields,
@@ -28,7 +29,7 @@ export interface ImportIssue {
 
 /** One entry of a file. With a country and no dates, it is offered as a visited country. */
 export interface ImportCandidate {
-  /** Only the values that the file gives. It has both dates or neither. */
+  /** Only the values that the file gives. Without `sourceId`, it has both dates or neither. */
   fields: Partial<TripContent>;
   issues: ImportIssue[];
   /** The row as a spreadsheet numbers it. */
@@ -54,6 +55,12 @@ const TEXT_GROUPS: readonly TripFieldGroup[] = [
   'notes',
   'highlights',
 ];
+
+/** A single date gives a one-day range. */
+export function getStatedRange(fields: Partial<DateRange>): DateRange | undefined {
+  const startDate = fields.startDate ?? fields.endDate;
+  return startDate === undefined ? undefined : { startDate, endDate: fields.endDate ?? startDate };
+}
 
 /** `reason` is shown in the interface. */
 export function createOmissionIssue(field: TripField, reason: string): ImportIssue {
@@ -84,16 +91,27 @@ function convertSchemaIssue(issue: z.core.$ZodIssue): ImportIssue {
  * each. A parser passes every candidate through this function.
  */
 export function removeInvalidFields(candidate: ImportCandidate): ImportCandidate {
-  const { error } = tripInputSchema.safeParse({ ...PLACEHOLDER_CONTENT, ...candidate.fields });
+  const { error } = tripInputSchema.safeParse({
+    ...PLACEHOLDER_CONTENT,
+    ...candidate.fields,
+    ...getStatedRange(candidate.fields),
+  });
   if (!error) return candidate;
 
   const getGroup = (issue: z.core.$ZodIssue): TripFieldGroup =>
     TRIP_FIELDS[getIssueField(issue)].group;
   const schemaIssues = uniqBy(error.issues, getGroup);
+  const fields: Partial<TripContent> = omit(
+    candidate.fields,
+    listGroupFields(schemaIssues.map(getGroup)),
+  );
+  const { startDate } = candidate.fields;
+  // The start date is kept, so that the user has only the end date to correct.
+  const hasInvalidEndOnly = schemaIssues.some((issue) => getIssueField(issue) === 'endDate');
   // An invalid field hides the rules that compare fields, so the remainder is validated again.
   return removeInvalidFields({
     ...candidate,
-    fields: omit(candidate.fields, listGroupFields(schemaIssues.map(getGroup))),
+    fields: hasInvalidEndOnly && startDate ? { ...fields, startDate, endDate: startDate } : fields,
     issues: [...candidate.issues, ...schemaIssues.map(convertSchemaIssue)],
   });
 }

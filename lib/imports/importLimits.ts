@@ -7,6 +7,7 @@ export const IMPORT_LIMITS = {
   columnCount: 2000,
   /** In UTF-16 code units. Excel allows 32,767 and Google Sheets 50,000. */
   cellLength: 50_000,
+  rowLength: 120_000,
 } as const;
 
 /** Why a whole file is refused. Both fields are shown in the interface. */

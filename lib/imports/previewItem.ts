@@ -4,10 +4,11 @@ import { MAX_YEAR } from '@/lib/dates/calendarDate';
 import type { VisitedCountries } from '@/lib/settings/settings';
 import { TRIP_GROUPING } from '@/lib/storage/fieldGroups';
 import { countCodePoints } from '@/lib/text/unicode';
-import { TRIP_LIMITS, type Trip, type TripContent } from '@/lib/trips/trip';
+import { hasVisibleText } from '@/lib/text/visibleText';
+import { TRIP_LIMITS, tripContentSchema, type Trip, type TripContent } from '@/lib/trips/trip';
 import { createEmptyTripContent } from '@/lib/trips/tripInput';
 
-import type { ImportCandidate } from './importCandidate';
+import { getStatedRange, type ImportCandidate } from './importCandidate';
 
 /** What importing a candidate does. A candidate without a country can do nothing. */
 export type ImportAction =
@@ -43,8 +44,7 @@ export const NO_EXISTING_DATA: ExistingData = {
 export type CandidateClassifier = (candidate: ImportCandidate, index: number) => PreviewItem;
 
 function getDefaultTitle(countryCode: string, location = ''): string {
-  const isUsable =
-    /[\p{L}\p{N}]/u.test(location) && countCodePoints(location) <= TRIP_LIMITS.titleLength;
+  const isUsable = hasVisibleText(location) && countCodePoints(location) <= TRIP_LIMITS.titleLength;
   return isUsable ? location : getCountry(countryCode).name;
 }
 
@@ -52,10 +52,19 @@ function getScheduleKey({ countryCode, startDate, endDate }: TripContent): strin
   return `${countryCode} ${startDate} ${endDate}`;
 }
 
-/** A pin does not survive a change of country, unless the file gives it. */
 function applyFields(trip: Trip, fields: ImportCandidate['fields']): TripContent {
+  // A pin does not survive a change of country, unless the file gives it.
   const isSameCountry = (fields.countryCode ?? trip.countryCode) === trip.countryCode;
-  return isSameCountry ? { ...trip, ...fields } : { ...trip, lat: null, lng: null, ...fields };
+  const content = { ...trip, ...(!isSameCountry && { lat: null, lng: null }), ...fields };
+  // One date from the file may not fit the trip's other date.
+  const hasOneDate = 'startDate' in fields !== 'endDate' in fields;
+  const isInvalid = hasOneDate && !tripContentSchema.safeParse(content).success;
+  return isInvalid ? { ...content, ...getStatedRange(fields) } : content;
+}
+
+/** Returns the values that importing `item` would save, as far as they are known. */
+export function getItemFields({ action, candidate }: PreviewItem): Partial<TripContent> {
+  return 'content' in action ? action.content : candidate.fields;
 }
 
 export function createCandidateClassifier({
@@ -100,7 +109,9 @@ export function createCandidateClassifier({
   return (candidate, index) => {
     const action = getAction(candidate, index);
     const hasError = candidate.issues.some(({ severity }) => severity === 'error');
-    if (isExisting(action) && !hasError) {
+    // An exported trip or a visit may match only because its faulty value was left out.
+    const isMatchCertain = !hasError || (action.type === 'addTrip' && !candidate.sourceId);
+    if (isExisting(action) && isMatchCertain) {
       return { index, candidate, action, group: 'existing', isSelected: false };
     }
     const isAddition =

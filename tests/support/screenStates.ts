@@ -88,7 +88,13 @@ export const SIGNED_OUT_STATES = {
     await pressButton('Cancel');
   },
   '/import with a preview': (services) =>
-    openFile('/import', 'Country,From\nJapan,14/03/2026\nAtlantis,15/03/2026', services),
+    openFile(
+      '/import',
+      'Country,From,To\nJapan,14/03/2026,15/03/2026\nAtlantis,15/03/2026\nVC,16/03/2026',
+      services,
+    ),
+  '/import with columns to match': (services) =>
+    openFile('/import', 'Where,Out,Home\nLima,3 Apr,12 Apr', services),
   '/import with ambiguous dates': (services) =>
     openFile('/import', 'Country,From\nJapan,03/04/2026', services),
   '/import with an empty file': (services) => openFile('/import', '', services),

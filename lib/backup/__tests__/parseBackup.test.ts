@@ -26,6 +26,7 @@ describe('a bad file', () => {
     ['an empty file', 'empty', ''],
     ['CSV', 'wrongFormat', 'Title,Country\nSakura,Japan'],
     ['other JSON', 'wrongFormat', '{"trips":[]}'],
+    ['a million entries', 'tooManyTrips', createEnvelope({ trips: Array(1e6).fill({}) })],
     ['JSON null', 'wrongFormat', 'null'],
     ['an image', 'wrongFormat', [0xff, 0xd8, 0xff, 0xe0]],
     ['a newer version', 'newerFormat', createEnvelope({ formatVersion: 99, trips: {} })],

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import fc from 'fast-check';
 import { parse } from 'papaparse';
 
@@ -5,6 +7,7 @@ import { COUNTRIES } from '@/lib/countries/countries';
 import { addDays } from '@/lib/dates/calendarDate';
 import { TRIP_COLORS } from '@/lib/theme/tripColors';
 import { tripContentSchema } from '@/lib/trips/trip';
+import { tripInputSchema } from '@/lib/trips/tripInput';
 import { calendarDateArbitrary, PROPERTY_OPTIONS } from '@/tests/support/arbitraries';
 import { createTestTrip, TODAY } from '@/tests/support/trips';
 
@@ -14,7 +17,7 @@ import { parseTripCsv } from '../parseTripCsv';
 const textArbitrary = fc
   .string({
     unit: fc.oneof(
-      { weight: 3, arbitrary: fc.constantFrom(...'=+-@\'",;|\\\t\r\n a1e') },
+      { weight: 3, arbitrary: fc.constantFrom(...'=+-@\'",;|\\\t\r\n\0 a1e()') },
       { weight: 1, arbitrary: fc.string({ unit: 'grapheme', maxLength: 2 }) },
     ),
   })
@@ -27,20 +30,39 @@ function createCoordinateArbitrary(limit) {
     .filter((value) => !Object.is(value, -0));
 }
 
+const pinArbitrary = fc.oneof(
+  fc.constant({ lat: null, lng: null }),
+  fc.record({ lat: createCoordinateArbitrary(90), lng: createCoordinateArbitrary(180) }),
+);
+const countryCodeArbitrary = fc.constantFrom(...COUNTRIES.map(({ code }) => code));
+const locationArbitrary = fc.oneof(
+  textArbitrary,
+  fc.constantFrom('Kyoto', 'Lima, Peru', 'At sea', 'Far from home (1, 2)'),
+);
+
+const stopArbitrary = fc
+  .record({
+    countryCode: fc.option(countryCodeArbitrary),
+    location: locationArbitrary,
+    arrivalDate: calendarDateArbitrary,
+    pin: pinArbitrary,
+  })
+  .map(({ pin, ...fields }) => ({ ...fields, ...pin }));
+
 const tripArbitrary = fc
   .record({
     title: nonEmptyTextArbitrary,
-    countryCode: fc.constantFrom(...COUNTRIES.map(({ code }) => code)),
-    location: textArbitrary,
+    countryCode: countryCodeArbitrary,
+    location: locationArbitrary,
+    departureTime: fc.constantFrom(null, '00:00', '06:40', '23:59'),
+    additionalStops: fc.array(stopArbitrary, { maxLength: 3 }),
     emoji: fc.constantFrom('✈️', '🇦🇷', '👨‍👩‍👧‍👦', '#️⃣'),
     color: fc.constantFrom(...TRIP_COLORS.map(({ hex }) => hex)),
     startDate: calendarDateArbitrary,
     notes: textArbitrary,
     highlights: fc.array(nonEmptyTextArbitrary),
     nightCount: fc.nat(400),
-    pin: fc.option(
-      fc.record({ lat: createCoordinateArbitrary(90), lng: createCoordinateArbitrary(180) }),
-    ),
+    pin: pinArbitrary,
   })
   .map(({ nightCount, pin, ...fields }) =>
     createTestTrip({ ...fields, ...pin, endDate: addDays(fields.startDate, nightCount) }),
@@ -51,18 +73,99 @@ function exportRow(fields) {
   return parse(text, { header: true }).data[0];
 }
 
-it('imports back to the same trips', () => {
-  const property = fc.property(fc.array(tripArbitrary, { minLength: 1 }), (trips) => {
+it('imports back to the same trips', async () => {
+  const property = fc.asyncProperty(fc.array(tripArbitrary, { minLength: 1 }), async (trips) => {
     const expectedTrips = [...trips]
       .sort((first, second) => first.startDate.localeCompare(second.startDate))
       .map((trip) => tripContentSchema.parse(trip));
 
     const { text } = createCsvFile(trips, TODAY);
 
-    expect(parseTripCsv(text).trips).toEqual(expectedTrips);
+    expect((await parseTripCsv(text)).trips).toEqual(expectedTrips);
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_OPTIONS);
+});
+
+it('yields only valid trips, and never throws, after its text is corrupted', async () => {
+  const spliceArbitrary = fc.record({
+    offset: fc.nat(2000),
+    deleteCount: fc.nat(12),
+    insertion: fc.oneof(textArbitrary, fc.constantFrom(...'\n",9')),
+  });
+  const property = fc.asyncProperty(
+    fc.array(tripArbitrary, { maxLength: 4 }),
+    fc.array(spliceArbitrary, { maxLength: 4 }),
+    async (trips, splices) => {
+      let { text } = createCsvFile(trips, TODAY);
+      for (const { offset, deleteCount, insertion } of splices) {
+        const index = offset % text.length;
+        text = text.slice(0, index) + insertion + text.slice(index + deleteCount);
+      }
+
+      const csv = await parseTripCsv(text);
+
+      expect(csv.trips.filter((trip) => !tripInputSchema.safeParse(trip).success)).toEqual([]);
+    },
+  );
+
+  await fc.assert(property, PROPERTY_OPTIONS);
+});
+
+it('imports a note that holds a NUL', async () => {
+  const { text } = createCsvFile([createTestTrip({ notes: 'a\0b' })], TODAY);
+
+  expect((await parseTripCsv(text)).trips).toMatchObject([{ notes: 'a\0b' }]);
+});
+
+it('imports an export from version 1.0 whole', async () => {
+  const { trips } = await parseTripCsv(readFileSync('tests/fixtures/export-1.0.csv', 'utf8'));
+
+  const defaults = {
+    departureTime: null,
+    additionalStops: [],
+    lat: null,
+    lng: null,
+    notes: '',
+    highlights: [],
+  };
+  expect(trips).toEqual([
+    {
+      ...defaults,
+      title: '-20° in Tromsø',
+      countryCode: 'NO',
+      location: 'Tromsø',
+      lat: 69.6492,
+      lng: 18.9553,
+      emoji: '🌌',
+      color: '#5F5BD6',
+      startDate: '2023-01-12',
+      endDate: '2023-01-16',
+      notes: 'Pack "layers", lots.\n=SUM(A1:A2)',
+      highlights: ['Huskies | sledge', 'Aurora; twice'],
+    },
+    {
+      ...defaults,
+      title: 'March 2024',
+      countryCode: 'JP',
+      location: 'Kyoto',
+      emoji: '🌸',
+      color: '#C2377B',
+      startDate: '2024-03-14',
+      endDate: '2024-03-22',
+    },
+    {
+      ...defaults,
+      title: 'Two years away',
+      countryCode: 'NA',
+      location: 'Tokyo',
+      emoji: '✈️',
+      color: '#96660A',
+      startDate: '2025-01-01',
+      endDate: '2026-12-31',
+      notes: '"',
+    },
+  ]);
 });
 
 it('starts with a byte-order mark', () => {

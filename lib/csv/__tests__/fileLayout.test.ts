@@ -1,4 +1,4 @@
-import { parseLines } from '@/tests/support/csv';
+import { listMessages, parseLines, previewLines } from '@/tests/support/csv';
 
 import { parseTripCsv } from '../parseTripCsv';
 
@@ -7,9 +7,8 @@ const FIRST_ROW = 'Sakura,Japan,Kyoto,2026-03-14,2026-03-22';
 const SECOND_ROW = 'Carnival,Brazil,São Paulo,2025-02-03,2025-03-05';
 const CLEAN_TEXT = [HEADER, FIRST_ROW, SECOND_ROW].join('\n');
 
-it('reads each row of a clean file as a trip', () => {
-  expect(parseTripCsv(CLEAN_TEXT)).toMatchObject({
-    errors: [],
+it('reads each row of a clean file as a trip', async () => {
+  expect(await parseTripCsv(CLEAN_TEXT)).toMatchObject({
     trips: [
       {
         title: 'Sakura',
@@ -47,8 +46,8 @@ it.each([
   ['a sep= line', `sep=;\r\n${CLEAN_TEXT.replaceAll(',', ';')}`],
   ['a repeated header', [HEADER, FIRST_ROW, HEADER, SECOND_ROW].join('\n')],
   ['reordered columns', CLEAN_TEXT.replace(/.+/g, (line) => line.split(',').reverse().join(','))],
-])('reads a file with %s like the clean file', (_, text) => {
-  expect(parseTripCsv(text)).toEqual(parseTripCsv(CLEAN_TEXT));
+])('reads a file with %s like the clean file', async (_, text) => {
+  expect((await parseTripCsv(text)).trips).toEqual((await parseTripCsv(CLEAN_TEXT)).trips);
 });
 
 it.each([
@@ -64,24 +63,35 @@ it.each([
   'Title,Country,City,Departure,Return',
   'Title,Country,City,Arrival,Departure',
   'Title,Country,City,Departure,Arrival',
-])('reads the header "%s" like the clean header', (header) => {
-  expect(parseLines([header, FIRST_ROW, SECOND_ROW])).toEqual(parseTripCsv(CLEAN_TEXT));
+])('reads the header "%s" like the clean header', async (header) => {
+  const { trips } = await parseTripCsv(CLEAN_TEXT);
+
+  expect(await parseLines([header, FIRST_ROW, SECOND_ROW])).toMatchObject({
+    trips,
+    needsColumnReview: false,
+  });
 });
 
-it.each(['\n', '\r\n', '\r'])('reads quoted commas, quotes and %j line breaks', (lineEnding) => {
-  const text = [`${HEADER},Notes`, `${FIRST_ROW},"Tea, ""matcha""`, 'Temples"'].join(lineEnding);
+it.each(['\n', '\r\n', '\r'])(
+  'reads quoted commas, quotes and %j line breaks',
+  async (lineEnding) => {
+    const text = [`${HEADER},Notes`, `${FIRST_ROW},"Tea, ""matcha""`, 'Temples"'].join(lineEnding);
 
-  expect(parseTripCsv(text).trips).toMatchObject([{ notes: 'Tea, "matcha"\nTemples' }]);
-});
+    expect((await parseTripCsv(text)).trips).toMatchObject([{ notes: 'Tea, "matcha"\nTemples' }]);
+  },
+);
 
-it('reads a quoted cell that follows a delimiter and a space', () => {
-  const { trips } = parseLines([`${HEADER}, Notes, Highlights`, `${FIRST_ROW}, "Tea, temples"`]);
+it('reads a quoted cell that follows a delimiter and a space', async () => {
+  const { trips } = await parseLines([
+    `${HEADER}, Notes, Highlights`,
+    `${FIRST_ROW}, "Tea, temples"`,
+  ]);
 
   expect(trips).toMatchObject([{ notes: 'Tea, temples', highlights: [] }]);
 });
 
-it('keeps quoted text unchanged after a cell with an inch mark', () => {
-  const { trips } = parseLines([
+it('keeps quoted text unchanged after a cell with an inch mark', async () => {
+  const { trips } = await parseLines([
     `${HEADER},Notes`,
     `${FIRST_ROW},12" pizza`,
     `${SECOND_ROW},"She said, ""olá"""`,
@@ -97,46 +107,74 @@ describe('row numbers', () => {
     ['count title rows and empty rows', ['My trips', '', HEADER, '', INVALID_ROW], 5],
     ['count a multi-line row once', [HEADER, '"Two\nlines",JP,,2026-01-01,', INVALID_ROW], 3],
     ['do not count a sep= line', ['sep=,', HEADER, INVALID_ROW], 2],
-  ])('%s', (_, lines, rowNumber) => {
-    expect(parseLines(lines).errors).toMatchObject([
-      { rowNumber, label: `Row ${rowNumber}: Lost` },
-    ]);
+  ])('%s', async (_, lines, rowNumber) => {
+    expect((await parseLines(lines)).candidates.at(-1).rowNumber).toBe(rowNumber);
   });
 });
 
-it('rejects a row that an unquoted comma makes longer than the header', () => {
-  const { errors } = parseLines([`${HEADER},Notes`, `${FIRST_ROW},Tea, then temples`]);
+it('flags a row that an unquoted comma makes longer than the header', async () => {
+  const csv = await parseLines([`${HEADER},Notes`, `${FIRST_ROW},Tea, then temples`]);
 
-  expect(errors).toMatchObject([{ rowNumber: 2, reason: expect.stringContaining('more cells') }]);
+  expect(listMessages(csv)).toEqual([expect.stringMatching(/^More cells than headings/)]);
+});
+
+describe('lone quotation marks as ditto marks', () => {
+  const lines = [
+    'Country,Date,Notes',
+    'JP,2024-01-20,Work',
+    'PE,2024-02-20,"',
+    'CL,2024-03-20,Fun',
+    'FR,2024-04-20,"',
+  ];
+
+  it('list their rows for review, and merge none', async () => {
+    const groups = (await previewLines(lines)).map(({ group }) => group);
+
+    expect(groups).toEqual(['ready', 'needsReview', 'ready', 'needsReview']);
+  });
+
+  it.each([
+    ['two', [], []],
+    ['three', ['ES,2024-05-20,"'], ['Fun']],
+    ['two and a quoted cell', ['ES,2024-05-20,"Hot, loud"'], ['Hot, loud']],
+  ])('repeat the cell above when there are %s', async (_, laterLines, laterNotes) => {
+    const { trips } = await parseLines([...lines, ...laterLines]);
+
+    expect(trips.map(({ notes }) => notes)).toEqual(['Work', 'Work', 'Fun', 'Fun', ...laterNotes]);
+  });
+
+  it('repeat the first column', async () => {
+    const { trips } = await parseLines([
+      'Country,Date',
+      'JP,2024-01-20',
+      '",2024-02-20',
+      '",2024-03-20',
+    ]);
+
+    expect(trips.map(({ countryCode }) => countryCode)).toEqual(['JP', 'JP', 'JP']);
+  });
+});
+
+it('flags rows that an opening quote and a later inch mark merge', async () => {
+  const csv = await parseLines([
+    `${HEADER},Notes`,
+    `${FIRST_ROW},"Best ever`,
+    `${SECOND_ROW},Pizza 12"`,
+  ]);
+
+  expect(listMessages(csv)).toEqual([expect.stringMatching(/^A stray quotation mark/)]);
 });
 
 it.each([
   ['the end of the file', SECOND_ROW],
   ['a later quoted cell', `${SECOND_ROW},"Hot, loud"`],
-])('rejects a file whose unclosed quote runs to %s', (_, lastRow) => {
-  expect(parseLines([`${HEADER},Notes`, `${FIRST_ROW},"Tea`, lastRow])).toMatchObject({
+])('refuses a file whose unclosed quote runs to %s', async (_, lastRow) => {
+  expect(await parseLines([`${HEADER},Notes`, `${FIRST_ROW},"Tea`, lastRow])).toMatchObject({
     trips: [],
-    errors: [{ rowNumber: null, label: 'Row 2 has a stray quotation mark' }],
+    fileError: { title: 'Row 2 has a stray quotation mark' },
   });
 });
 
-it('rejects a file that has only a header', () => {
-  expect(parseTripCsv(HEADER).errors).toMatchObject([{ label: 'This file has no trips' }]);
-});
-
-describe('the row limit', () => {
-  it('reads all of 100,000 rows', () => {
-    expect(parseTripCsv(HEADER + '\nNo country'.repeat(100_000)).errors).toHaveLength(100_000);
-  }, 30_000);
-
-  it('rejects a file of 100,001 rows', () => {
-    expect(parseTripCsv(HEADER + `\n${FIRST_ROW}`.repeat(100_001))).toMatchObject({
-      trips: [],
-      errors: [{ rowNumber: null, label: 'This file has too many rows' }],
-    });
-  });
-
-  it('does not count empty rows', () => {
-    expect(parseTripCsv(CLEAN_TEXT + '\n,,,,'.repeat(100_001)).trips).toHaveLength(2);
-  });
+it('refuses a file that has only a header', async () => {
+  expect((await parseTripCsv(HEADER)).fileError).toMatchObject({ title: 'This file has no trips' });
 });

@@ -2,53 +2,88 @@ import { test } from '@playwright/test';
 
 import { createSampleTrips } from '@/dev/sampleTrips';
 import { createCsvFile } from '@/lib/csv/createCsvFile';
-import { NOW, TODAY } from '@/tests/support/trips';
+import { createTestTrip, NOW, TODAY } from '@/tests/support/trips';
 
 import { getButton, openApp, saveScreenshot } from '../app';
 import { chooseFile } from '../files';
 
 const trips = createSampleTrips(TODAY);
-const name = 'Travel history.csv';
+const name = 'Travel log.csv';
 
 test('import', async ({ page }) => {
+  const honeymoon = {
+    title: 'Honeymoon',
+    countryCode: 'JP',
+    startDate: '2022-04-02',
+    endDate: '2022-04-16',
+  };
   const text = [
-    'Trip,Country,City,From,To,Budget',
-    'Cherry blossom,Japan,Kyoto,03/04/2024,11/04/2024,2400',
-    'Inca Trail,PER,Cusco,06/08/2025,12/08/2025,1900',
-    'Island hopping,Grease,Naxos,01/06/2023,09/06/2023,800',
-    ',NA,Sossusvlei,02/09/2022,10/09/2022,1500',
-    'Inca Trail,Peru,Cusco,06/08/2025,12/08/2025,',
+    'Where,Out,Home,Why,Cost',
+    '"Lima, Peru",03/04/23,12/04/23,Wedding,"1,450"',
+    'Porto,17/06/23,20/06/23,Work,320',
+    'Bali,02/09/23,23/09/23,,',
+    'Córdoba,14/10/23,18/10/23,,',
+    'Chile,21/01/24,,,',
+    'Greece,2015,,,',
+    'Japan,02/04/22,16/04/22,,',
   ].join('\n');
 
-  await openApp(page, { trips: [] });
-  await saveScreenshot(page, 'csv-link');
-  await getButton(page, 'Import trips').click();
-  await saveScreenshot(page, 'csv-start');
+  await openApp(page, { trips: [createTestTrip(honeymoon)], path: '/import' });
+  await saveScreenshot(page, 'import-start');
   await chooseFile(page, 'Choose a file', { name, text });
-  await saveScreenshot(page, 'csv-date-order');
+  await getButton(page, 'Preview 7 trips').waitFor();
+  await saveScreenshot(page, 'import-columns');
+  await getButton(page, 'Cost: Leave out').click();
+  await saveScreenshot(page, 'import-column-field');
+  await page.getByRole('radio', { name: 'Leave out' }).click();
+  await getButton(page, /^Dates, /).click();
+  await saveScreenshot(page, 'import-date-order');
+  await page.getByRole('radio', { name: /^Day first/ }).click();
+  await getButton(page, 'Preview 7 trips').click();
+  await saveScreenshot(page, 'import-preview');
+  await getButton(page, /^Choose: /).click();
+  await saveScreenshot(page, 'import-row');
+  await page.getByRole('radio', { name: 'Spain' }).click();
+  await page.mouse.wheel(0, 1000);
+  await saveScreenshot(page, 'import-preview-end');
+  await getButton(page, 'Import 5 trips and 1 country').click();
+  await getButton(page, 'See your trips').waitFor();
+  await saveScreenshot(page, 'import-complete');
+  await getButton(page, 'Undo import').click();
+  await getButton(page, 'Back to the preview').waitFor();
+  await saveScreenshot(page, 'import-undone');
+});
+
+test('a file with ambiguous dates', async ({ page }) => {
+  await openApp(page, { trips: [] });
+  await saveScreenshot(page, 'import-link');
+  await getButton(page, 'Import trips').click();
+  await getButton(page, 'Choose a file').waitFor();
   // A paused clock holds the screen before the parse starts.
   await page.clock.pauseAt(NOW);
-  await getButton(page, '3 April 2024').click();
-  await saveScreenshot(page, 'csv-reading');
+  await chooseFile(page, 'Choose a file', { name, text: 'City,Date\nKyoto,03/04/2024' });
+  await getButton(page, 'Cancel').waitFor();
+  await saveScreenshot(page, 'import-reading');
   await page.clock.resume();
-  await getButton(page, 'Import 3 trips').waitFor();
-  await saveScreenshot(page, 'csv-preview');
-  await page.getByText('Inca Trail').last().scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'csv-preview-end');
-  await getButton(page, 'Import 3 trips').click();
-  await getButton(page, 'See your trips').waitFor();
-  await saveScreenshot(page, 'csv-complete');
+  await getButton(page, '3 April 2024').waitFor();
+  await saveScreenshot(page, 'import-date-question');
 });
 
 test('files that add nothing', async ({ page }) => {
+  const { text } = createCsvFile(trips, TODAY);
+
   await openApp(page, { trips, path: '/settings' });
   await getButton(page, 'Delete all data').scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'csv-settings');
+  await saveScreenshot(page, 'import-settings');
   await getButton(page, /^Import trips/).click();
-  await chooseFile(page, 'Choose a file', { name: 'Trips.xlsx', text: 'PK\x03\x04\0' });
-  await saveScreenshot(page, 'csv-workbook');
-  await chooseFile(page, 'Choose another file', { name, text: 'Trip,From\nKyoto,2024-04-03' });
-  await saveScreenshot(page, 'csv-missing-column');
-  await chooseFile(page, 'Choose another file', createCsvFile(trips, TODAY));
-  await saveScreenshot(page, 'csv-duplicates');
+  await chooseFile(page, 'Choose a file', { name: 'Calendar.zip', text: 'PK\x03\x04\0' });
+  await saveScreenshot(page, 'import-zip');
+  await chooseFile(page, 'Choose another file', {
+    name,
+    text: text.replace(trips[0].title, 'A better title'),
+  });
+  await getButton(page, 'Columns').waitFor();
+  await saveScreenshot(page, 'import-existing');
+  await getButton(page, /^Edit .*A better title/).click();
+  await saveScreenshot(page, 'import-update');
 });

@@ -1,30 +1,33 @@
+import { uniqBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ImportMessage } from '@/components/imports/ImportMessage';
 import { Button } from '@/components/ui/Button';
-import { parseDateCell, type DateOrder } from '@/lib/csv/dateCell';
-import { formatDate } from '@/lib/dates/formatDate';
+import type { DateCell, DateOrder } from '@/lib/csv/dateCell';
+import { formatDateReading } from '@/lib/csv/dateOrderText';
 import { SPACING } from '@/lib/theme/metrics';
 
-const DATE_ORDERS: readonly DateOrder[] = ['dayFirst', 'monthFirst'];
+import { ImportMessage } from './ImportMessage';
 
 interface DateOrderQuestionProps {
-  /** A date from the file that is valid in both orders. */
-  example: string;
+  /** A date from the file that is valid in each of `dateOrders`. */
+  example: DateCell;
+  dateOrders: readonly DateOrder[];
   onAnswer: (dateOrder: DateOrder) => void;
 }
 
-export function DateOrderQuestion({ example, onAnswer }: DateOrderQuestionProps): ReactNode {
-  const dateCell = parseDateCell(example);
-
+export function DateOrderQuestion({
+  example,
+  dateOrders,
+  onAnswer,
+}: DateOrderQuestionProps): ReactNode {
   function renderAnswer(dateOrder: DateOrder): ReactNode {
-    const date = dateCell[dateOrder];
-    if (date === null) return null;
+    const label = formatDateReading(example, dateOrder);
+    if (label === null) return null;
     return (
       <Button
         key={dateOrder}
-        label={formatDate(date, 'D MMMM YYYY')}
+        label={label}
         variant="secondary"
         onPress={() => onAnswer(dateOrder)}
       />
@@ -34,10 +37,12 @@ export function DateOrderQuestion({ example, onAnswer }: DateOrderQuestionProps)
   return (
     <ImportMessage
       icon="calendar-outline"
-      title={`Which date is ${example}?`}
+      title={`Which date is ${example.text}?`}
       description="Your dates could be day first or month first. Your answer applies to the whole file."
     >
-      <View style={styles.answers}>{DATE_ORDERS.map(renderAnswer)}</View>
+      <View style={styles.answers}>
+        {uniqBy(dateOrders, (order) => example[order]).map(renderAnswer)}
+      </View>
     </ImportMessage>
   );
 }

@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { playSuccessHaptic } from '@/components/ui/haptics';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { useProgressAction } from '@/components/ui/useProgressAction';
+import { getFailureMessage } from '@/lib/errors/failureMessage';
+import { countSelectedItems, createImportPlan } from '@/lib/imports/importPlan';
+import { formatImportCounts } from '@/lib/imports/importText';
+import type { PreviewItem } from '@/lib/imports/previewItem';
+import { useStores } from '@/store/StoreProvider';
+
+import { ImportResult, type SavedImport } from './ImportResult';
+import { ProgressMessage } from './ProgressMessage';
+
+interface ImportConfirmationProps {
+  items: readonly PreviewItem[];
+  getTripId: (itemIndex: number) => string;
+  onChooseFile: () => void;
+  /** The preview of `items`. */
+  children: ReactNode;
+}
+
+function describeEmptySelection(items: readonly PreviewItem[]): string {
+  return items.every(({ group }) => group === 'existing')
+    ? 'This file has no new trips to add.'
+    : 'Tick the trips you want to import.';
+}
+
+/** Saves the selected items on confirmation, and then shows the result. */
+export function ImportConfirmation({
+  items,
+  getTripId,
+  onChooseFile,
+  children,
+}: ImportConfirmationProps): ReactNode {
+  const { importStore, settingsStore, tripListStore } = useStores();
+  const [savedImport, setSavedImport] = useState<SavedImport | null>(null);
+  const saveAction = useProgressAction(async (onProgress) => {
+    const { visitedCountries } = settingsStore.getState().value;
+    const plan = await createImportPlan(items, visitedCountries, getTripId);
+    const counts = await importStore.saveImport(plan, onProgress);
+    tripListStore.clearQueryAndFilters();
+    playSuccessHaptic();
+    setSavedImport({ plan, counts });
+  });
+
+  if (savedImport)
+    return <ImportResult {...savedImport} onShowPreview={() => setSavedImport(null)} />;
+  if (saveAction.isRunning)
+    return <ProgressMessage title="Importing" progress={saveAction.progress} />;
+
+  const selectionText = formatImportCounts(countSelectedItems(items));
+  return (
+    <>
+      {children}
+      <ScreenFooter>
+        {saveAction.error && (
+          <Banner
+            message={getFailureMessage(
+              'The import didn’t finish, and nothing was lost.',
+              saveAction.error,
+            )}
+          />
+        )}
+        {selectionText ? (
+          <Button label={`Import ${selectionText}`} onPress={saveAction.runAction} />
+        ) : (
+          <>
+            <Banner
+              tone="info"
+              icon="information-circle-outline"
+              message={describeEmptySelection(items)}
+            />
+            <Button label="Choose another file" variant="secondary" onPress={onChooseFile} />
+          </>
+        )}
+      </ScreenFooter>
+    </>
+  );
+}

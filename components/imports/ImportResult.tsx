@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { useProgressAction } from '@/components/ui/useProgressAction';
+import { getFailureMessage } from '@/lib/errors/failureMessage';
+import type { ImportCounts, ImportPlan } from '@/lib/imports/importPlan';
+import { describeImportResult, describeUndoResult } from '@/lib/imports/importText';
+import { useStores } from '@/store/StoreProvider';
+
+import { ImportMessage } from './ImportMessage';
+import { ProgressMessage } from './ProgressMessage';
+
+export interface SavedImport {
+  plan: ImportPlan;
+  counts: ImportCounts;
+}
+
+interface ImportResultProps extends SavedImport {
+  onShowPreview: () => void;
+}
+
+export function ImportResult({ plan, counts, onShowPreview }: ImportResultProps): ReactNode {
+  const { importStore } = useStores();
+  const [keptTripCount, setKeptTripCount] = useState<number | null>(null);
+  const undoAction = useProgressAction(async (onProgress) => {
+    setKeptTripCount(await importStore.undoImport(plan, onProgress));
+  });
+  const tripsButton = <Button label="See your trips" onPress={() => router.dismissTo('/')} />;
+
+  if (undoAction.isRunning) {
+    return <ProgressMessage title="Undoing the import" progress={undoAction.progress} />;
+  }
+  if (keptTripCount !== null) {
+    return (
+      <ImportMessage
+        icon="arrow-undo-outline"
+        title="Import undone"
+        description={describeUndoResult(keptTripCount)}
+      >
+        {tripsButton}
+        <Button label="Back to the preview" variant="plain" onPress={onShowPreview} />
+      </ImportMessage>
+    );
+  }
+  return (
+    <>
+      <ImportMessage
+        icon="checkmark"
+        title="Import complete"
+        description={describeImportResult(counts, plan.updates.length - counts.updateCount)}
+      >
+        {tripsButton}
+        <Button label="Undo import" variant="plain" onPress={undoAction.runAction} />
+      </ImportMessage>
+      {undoAction.error && (
+        <ScreenFooter>
+          <Banner message={getFailureMessage('The undo didn’t finish.', undoAction.error)} />
+        </ScreenFooter>
+      )}
+    </>
+  );
+}

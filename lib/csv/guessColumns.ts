@@ -1,0 +1,168 @@
+import { sumBy } from 'es-toolkit';
+
+import { getDayDifference } from '@/lib/dates/calendarDate';
+import { findCountryByName } from '@/lib/destinations/resolveLocation';
+
+import { parseNightCount } from './cells';
+import { isDateOrRange, isKnownLocation, isNumber, resemblesDate } from './cellTypes';
+import { getValueCell, type ColumnMap, type CsvColumn } from './columns';
+import { parseDateCell } from './dateCell';
+import { parsePartialDateYear } from './dateRangeCell';
+import { COLUMN_FIELDS, HEADER_KEYS, REVERSIBLE_DATE_KEYS, type ColumnField } from './headers';
+import type { CsvRow } from './readTable';
+
+export interface ColumnGuess {
+  columnMap: ColumnMap;
+  /** True if a needed column is missing, one of dates is unused, or a header was not understood. */
+  needsColumnReview: boolean;
+}
+
+type ColumnTest = (column: CsvColumn) => boolean;
+
+const COMPARED_ROW_COUNT = 200;
+/** The headers of dates that describe a booking or the row itself. */
+const BOOKKEEPING_KEY = /creat|updat|modif|edit|added|book|paid|purchas|expir|birth|timestamp/;
+
+function isMostly({ samples }: CsvColumn, isMatch: (cell: string) => boolean): boolean {
+  return samples.filter(isMatch).length > samples.length / 2;
+}
+
+/** Returns false if the values contradict the header, as with places under From and To. */
+function canHoldField({ key, samples }: CsvColumn, field: ColumnField, map: ColumnMap): boolean {
+  switch (field) {
+    case 'startDate':
+    case 'endDate':
+      return /start|end/.test(key) || samples.length === 0 || samples.some(resemblesDate);
+    case 'additionalStops':
+      return !samples.some(isNumber);
+    case 'dayCount':
+    case 'nightCount':
+      return map.startDate !== undefined && map.endDate === undefined;
+    case 'month':
+    case 'day':
+      return map.startDate === undefined && map.year !== undefined;
+    default:
+      return true;
+  }
+}
+
+function listUnusedColumns(columns: readonly CsvColumn[], columnMap: ColumnMap): CsvColumn[] {
+  const usedIndexes = Object.values(columnMap);
+  return columns.filter(({ index }) => !usedIndexes.includes(index));
+}
+
+/** Assigns each field its most preferred header. No column serves two fields. */
+function mapByHeaders(columns: readonly CsvColumn[]): ColumnMap {
+  const columnMap: ColumnMap = {};
+  for (const field of COLUMN_FIELDS) {
+    const unusedColumns = listUnusedColumns(columns, columnMap);
+    const match = HEADER_KEYS[field]
+      .flatMap((key) => unusedColumns.filter((column) => column.key === key))
+      .find((column) => canHoldField(column, field, columnMap));
+    if (match) columnMap[field] = match.index;
+  }
+  return columnMap;
+}
+
+/** Numbers count as serial dates only if the start dates are numbers too. */
+function isDateColumn(column: CsvColumn, startColumn: CsvColumn | undefined): boolean {
+  const allowsNumbers = startColumn !== undefined && isMostly(startColumn, isNumber);
+  return isMostly(column, (cell) => (allowsNumbers || !isNumber(cell)) && isDateOrRange(cell));
+}
+
+/** Without a header to confirm it, a code such as "CA" or "no" is as likely to be something else. */
+function isCountryColumn(column: CsvColumn, columnCount: number): boolean {
+  const minLength = columnCount === 1 || /country|code|iso/.test(column.key) ? 2 : 4;
+  return (
+    column.samples.some((cell) => cell.length >= minLength) &&
+    isMostly(column, (cell) => findCountryByName(cell) !== undefined)
+  );
+}
+
+/** Adds the fields that the values, or a part of a header, suggest. */
+function mapByValues(columns: readonly CsvColumn[], headerMap: ColumnMap): ColumnMap {
+  const columnMap = { ...headerMap };
+
+  function guessField(field: ColumnField, isMatch: ColumnTest): void {
+    const match = !(field in columnMap) && listUnusedColumns(columns, columnMap).find(isMatch);
+    if (match) columnMap[field] = match.index;
+  }
+
+  const startColumn = columns.find(({ index }) => index === headerMap.startDate);
+  const holdsTripDates: ColumnTest = (column) =>
+    !BOOKKEEPING_KEY.test(column.key) && isDateColumn(column, startColumn);
+  const lacksEnd = (): boolean =>
+    !('endDate' in columnMap || 'dayCount' in columnMap || 'nightCount' in columnMap);
+
+  guessField('startDate', holdsTripDates);
+  if (lacksEnd()) guessField('endDate', holdsTripDates);
+  if (lacksEnd()) {
+    guessField(
+      'dayCount',
+      (column) =>
+        /duration|length|days/.test(column.key) &&
+        isMostly(column, (cell) => parseNightCount(cell, 'day') !== null),
+    );
+  }
+  if (!('startDate' in columnMap)) {
+    guessField('year', (column) =>
+      isMostly(column, (cell) => parsePartialDateYear(cell) !== undefined),
+    );
+  }
+  guessField('country', (column) => isCountryColumn(column, columns.length));
+  guessField('title', ({ key }) => /^(?:title|titel|titre|titulo|titolo)/.test(key));
+  if (!('country' in headerMap)) {
+    guessField('location', (column) => isMostly(column, isKnownLocation));
+  }
+  return columnMap;
+}
+
+/**
+ * Returns whether the end column has the earlier date in most rows; on a tie, whether it is the
+ * left one. Deciding per row would hide a mistyped date.
+ */
+function isReversed(rows: readonly CsvRow[], startIndex: number, endIndex: number): boolean {
+  const signSum = sumBy(rows.slice(0, COMPARED_ROW_COUNT), (row) => {
+    const start = parseDateCell(getValueCell(row, startIndex));
+    const end = parseDateCell(getValueCell(row, endIndex));
+    return sumBy(['dayFirst', 'monthFirst'] as const, (order) => {
+      const [startDate, endDate] = [start[order], end[order]];
+      return startDate && endDate ? Math.sign(getDayDifference(startDate, endDate)) : 0;
+    });
+  });
+  return signSum === 0 ? startIndex > endIndex : signSum < 0;
+}
+
+function isReversible({ key }: CsvColumn): boolean {
+  const isKnown = HEADER_KEYS.startDate.includes(key) || HEADER_KEYS.endDate.includes(key);
+  return !isKnown || REVERSIBLE_DATE_KEYS.includes(key);
+}
+
+export function guessColumns(columns: readonly CsvColumn[], rows: readonly CsvRow[]): ColumnGuess {
+  const headerMap = mapByHeaders(columns);
+  const columnMap = mapByValues(columns, headerMap);
+  const start = columns.find(({ index }) => index === columnMap.startDate);
+  const end = columns.find(({ index }) => index === columnMap.endDate);
+  if (
+    start &&
+    end &&
+    [start, end].every(isReversible) &&
+    isReversed(rows, start.index, end.index)
+  ) {
+    columnMap.startDate = end.index;
+    columnMap.endDate = start.index;
+  }
+
+  const unusedColumns = listUnusedColumns(columns, columnMap);
+  const isCountryList = columns.length === 1 && 'country' in columnMap;
+  const isGuessed = Object.keys(columnMap).length > Object.keys(headerMap).length;
+  const lacksDestination = !('country' in columnMap || 'location' in columnMap);
+  const lacksDates =
+    !start && !('year' in columnMap) && (unusedColumns.length > 0 || end !== undefined);
+  const hasUnusedDates = unusedColumns.some((column) => isDateColumn(column, start));
+  return {
+    columnMap,
+    needsColumnReview:
+      !isCountryList && (isGuessed || lacksDestination || lacksDates || hasUnusedDates),
+  };
+}

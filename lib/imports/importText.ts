@@ -1,0 +1,103 @@
+import { compact } from 'es-toolkit';
+
+import { getCountry } from '@/lib/countries/countries';
+import type { CalendarDate } from '@/lib/dates/calendarDate';
+import { formatDateRange, formatSpokenDateRange } from '@/lib/dates/formatDate';
+import { TRIP_GROUPING } from '@/lib/storage/fieldGroups';
+import { formatCount } from '@/lib/text/formatCount';
+import { formatList } from '@/lib/text/formatList';
+import { FIELD_GROUP_TEXT } from '@/lib/trips/fieldGroupText';
+import { formatDuration } from '@/lib/trips/tripText';
+
+import { getStatedRange } from './importCandidate';
+import type { ImportCounts } from './importPlan';
+import { getItemFields, type PreviewItem } from './previewItem';
+
+export interface ItemText {
+  title: string;
+  /** Where and when, as far as they are known. */
+  summary: string;
+  /** What the user should know before importing the item. */
+  remarks: string[];
+  /** All of the above, for a screen reader. */
+  spokenText: string;
+}
+
+function describeAction({ action, candidate, group }: PreviewItem): string | undefined {
+  switch (action.type) {
+    case 'addTrip':
+      return action.duplicateTitle && `Same dates as ${action.duplicateTitle}`;
+    case 'updateTrip': {
+      const groups = TRIP_GROUPING.listDifferentGroups(action.trip, action.content);
+      const labels = groups.map((name) => FIELD_GROUP_TEXT[name].label.toLowerCase());
+      return `Updates your trip’s ${formatList(labels)}`;
+    }
+    case 'markVisited':
+      if (group === 'existing') return 'Already marked as visited';
+      return action.isFuture ? `${action.year} is still to come` : undefined;
+    case 'none':
+      return candidate.issues.some(({ subject }) => subject === 'country')
+        ? undefined
+        : 'Which country?';
+  }
+}
+
+export function getItemText(item: PreviewItem, today: CalendarDate): ItemText {
+  const { action, candidate, group } = item;
+  const fields = getItemFields(item);
+  const { location, countryCode } = fields;
+  const country = countryCode ? getCountry(countryCode) : undefined;
+  const isVisit = action.type === 'markVisited';
+  const name = fields.title || location || country?.name;
+  const rowLabel = group === 'needsReview' && candidate.rowNumber && `Row ${candidate.rowNumber}`;
+  const title = compact([rowLabel, name]).join(': ') || 'Untitled';
+
+  const range = getStatedRange(fields);
+  const visitText = isVisit && compact(['Visited country', action.year]).join(', ');
+  const destination = location && location !== name && !isVisit ? location : country?.name;
+  const summary = compact([
+    country && `${country.flag} ${destination}`,
+    range ? formatDateRange(range, today) : visitText,
+  ]).join(' · ');
+  const remarks = compact([
+    describeAction(item),
+    ...candidate.issues.map(({ message }) => message),
+  ]);
+  const spokenDates = range
+    ? [formatSpokenDateRange(range, today), formatDuration(range)]
+    : [visitText];
+  const spokenText = compact([title, country?.name, ...spokenDates, ...remarks]).join(', ');
+  return { title, summary, remarks, spokenText };
+}
+
+/** Returns "22 trips", or "3 trips, 1 update and 2 countries". */
+export function formatImportCounts(counts: ImportCounts): string {
+  const { additionCount, updateCount, countryCount } = counts;
+  return formatList(
+    compact([
+      additionCount && formatCount(additionCount, 'trip'),
+      updateCount && formatCount(updateCount, 'update'),
+      countryCount && formatCount(countryCount, 'country', 'countries'),
+    ]),
+  );
+}
+
+export function describeImportResult(counts: ImportCounts, skippedUpdateCount: number): string {
+  const { additionCount, updateCount, countryCount } = counts;
+  const changes = compact([
+    additionCount && `added ${formatCount(additionCount, 'trip')}`,
+    updateCount && `updated ${formatCount(updateCount, 'trip')}`,
+    countryCount && `marked ${formatCount(countryCount, 'country', 'countries')} as visited`,
+  ]);
+  return compact([
+    changes.length && `Daybound ${formatList(changes)}.`,
+    skippedUpdateCount &&
+      `It couldn’t update ${formatCount(skippedUpdateCount, 'trip')} that you’ve deleted, or changed in a newer Daybound.`,
+  ]).join(' ');
+}
+
+export function describeUndoResult(keptTripCount: number): string {
+  return keptTripCount === 0
+    ? 'Your trips and countries are as they were before.'
+    : `Daybound kept ${formatCount(keptTripCount, 'trip')} that you’ve edited since. The rest is as it was before.`;
+}
