@@ -19,7 +19,7 @@ export interface LocationQuery {
   country?: string;
   /** A destination or a postal address. */
   location?: string;
-  /** Prose such as "Holiday in Portugal". It decides only what the other fields leave open. */
+  /** Prose such as "Holiday in Portugal". It is ignored when `country` has any text. */
   title?: string;
   point?: Point;
 }
@@ -50,14 +50,17 @@ function narrowChoices(resolution: LocationResolution, countryCodes: string[]): 
   return choices.length > 0 ? resolveChoices(choices) : resolution;
 }
 
-function applyProse(resolution: LocationResolution, prose: string): LocationResolution {
-  if (prose === '' || resolution.status === 'clear' || resolution.status === 'contradictory')
-    return resolution;
-  const proseResolution = resolveTitle(prose);
-  if (resolution.status === 'unknown') return proseResolution;
-  return proseResolution.status === 'clear'
-    ? narrowChoices(resolution, [proseResolution.match.countryCode])
-    : resolution;
+function applyTitle(resolution: LocationResolution, title: string): LocationResolution {
+  const titleResolution = resolveTitle(title);
+  if (resolution.status === 'unknown') return titleResolution;
+  if (titleResolution.status !== 'clear') return resolution;
+
+  const { match } = titleResolution;
+  if (resolution.status !== 'clear') return narrowChoices(resolution, [match.countryCode]);
+  // The location of "Cruise to Norway" is often the port of departure.
+  return match.countryCode === resolution.match.countryCode
+    ? resolution
+    : suggestChoices([match, resolution.match]);
 }
 
 function applyPoint(resolution: LocationResolution, point: Point): LocationResolution {
@@ -83,8 +86,8 @@ export function resolveLocation({
 }: LocationQuery): LocationResolution {
   let resolution = resolveFields(country, location);
   if (STATE_AND_ZIP_CODE.test(location)) resolution = narrowChoices(resolution, ['US']);
-  resolution = applyProse(resolution, title);
-  if (resolution.status === 'unknown') resolution = applyProse(resolution, location);
+  if (title !== '' && country === '') resolution = applyTitle(resolution, title);
+  if (resolution.status === 'unknown') resolution = resolveTitle(location);
   return point ? applyPoint(resolution, point) : resolution;
 }
 

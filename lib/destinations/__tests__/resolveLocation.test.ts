@@ -184,6 +184,12 @@ describe('a title', () => {
     expect(resolveLocation({ title })).toEqual({ status: 'unknown' });
   });
 
+  it('makes a location in another country ambiguous', () => {
+    expect(
+      resolveLocation({ location: 'Southampton, UK', title: 'Cruise to Norway' }),
+    ).toMatchObject(createOpenResolution('ambiguous', ['NO', 'GB']));
+  });
+
   it('decides an ambiguous location', () => {
     expect(resolveLocation({ location: 'Granada', title: 'Nicaragua trip' })).toMatchObject(
       createClearResolution('NI', 'Granada'),
