@@ -1,10 +1,11 @@
 import { pick } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import { DestinationSheet } from '@/components/destinations/DestinationSheet';
 import { SelectField } from '@/components/ui/SelectField';
 import { getCountry } from '@/lib/countries/countries';
+import type { FocusHandle } from '@/lib/keyboard/keyboardService';
 import type { TripContent } from '@/lib/trips/trip';
 import {
   applyDestination,
@@ -12,15 +13,20 @@ import {
   type TripDestination,
 } from '@/lib/trips/tripDestination';
 
+import { FieldAnchor } from './FieldAnchor';
 import { useTripField, useTripFieldsSetter } from './useTripField';
 
 export function CountryField(): ReactNode {
   const { getValues } = useFormContext<TripContent>();
   const setFields = useTripFieldsSetter();
-  const { field, fieldState } = useTripField('countryCode');
+  const {
+    field: { ref: anchorRef, value: countryCode },
+    fieldState,
+  } = useTripField('countryCode');
+  const controlRef = useRef<FocusHandle>(null);
   const [history, setHistory] = useState(EMPTY_DESTINATION_HISTORY);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const country = field.value === '' ? undefined : getCountry(field.value);
+  const country = countryCode === '' ? undefined : getCountry(countryCode);
 
   function selectDestination(choice: TripDestination): void {
     const fields = pick(getValues(), ['title', 'countryCode', 'location', 'lat', 'lng']);
@@ -30,8 +36,9 @@ export function CountryField(): ReactNode {
   }
 
   return (
-    <>
+    <FieldAnchor ref={anchorRef} controlRef={controlRef}>
       <SelectField
+        ref={controlRef}
         label="Country"
         value={country?.name}
         emoji={country?.flag}
@@ -40,10 +47,10 @@ export function CountryField(): ReactNode {
       />
       <DestinationSheet
         isVisible={isPickerVisible}
-        selectedCountryCodes={[field.value]}
+        selectedCountryCodes={[countryCode]}
         onSelect={selectDestination}
         onClose={() => setIsPickerVisible(false)}
       />
-    </>
+    </FieldAnchor>
   );
 }

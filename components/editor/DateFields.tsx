@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import { DateRangeSheet } from '@/components/calendar/DateRangeSheet';
@@ -7,10 +7,12 @@ import { SelectField } from '@/components/ui/SelectField';
 import type { DateRange } from '@/lib/dates/calendarDate';
 import { formatDate } from '@/lib/dates/formatDate';
 import type { RangeEndpoint } from '@/lib/dates/rangeSelection';
+import type { FocusHandle } from '@/lib/keyboard/keyboardService';
 import { moveStops } from '@/lib/trips/stopEdits';
 import type { AdditionalStop, TripContent } from '@/lib/trips/trip';
 import { getDateRangeError } from '@/lib/trips/tripForm';
 
+import { FieldAnchor } from './FieldAnchor';
 import { FieldRow } from './FieldRow';
 import { useTripField, useTripFieldsSetter } from './useTripField';
 
@@ -22,7 +24,8 @@ export function DateFields({ isNewTrip }: { isNewTrip: boolean }): ReactNode {
   const { getValues } = useFormContext<TripContent>();
   const setFields = useTripFieldsSetter();
   const startDate = useTripField('startDate').field.value;
-  const endDate = useTripField('endDate').field.value;
+  const { ref: anchorRef, value: endDate } = useTripField('endDate').field;
+  const endControlRef = useRef<FocusHandle>(null);
   const [openedEndpoint, setOpenedEndpoint] = useState<RangeEndpoint>();
   // The dates for which the stops were last set, so that a trip can be postponed one date at a time.
   const [baseline, setBaseline] = useState<Itinerary>();
@@ -38,7 +41,7 @@ export function DateFields({ isNewTrip }: { isNewTrip: boolean }): ReactNode {
   }
 
   return (
-    <>
+    <FieldAnchor ref={anchorRef} controlRef={endControlRef}>
       <FieldRow>
         <SelectField
           label="Start date"
@@ -47,6 +50,7 @@ export function DateFields({ isNewTrip }: { isNewTrip: boolean }): ReactNode {
           onPress={() => setOpenedEndpoint('startDate')}
         />
         <SelectField
+          ref={endControlRef}
           label="End date"
           value={formatDate(endDate)}
           icon="calendar-outline"
@@ -63,6 +67,6 @@ export function DateFields({ isNewTrip }: { isNewTrip: boolean }): ReactNode {
         onChange={changeDates}
         onClose={() => setOpenedEndpoint(undefined)}
       />
-    </>
+    </FieldAnchor>
   );
 }

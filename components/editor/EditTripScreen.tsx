@@ -26,5 +26,5 @@ export function EditTripScreen(): ReactNode {
       </StateScreen>
     );
   }
-  return <TripEditor tripId={trip.id} initialContent={trip} isNewTrip={false} />;
+  return <TripEditor title="Edit trip" tripId={trip.id} initialContent={trip} isNewTrip={false} />;
 }

@@ -1,16 +1,20 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 
-import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import type { TextFieldProps } from '@/components/ui/TextField';
 import { TRIP_LIMITS } from '@/lib/trips/trip';
 
+import { AnchoredTextField } from './AnchoredTextField';
 import { ColorField } from './ColorField';
 import { CountryField } from './CountryField';
 import { DateFields } from './DateFields';
+import { DepartureTimeField } from './DepartureTimeField';
 import { EmojiField } from './EmojiField';
 import { FieldRow } from './FieldRow';
 import { HighlightsField } from './HighlightsField';
 import { NotesField } from './NotesField';
 import { PinField } from './PinField';
+import { StopsField } from './StopsField';
 import { TripPreview } from './TripPreview';
 import { useTripField } from './useTripField';
 
@@ -24,8 +28,8 @@ function TripTextField({ name, ...textFieldProps }: TripTextFieldProps): ReactNo
     fieldState,
   } = useTripField(name);
   return (
-    <TextField
-      ref={ref}
+    <AnchoredTextField
+      anchorRef={ref}
       value={value}
       onChangeText={onChange}
       error={fieldState.error?.message}
@@ -40,6 +44,7 @@ interface EditorFieldsProps {
 }
 
 export function EditorFields({ isNewTrip, onSubmit }: EditorFieldsProps): ReactNode {
+  const highlightInputsRef = useRef<(TextInput | null)[]>([]);
   return (
     <>
       <TripPreview />
@@ -60,11 +65,13 @@ export function EditorFields({ isNewTrip, onSubmit }: EditorFieldsProps): ReactN
         />
       </FieldRow>
       <DateFields isNewTrip={isNewTrip} />
+      <DepartureTimeField />
+      <StopsField />
       <EmojiField />
       <ColorField />
       <PinField />
-      <NotesField />
-      <HighlightsField onSubmit={onSubmit} />
+      <NotesField onTab={() => highlightInputsRef.current[0]?.focus()} />
+      <HighlightsField inputsRef={highlightInputsRef} onSubmit={onSubmit} />
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View, type TextInput } from 'react-native';
 
 import { useChipStyles } from '@/components/ui/Chip';
 import { Emoji } from '@/components/ui/Emoji';
@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SIZE, SPACING } from '@/lib/theme/metrics';
 import { DEFAULT_EMOJI } from '@/lib/trips/tripInput';
 
+import { FieldAnchor } from './FieldAnchor';
 import { useTripField } from './useTripField';
 
 const SUGGESTIONS = [
@@ -33,7 +34,11 @@ const SUGGESTIONS = [
 
 /** A row of suggestions, and on request a text input for any other emoji. */
 export function EmojiField(): ReactNode {
-  const { field, fieldState } = useTripField('emoji');
+  const {
+    field: { ref: anchorRef, ...field },
+    fieldState,
+  } = useTripField('emoji');
+  const inputRef = useRef<TextInput>(null);
   const chipStyles = useChipStyles();
   const styles = useStyles();
   const isSuggested = SUGGESTIONS.some(({ emoji }) => emoji === field.value);
@@ -80,15 +85,18 @@ export function EmojiField(): ReactNode {
         )}
       </View>
       {isInputVisible && (
-        <InputBox
-          label="Your own emoji"
-          placeholder="Type any emoji"
-          value={typedText}
-          autoFocus={typedText === ''}
-          autoCorrect={false}
-          isInvalid={fieldState.invalid}
-          onChangeText={(text) => field.onChange(text.trim() || suggestion)}
-        />
+        <FieldAnchor ref={anchorRef} controlRef={inputRef}>
+          <InputBox
+            ref={inputRef}
+            label="Your own emoji"
+            placeholder="Type any emoji"
+            value={typedText}
+            autoFocus={typedText === ''}
+            autoCorrect={false}
+            isInvalid={fieldState.invalid}
+            onChangeText={(text) => field.onChange(text.trim() || suggestion)}
+          />
+        </FieldAnchor>
       )}
     </Field>
   );

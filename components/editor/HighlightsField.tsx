@@ -1,23 +1,32 @@
 import { dropRightWhile } from 'es-toolkit';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
-import { TextField } from '@/components/ui/TextField';
+import { countCodePoints } from '@/lib/text/unicode';
 import { TRIP_LIMITS } from '@/lib/trips/trip';
 
+import { AnchoredTextField } from './AnchoredTextField';
 import { useTripField } from './useTripField';
+
+interface HighlightsFieldProps {
+  /** Receives the input of each line. */
+  inputsRef: RefObject<(TextInput | null)[]>;
+  onSubmit: () => void;
+}
 
 /**
  * One line per highlight, followed by an empty line. Enter moves to the next line, and on the last
  * line calls `onSubmit`.
  */
-export function HighlightsField({ onSubmit }: { onSubmit: () => void }): ReactNode {
-  const { ref: registerInput, value: highlights, onChange } = useTripField('highlights').field;
-  const inputs = useRef<(TextInput | null)[]>([]);
+export function HighlightsField({ inputsRef, onSubmit }: HighlightsFieldProps): ReactNode {
+  const { ref: anchorRef, value: highlights, onChange } = useTripField('highlights').field;
   const isFull = highlights.length >= TRIP_LIMITS.highlightCount;
   const lines = isFull ? highlights : [...highlights, ''];
+  const firstInvalidIndex = lines.findIndex(
+    (line) => countCodePoints(line.trim()) > TRIP_LIMITS.highlightLength,
+  );
 
   function setLines(changedLines: string[]): void {
     onChange(dropRightWhile(changedLines, (line) => line === ''));
@@ -29,7 +38,7 @@ export function HighlightsField({ onSubmit }: { onSubmit: () => void }): ReactNo
 
   function submitLine(lineIndex: number): void {
     if (lineIndex === lines.length - 1) onSubmit();
-    else inputs.current[lineIndex + 1]?.focus();
+    else inputsRef.current[lineIndex + 1]?.focus();
   }
 
   return (
@@ -38,12 +47,12 @@ export function HighlightsField({ onSubmit }: { onSubmit: () => void }): ReactNo
       counter={isFull ? `${highlights.length}/${TRIP_LIMITS.highlightCount}` : undefined}
     >
       {lines.map((line, lineIndex) => (
-        <TextField
+        <AnchoredTextField
           key={lineIndex}
           ref={(input) => {
-            inputs.current[lineIndex] = input;
-            if (lineIndex === 0) registerInput(input);
+            inputsRef.current[lineIndex] = input;
           }}
+          anchorRef={lineIndex === firstInvalidIndex ? anchorRef : undefined}
           label={`Highlight ${lineIndex + 1}`}
           isLabelHidden
           placeholder="Add a highlight"

@@ -1,16 +1,39 @@
+import { pick } from 'es-toolkit';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { TripNotFoundScreen } from '@/components/root/NotFoundScreen';
 import { addDays } from '@/lib/dates/calendarDate';
+import type { TripContent } from '@/lib/trips/trip';
+import { TRIP_FIELD_NAMES } from '@/lib/trips/tripFields';
 import { createEmptyTripContent, createTripId } from '@/lib/trips/tripInput';
-import { useToday, useTrips } from '@/store/hooks';
+import { useToday, useTrip, useTrips } from '@/store/hooks';
 
 import { TripEditor } from './TripEditor';
 
+const PAST_TRIP_OFFSET_DAYS = -7;
+
 export function NewTripScreen(): ReactNode {
+  const { when, copyOf } = useLocalSearchParams<{ when?: string; copyOf?: string }>();
   const today = useToday();
   const tripCount = useTrips().length;
-  // One id per editor, so that saving twice writes one trip.
+  const sourceTrip = useTrip(copyOf ?? null);
+  const isPastTrip = when === 'past';
+  // One id per editor, so that a retried save writes one trip.
   const [tripId] = useState(createTripId);
-  const [content] = useState(() => createEmptyTripContent(addDays(today, 1), tripCount));
-  return <TripEditor tripId={tripId} initialContent={content} isNewTrip />;
+  const [content] = useState((): TripContent | undefined => {
+    if (copyOf !== undefined) return sourceTrip && pick(sourceTrip, TRIP_FIELD_NAMES);
+    return createEmptyTripContent(
+      addDays(today, isPastTrip ? PAST_TRIP_OFFSET_DAYS : 1),
+      tripCount,
+    );
+  });
+
+  function getTitle(): string {
+    if (copyOf !== undefined) return 'Duplicate';
+    return isPastTrip ? 'Past trip' : 'New trip';
+  }
+
+  if (!content) return <TripNotFoundScreen />;
+  return <TripEditor title={getTitle()} tripId={tripId} initialContent={content} isNewTrip />;
 }

@@ -1,13 +1,11 @@
 import { useRef, type ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
 
-import { TextField } from '@/components/ui/TextField';
-import { TRIP_LIMITS, type TripContent } from '@/lib/trips/trip';
+import { TRIP_LIMITS } from '@/lib/trips/trip';
 
+import { AnchoredTextField } from './AnchoredTextField';
 import { useTripField } from './useTripField';
 
-export function NotesField(): ReactNode {
-  const { setFocus } = useFormContext<TripContent>();
+export function NotesField({ onTab }: { onTab: () => void }): ReactNode {
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -16,14 +14,14 @@ export function NotesField(): ReactNode {
 
   // A multiline input on iOS inserts a tab character instead of moving focus. Pasted tabs are kept.
   function changeText(text: string): void {
-    if (lastKey.current === 'Tab' && text.includes('\t')) setFocus('highlights');
+    if (lastKey.current === 'Tab' && text.includes('\t')) onTab();
     else onChange(text);
     lastKey.current = '';
   }
 
   return (
-    <TextField
-      ref={ref}
+    <AnchoredTextField
+      anchorRef={ref}
       label="Notes"
       placeholder="Anything to remember"
       multiline

@@ -1,72 +1,45 @@
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
 
-import { PinPicker } from '@/components/map/PinPicker';
-import { AppText } from '@/components/ui/AppText';
-import { useFieldBoxStyles } from '@/components/ui/Field';
-import { Icon } from '@/components/ui/Icon';
-import { layoutStyles } from '@/components/ui/layout';
-import { Sheet } from '@/components/ui/Sheet';
-import { Touchable } from '@/components/ui/Touchable';
+import { PinNote } from '@/components/map/PinNote';
+import { PinSheet } from '@/components/map/PinSheet';
 import type { Coordinate } from '@/lib/map/mercator';
 import { formatCoordinate, getTripPin } from '@/lib/map/tripCoordinate';
-import { SPACING } from '@/lib/theme/metrics';
 import type { TripContent } from '@/lib/trips/trip';
 
-import { useTripField } from './useTripField';
+import { OptionalField } from './OptionalField';
+import { useTripField, useTripFieldsSetter } from './useTripField';
 
 export function PinField(): ReactNode {
-  const boxStyles = useFieldBoxStyles();
+  const setFields = useTripFieldsSetter();
   const countryCode = useWatch<TripContent, 'countryCode'>({ name: 'countryCode' });
-  const { field: latitudeField } = useTripField('lat');
-  const { field: longitudeField } = useTripField('lng');
+  const lat = useTripField('lat').field.value;
+  const lng = useTripField('lng').field.value;
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const trip = { countryCode, lat: latitudeField.value, lng: longitudeField.value };
-  const pin = getTripPin(trip);
+  const pin = getTripPin({ lat, lng });
   const hasCountry = countryCode !== '';
-  const title = pin ? 'Map pin' : 'Drop a pin';
-  const hint = hasCountry ? 'Optional' : 'Choose a country first';
-  const detail = pin ? formatCoordinate(pin) : hint;
-
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerVisible(true);
-  }
 
   function setPin(nextPin: Coordinate | null): void {
-    setIsPickerVisible(false);
-    // `lat` is set last, because the schema reports a missing `lat` or `lng` on that field.
-    longitudeField.onChange(nextPin?.longitude ?? null);
-    latitudeField.onChange(nextPin?.latitude ?? null);
+    setFields({ lat: nextPin?.latitude ?? null, lng: nextPin?.longitude ?? null });
   }
 
   return (
     <>
-      <Touchable
-        aria-label={`${title}: ${detail}`}
-        disabled={!hasCountry}
-        onPress={openPicker}
-        style={[boxStyles.box, styles.content]}
-      >
-        <Icon name={pin ? 'location' : 'location-outline'} color={pin ? 'primaryLabel' : 'label'} />
-        <AppText style={layoutStyles.grow}>{title}</AppText>
-        <AppText variant="caption" color="tertiaryLabel">
-          {detail}
-        </AppText>
-      </Touchable>
-      <Sheet
-        title="Drop a pin"
-        isFullHeight
+      <OptionalField
+        icon={pin ? 'location' : 'location-outline'}
+        title={pin ? 'Map pin' : 'Drop a pin'}
+        value={pin && formatCoordinate(pin)}
+        hint={hasCountry ? undefined : 'Choose a country first'}
+        isDisabled={!hasCountry}
+        onPress={() => setIsPickerVisible(true)}
+      />
+      {pin && <PinNote countryCode={countryCode} pin={pin} />}
+      <PinSheet
+        trip={{ countryCode, lat, lng }}
         isVisible={isPickerVisible}
+        onChange={setPin}
         onClose={() => setIsPickerVisible(false)}
-      >
-        <PinPicker trip={trip} onConfirm={setPin} />
-      </Sheet>
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexWrap: 'wrap', columnGap: 6, paddingHorizontal: 14, paddingVertical: SPACING.md },
-});

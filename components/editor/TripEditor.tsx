@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -12,7 +12,7 @@ import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { getFailureMessage } from '@/lib/errors/failureMessage';
 import type { TripContent } from '@/lib/trips/trip';
-import { tripInputSchema } from '@/lib/trips/tripInput';
+import { tripFormSchema } from '@/lib/trips/tripForm';
 import { useStores } from '@/store/StoreProvider';
 
 import { EditorFields } from './EditorFields';
@@ -23,28 +23,47 @@ const SAVE_FAILURE_MESSAGE = 'This trip couldn’t be saved. Your text is still 
 const INVALID_FORM_MESSAGE = 'Not saved yet. Check the marked fields.';
 
 interface TripEditorProps {
+  title: string;
   tripId: string;
   initialContent: TripContent;
   isNewTrip: boolean;
 }
 
-export function TripEditor({ tripId, initialContent, isNewTrip }: TripEditorProps): ReactNode {
+export function TripEditor({
+  title,
+  tripId,
+  initialContent,
+  isNewTrip,
+}: TripEditorProps): ReactNode {
   const { tripListStore, tripStore } = useStores();
   const form = useForm<TripContent>({
     defaultValues: initialContent,
-    resolver: zodResolver(tripInputSchema),
+    resolver: zodResolver(tripFormSchema),
   });
   const { errors, isDirty } = form.formState;
   const exitGuard = useExitGuard(isDirty);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  // A ref, because the second tap of a double tap can arrive before the next render.
+  const hasSaveStarted = useRef(false);
 
-  const saveAction = useAsyncAction(async (content: TripContent) => {
+  async function writeTrip(content: TripContent): Promise<void> {
     if (isNewTrip) {
       await tripStore.saveTrip(tripId, content);
       // An earlier query or filter could hide the new trip.
       tripListStore.clearQueryAndFilters();
     } else {
       await tripStore.updateTrip(tripId, initialContent, content);
+    }
+  }
+
+  const saveAction = useAsyncAction(async (content: TripContent) => {
+    if (hasSaveStarted.current) return;
+    hasSaveStarted.current = true;
+    try {
+      await writeTrip(content);
+    } catch (error) {
+      hasSaveStarted.current = false;
+      throw error;
     }
     playSuccessHaptic();
     exitGuard.exitWithoutPrompt(navigateBack);
@@ -72,7 +91,7 @@ export function TripEditor({ tripId, initialContent, isNewTrip }: TripEditorProp
     <SafeAreaProvider>
       <Screen>
         <EditorHeader
-          title={isNewTrip ? 'New trip' : 'Edit trip'}
+          title={title}
           errorMessage={getErrorMessage()}
           onCancel={navigateBack}
           onSave={submitForm}

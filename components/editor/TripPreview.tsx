@@ -15,7 +15,6 @@ function toPreviewContent(content: TripContent): TripContent {
     title: content.title.trim() || 'Your trip',
     location: content.location.trim(),
     emoji: SINGLE_EMOJI.test(content.emoji) ? content.emoji : DEFAULT_EMOJI,
-    endDate: content.endDate < content.startDate ? content.startDate : content.endDate,
   };
 }
 

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { layoutStyles } from '@/components/ui/layout';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { TextField } from '@/components/ui/TextField';
+import { useIsKeyboardVisible } from '@/components/ui/useIsKeyboardVisible';
 import { clampCamera, isCoordinateVisible, type Viewport } from '@/lib/map/camera';
 import type { Coordinate } from '@/lib/map/mercator';
 import { getCountryCamera, getTripCamera } from '@/lib/map/tripCameras';
@@ -20,6 +21,7 @@ import {
 import { SPACING } from '@/lib/theme/metrics';
 
 import { AppMap, MapFrame } from './MapFrame';
+import { PinNote } from './PinNote';
 import { ZoomControls } from './ZoomControls';
 
 /** A larger hint covers the pin on a small phone. */
@@ -63,28 +65,39 @@ function PinMap({ trip, pin, viewport, onPinChange }: PinMapProps): ReactNode {
   );
 }
 
+/** `pin` is null while `text` is empty or invalid. */
+export interface PinDraft {
+  pin: Coordinate | null;
+  text: string;
+}
+
+export function createPinDraft(pin: Coordinate | null): PinDraft {
+  return { pin, text: pin ? formatCoordinate(pin) : '' };
+}
+
 interface PinPickerProps {
   trip: TripLocation;
+  draft: PinDraft;
+  onDraftChange: (draft: PinDraft) => void;
   /** `pin` is null when the user removed it or chose none. */
   onConfirm: (pin: Coordinate | null) => void;
 }
 
 /** Chooses a pin on a map, or by its coordinates, which needs no map and no gesture. */
-export function PinPicker({ trip, onConfirm }: PinPickerProps): ReactNode {
-  const [pin, setPin] = useState(getTripPin(trip));
-  const [text, setText] = useState(pin ? formatCoordinate(pin) : '');
+export function PinPicker({ trip, draft, onDraftChange, onConfirm }: PinPickerProps): ReactNode {
+  const { pin, text } = draft;
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [error, setError] = useState<string>();
   const exampleText = formatCoordinate(getCountryCentroid(trip.countryCode));
 
-  function updateDraft(nextPin: Coordinate | null, nextText: string): void {
-    setPin(nextPin);
-    setText(nextText);
+  function updateDraft(nextDraft: PinDraft): void {
+    onDraftChange(nextDraft);
     setError(undefined);
   }
 
   function movePin(coordinate: Coordinate): void {
     Keyboard.dismiss();
-    updateDraft(coordinate, formatCoordinate(coordinate));
+    updateDraft(createPinDraft(coordinate));
   }
 
   function confirmPin(): void {
@@ -99,6 +112,8 @@ export function PinPicker({ trip, onConfirm }: PinPickerProps): ReactNode {
         {(viewport) => <PinMap trip={trip} pin={pin} viewport={viewport} onPinChange={movePin} />}
       </MapFrame>
       <View style={styles.footer}>
+        {/* Half-typed coordinates are usually far from the country. */}
+        {pin && !isKeyboardVisible && <PinNote countryCode={trip.countryCode} pin={pin} />}
         <TextField
           label="Coordinates"
           placeholder="Latitude, longitude"
@@ -107,7 +122,9 @@ export function PinPicker({ trip, onConfirm }: PinPickerProps): ReactNode {
           autoCorrect={false}
           keyboardType="numbers-and-punctuation"
           returnKeyType="done"
-          onChangeText={(typedText) => updateDraft(parseCoordinate(typedText), typedText)}
+          onChangeText={(typedText) =>
+            updateDraft({ pin: parseCoordinate(typedText), text: typedText })
+          }
           onSubmitEditing={confirmPin}
         />
         <View style={layoutStyles.wrappingRow}>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 const EDITOR_SEGMENTS = ['new-trip', 'edit-trip'];
 
 /** Above the longest interval that iOS and Android treat as a double tap. */
-export const DOUBLE_TAP_TIMEOUT_MS = 400;
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 /**
  * Absorbs touches just after the editor closes. The second tap of a double tap on Save or Cancel
@@ -24,11 +24,5 @@ export function DoubleTapGuard(): ReactNode {
   }, [isActive]);
 
   if (!isActive) return null;
-  return (
-    <View
-      testID="double-tap-guard"
-      onStartShouldSetResponder={() => true}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />;
 }

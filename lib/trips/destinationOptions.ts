@@ -19,8 +19,8 @@ export interface OptionSection {
   options: DestinationOption[];
 }
 
-/** More would push every city below the on-screen keyboard. */
-const LEADING_COUNTRY_COUNT = 4;
+/** A short query matches dozens of countries, which would push every city off the screen. */
+const LEADING_COUNTRY_COUNT = 5;
 
 function createCountryOption({ code, name }: Country): DestinationOption {
   return { name, destination: { countryCode: code, location: '', lat: null, lng: null } };

@@ -4,7 +4,12 @@ import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
 import { formatDate } from '@/lib/dates/formatDate';
 import { hasVisibleText } from '@/lib/text/visibleText';
 
-import { tripContentSchema, type TripContent } from './trip';
+import {
+  additionalStopSchema,
+  tripContentSchema,
+  type AdditionalStop,
+  type TripContent,
+} from './trip';
 import { createEmptyTripContent, tripInputSchema } from './tripInput';
 
 function clearInvisibleText(text: string): string {
@@ -39,6 +44,12 @@ export function getArrivalError(
   if (arrivalDate < startDate) return `Arrives before the trip starts on ${formatDate(startDate)}`;
   if (arrivalDate > endDate) return `Arrives after the trip ends on ${formatDate(endDate)}`;
   return undefined;
+}
+
+/** Returns the error that Save would report for `stop`. */
+export function getStopError(stop: AdditionalStop, tripRange: DateRange): string | undefined {
+  const { error } = additionalStopSchema.safeParse({ ...stop, location: stop.location.trim() });
+  return getArrivalError(stop.arrivalDate, tripRange) ?? error?.issues[0]?.message;
 }
 
 /** The editor's rules. They are stricter than those for stored, synced and restored trips. */

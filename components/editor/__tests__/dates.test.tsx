@@ -63,6 +63,14 @@ describe('an end date before the start date', () => {
   });
 });
 
+it('previews no duration when the end date precedes the start date', async () => {
+  await openNewTripEditor();
+
+  await chooseDate('End date', '2027-03-10');
+
+  expect(screen.getByText('21 Mar', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 it('keeps a date picked in Asia/Kolkata through three title edits', async () => {
   setTimeZone('Asia/Kolkata');
   const trip = createTestTrip();

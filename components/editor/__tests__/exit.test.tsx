@@ -41,6 +41,15 @@ describe('a double tap on Save', () => {
     expect(listCardTitles()).toEqual(['Sakura']);
   });
 
+  it('writes to storage once', async () => {
+    const { services } = await enterNewTrip();
+    const multiSet = jest.spyOn(services.storage, 'multiSet');
+
+    await doubleTapSave();
+
+    expect(multiSet).toHaveBeenCalledTimes(1);
+  });
+
   it('goes back one screen', async () => {
     const { getPathname } = await editFromDetail();
 

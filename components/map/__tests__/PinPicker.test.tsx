@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getCountryCamera } from '@/lib/map/tripCameras';
-import { pressButton, typeText } from '@/tests/support/actions';
+import { pressButton, typeText, waitForTransitions } from '@/tests/support/actions';
 import { emitMapEvent, getMapProps, layOutMaps, MAP_VIEWPORT } from '@/tests/support/map';
 import { renderApp } from '@/tests/support/renderApp';
 import { createTestTrip } from '@/tests/support/trips';
@@ -58,13 +58,50 @@ describe('pin picker', () => {
     expect(await saveTrip(stores)).toMatchObject({ lat: null, lng: null });
   });
 
-  it('keeps the previous pin when closed without Done', async () => {
+  it('keeps the previous pin when a new one is discarded', async () => {
     const stores = await openPinPicker(KYOTO_PIN);
-
     await emitMapEvent('onPress', TOKYO);
+
     await pressButton('Close');
+    await pressButton('Discard pin');
+    await waitForTransitions();
 
     expect(await saveTrip(stores)).toMatchObject(KYOTO_PIN);
+  });
+
+  it('keeps a new pin on "Keep editing"', async () => {
+    await openPinPicker();
+    await emitMapEvent('onPress', TOKYO);
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(getMapProps().pin).toEqual(TOKYO);
+  });
+
+  it('closes without asking when the pin is unchanged', async () => {
+    await openPinPicker(KYOTO_PIN);
+
+    await pressButton('Close');
+
+    expect(screen.queryByLabelText('Coordinates')).toBeNull();
+  });
+
+  it('notes a pin that is far from the country', async () => {
+    await openPinPicker({ countryCode: 'ES' });
+
+    await typeText('Coordinates', '2.1686, 41.3874');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/far from Spain/);
+  });
+
+  it('leaves that note in the editor after Done', async () => {
+    await openPinPicker({ countryCode: 'ES' });
+    await typeText('Coordinates', '2.1686, 41.3874');
+
+    await pressButton('Done');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/far from Spain/);
   });
 
   it('does not round an untouched pin', async () => {

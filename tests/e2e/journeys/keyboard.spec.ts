@@ -12,6 +12,8 @@ const FIELD_ORDER = [
   'Location',
   'Start date',
   'End date',
+  'Departure time',
+  'Add a stop',
   'Aeroplane',
   'Terracotta',
   'Drop a pin',
@@ -93,6 +95,37 @@ test('a trip is deleted by keyboard alone', async ({ page }) => {
   await activateWithKeyboard(getButton(page, 'Delete'));
 
   await expect(page.getByText('No trips yet')).toBeVisible();
+});
+
+test('dates, a departure time and a stop are set by keyboard alone', async ({ page }) => {
+  const getRadio = (name) => page.getByRole('radio', { name, exact: true });
+  await openApp(page, { trips: [], path: '/new-trip' });
+
+  await activateWithKeyboard(getButton(page, /^Start date:/));
+  await activateWithKeyboard(getRadio('Monday 22 March 2027'));
+  await activateWithKeyboard(getRadio('Friday 26 March 2027'));
+  await activateWithKeyboard(getButton(page, 'Done · 5 days'));
+  await expect(getButton(page, 'Start date: 22 Mar 2027')).toBeFocused();
+
+  await activateWithKeyboard(getButton(page, /^Departure time:/));
+  await activateWithKeyboard(getRadio('Hour 06'));
+  await activateWithKeyboard(getRadio('Minute 40'));
+  await activateWithKeyboard(getButton(page, 'Done'));
+  await expect(getButton(page, 'Departure time: 06:40')).toBeFocused();
+
+  await activateWithKeyboard(getButton(page, 'Add a stop'));
+  await expect(page.getByLabel('Search countries')).toBeFocused();
+  await page.keyboard.type('berlin\n');
+  await expect(getButton(page, 'Destination: Berlin, Germany')).toBeFocused();
+  await activateWithKeyboard(getRadio('Wednesday 24 March 2027'));
+  await expect(getButton(page, 'Add a stop')).toBeFocused();
+
+  await activateWithKeyboard(getButton(page, 'Stop: Berlin, Germany, 24 to 26 Mar'));
+  await activateWithKeyboard(getButton(page, /^Arrival date:/));
+  await activateWithKeyboard(getRadio('Thursday 25 March 2027'));
+  await expect(getButton(page, 'Arrival date: 25 Mar 2027')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(getButton(page, 'Stop: Berlin, Germany, 25 to 26 Mar')).toBeFocused();
 });
 
 for (const [key, expectedOrder] of [
