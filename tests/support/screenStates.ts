@@ -10,6 +10,7 @@ import { renderRoute, ROUTE_PATHS } from './routes';
 import { createTestServices } from './services';
 import { CREDENTIALS, renderSignedIn, renderSignedOut } from './sync/renderAccount';
 import { createRelativeDates, createTestTrip, TODAY } from './trips';
+import { createStop } from './tripsWithStops';
 
 const sampleTrips = createSampleTrips(TODAY);
 /** An ongoing, an upcoming and a completed trip, each with long text. */
@@ -22,6 +23,12 @@ const longTextTrips = [-2, 400, -400].map((dayOffset) =>
     ...createRelativeDates(dayOffset, 120),
   }),
 );
+const tripWithStopsAndLink = {
+  ...longTextTrips[0],
+  departureTime: '06:40',
+  additionalStops: [createStop('GS', '', TODAY), createStop(null, '', '2027-04-02')],
+  notes: 'Tickets: https://example.com/ferries/bequia/admiralty-bay/timetable',
+};
 
 async function openRoute(path, services) {
   await renderRoute(path, services);
@@ -60,6 +67,8 @@ export const SIGNED_OUT_STATES = {
   },
   '/trip with long text': (services) =>
     openWithTrips(`/trip/${longTextTrips[0].id}`, longTextTrips, services),
+  '/trip with stops and a link': (services) =>
+    openWithTrips(`/trip/${tripWithStopsAndLink.id}`, [tripWithStopsAndLink], services),
   '/map with no trips': (services) => openWithTrips('/map', [], services),
   '/map offline': (services) => openOffline('/map', services),
   '/map with a callout': async (services) => {
