@@ -32,9 +32,11 @@ export const WorldMap = memo(function WorldMap({ statuses }: WorldMapProps): Rea
       <Svg width="100%" height="100%" viewBox={`0 0 ${WORLD_MAP_WIDTH} ${WORLD_MAP_HEIGHT}`}>
         <G stroke={colors.card} strokeWidth={BORDER_WIDTH} strokeLinejoin="round">
           <Path d={landPath} fill={colors.separator} />
-          {layers.map(({ fill, shapes }) => (
-            <Path key={fill} d={shapes.map(({ path }) => path).join('')} fill={fill} />
-          ))}
+          {layers.map(({ fill, shapes }) => {
+            const layerPath = shapes.map(({ path }) => path).join('');
+            // On iOS, an empty path has infinite bounds, from which the view would be positioned.
+            return layerPath === '' ? null : <Path key={fill} d={layerPath} fill={fill} />;
+          })}
           {layers.flatMap(({ fill, shapes }) =>
             shapes.map(
               ({ countryCode, dotCenter }) =>

@@ -94,8 +94,9 @@ export function collectCountedDays(trips: readonly Trip[], period: StatisticsPer
   }
 
   trips.forEach((trip) => {
-    if (trip.startDate <= countedRange.endDate && trip.endDate >= countedRange.startDate)
+    if (trip.startDate <= countedRange.endDate && trip.endDate >= countedRange.startDate) {
       addTrip(trip);
+    }
   });
   return { tripDays, daysByCountry };
 }
