@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createSampleTrips } from '@/dev/sampleTrips';
 
@@ -69,6 +69,14 @@ export const SIGNED_OUT_STATES = {
     openWithTrips(`/trip/${longTextTrips[0].id}`, longTextTrips, services),
   '/trip with stops and a link': (services) =>
     openWithTrips(`/trip/${tripWithStopsAndLink.id}`, [tripWithStopsAndLink], services),
+  '/trip with a conflict': async (services) => {
+    const [trip] = longTextTrips;
+    const app = await renderApp({ initialUrl: `/trip/${trip.id}`, trips: [trip], services });
+    for (const notes of ['Ferry at seven.', 'Pack the snorkels.']) {
+      await act(() => app.stores.tripStore.updateTrip(trip.id, trip, { ...trip, notes }));
+    }
+    expect(screen.getByText('Other version')).toBeOnTheScreen();
+  },
   '/map with no trips': (services) => openWithTrips('/map', [], services),
   '/map offline': (services) => openOffline('/map', services),
   '/map with a callout': async (services) => {
@@ -102,6 +110,11 @@ export const SIGNED_OUT_STATES = {
       'Country,From,To\nJapan,14/03/2026,15/03/2026\nAtlantis,15/03/2026\nVC,16/03/2026',
       services,
     ),
+  '/import with the sheet of a long title': async (services) => {
+    const row = `${longTextTrips[0].title},Japan,14/03/2026,15/03/2026`;
+    await openFile('/import', `Title,Country,From,To\n${row}`, services);
+    await pressButton(/^Edit /);
+  },
   '/import with columns to match': (services) =>
     openFile('/import', 'Where,Out,Home\nLima,3 Apr,12 Apr', services),
   '/import with ambiguous dates': (services) =>
