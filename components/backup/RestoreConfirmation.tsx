@@ -1,38 +1,60 @@
+import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { SaveSteps } from '@/components/imports/SaveSteps';
+import { ImportMessage } from '@/components/imports/ImportMessage';
+import { ProgressMessage } from '@/components/imports/ProgressMessage';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { playSuccessHaptic } from '@/components/ui/haptics';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { useProgressAction } from '@/components/ui/useProgressAction';
 import type { ParsedBackup } from '@/lib/backup/parseBackup';
-import type { PreviewGroup } from '@/lib/imports/previewRows';
+import { createSettingsItem, createTripItem, type RestoreItem } from '@/lib/backup/restoreItems';
+import {
+  getRestoreChoice,
+  type RestoreChoice,
+  type RestoreChoices,
+} from '@/lib/backup/restorePlan';
+import { getFailureMessage } from '@/lib/errors/failureMessage';
 import { formatCount } from '@/lib/text/formatCount';
+import { formatList } from '@/lib/text/formatList';
 import type { RestorePreview } from '@/store/backupStore';
 import { useStores } from '@/store/StoreProvider';
 
-function listUpdatedTrips({ differences }: RestorePreview): PreviewGroup['trips'] {
-  return differences
-    .filter(({ newerGroups }) => newerGroups.length > 0)
-    .map(({ backupValue }) => backupValue);
+import { RestoreList, type RestoreSections } from './RestoreList';
+
+function buildSections(
+  preview: RestorePreview,
+  { rejectedEntries }: ParsedBackup,
+): RestoreSections {
+  const { newTrips, differences, identicalTrips, readOnlyTrips, settingsDifference } = preview;
+  const readOnlyEntries = readOnlyTrips.map(({ title }) => ({
+    label: title,
+    reason: 'Update Daybound to restore this trip',
+  }));
+  const tripItems = differences.map((difference) =>
+    createTripItem(difference.backupValue, difference),
+  );
+  return {
+    rejectedEntries: [...rejectedEntries, ...readOnlyEntries],
+    differentItems: settingsDifference
+      ? [createSettingsItem(settingsDifference), ...tripItems]
+      : tripItems,
+    newItems: newTrips.map((trip) => createTripItem(trip)),
+    identicalTrips,
+  };
 }
 
-function buildGroups(preview: RestorePreview): PreviewGroup[] {
-  return [
-    { title: 'To add', trips: preview.newTrips },
-    {
-      title: 'To update',
-      description: 'The backup has a newer version.',
-      trips: listUpdatedTrips(preview),
-    },
-    {
-      title: 'Left alone',
-      description: 'This phone has the same version or a later change.',
-      trips: preview.identicalTrips,
-    },
-  ];
-}
-
-function describeResult(subject: string, rejectedCount: number): string {
-  const summary = `Daybound restored ${subject} from your backup.`;
-  if (rejectedCount === 0) return summary;
-  return `${summary} Keep the file, as ${formatCount(rejectedCount, 'trip')} in it couldn’t be added.`;
+/** Returns "3 trips", "your settings" or "3 trips and your settings". */
+function describeItems(items: readonly RestoreItem[]): string {
+  const tripCount = items.filter(({ trip }) => trip).length;
+  return formatList(
+    compact([
+      tripCount > 0 && formatCount(tripCount, 'trip'),
+      tripCount < items.length && 'your settings',
+    ]),
+  );
 }
 
 interface RestoreConfirmationProps {
@@ -40,36 +62,83 @@ interface RestoreConfirmationProps {
   onChooseFile: () => void;
 }
 
-/** Previews a valid backup, and restores it on confirmation. */
+/** Previews a valid backup, and restores what the user chooses. */
 export function RestoreConfirmation({
-  parsedBackup: { fileName, backup, rejectedEntries },
+  parsedBackup,
   onChooseFile,
 }: RestoreConfirmationProps): ReactNode {
-  const { backupStore } = useStores();
-  const [preview] = useState(() => backupStore.previewRestore(backup));
-  const tripCount = preview.newTrips.length + listUpdatedTrips(preview).length;
-  const subject = tripCount > 0 ? formatCount(tripCount, 'trip') : 'your settings';
+  const { backup, fileName } = parsedBackup;
+  const { backupStore, tripListStore } = useStores();
+  const [sections] = useState(() =>
+    buildSections(backupStore.previewRestore(backup), parsedBackup),
+  );
+  const [choices, setChoices] = useState<RestoreChoices>(new Map());
+  const [isRestored, setIsRestored] = useState(false);
+  const restoreAction = useProgressAction(async (onProgress) => {
+    await backupStore.restoreBackup(backup, onProgress, choices);
+    tripListStore.clearQueryAndFilters();
+    playSuccessHaptic();
+    setIsRestored(true);
+  });
+  const items = [...sections.differentItems, ...sections.newItems];
+  const selectedItems = items.filter(
+    ({ id, difference }) => getRestoreChoice(choices, id, difference) !== 'skip',
+  );
+
+  function applyChoice(chosenItems: readonly RestoreItem[], choice: RestoreChoice): void {
+    setChoices(new Map([...choices, ...chosenItems.map(({ id }) => [id, choice] as const)]));
+  }
+
+  if (isRestored) {
+    const advice =
+      sections.rejectedEntries.length > 0
+        ? ' Keep the file, as part of it couldn’t be restored.'
+        : '';
+    return (
+      <ImportMessage
+        icon="checkmark"
+        title="Restore complete"
+        description={`Daybound restored ${describeItems(selectedItems)} from your backup.${advice}`}
+      >
+        <Button label="See your trips" onPress={() => router.dismissTo('/')} />
+      </ImportMessage>
+    );
+  }
+  if (restoreAction.isRunning)
+    return <ProgressMessage title="Restoring" progress={restoreAction.progress} />;
   return (
-    <SaveSteps
-      fileName={fileName}
-      groups={buildGroups(preview)}
-      rejectedEntries={rejectedEntries}
-      footnote={
-        Boolean(preview.settingsDifference?.newerGroups.length)
-          ? 'Your settings will be restored from this backup.'
-          : undefined
-      }
-      labels={{
-        saveButton: `Restore ${subject}`,
-        noChanges: 'This backup has nothing new to restore.',
-        progressTitle: 'Restoring',
-        failure: 'The restore didn’t finish, and nothing was lost.',
-        successTitle: 'Restore complete',
-        successDescription: describeResult(subject, rejectedEntries.length),
-      }}
-      hasChanges={tripCount > 0 || Boolean(preview.settingsDifference?.newerGroups.length)}
-      onSave={(onProgress) => backupStore.restoreBackup(backup, onProgress)}
-      onChooseFile={onChooseFile}
-    />
+    <>
+      <RestoreList
+        fileName={fileName}
+        sections={sections}
+        choices={choices}
+        onChoose={applyChoice}
+      />
+      <ScreenFooter>
+        {restoreAction.error && (
+          <Banner
+            message={getFailureMessage(
+              'The restore didn’t finish, and nothing was lost.',
+              restoreAction.error,
+            )}
+          />
+        )}
+        {items.length === 0 && (
+          <Banner
+            tone="info"
+            icon="information-circle-outline"
+            message="This backup has nothing new to restore."
+          />
+        )}
+        {selectedItems.length > 0 ? (
+          <Button
+            label={`Restore ${describeItems(selectedItems)}`}
+            onPress={restoreAction.runAction}
+          />
+        ) : (
+          <Button label="Choose another file" variant="secondary" onPress={onChooseFile} />
+        )}
+      </ScreenFooter>
+    </>
   );
 }

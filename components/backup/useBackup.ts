@@ -4,7 +4,6 @@ import { useProgressAction, type Progress } from '@/components/ui/useProgressAct
 import type { BackupStatus } from '@/lib/backup/backupStatus';
 import { BackupTooLargeError } from '@/lib/backup/createBackupFile';
 import { getFailureMessage } from '@/lib/errors/failureMessage';
-import { MAX_FILE_SIZE_MB } from '@/lib/files/pickTextFile';
 import { useStores } from '@/store/StoreProvider';
 
 import { useBackupItems } from './useBackupItems';
@@ -23,7 +22,7 @@ interface BackupAction {
 
 function describeBackupError(error: Error): string {
   return error instanceof BackupTooLargeError
-    ? `Your trips take up more than the ${MAX_FILE_SIZE_MB} MB that a backup can hold. Use Export trips in Settings to keep a copy.`
+    ? 'You have more trips than one backup can hold. An account can keep a copy of them all.'
     : getFailureMessage('The backup didn’t finish.', error);
 }
 

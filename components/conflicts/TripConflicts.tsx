@@ -10,24 +10,13 @@ import { layoutStyles } from '@/components/ui/layout';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { createThemedStyles } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import { VersionText } from '@/components/ui/VersionText';
 import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
 import { combineConflict, type TripConflict } from '@/lib/storage/tripConflicts';
-import { RADIUS, SPACING } from '@/lib/theme/metrics';
+import { SPACING } from '@/lib/theme/metrics';
 import { FIELD_GROUP_TEXT } from '@/lib/trips/fieldGroupText';
 import type { Trip, TripContent } from '@/lib/trips/trip';
 import { useStores } from '@/store/StoreProvider';
-
-function VersionText({ label, valueText }: { label: string; valueText: string }): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.version}>
-      <AppText variant="overline" color="tertiaryLabel">
-        {label}
-      </AppText>
-      <AppText selectable>{valueText}</AppText>
-    </View>
-  );
-}
 
 function ConflictCard({ trip, conflict }: { trip: Trip; conflict: TripConflict }): ReactNode {
   const styles = useStyles();
@@ -87,10 +76,4 @@ export function TripConflicts({ trip }: { trip: Trip }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.sm, borderColor: colors.primaryLabel },
-  version: {
-    gap: 2,
-    padding: SPACING.md,
-    borderRadius: RADIUS.field,
-    backgroundColor: colors.background,
-  },
 }));

@@ -2,15 +2,10 @@ import type { ReactNode } from 'react';
 
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { settingsSchema, type Settings } from '@/lib/settings/settings';
+import { settingsSchema } from '@/lib/settings/settings';
+import { THEME_LABELS } from '@/lib/settings/settingsText';
 import { useSettings } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
-
-const THEME_LABELS: Record<Settings['theme'], string> = {
-  system: 'System',
-  light: 'Light',
-  dark: 'Dark',
-};
 
 export function AppearanceSection(): ReactNode {
   const settings = useSettings();

@@ -2,17 +2,12 @@ import type { ReactNode } from 'react';
 
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { WEEK_STARTS, type WeekStart } from '@/lib/dates/calendarMonth';
-import { HEMISPHERES, type Hemisphere } from '@/lib/settings/settings';
+import { WEEK_STARTS } from '@/lib/dates/calendarMonth';
+import { HEMISPHERES } from '@/lib/settings/settings';
+import { HEMISPHERE_LABELS, WEEK_START_LABELS } from '@/lib/settings/settingsText';
 import { SORT_LABELS, SORT_ORDERS, type SortOrder } from '@/lib/trips/sortTrips';
 import { useSettings } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
-
-const WEEK_START_LABELS: Record<WeekStart, string> = { mon: 'Monday', sun: 'Sunday' };
-const HEMISPHERE_LABELS: Record<Hemisphere, string> = {
-  north: 'Northern hemisphere',
-  south: 'Southern hemisphere',
-};
 
 export function TripsSection(): ReactNode {
   const settings = useSettings();

@@ -5,12 +5,13 @@ import { getDeviceTimeZone } from '@/lib/dates/timeZone';
 import type { TextFile } from '@/lib/files/fileService';
 import { MAX_FILE_SIZE_BYTES } from '@/lib/files/pickTextFile';
 import { FORMAT_VERSION } from '@/lib/formats/migrations';
+import { IMPORT_LIMITS } from '@/lib/imports/importLimits';
 
 import { BACKUP_FORMAT_NAME, backupTripSchema, type Backup } from './backupFormat';
 
 const TRIP_FIELDS = backupTripSchema.keyof().options;
 
-/** The backup exceeds the file size that a restore accepts. */
+/** The backup exceeds the file size or the trip count that a restore accepts. */
 export class BackupTooLargeError extends Error {}
 
 /** Writes one trip per line. `format` comes first, so that a truncated file is recognisable. */
@@ -18,6 +19,11 @@ export async function createBackupFile(
   { createdAt, settings, trips }: Backup,
   onProgress?: ProgressListener,
 ): Promise<TextFile> {
+  if (trips.length > IMPORT_LIMITS.entryCount) {
+    throw new BackupTooLargeError(
+      `trips.length must be at most ${IMPORT_LIMITS.entryCount}, received ${trips.length}`,
+    );
+  }
   const tripLines: string[] = [];
   await processInBatches(
     trips,

@@ -7,7 +7,7 @@ import type { Settings, SettingsContent } from './settings';
 /** The fields in which each entry is a group. Every other setting is one group, named as its field. */
 const MAP_FIELDS = ['visitedCountries', 'stayLimits'] as const;
 type MapField = (typeof MAP_FIELDS)[number];
-type Preferences = Omit<SettingsContent, MapField>;
+export type Preferences = Omit<SettingsContent, MapField>;
 
 /** The key of `fieldUpdatedAt` that holds the time of the account's last Delete all data. */
 export const CLEARED_AT_KEY = 'clearedAt';

@@ -121,7 +121,23 @@ export const SIGNED_OUT_STATES = {
     openFile('/import', 'Country,From\nJapan,03/04/2026', services),
   '/import with an empty file': (services) => openFile('/import', '', services),
   '/restore with a preview': async (services) =>
-    openFile('/restore', await createBackupText(longTextTrips), services),
+    openFile(
+      '/restore',
+      await createBackupText([{ ...sampleTrips[0], notes: 'Older' }, ...longTextTrips]),
+      services,
+    ),
+  '/trip with a conflict': async (services) => {
+    const [trip] = longTextTrips;
+    const { stores } = await renderApp({ trips: [trip], services });
+    await act(() =>
+      stores.tripStore.updateTrip(
+        trip.id,
+        { ...trip, highlights: [] },
+        { ...trip, highlights: ['Sailing'] },
+      ),
+    );
+    await pressButton(/^Changed on two devices/);
+  },
 };
 
 export const SCREEN_STATES = {
@@ -131,6 +147,10 @@ export const SCREEN_STATES = {
     await typeText('Email', CREDENTIALS.email);
     await typeText('Password', CREDENTIALS.password);
     await pressButton('Sign in');
+  },
+  '/account being deleted': async (services) => {
+    const { account, server } = await renderSignedIn({ services });
+    await act(async () => server.getDatabase(account.uid).setHasDeletionMarker(true));
   },
   '/account signed in': (services) => renderSignedIn({ trips: sampleTrips, services }),
 };

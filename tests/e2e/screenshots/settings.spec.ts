@@ -49,11 +49,23 @@ test('restore', async ({ page }) => {
   const text = await createBackupText(
     [
       unchangedTrip,
-      { ...updatedTrip, updatedAt: updatedTrip.updatedAt + 1 },
+      {
+        ...updatedTrip,
+        location: 'Old Town',
+        notes: 'Booking KX-4711',
+        fieldUpdatedAt: { notes: updatedTrip.updatedAt + 1 },
+      },
       { ...invalidTrip, endDate: '2020-01-01' },
       ...addedTrips,
     ],
-    { settings: { ...DEFAULT_SETTINGS, updatedAt: 1 } },
+    {
+      settings: {
+        ...DEFAULT_SETTINGS,
+        weekStart: 'sun',
+        visitedCountries: { GR: 2009 },
+        fieldUpdatedAt: { weekStart: 1, 'visitedCountries:GR': 1 },
+      },
+    },
   );
   const name = `daybound-backup-${TODAY}.json`;
 
@@ -63,6 +75,9 @@ test('restore', async ({ page }) => {
   await saveScreenshot(page, 'restore-truncated');
   await chooseFile(page, 'Choose another file', { name, text });
   await saveScreenshot(page, 'restore-preview');
+  await getButton(page, `Compare: ${updatedTrip.title}`).click();
+  await saveScreenshot(page, 'restore-comparison');
+  await getButton(page, 'Done').click();
   await getButton(page, /^Restore \d+ trips/).click();
   await getButton(page, 'See your trips').waitFor();
   await saveScreenshot(page, 'restore-complete');
