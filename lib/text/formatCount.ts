@@ -2,6 +2,8 @@ const NUMBER_FORMAT = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 1 
 
 /** Formats `value` with thousands separators and at most one decimal. */
 export function formatNumber(value: number): string {
+  // Most counts need no separator, and each Intl call on Hermes goes through the platform's formatter.
+  if (Number.isInteger(value) && Math.abs(value) < 1000) return String(value);
   return NUMBER_FORMAT.format(value);
 }
 
