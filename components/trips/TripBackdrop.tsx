@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useColors } from '@/components/ui/theme';
-import { buildOutlinePath, OUTLINE_SIZE } from '@/lib/countries/outline';
+import { getOutlinePath, OUTLINE_SIZE } from '@/lib/countries/outline';
 import { OVERLAY_COLORS } from '@/lib/theme/colors';
 import { getTripGradient } from '@/lib/theme/tripColors';
 
@@ -35,10 +35,7 @@ export function TripGradient({ color, style, children }: TripGradientProps): Rea
 /** The country's silhouette, or waves for null, behind the trailing side of its parent's content. */
 export function CountryOutline({ countryCode }: { countryCode: string | null }): ReactNode {
   const colors = useColors();
-  const outlinePath = useMemo(
-    () => (countryCode === null ? WAVES_PATH : buildOutlinePath(countryCode)),
-    [countryCode],
-  );
+  const outlinePath = countryCode === null ? WAVES_PATH : getOutlinePath(countryCode);
   return (
     <View aria-hidden style={styles.outline}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${OUTLINE_SIZE} ${OUTLINE_SIZE}`}>

@@ -17,5 +17,3 @@ export function getOutlinePath(countryCode: string): string {
   }
   return path;
 }
-
-export { getOutlinePath as buildOutlinePath };
