@@ -51,7 +51,7 @@ export function describeSettingsGroups(settings: SettingsContent): Map<string, S
       label: 'Widget trip',
       valueText: settings.widgetTripId ? 'A pinned trip' : 'Automatic',
     },
-    weekStart: { label: 'Week starts on', valueText: WEEK_START_LABELS[settings.weekStart] },
+    weekStart: { label: 'Week start', valueText: WEEK_START_LABELS[settings.weekStart] },
     hemisphere: { label: 'Seasons', valueText: HEMISPHERE_LABELS[settings.hemisphere] },
   };
   const texts = new Map(Object.entries(preferenceTexts));
