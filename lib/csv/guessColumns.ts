@@ -35,6 +35,8 @@ function canHoldField({ key, samples }: CsvColumn, field: ColumnField, map: Colu
       return /start|end/.test(key) || samples.length === 0 || samples.some(resemblesDate);
     case 'additionalStops':
       return !samples.some(isNumber);
+    case 'isVisited':
+      return !samples.some(resemblesDate);
     case 'dayCount':
     case 'nightCount':
       return map.startDate !== undefined && map.endDate === undefined;

@@ -30,6 +30,7 @@ export const COLUMN_FIELD_LABELS = {
   year: 'Year',
   month: 'Month',
   day: 'Day of the month',
+  isVisited: 'Visited or not',
 } as const;
 
 export type ColumnField = keyof typeof COLUMN_FIELD_LABELS;
@@ -62,7 +63,7 @@ export const HEADER_KEYS: Record<ColumnField, readonly string[]> = {
     ...listDateKeys('starts', 'started', 'starting'),
     ...DEPARTURE_KEYS,
     ...ARRIVAL_KEYS,
-    ...['date', 'dates', 'tripdate', 'traveldate', 'when'],
+    ...['date', 'dates', 'tripdate', 'traveldate', 'datevisited', 'visitdate', 'when'],
   ],
   endDate: [
     ...listDateKeys('end', 'tripend', 'to', 'until', 'return', 'exit', 'checkout', 'lastday'),
@@ -81,11 +82,12 @@ export const HEADER_KEYS: Record<ColumnField, readonly string[]> = {
   departureTime: ['departuretime'],
   additionalStops: ['stops'],
   id: ['dayboundid'],
-  dayCount: ['days', 'numberofdays', 'durationdays', 'duration'],
+  dayCount: ['days', 'numberofdays', 'durationdays'],
   nightCount: ['nights', 'numberofnights', 'durationnights'],
   year: ['year', 'yearvisited', 'years'],
   month: ['month'],
-  day: ['day'],
+  day: ['day', 'date'],
+  isVisited: ['visited', 'been', 'beenthere'],
 };
 
 const KNOWN_KEYS = new Set(Object.values(HEADER_KEYS).flat());

@@ -94,15 +94,15 @@ export async function parseTripCsv(
     defaultCountryCode: choices.countryCode,
   });
   const candidates = await mapInBatches(rows, parseRow, { onProgress, signal });
+  const hasYearlessDates = !('year' in columnMap) && listSamples(columnMap.startDate).some(isYearlessDate);
   return {
     ...(await createParsedImport(candidates, signal)),
     ...(isChoiceRequired && { trips: [], ambiguousDateExample: evidence.ambiguousCell?.text }),
     columns,
     columnMap,
-    needsColumnReview,
+    needsColumnReview: needsColumnReview || hasYearlessDates,
     hasHeaderRow: table.headers !== null,
-    hasYearlessDates:
-      !('year' in columnMap) && listSamples(columnMap.startDate).some(isYearlessDate),
+    hasYearlessDates,
     dateOrders: orders,
     dateExample: evidence.ambiguousCell ?? evidence.firstCell,
   };

@@ -33,6 +33,14 @@ export interface FileLayout extends DateLayout, RowStructure {
 
 type RowValues = Pick<ImportCandidate, 'fields' | 'issues'>;
 
+const NEGATIVE_ANSWER = /^(?:|n|no|not yet|false|0|☐|❌)$/i;
+
+/** A checklist names every country, and marks the visited ones. */
+function findVisitIssue(row: CsvRow, { columnMap }: FileLayout): ImportIssue | undefined {
+  if (!('isVisited' in columnMap) || !NEGATIVE_ANSWER.test(getValueCell(row, columnMap.isVisited))) return undefined;
+  return { subject: 'other', severity: 'error', message: 'Not marked as visited in your file' };
+}
+
 function parsePin(row: CsvRow, { columnMap }: FileLayout): RowValues {
   const lat = parseDegreesCell(getValueCell(row, columnMap.lat));
   const lng = parseDegreesCell(getValueCell(row, columnMap.lng));
@@ -120,6 +128,7 @@ export function createRowParser(layout: FileLayout): (row: DatedRow) => ImportCa
       fields: { ...values, ...country.fields, ...statedPin, ...dates.range },
       issues: compact([
         findStructureIssue(row, layout),
+        findVisitIssue(row, layout),
         ...country.issues,
         dates.issue,
         ...pin.issues,

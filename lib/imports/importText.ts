@@ -11,7 +11,7 @@ import { formatDuration } from '@/lib/trips/tripText';
 
 import { getStatedRange } from './importCandidate';
 import type { ImportCounts } from './importPlan';
-import { getItemFields, type PreviewItem } from './previewItem';
+import { getItemFields, listRelevantIssues, type PreviewItem } from './previewItem';
 
 export interface ItemText {
   title: string;
@@ -61,7 +61,7 @@ export function getItemText(item: PreviewItem, today: CalendarDate): ItemText {
   ]).join(' · ');
   const remarks = compact([
     describeAction(item),
-    ...candidate.issues.map(({ message }) => message),
+    ...listRelevantIssues(candidate, action).map(({ message }) => message),
   ]);
   const spokenDates = range
     ? [formatSpokenDateRange(range, today), formatDuration(range)]

@@ -8,7 +8,7 @@ import { hasVisibleText } from '@/lib/text/visibleText';
 import { TRIP_LIMITS, tripContentSchema, type Trip, type TripContent } from '@/lib/trips/trip';
 import { createEmptyTripContent } from '@/lib/trips/tripInput';
 
-import { getStatedRange, type ImportCandidate } from './importCandidate';
+import { getStatedRange, type ImportCandidate, type ImportIssue } from './importCandidate';
 
 /** What importing a candidate does. A candidate without a country can do nothing. */
 export type ImportAction =
@@ -67,6 +67,11 @@ export function getItemFields({ action, candidate }: PreviewItem): Partial<TripC
   return 'content' in action ? action.content : candidate.fields;
 }
 
+/** A visited country has no other values, so one that was left out does not concern it. */
+export function listRelevantIssues({ issues }: ImportCandidate, action: ImportAction): ImportIssue[] {
+  return action.type === 'markVisited' ? issues.filter(({ severity }) => severity === 'error') : issues;
+}
+
 export function createCandidateClassifier({
   trips,
   visitedCountries,
@@ -108,7 +113,8 @@ export function createCandidateClassifier({
 
   return (candidate, index) => {
     const action = getAction(candidate, index);
-    const hasError = candidate.issues.some(({ severity }) => severity === 'error');
+    const issues = listRelevantIssues(candidate, action);
+ const hasError = issues.some(({ severity }) => severity === 'error');
     // An exported trip or a visit may match only because its faulty value was left out.
     const isMatchCertain = !hasError || (action.type === 'addTrip' && !candidate.sourceId);
     if (isExisting(action) && isMatchCertain) {
@@ -117,7 +123,7 @@ export function createCandidateClassifier({
     const isAddition =
       action.type === 'addTrip' || (action.type === 'markVisited' && !action.isFuture);
     const isSelected = isAddition && !hasError;
-    const isReady = isSelected && candidate.issues.every(({ severity }) => severity === 'info');
+    const isReady = isSelected && issues.every(({ severity }) => severity === 'info');
     return { index, candidate, action, group: isReady ? 'ready' : 'needsReview', isSelected };
   };
 }

@@ -119,6 +119,12 @@ describe('a visited country', () => {
     expect(item).toMatchObject({ action: { type: 'markVisited' }, isSelected: false });
   });
 
+  it('is selected only where a Visited column marks it', async () => {
+    const items = await previewLines(['Country,Visited?', 'Peru,TRUE', 'Chile,FALSE', 'Cuba,']);
+
+    expect(items.map(({ isSelected }) => isSelected)).toEqual([true, false, false]);
+  });
+
   it('is not selected for a future year', async () => {
     const items = await previewLines([HEADER, 'Peru,2030'], { currentYear: 2027 });
 
