@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { findColumnField } from '@/lib/csv/columns';
 import type { DateOrder } from '@/lib/csv/dateCell';
 import type { TripCsv } from '@/lib/csv/parseTripCsv';
+import type { ParsedCalendar } from '@/lib/ics/parseTripIcs';
 import { formatCount } from '@/lib/text/formatCount';
 
 import { TextButton } from './TextButton';
@@ -18,14 +19,24 @@ interface FileSummaryProps {
   onChangeDateOrder: (dateOrder: DateOrder) => void;
 }
 
+function describeCounts(entriesText: string, omittedCount: number, omittedNoun: string): string {
+  if (omittedCount === 0) return entriesText;
+  return `${entriesText} · ${formatCount(omittedCount, omittedNoun)} left out`;
+}
+
 function describeCsv({ candidates, columns, columnMap }: TripCsv): string {
-  const rowsText = formatCount(candidates.length, 'row');
   const unusedCount = columns.filter(
     ({ index, samples }) => samples.length > 0 && !findColumnField(columnMap, index),
   ).length;
-  return unusedCount > 0
-    ? `${rowsText} · ${formatCount(unusedCount, 'column')} left out`
-    : rowsText;
+  return describeCounts(formatCount(candidates.length, 'row'), unusedCount, 'column');
+}
+
+function describeCalendar({ candidates, omittedEventCount }: ParsedCalendar): string {
+  return describeCounts(
+    formatCount(candidates.length, 'possible trip'),
+    omittedEventCount,
+    'other event',
+  );
 }
 
 export function FileSummary({
@@ -34,12 +45,20 @@ export function FileSummary({
   onOpenColumns,
   onChangeDateOrder,
 }: FileSummaryProps): ReactNode {
+  const fileRowProps = { icon: 'document-text-outline', title: fileName } as const;
+  if ('omittedEventCount' in result) {
+    return (
+      <RowGroup>
+        <StaticRow {...fileRowProps} description={describeCalendar(result)} />
+      </RowGroup>
+    );
+  }
+
   const isOrderUnsettled = result.dateExample !== null && result.dateOrders.length > 1;
   return (
     <RowGroup>
       <StaticRow
-        icon="document-text-outline"
-        title={fileName}
+        {...fileRowProps}
         description={describeCsv(result)}
         trailing={<TextButton label="Columns" onPress={onOpenColumns} />}
       />

@@ -4,6 +4,7 @@ import type { Progress } from '@/components/ui/useProgressAction';
 import { yieldToEventLoop, type BatchOptions } from '@/lib/batches';
 import { parseTripCsv, type CsvChoices, type TripCsv } from '@/lib/csv/parseTripCsv';
 import { getYear } from '@/lib/dates/calendarDate';
+import { parseTripIcs, type ParsedCalendar } from '@/lib/ics/parseTripIcs';
 import type { ImportFile } from '@/lib/imports/pickImportFile';
 import {
   createCandidateClassifier,
@@ -17,7 +18,7 @@ import { useServices, useStores } from '@/store/StoreProvider';
 export interface ParsedFile {
   /** The choices that the file was parsed with. */
   choices: CsvChoices;
-  result: TripCsv;
+  result: TripCsv | ParsedCalendar;
   items: PreviewItem[];
   classifyCandidate: CandidateClassifier;
 }
@@ -30,14 +31,17 @@ interface ParseState {
 }
 
 async function parseFile(
-  { text }: ImportFile,
+  { format, text }: ImportFile,
   choices: CsvChoices,
   { clockStore, settingsStore, tripStore }: AppStores,
   options: BatchOptions,
 ): Promise<ParsedFile> {
   // Lets the screen draw before the first batch, which loads the destination data.
   await yieldToEventLoop(options.signal);
-  const result = await parseTripCsv(text, { ...choices, ...options });
+  const result =
+    format === 'ics'
+      ? await parseTripIcs(text, options)
+      : await parseTripCsv(text, { ...choices, ...options });
   const classifyCandidate = createCandidateClassifier({
     trips: tripStore.getState().trips,
     visitedCountries: settingsStore.getState().value.visitedCountries,

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { BackupRow } from '@/components/backup/BackupRow';
-import { ExportRow } from '@/components/imports/ExportRow';
+import { CalendarExportRow, CsvExportRow } from '@/components/imports/ExportRows';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 
@@ -27,7 +27,8 @@ export function DataSection(): ReactNode {
         description="From a spreadsheet or a calendar"
         onPress={() => router.navigate('/import')}
       />
-      <ExportRow />
+      <CsvExportRow />
+      <CalendarExportRow />
       <ListRow
         icon="lock-closed-outline"
         title="Privacy"

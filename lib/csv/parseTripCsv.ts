@@ -94,7 +94,8 @@ export async function parseTripCsv(
     defaultCountryCode: choices.countryCode,
   });
   const candidates = await mapInBatches(rows, parseRow, { onProgress, signal });
-  const hasYearlessDates = !('year' in columnMap) && listSamples(columnMap.startDate).some(isYearlessDate);
+  const hasYearlessDates =
+    !('year' in columnMap) && listSamples(columnMap.startDate).some(isYearlessDate);
   return {
     ...(await createParsedImport(candidates, signal)),
     ...(isChoiceRequired && { trips: [], ambiguousDateExample: evidence.ambiguousCell?.text }),

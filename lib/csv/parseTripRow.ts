@@ -37,7 +37,8 @@ const NEGATIVE_ANSWER = /^(?:|n|no|not yet|false|0|☐|❌)$/i;
 
 /** A checklist names every country, and marks the visited ones. */
 function findVisitIssue(row: CsvRow, { columnMap }: FileLayout): ImportIssue | undefined {
-  if (!('isVisited' in columnMap) || !NEGATIVE_ANSWER.test(getValueCell(row, columnMap.isVisited))) return undefined;
+  if (!('isVisited' in columnMap) || !NEGATIVE_ANSWER.test(getValueCell(row, columnMap.isVisited)))
+    return undefined;
   return { subject: 'other', severity: 'error', message: 'Not marked as visited in your file' };
 }
 

@@ -26,7 +26,10 @@ export interface ItemText {
 function describeAction({ action, candidate, group }: PreviewItem): string | undefined {
   switch (action.type) {
     case 'addTrip':
-      return action.duplicateTitle && `Same dates as ${action.duplicateTitle}`;
+      if (action.isRepeated) return 'In this file twice';
+      if (!action.duplicateTitle || action.duplicateTitle === action.content.title)
+        return undefined;
+      return `Same dates as ${action.duplicateTitle}`;
     case 'updateTrip': {
       const groups = TRIP_GROUPING.listDifferentGroups(action.trip, action.content);
       const labels = groups.map((name) => FIELD_GROUP_TEXT[name].label.toLowerCase());
@@ -54,11 +57,9 @@ export function getItemText(item: PreviewItem, today: CalendarDate): ItemText {
 
   const range = getStatedRange(fields);
   const visitText = isVisit && compact(['Visited country', action.year]).join(', ');
-  const destination = location && location !== name && !isVisit ? location : country?.name;
-  const summary = compact([
-    country && `${country.flag} ${destination}`,
-    range ? formatDateRange(range, today) : visitText,
-  ]).join(' · ');
+  const destination = [!isVisit && location, country?.name].find((text) => text && text !== name);
+  const details = compact([destination, range ? formatDateRange(range, today) : visitText]);
+  const summary = compact([country?.flag, details.join(' · ')]).join(' ');
   const remarks = compact([
     describeAction(item),
     ...listRelevantIssues(candidate, action).map(({ message }) => message),

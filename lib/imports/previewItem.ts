@@ -12,7 +12,14 @@ import { getStatedRange, type ImportCandidate, type ImportIssue } from './import
 
 /** What importing a candidate does. A candidate without a country can do nothing. */
 export type ImportAction =
-  | { type: 'addTrip'; content: TripContent; duplicateTitle?: string }
+  | {
+      type: 'addTrip';
+      content: TripContent;
+      /** The title of an existing trip with the same country and dates. */
+      duplicateTitle?: string;
+      /** True if an earlier entry of the file is the same trip. */
+      isRepeated?: boolean;
+    }
   | { type: 'updateTrip'; content: TripContent; trip: Trip }
   | { type: 'markVisited'; countryCode: string; year: number | null; isFuture: boolean }
   | { type: 'none' };
@@ -68,8 +75,13 @@ export function getItemFields({ action, candidate }: PreviewItem): Partial<TripC
 }
 
 /** A visited country has no other values, so one that was left out does not concern it. */
-export function listRelevantIssues({ issues }: ImportCandidate, action: ImportAction): ImportIssue[] {
-  return action.type === 'markVisited' ? issues.filter(({ severity }) => severity === 'error') : issues;
+export function listRelevantIssues(
+  { issues }: ImportCandidate,
+  action: ImportAction,
+): ImportIssue[] {
+  return action.type === 'markVisited'
+    ? issues.filter(({ severity }) => severity === 'error')
+    : issues;
 }
 
 export function createCandidateClassifier({
@@ -114,7 +126,7 @@ export function createCandidateClassifier({
   return (candidate, index) => {
     const action = getAction(candidate, index);
     const issues = listRelevantIssues(candidate, action);
- const hasError = issues.some(({ severity }) => severity === 'error');
+    const hasError = issues.some(({ severity }) => severity === 'error');
     // An exported trip or a visit may match only because its faulty value was left out.
     const isMatchCertain = !hasError || (action.type === 'addTrip' && !candidate.sourceId);
     if (isExisting(action) && isMatchCertain) {
@@ -148,7 +160,7 @@ export function createPreviewItems(
       .join('\n')
       .toLowerCase();
     if (seenKeys.has(key)) {
-      const action = { ...item.action, duplicateTitle: content.title };
+      const action = { ...item.action, isRepeated: true };
       return { ...item, action, group: 'existing', isSelected: false };
     }
     seenKeys.add(key);

@@ -20,6 +20,16 @@ it('shares a dated CSV file of the trips', async () => {
   ]);
 });
 
+it('shares the trips as a calendar', async () => {
+  const { services } = await renderApp({ trips, initialUrl: '/settings' });
+
+  await pressButton(/^Export to a calendar/);
+
+  expect(services.files.exportedFiles).toMatchObject([
+    { name: 'daybound-trips-2027-03-20.ics', text: expect.stringContaining('SUMMARY:Sakura') },
+  ]);
+});
+
 it('is disabled without trips', async () => {
   await renderApp({ initialUrl: '/settings' });
 

@@ -3,6 +3,7 @@ import { noop, range } from 'es-toolkit';
 
 import { listCardTitles, pressButton, pressControl } from '@/tests/support/actions';
 import { createBackupText } from '@/tests/support/backups';
+import { createAllDayEvent, createCalendarText, createTimedEvent } from '@/tests/support/ics';
 import { listStoredTrips, openImportFile } from '@/tests/support/imports';
 import { advanceTime, launchApp, renderApp } from '@/tests/support/renderApp';
 import { createTestTrip } from '@/tests/support/trips';
@@ -32,7 +33,7 @@ it('has nothing to add when a file is imported twice', async () => {
   services.files.selectFile(FILE_TEXT);
   await pressButton('Choose a file');
 
-  expect(screen.getByText('Same dates as Sakura')).toBeOnTheScreen();
+  expect(screen.getByText('This file has no new trips to add.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Import \d/ })).toBeNull();
 });
 
@@ -108,6 +109,18 @@ it('undoes an import from its result', async () => {
 
   expect(screen.getByText('Import undone')).toBeOnTheScreen();
   expect(await listStoredTrips(services)).toEqual([]);
+});
+
+it('previews the trips in a calendar, and counts its other events', async () => {
+  await openImportFile(
+    createCalendarText([
+      createAllDayEvent('Holiday in Portugal', '20240301', '20240309'),
+      createTimedEvent('Dentist', '20240402T090000', '20240402T093000'),
+    ]),
+  );
+
+  expect(screen.getByRole('checkbox', { name: /^Holiday in Portugal/ })).toBeChecked();
+  expect(screen.getByText('1 possible trip · 1 other event left out')).toBeOnTheScreen();
 });
 
 it('opens a backup in Restore without asking for the file again', async () => {

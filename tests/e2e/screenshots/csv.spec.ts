@@ -2,6 +2,7 @@ import { test } from '@playwright/test';
 
 import { createSampleTrips } from '@/dev/sampleTrips';
 import { createCsvFile } from '@/lib/csv/createCsvFile';
+import { createAllDayEvent, createCalendarText, createTimedEvent } from '@/tests/support/ics';
 import { createTestTrip, NOW, TODAY } from '@/tests/support/trips';
 
 import { getButton, openApp, saveScreenshot } from '../app';
@@ -67,6 +68,26 @@ test('a file with ambiguous dates', async ({ page }) => {
   await page.clock.resume();
   await getButton(page, '3 April 2024').waitFor();
   await saveScreenshot(page, 'import-date-question');
+});
+
+test('a calendar', async ({ page }) => {
+  const text = createCalendarText([
+    createAllDayEvent('Holiday in Portugal', '20240301', '20240309'),
+    createAllDayEvent(
+      'Stay at Hotel Aurora',
+      '20250110',
+      '20250114',
+      'LOCATION:Rovaniemi, Finland',
+    ),
+    createAllDayEvent('Decorators', '20250505', '20250509'),
+    createTimedEvent('Flight to Oslo', '20260612T071500', '20260612T102000'),
+    createTimedEvent('Dentist', '20240402T090000', '20240402T093000'),
+  ]);
+
+  await openApp(page, { trips: [], path: '/import' });
+  await chooseFile(page, 'Choose a file', { name: 'Family.ics', text });
+  await getButton(page, 'Import 2 trips').waitFor();
+  await saveScreenshot(page, 'import-calendar');
 });
 
 test('files that add nothing', async ({ page }) => {
