@@ -79,6 +79,21 @@ const withRedrawReceiver: ConfigPlugin = (config) =>
     return modConfig;
   });
 
+/**
+ * Finishes the configuration activity when the user leaves it. It shares the app's JavaScript
+ * runtime, so its Back key handler would otherwise stay active in the app.
+ */
+const withoutConfigurationHistory: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    const activity = application.activity?.find(
+      ({ $: attributes }) => attributes['android:name'] === '.WidgetConfigurationActivity',
+    );
+    if (!activity) throw new Error('AndroidManifest.xml has no .WidgetConfigurationActivity');
+    activity.$['android:noHistory'] = 'true';
+    return modConfig;
+  });
+
 /** expo-widgets always declares push notifications and Live Activities. The app uses neither. */
 const withoutUnusedCapabilities: ConfigPlugin = (config) => {
   const configWithoutPush = withEntitlementsPlist(config, (modConfig) => {
@@ -123,7 +138,8 @@ const withWidgets: ConfigPlugin = (config) => {
     widgets: IOS_WIDGETS,
   };
   return withPlugins(config, [
-    // Mods run in reverse order of registration, so this one sees the output of expo-widgets.
+    // Mods run in reverse order of registration, so these two see the libraries' output.
+    withoutConfigurationHistory,
     withoutUnusedCapabilities,
     ['expo-widgets', iosOptions],
     ['react-native-android-widget', ANDROID_OPTIONS],

@@ -40,7 +40,8 @@ async function removeRemainingKeys(storage: KeyValueStorage): Promise<void> {
 
 /**
  * Removes the user's data from the device, leaving no tombstone: trips, readable or not, settings,
- * search, backup status, widget snapshots and exported files. Safe to repeat after a failure.
+ * search, backup status, widget snapshots and choices, and exported files. Safe to repeat after a
+ * failure.
  */
 export async function removeLocalData(
   { backupStore, settingsStore, tripListStore, tripStore }: LocalDataStores,

@@ -5,7 +5,7 @@ import { Emoji } from '@/components/ui/Emoji';
 import { layoutStyles } from '@/components/ui/layout';
 import { createThemedStyles } from '@/components/ui/theme';
 import type { ListContent } from '@/lib/widgets/widgetContent';
-import { getRowLayout, LIST_METRICS } from '@/lib/widgets/widgetMetrics';
+import { getRowLayout, getRowValueSize, LIST_METRICS } from '@/lib/widgets/widgetMetrics';
 
 import { PreviewText, PreviewValue } from './PreviewText';
 
@@ -33,7 +33,7 @@ export function ListWidgetPreview({ content, height }: ListWidgetPreviewProps): 
             </PreviewText>
           </View>
           <View style={styles.count}>
-            <PreviewValue size={LIST_METRICS.valueSize} color="label">
+            <PreviewValue size={getRowValueSize(row.valueText)} color="label">
               {row.valueText}
             </PreviewValue>
             {row.unit !== '' && (

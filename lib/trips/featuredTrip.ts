@@ -65,7 +65,7 @@ export function findPinnedTrip(
   );
 }
 
-export interface DailyTrips<Item extends DatedTrip> {
+interface DailyTrips<Item extends DatedTrip> {
   date: CalendarDate;
   /** The ongoing trips, then the upcoming trips, by precedence. The first is the featured trip. */
   activeTrips: Item[];
@@ -79,6 +79,13 @@ interface DailyTripsOptions {
   maxActiveCount: number;
 }
 
+/** Sorts by precedence. Grouping by start date saves comparisons when many trips share one. */
+function sortUpcomingTrips<Item extends DatedTrip>(trips: readonly Item[]): Item[] {
+  return Object.entries(groupBy(trips, (trip) => trip.startDate))
+    .sort(([firstDate], [secondDate]) => compareStrings(firstDate, secondDate))
+    .flatMap(([, tiedTrips]) => tiedTrips.sort(compareTiedTrips));
+}
+
 /** Returns the leading trips on each of `dayCount` dates, without rescanning `trips` for each. */
 export function listDailyTrips<Item extends DatedTrip>(
   trips: readonly Item[],
@@ -88,7 +95,7 @@ export function listDailyTrips<Item extends DatedTrip>(
     getTripStatus(trip, firstDate),
   );
   const { completed = [], ongoing = [], upcoming = [] } = tripsByStatus;
-  const upcomingQueue = upcoming.sort(PRECEDENCE.upcoming);
+  const upcomingQueue = sortUpcomingTrips(upcoming);
   let ongoingTrips = ongoing.sort(PRECEDENCE.ongoing);
   let lastTrip = findFirstTrip(completed, 'completed', firstDate);
 

@@ -58,34 +58,29 @@ function getUrl(path: string): string {
   return `${URL_SCHEME}://${path}`;
 }
 
-function createMessage(
-  type: MessageContent['type'],
-  { heading, lines, path }: { heading: string; lines: [string, string]; path: string },
-): MessageContent {
-  const text = lines.join(' ');
-  return {
-    type,
-    url: getUrl(path),
-    text,
-    lockScreen: { inline: `✈ ${text}`, circular: lines, rectangular: [heading, text] },
-  };
-}
+const NO_NEXT_TRIP_CONTENT: MessageContent = {
+  type: 'empty',
+  url: getUrl(NEW_TRIP_PATH),
+  ...createMessageText('Next trip', 'Add a trip', ['Add', 'a trip']),
+};
+const NO_LAST_TRIP_CONTENT: MessageContent = {
+  type: 'empty',
+  url: getUrl(`${NEW_TRIP_PATH}?when=past`),
+  ...createMessageText('Last trip', 'Add a past trip', ['Add', 'a trip']),
+};
+export const EXPIRED_CONTENT: MessageContent = {
+  type: 'expired',
+  url: getUrl('/'),
+  ...createMessageText('To keep counting', 'Open Daybound', ['Open', 'the app']),
+};
 
-const NO_NEXT_TRIP_CONTENT = createMessage('empty', {
-  heading: 'Next trip',
-  lines: ['Add', 'a trip'],
-  path: NEW_TRIP_PATH,
-});
-const NO_LAST_TRIP_CONTENT = createMessage('empty', {
-  heading: 'Last trip',
-  lines: ['Add', 'a past trip'],
-  path: `${NEW_TRIP_PATH}?when=past`,
-});
-export const EXPIRED_CONTENT = createMessage('expired', {
-  heading: 'To keep counting',
-  lines: ['Open', 'Daybound'],
-  path: '/',
-});
+function createMessageText(
+  heading: string,
+  text: string,
+  circular: [string, string],
+): Pick<MessageContent, 'text' | 'lockScreen'> {
+  return { text, lockScreen: { inline: `✈ ${text}`, circular, rectangular: [heading, text] } };
+}
 
 const getGradients = memoize((color: string) => ({
   light: getWidgetGradient(color, 'light'),

@@ -14,7 +14,7 @@ export interface DaySpan {
   dayCount: number;
 }
 
-export interface WidgetDay<Item extends DatedTrip> {
+interface WidgetDay<Item extends DatedTrip> {
   date: CalendarDate;
   tripsByWidget: Record<WidgetName, Item[]>;
 }

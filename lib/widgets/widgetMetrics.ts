@@ -62,11 +62,18 @@ export const LIST_METRICS = {
   emojiSize: 19,
   titleSize: 15,
   detailSize: 12,
-  valueSize: 28,
   unitSize: 14,
 } as const;
 
 const MAX_ROW_HEIGHT = 64;
+const MAX_ROW_VALUE_SIZE = 28;
+const MAX_ROW_VALUE_WIDTH = 84;
+
+/** Returns the font size at which `valueText` leaves room for the title in a list row. */
+export function getRowValueSize(valueText: string): number {
+  const fittedSize = Math.floor(MAX_ROW_VALUE_WIDTH / (valueText.length * GLYPH_WIDTH));
+  return Math.min(MAX_ROW_VALUE_SIZE, fittedSize);
+}
 
 /** Divides a list widget's `height` into as many rows as are tall enough to tap. */
 export function getRowLayout(height: number): { rowCount: number; rowHeight: number } {

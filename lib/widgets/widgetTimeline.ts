@@ -17,7 +17,7 @@ export interface TimelineProps {
 }
 
 /** A widget shows `props` from `date` until the next entry. */
-export interface TimelineEntry {
+interface TimelineEntry {
   date: Date;
   props: TimelineProps;
 }

@@ -136,11 +136,14 @@ describe('the Android project', () => {
     expect(configurableNames).toEqual(['TripCountdown']);
   });
 
-  it('has the configuration activity', () => {
-    expect(readManifestElement('activity', '.WidgetConfigurationActivity')).toContain(
-      'android.appwidget.action.APPWIDGET_CONFIGURE',
-    );
-  });
+  it.each(['android.appwidget.action.APPWIDGET_CONFIGURE', 'android:noHistory="true"'])(
+    'declares the configuration activity with %s',
+    (expectedText) => {
+      expect(readManifestElement('activity', '.WidgetConfigurationActivity')).toContain(
+        expectedText,
+      );
+    },
+  );
 
   it.each([
     'android:exported="false"',

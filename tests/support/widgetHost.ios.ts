@@ -63,14 +63,17 @@ export function createWidgetHost() {
     widget.entries = provideEntries(widget.storedEntries, timestamp);
   }
 
+  const storeEntries = jest.fn((widget, entries) => {
+    widget.storedEntries = JSON.parse(JSON.stringify(entries));
+    reloadTimeline(widget);
+  });
+
   ExpoWidgetsModule.Widget.mockImplementation((name, layout) => {
-    const widget = { layout };
+    const widget = { ...widgets.get(name), layout };
     widgets.set(name, widget);
     return {
-      updateTimeline(entries) {
-        widget.storedEntries = JSON.parse(JSON.stringify(entries));
-        reloadTimeline(widget);
-      },
+      reload: () => reloadTimeline(widget),
+      updateTimeline: (entries) => storeEntries(widget, entries),
     };
   });
 
@@ -104,6 +107,7 @@ export function createWidgetHost() {
   return {
     services: { storage: createInMemoryStorage(), widgetPublisher: initializeWidgets() },
     readWidget,
+    storeEntries,
     async changeTimeZone(timeZone) {
       setTimeZone(timeZone);
       for (const widget of widgets.values()) reloadTimeline(widget);

@@ -5,7 +5,7 @@ import type { ColorScheme } from '@/lib/theme/colors';
 import { RADIUS } from '@/lib/theme/metrics';
 import { DISPLAY_FONT_FAMILY } from '@/lib/theme/typography';
 import type { ListContent, RowContent } from '@/lib/widgets/widgetContent';
-import { getRowLayout, LIST_METRICS } from '@/lib/widgets/widgetMetrics';
+import { getRowLayout, getRowValueSize, LIST_METRICS } from '@/lib/widgets/widgetMetrics';
 import { WIDGET_LABELS } from '@/lib/widgets/widgetName';
 
 import { FILL_STYLE, HEX_COLORS, ROW_STYLE, type LayoutProps } from './layoutProps';
@@ -61,7 +61,7 @@ function TripRow({ row, height, colorScheme }: TripRowProps): ReactElement {
       <FlexWidget style={{ flexDirection: 'row' }}>
         <WidgetText
           text={row.valueText}
-          style={{ ...displayStyle, fontSize: LIST_METRICS.valueSize }}
+          style={{ ...displayStyle, fontSize: getRowValueSize(row.valueText) }}
         />
         {row.unit !== '' && (
           <WidgetText

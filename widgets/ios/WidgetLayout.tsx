@@ -195,7 +195,7 @@ export function WidgetLayout(
             <ZStack modifiers={[opacity(0.7)]}>{renderText(row.detailText, 12, 'semibold')}</ZStack>
           </VStack>
           <HStack alignment="lastTextBaseline" spacing={3} modifiers={[layoutPriority(1)]}>
-            {renderText(row.valueText, 22)}
+            {renderText(row.valueText, Math.min(22, Math.floor(154 / row.valueText.length)))}
             {row.unit !== '' && renderText(row.unit, 12)}
           </HStack>
         </HStack>
