@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createSampleTrips } from '@/dev/sampleTrips';
 
-import { pressButton, pressControl, typeText } from './actions';
+import { pressButton, pressControl, typeText, waitForTransitions } from './actions';
 import { createBackupText } from './backups';
 import { emitMapEvent, getMapProps, layOutMaps } from './map';
 import { renderApp } from './renderApp';
@@ -44,6 +44,18 @@ function openOffline(path, services) {
   const { network } = createTestServices();
   network.setIsOnline(false);
   return openRoute(path, { ...services, network });
+}
+
+function openEditorWithStops(services) {
+  return openWithTrips(`/edit-trip/${tripWithStopsAndLink.id}`, [tripWithStopsAndLink], services);
+}
+
+async function openStopField(name, services) {
+  await openEditorWithStops(services);
+  await pressButton(/^Stop: South Georgia/);
+  // The editor under the sheet can have a field of the same name.
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await waitForTransitions();
 }
 
 async function openFile(path, content, services) {
@@ -104,6 +116,9 @@ export const SIGNED_OUT_STATES = {
     await typeText('Title', 'Sakura');
     await pressButton('Cancel');
   },
+  '/edit-trip with stops': openEditorWithStops,
+  '/edit-trip with a stop’s destination': (services) => openStopField(/^Destination:/, services),
+  '/edit-trip with a stop’s date': (services) => openStopField(/^Arrival date:/, services),
   '/import with a preview': (services) =>
     openFile(
       '/import',
