@@ -111,10 +111,21 @@ export const SIGNED_OUT_STATES = {
     await pressButton(/^Start date:/);
     await pressButton(/^Year:/);
   },
+  '/new-trip with the arrival calendar': async (services) => {
+    await openRoute('/new-trip', services);
+    await pressButton('Add a stop');
+    await pressControl('radio', /^At sea/);
+  },
   '/new-trip with the discard question': async (services) => {
     await openRoute('/new-trip', services);
     await typeText('Title', 'Sakura');
     await pressButton('Cancel');
+  },
+  '/edit-trip with a new pin far from its country': async (services) => {
+    await openWithTrips(`/edit-trip/${longTextTrips[0].id}`, longTextTrips, services);
+    await pressButton(/^Drop a pin:/);
+    await typeText('Coordinates', '-61.2, 13.2');
+    await pressButton('Close');
   },
   '/edit-trip with stops': openEditorWithStops,
   '/edit-trip with a stop’s destination': (services) => openStopField(/^Destination:/, services),
