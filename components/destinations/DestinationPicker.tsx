@@ -24,6 +24,8 @@ export interface DestinationPickerProps {
   initialQuery?: string;
   /** Returns a row to show above the results for `query`, or null. */
   renderExtraOption?: (query: string) => ReactElement | null;
+  /** Called for Enter while that row is the first result. */
+  onSubmitExtraOption?: () => void;
   onSelect: (destination: TripDestination) => void;
 }
 
@@ -33,6 +35,7 @@ export function DestinationPicker({
   isCountryOnly = false,
   initialQuery = '',
   renderExtraOption,
+  onSubmitExtraOption,
   onSelect,
 }: DestinationPickerProps): ReactNode {
   const trips = useTrips();
@@ -52,8 +55,10 @@ export function DestinationPicker({
   }, [isCountryOnly]);
 
   function selectBestMatch(): void {
+    if (query.trim() === '') return;
     const bestMatch = sections[0]?.options[0];
-    if (query.trim() !== '' && bestMatch) onSelect(bestMatch.destination);
+    if (extraOption) onSubmitExtraOption?.();
+    else if (bestMatch) onSelect(bestMatch.destination);
   }
 
   function renderRow({ item: row }: { item: PickerRow }): ReactElement {

@@ -20,6 +20,7 @@ export function StopDestinationPicker({ onSelect }: StopDestinationPickerProps):
   return (
     <DestinationPicker
       onSelect={onSelect}
+      onSubmitExtraOption={() => onSelect(AT_SEA)}
       renderExtraOption={(query) =>
         AT_SEA_KEYWORDS.some((keyword) => keyword.startsWith(normalizeSearchText(query))) ? (
           <OptionRow

@@ -7,6 +7,7 @@ import {
   pressControl,
   pressDay,
   typeText,
+  waitForTransitions,
 } from '@/tests/support/actions';
 import { openTripEditor, saveTrip } from '@/tests/support/editor';
 
@@ -64,6 +65,17 @@ describe('Add a stop', () => {
     await pressDay('2027-06-20');
 
     expect(await saveStops(app)).toMatchObject([{ countryCode: null, arrivalDate: '2027-06-20' }]);
+  });
+
+  it('chooses At sea on Enter when it is the first result', async () => {
+    await openRailTrip([]);
+    await pressButton('Add a stop');
+    await typeText(/^Search countries/, 'at sea');
+
+    fireEvent(screen.getByLabelText(/^Search countries/), 'submitEditing');
+    await waitForTransitions();
+
+    expect(screen.getByLabelText('Destination: At sea')).toBeOnTheScreen();
   });
 
   it('starts with the destination again for the next stop', async () => {
