@@ -54,3 +54,9 @@ export function interpretAddress(names: string[]): AddressPart[] {
     return splitQualifiedName(name) ?? [part];
   });
 }
+
+/** A name can contain a separator or a number, so `text` is first read whole: "Korea, North". */
+export function parseAddress(text: string): AddressPart[] {
+  const part = interpretName(normalizeGeographicName(text.slice(-MAX_TEXT_LENGTH)));
+  return part.length > 0 ? [part] : interpretAddress(splitAddress(text));
+}

@@ -10,10 +10,13 @@ import {
 } from './locationResolution';
 
 /**
- * The list includes a namesake in every country for each destination with this score, so only such
+ * The list includes the namesakes of each destination with this score, so only such
  * a destination is known to be absent from a country.
  */
 export const MIN_CONTRADICTION_SCORE = 65;
+
+/** Below this, a name on its own may well mean an unlisted namesake or a room: "Center". */
+const MIN_UNQUALIFIED_SCORE = 43;
 
 interface NarrowedAddress {
   /** The interpretations of the innermost part that agrees with the parts after it. */
@@ -81,7 +84,9 @@ export function resolveAddress(parts: AddressPart[]): LocationResolution {
       type === 'country' || (!isConfirmed && (isBareCode || score >= MIN_CONTRADICTION_SCORE)),
   );
   if (certainConflicts.length > 0) return resolveConflict(plausible, certainConflicts);
-  if (isBareCode) return suggestChoices(listChoices(plausible));
+  const isObscure =
+    parts.length === 1 && plausible.every(({ score }) => score < MIN_UNQUALIFIED_SCORE);
+  if (isBareCode || isObscure) return suggestChoices(listChoices(plausible));
 
   // An unknown last part may select a little-known namesake: "Boston, Lincolnshire".
   const hasUnknownQualifier = !isConfirmed && outerIndex < parts.length - 1;

@@ -1,7 +1,8 @@
 import { getCountry, type Country } from '@/lib/countries/countries';
 import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName';
 
-import { interpretAddress, splitAddress, type AddressPart } from './addressParts';
+import { parseAddress } from './addressParts';
+import { findAirportDestination } from './destinations';
 import { interpretCountry } from './interpretations';
 import {
   listChoices,
@@ -24,15 +25,13 @@ export interface LocationQuery {
   point?: Point;
 }
 
+const FINAL_AIRPORT_CODE = /\b([A-Z]{3})\)?$/;
 const STATE_AND_ZIP_CODE = /\b[A-Z]{2},? \d{5}(?:-\d{4})?$/;
-
-function parseAddress(text: string): AddressPart[] {
-  return interpretAddress(splitAddress(text));
-}
 
 function resolveFields(country: string, location: string): LocationResolution {
   const statedCountries = interpretCountry(normalizeGeographicName(country));
-  if (statedCountries.length === 0) return resolveAddress(parseAddress(`${location},${country}`));
+  if (statedCountries.length === 0)
+    return resolveAddress([location, country].filter((text) => text !== '').flatMap(parseAddress));
 
   const resolution = resolveAddress([...parseAddress(location), statedCountries]);
   // A stated country stands unless its location contradicts it, also when it is a bare code.
@@ -48,6 +47,16 @@ function narrowChoices(resolution: LocationResolution, countryCodes: string[]): 
     countryCodes.includes(countryCode),
   );
   return choices.length > 0 ? resolveChoices(choices) : resolution;
+}
+
+/** A code never gives a country by itself, because "TBD" is an airport too. */
+function applyFinalCode(resolution: LocationResolution, location: string): LocationResolution {
+  if (!('choices' in resolution)) return resolution;
+  if (STATE_AND_ZIP_CODE.test(location)) return narrowChoices(resolution, ['US']);
+  const destination = findAirportDestination(FINAL_AIRPORT_CODE.exec(location)?.[1] ?? '');
+  return destination && location.includes(destination.name)
+    ? narrowChoices(resolution, [destination.countryCode])
+    : resolution;
 }
 
 function applyTitle(resolution: LocationResolution, title: string): LocationResolution {
@@ -85,7 +94,7 @@ export function resolveLocation({
   point,
 }: LocationQuery): LocationResolution {
   let resolution = resolveFields(country, location);
-  if (STATE_AND_ZIP_CODE.test(location)) resolution = narrowChoices(resolution, ['US']);
+  if (country === '') resolution = applyFinalCode(resolution, location);
   if (title !== '' && country === '') resolution = applyTitle(resolution, title);
   if (resolution.status === 'unknown') resolution = resolveTitle(location);
   return point ? applyPoint(resolution, point) : resolution;

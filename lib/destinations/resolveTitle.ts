@@ -1,14 +1,8 @@
-import { interpretAddress, MAX_NAME_WORD_COUNT, splitAddress } from './addressParts';
-import { filterPlausible, interpretName, type Interpretation } from './interpretations';
-import {
-  listChoices,
-  suggestChoices,
-  type LocationResolution,
-} from './locationResolution';
+import { interpretAddress, splitAddress } from './addressParts';
+import { interpretName } from './interpretations';
+import { listChoices, suggestChoices, type LocationResolution } from './locationResolution';
+import { isWellKnown, listMentions } from './mentions';
 import { resolveAddress } from './resolveAddress';
-
-/** Many words are also the name of a small town, such as Sale and Police. */
-const MIN_SCORE = 55;
 
 const TRAVEL_WORDS = new Set(
   `annual away backpacking break business camping city conference cruise diving family getaway half
@@ -19,10 +13,11 @@ const TRAVEL_WORDS = new Set(
   vacances vacanza vacanze vakantie viagem viaggio viaje voyage`.split(/\s+/),
 );
 
-/** Well-known destinations that a title uses more often as a first name or an ordinary word. */
+/** Well-known destinations that a title often uses as a first name or an ordinary word. */
 const HOMOGRAPHS = new Set(
-  `adelaide alexandria aurora austin chad charlotte eugene hamilton jackson jasper jordan kent
-  lincoln madison mobile nelson page reading regina salvador savannah victoria virginia`.split(
+  `adelaide alexandria are aurora austin chad champagne charlotte chili dania derby dominique ella
+  eugene fatima hamilton iona ios jackson jasper jordan kent kerry levi lincoln madison man maurice
+  nelson oma petra reading regina reunion sal salvador savannah side sofia tours victoria virginia`.split(
     /\s+/,
   ),
 );
@@ -32,15 +27,9 @@ const BEFORE_DESTINATION =
 const AFTER_DESTINATION = / (?:in|with|for|from|mit|avec|con) .*/;
 /** The pronoun, which must not be read as "US". */
 const LOWER_CASE_US = /\bus\b/g;
-/** Iceland's name in several languages, but in English prose it ends the name of any island. */
-const IGNORED_MENTION = 'island';
 
 function isTravelWord(word: string): boolean {
   return TRAVEL_WORDS.has(word);
-}
-
-function isWellKnown(interpretations: Interpretation[]): boolean {
-  return interpretations.some(({ score }) => score >= MIN_SCORE);
 }
 
 /** Removes travel words from both ends, until a well-known name such as "mexico city" remains. */
@@ -70,23 +59,6 @@ function extractName(phrase: string): string {
 function hasTravelContext(phrase: string, name: string): boolean {
   const words = phrase.slice(0, phrase.lastIndexOf(name)).trim().split(' ');
   return words.at(-1) === 'in' || (words.at(-1) === 'to' && words.some(isTravelWord));
-}
-
-/** Returns the well-known countries and destinations named anywhere in `phrase`. */
-function listMentions(phrase: string): Interpretation[] {
-  const words = phrase.split(' ');
-  const mentions: Interpretation[] = [];
-  for (let start = 0; start < words.length; start += 1) {
-    for (let end = Math.min(words.length, start + MAX_NAME_WORD_COUNT); end > start; end -= 1) {
-      const name = words.slice(start, end).join(' ');
-      const interpretations = interpretName(name);
-      if (name === IGNORED_MENTION || !isWellKnown(interpretations)) continue;
-      mentions.push(...filterPlausible(interpretations));
-      start = end - 1;
-      break;
-    }
-  }
-  return mentions;
 }
 
 /**

@@ -13,6 +13,7 @@ import {
   type DestinationEntry,
 } from './destinations';
 import { appendToGroup } from './groups';
+import { listMentions } from './mentions';
 
 const MAX_RESULT_COUNT = 20;
 const INDEXED_PREFIX_LENGTH = 2;
@@ -82,6 +83,14 @@ function searchByQualifiedName(query: string): DestinationEntry[] {
   return [];
 }
 
+/** Finds a name among other words: "Phuket island" or "Italian Dolomites". */
+function searchWithinQuery(query: string): readonly DestinationEntry[] {
+  const entries = findEntries(query.replace(GENERIC_WORDS, ''));
+  return entries.length > 0
+    ? entries
+    : listMentions(query).filter((mention) => mention.type === 'destination');
+}
+
 /** Loads and indexes the destinations, so that the first keystroke does not have to. */
 export function prepareDestinationSearch(): void {
   getEntriesByName();
@@ -94,8 +103,7 @@ export function searchDestinations(query: string): Destination[] {
   if (normalizedQuery.length < INDEXED_PREFIX_LENGTH) return [];
 
   const matches = [...searchByName(normalizedQuery), ...searchByQualifiedName(normalizedQuery)];
-  const entries =
-    matches.length > 0 ? matches : findEntries(normalizedQuery.replace(GENERIC_WORDS, ''));
+  const entries = matches.length > 0 ? matches : searchWithinQuery(normalizedQuery);
   return uniqBy(entries, ({ rowIndex }) => rowIndex)
     .slice(0, MAX_RESULT_COUNT)
     .map(createDestination);

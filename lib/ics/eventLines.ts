@@ -1,16 +1,18 @@
 const EVENT_START = '\nBEGIN:VEVENT';
 const EVENT_END = '\nEND:VEVENT';
 
-/** In UTF-16 code units. A longer property is cut, which leaves it over every trip limit. */
+/** In UTF-16 code units. A longer event is cut, which makes it malformed. */
+const MAX_EVENT_LENGTH = 5_000_000;
+/** A longer property is cut, which leaves it over every trip limit. */
 const MAX_PROPERTY_LENGTH = 100_000;
 
 const FOLD = /\r?\n[ \t]/g;
 const PROPERTY_NAME = /^[\w.-]+(?=[;:])/;
-/** ical.js takes quadratic time in the number of parameters, so this bounds it. */
-const PROPERTY_HEAD = /^[\w-]+(?:;[\w-]+=(?:"[^"]*"|[^";:]*)){0,20}:/;
+/** The name and parameters. The import needs no parameter, and ical.js misreads some quoted ones. */
+const PROPERTY_HEAD = /^[\w-]+(?:;[\w-]+=[^";:]*(?:"[^"]*"[^";:]*){0,20}){0,20}:/;
 const APPLE_COORDINATES = /:geo:(-?[\d.]+),(-?[\d.]+)/;
 
-const USED_PROPERTY_NAMES = new Set([
+const STANDARD_PROPERTY_NAMES = [
   'DESCRIPTION',
   'DTEND',
   'DTSTART',
@@ -19,11 +21,16 @@ const USED_PROPERTY_NAMES = new Set([
   'LOCATION',
   'SUMMARY',
   'UID',
-  'X-DAYBOUND-TRIP',
+];
+
+/** The properties that the import uses, each with the text that replaces its `PROPERTY_HEAD`. */
+const PLAIN_HEADS = new Map([
+  ...STANDARD_PROPERTY_NAMES.map((name) => [name, `${name}:`] as const),
+  ['X-DAYBOUND-TRIP', 'X-DAYBOUND-TRIP;VALUE=TEXT:'],
 ]);
 
 export interface EventLines {
-  /** The unfolded lines of the event's own properties that the import uses. */
+  /** The unfolded lines of the event's own properties that the import uses, without parameters. */
   lines: string[];
   /** Whether the event has no end, or a line that is not a property. */
   isMalformed: boolean;
@@ -38,10 +45,8 @@ export function splitEvents(text: string, maxCount: number): string[] | null {
 /** Removes what follows the end of the event, such as a time zone definition, and joins folded lines. */
 export function unfoldEvent(eventText: string): string {
   const endIndex = eventText.indexOf(EVENT_END);
-  return (endIndex === -1 ? eventText : eventText.slice(0, endIndex + EVENT_END.length)).replace(
-    FOLD,
-    '',
-  );
+  const length = endIndex === -1 ? eventText.length : endIndex + EVENT_END.length;
+  return eventText.slice(0, Math.min(length, MAX_EVENT_LENGTH)).replace(FOLD, '');
 }
 
 /** Skips attendees, attachments and alerts, so that a fault in one of them cannot cost a trip. */
@@ -49,17 +54,22 @@ export function selectEventLines(unfoldedText: string): EventLines {
   const lines: string[] = [];
   let isMalformed = !unfoldedText.endsWith(EVENT_END);
   let depth = 0;
-  for (const line of unfoldedText.split(/\r?\n/)) {
-    const name = PROPERTY_NAME.exec(line)?.[0].toUpperCase();
-    if (name === undefined) isMalformed ||= line.trim() !== '';
-    else if (name === 'BEGIN') depth += 1;
-    else if (name === 'END') depth -= 1;
-    else if (depth === 0 && USED_PROPERTY_NAMES.has(name)) {
-      if (PROPERTY_HEAD.test(line)) lines.push(line.slice(0, MAX_PROPERTY_LENGTH));
-      else isMalformed = true;
-    } else if (depth === 0 && name === 'X-APPLE-STRUCTURED-LOCATION') {
+  for (const wholeLine of unfoldedText.split(/\r?\n/)) {
+    const line = wholeLine.slice(0, MAX_PROPERTY_LENGTH);
+    const name = PROPERTY_NAME.exec(line)?.[0].toUpperCase() ?? '';
+    if (name === 'BEGIN') depth += 1;
+    if (name === 'END') depth -= 1;
+    if (depth !== 0) continue;
+
+    const plainHead = PLAIN_HEADS.get(name);
+    if (name === 'X-APPLE-STRUCTURED-LOCATION') {
       const match = APPLE_COORDINATES.exec(line);
       if (match) lines.push(`GEO:${match[1]};${match[2]}`);
+    } else if (plainHead) {
+      if (PROPERTY_HEAD.test(line)) lines.push(line.replace(PROPERTY_HEAD, plainHead));
+      else isMalformed = true;
+    } else if (name === '' && line.trim() !== '') {
+      isMalformed = true;
     }
   }
   return { lines, isMalformed };

@@ -1,4 +1,5 @@
 import { attempt, pick } from 'es-toolkit';
+import { z } from 'zod';
 
 import { tripContentSchema, type Trip, type TripContent } from '@/lib/trips/trip';
 import { TRIP_FIELD_NAMES } from '@/lib/trips/tripFields';
@@ -6,6 +7,8 @@ import { TRIP_FIELD_NAMES } from '@/lib/trips/tripFields';
 const UID_SUFFIX = '@daybound';
 /** iCalendar text allows no control character but a tab and an escaped line feed. */
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000B-\u001F\u007F]/g;
+
+const compiledContentSchema = z.compile(tripContentSchema);
 
 export function formatEventUid(trip: Trip): string {
   return `${trip.id}${UID_SUFFIX}`;
@@ -28,5 +31,5 @@ export function formatTripJson(trip: Trip): string {
 /** Returns undefined unless `json` is a valid trip. */
 export function parseTripJson(json: string): TripContent | undefined {
   const [, value] = attempt((): unknown => JSON.parse(json));
-  return tripContentSchema.safeParse(value).data;
+  return compiledContentSchema.safeParse(value).data;
 }

@@ -11,8 +11,13 @@ const MIN_RIVAL_SCORE = 58;
 
 /** Names that the source lacks, and those that two countries share. */
 const ADDITIONAL_NAMES: Record<string, string[]> = {
-  CD: ['Congo'],
-  CG: ['Congo'],
+  AS: ['Samoa, American'],
+  CD: [
+    'Congo, Dem. Rep.',
+    'Congo, Democratic Republic',
+    'Congo, Democratic Republic of the',
+    'Congo DR',
+  ],
   GB: [
     'Angleterre',
     'Inglaterra',
@@ -22,11 +27,16 @@ const ADDITIONAL_NAMES: Record<string, string[]> = {
     'Escocia',
     'Schottland',
     'Großbritannien',
+    'Ireland, Northern',
   ],
+  GQ: ['Guinea, Equatorial'],
+  KP: ['Korea, North'],
+  KR: ['Korea, South', 'S. Korea'],
   NL: ['Holanda', 'Hollande', 'Olanda'],
+  SS: ['Sudan, South'],
   US: ['EE.UU.', 'EUA', 'Stati Uniti'],
-  VG: ['Virgin Islands'],
-  VI: ['Virgin Islands'],
+  VG: ['Virgin Islands', 'Virgin Islands, British'],
+  VI: ['Virgin Islands', 'Virgin Islands, US'],
 };
 
 /** Returns, by country code, the names that countries.json does not have. */

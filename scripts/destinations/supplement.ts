@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { geoDistance } from 'd3-geo';
-import { groupBy, maxBy, uniqBy } from 'es-toolkit';
+import { compact, groupBy, maxBy, pick, uniqBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
 import { findNearestTown } from './regions';
@@ -11,7 +11,7 @@ import type { Town } from './towns';
 
 /** Ranks a holiday destination with a city of about 600,000, or above its own source record. */
 const MIN_SCORE = 58;
-const SCORE_BONUS = 3;
+const SCORE_BONUS = 4;
 /** A source record with the same name within this distance, about 130 km, is a duplicate. */
 const DUPLICATE_DISTANCE_RADIANS = 0.02;
 
@@ -23,6 +23,9 @@ interface SupplementRow {
   lat: number | null;
   lng: number | null;
 }
+
+/** `name` is that of the source record, if the position is taken from one. */
+type Position = Pick<SourceRecord, 'lat' | 'lng' | 'regionCode'> & { name?: string };
 
 function readSupplement(): SupplementRow[] {
   const text = readFileSync(path.join(__dirname, 'supplement.csv'), 'utf8');
@@ -43,60 +46,51 @@ function findSourceRecord(records: SourceRecord[], nameKeys: string[]): SourceRe
   );
 }
 
+/** @throws RangeError if `row` has no coordinates and matches none of `records`. */
+function locateRow(row: SupplementRow, records: SourceRecord[], towns: Town[]): Position {
+  const { countryCode, names, lat, lng } = row;
+  if (lat !== null && lng !== null) {
+    return { lat, lng, regionCode: findNearestTown(towns, lat, lng)?.regionCode ?? '' };
+  }
+  const source = findSourceRecord(records, names.split('|').map(createNameKey));
+  if (!source) throw new RangeError(`supplement row "${countryCode},${names}" needs lat and lng`);
+  return source;
+}
+
+function isNear(first: Position, second: Position): boolean {
+  return geoDistance([first.lng, first.lat], [second.lng, second.lat]) < DUPLICATE_DISTANCE_RADIANS;
+}
+
 /**
  * Returns `records` with supplement.csv applied. A row with coordinates adds a destination. A row
  * without them selects a source record, raises its score and sets its names.
- *
- * @throws RangeError if a row without coordinates matches no record.
  */
 export function applySupplement(records: SourceRecord[], towns: Town[]): SourceRecord[] {
   const recordsByCountry = groupBy(records, (record) => record.countryCode);
   const townsByCountry = groupBy(towns, (town) => town.countryCode);
   const replacedRecords = new Set<SourceRecord>();
   const addedRecords: SourceRecord[] = [];
-  const unmatchedRows: string[] = [];
 
-  for (const { countryCode, lat, lng, ...row } of readSupplement()) {
-    const names = row.names.split('|');
+  for (const row of readSupplement()) {
+    const countryRecords = recordsByCountry[row.countryCode] ?? [];
+    const position = locateRow(row, countryRecords, townsByCountry[row.countryCode] ?? []);
+    const names = uniqBy(compact([...row.names.split('|'), position.name]), createNameKey);
     const nameKeys = names.map(createNameKey);
-    const countryRecords = recordsByCountry[countryCode] ?? [];
-    const source =
-      lat === null || lng === null ? findSourceRecord(countryRecords, nameKeys) : undefined;
-    const point = lat === null || lng === null ? source : { lat, lng };
-    if (!point) {
-      unmatchedRows.push(`${countryCode} ${row.names}`);
-      continue;
-    }
-
     const duplicates = countryRecords.filter(
-      (record) =>
-        record === source ||
-        (nameKeys.includes(createNameKey(record.name)) &&
-          geoDistance([record.lng, record.lat], [point.lng, point.lat]) <
-            DUPLICATE_DISTANCE_RADIANS),
+      (record) => nameKeys.includes(createNameKey(record.name)) && isNear(record, position),
     );
     duplicates.forEach((record) => replacedRecords.add(record));
-    const [name = '', ...alternativeNames] = uniqBy(
-      [...names, ...duplicates.map((record) => record.name)],
-      createNameKey,
-    );
+
+    const [name = '', ...alternativeNames] = names;
     addedRecords.push({
+      ...pick(position, ['lat', 'lng', 'regionCode']),
       name,
-      countryCode,
-      lat: point.lat,
-      lng: point.lng,
-      regionCode:
-        (source ?? findNearestTown(townsByCountry[countryCode] ?? [], point.lat, point.lng))
-          ?.regionCode ?? '',
+      countryCode: row.countryCode,
       score: Math.max(MIN_SCORE, ...duplicates.map(({ score }) => score + SCORE_BONUS)),
       alternativeNames,
       sourceNames: duplicates.flatMap(({ sourceNames }) => sourceNames),
       isSelected: true,
     });
-  }
-
-  if (unmatchedRows.length > 0) {
-    throw new RangeError(`supplement rows need coordinates: ${unmatchedRows.join('; ')}`);
   }
   return [...addedRecords, ...records.filter((record) => !replacedRecords.has(record))];
 }

@@ -26,6 +26,8 @@ it('opens Privacy from Settings', async () => {
 it.each([
   ['Open Database License 1.0', /^Open Data Commons Open Database License/],
   ['BSD 3-Clause License', /^Redistribution and use in source and binary forms/],
+  ['Creative Commons Attribution 4.0', /^Creative Commons Corporation/],
+  ['Mozilla Public License 2.0', /^Mozilla Public License Version 2.0/],
   ['SIL Open Font License 1.1', /^THE FONT SOFTWARE IS PROVIDED/],
   ['MIT License', /^Permission is hereby granted/],
 ])('shows the text of the %s without placeholders', async (licenseName, expectedText) => {

@@ -22,6 +22,7 @@ const UNMAPPED_NAMES = [
   'Fukien',
   'Hatohobei',
   'Jaluit Atoll',
+  'Kastellorizo',
   'Kavaratti',
   'Kili Island',
   'Laayoune-Sakia El Hamra',

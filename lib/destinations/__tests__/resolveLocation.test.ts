@@ -41,6 +41,7 @@ describe('a country field', () => {
   it.each([
     ['Korea', 'KR'],
     ['Korea, Republic of', 'KR'],
+    ['Korea South', 'KR'],
     ['U.A.E.', 'AE'],
     ['Trinidad', 'TT'],
     ['Antigua', 'AG'],
@@ -93,6 +94,8 @@ describe('a location', () => {
     ['Sacramento, CA', 'US', 'Sacramento'],
     ['Toronto, CA', 'CA', 'Toronto'],
     ['Paris, Texas', 'US', 'Paris'],
+    ['Korea, North', 'KP', null],
+    ['Barcelona (BCN)', 'ES', 'Barcelona'],
     ['Spain, Granada', 'ES', 'Granada'],
     ['Sydney NSW 2000', 'AU', 'Sydney'],
     ['10 Downing Street, London SW1A 2AA', 'GB', 'London'],
@@ -115,11 +118,12 @@ describe('a location', () => {
 
   it.each([
     ['Granada', ['ES', 'NI']],
-    ['Georgia', ['GE', 'US']],
+    ['Georgia', ['US', 'GE']],
     ['France, Spain', ['FR', 'ES']],
     ['Spain & Portugal', ['ES', 'PT']],
     ['Paris, Rome', ['FR', 'IT']],
     ['Smallville, CA', ['CA', 'US']],
+    ['Center', ['US']],
     ['Hotel Portugal', ['PT']],
     ['Room 4, HR', ['HR']],
   ])('reports %p as ambiguous', (location, expectedCodes) => {
@@ -165,6 +169,7 @@ describe('a title', () => {
 
   it.each([
     ['Turkey dinner', 'TR'],
+    ['Family reunion', 'RE'],
     ['Jordan away', 'JO'],
     ['Berlin Marathon', 'DE'],
   ])('only suggests a country for %p', (title, expectedCode) => {

@@ -31,7 +31,8 @@ describe('searchDestinations', () => {
     ['an abbreviation', 'Mt. Fuji', 'Mount Fuji'],
     ['different spacing', 'Halong Bay', 'Ha Long Bay'],
     ['a leading article', 'the Algarve', 'Algarve'],
-    ['an added generic word', 'Yosemite National Park', 'Yosemite'],
+    ['an added generic word', 'Lake Zug', 'Zug'],
+    ['a name among other words', 'Italian Dolomites', 'Dolomites'],
   ])('matches %s', (_, query, expectedName) => {
     expect(searchDestinations(query)[0].name).toBe(expectedName);
   });

@@ -27,7 +27,7 @@ describe('the destination', () => {
   it.each([
     ['without GEO', [], 38.58],
     ['with GEO', ['GEO:38.5767;-121.4934'], 38.5767],
-    ['with swapped coordinates', ['GEO:-121.4934;38.5767'], 38.58],
+    ['with GEO far out at sea', ['GEO:-38.5767;-121.4934'], 38.58],
     [
       'with Apple’s coordinates',
       ['X-APPLE-STRUCTURED-LOCATION;VALUE=URI;X-TITLE=Capitol:geo:38.5767,-121.4934'],

@@ -22,6 +22,7 @@ describe('a malformed event', () => {
     ['a line that is not a property', [...JAPAN, 'stray text']],
     ['an unclosed quotation mark', [...JAPAN, 'LOCATION;ALTREP="x:Kyoto']],
     ['too many parameters', [...JAPAN, `LOCATION${';A=B'.repeat(10_000)}:Kyoto`]],
+    ['too much text', [...JAPAN, `ATTACH:${'x'.repeat(5_000_000)}`]],
     ['no start', ['SUMMARY:Japan']],
     ['text for a date', createAllDayEvent('Japan', 'soon', '20240509')],
     ['a day that does not exist', createAllDayEvent('Japan', '20240231', '20240309')],
@@ -62,6 +63,12 @@ describe('parseTripIcs', () => {
     const text = createCalendarText([PERU]).replaceAll('\r', '').replace('Peru', 'Pe\n\tru');
 
     expect((await parseTripIcs(text)).trips).toMatchObject([{ title: 'Peru' }]);
+  });
+
+  it('reads a property whose parameter is a list of quoted values', async () => {
+    const { trips } = await parseEvents([...PERU, 'LOCATION;X-LABELS="a;b","c:d":Cusco']);
+
+    expect(trips).toMatchObject([{ location: 'Cusco' }]);
   });
 
   it('imports a trip whose description is over the limit, with a warning', async () => {
