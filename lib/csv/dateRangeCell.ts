@@ -48,17 +48,25 @@ function parseRange(text: string, startText: string, endText: string): DateRange
   const start = createDateCell(statedStartParts.length === 3 ? startText.trim() : text, startParts);
   const end = createDateCell(endText.trim(), endParts);
   if (!isValidInAnyOrder(start) || !isValidInAnyOrder(end)) return null;
-  if (statedStartParts.length === 3) return { start, end };
-
-  // "28 Dec – 3 Jan 2025" starts in 2024.
-  const adjustedStart = mapDateCell(start, (date, order) =>
-    isInLaterMonth(date, end[order]) ? addYears(date, -1) : date,
-  );
-  return { start: adjustedStart, end };
+  return { start: statedStartParts.length === 3 ? start : moveBeforeEnd(start, end), end };
 }
 
-export function isInLaterMonth(date: string | null, otherDate: string | null): boolean {
+function isInLaterMonth(date: string | null, otherDate: string | null): boolean {
   return date !== null && otherDate !== null && date.slice(0, 7) > otherDate.slice(0, 7);
+}
+
+/** For a start that took its year from `end`: "28 Dec" to "3 Jan 2025" starts in 2024. */
+export function moveBeforeEnd(start: DateCell, end: DateCell): DateCell {
+  return mapDateCell(start, (date, order) =>
+    isInLaterMonth(date, end[order]) ? addYears(date, -1) : date,
+  );
+}
+
+/** For an end that took its year from `start`: "28 Dec 2024" to "3 Jan" ends in 2025. */
+export function moveAfterStart(end: DateCell, start: DateCell): DateCell {
+  return mapDateCell(end, (date, order) =>
+    isInLaterMonth(start[order], date) ? addYears(date, 1) : date,
+  );
 }
 
 /** Reads one date or a range of dates. Returns null for any other text. */

@@ -1,7 +1,8 @@
 import { getValueCell, type ColumnMap } from './columns';
-import { addYears, createOrderIndependentCell, mapDateCell } from './dateCell';
+import { createOrderIndependentCell } from './dateCell';
 import {
-  isInLaterMonth,
+  moveAfterStart,
+  moveBeforeEnd,
   parseDateRangeCell,
   parseYearlessCell,
   type DateRangeCell,
@@ -18,23 +19,29 @@ function getStartText(row: CsvRow, columnMap: ColumnMap, year: string): string {
   return text === '' && year && month && day ? `${year}-${month}-${day}` : text;
 }
 
-/** `defaultYear` completes a date that has no year in its cell or in a Year column. */
+function findYear(text: string): string | undefined {
+  return /\b\d{4}\b/.exec(text)?.[0];
+}
+
+function createUnreadableRange(text: string): DateRangeCell {
+  return { start: createOrderIndependentCell(text, null), end: null };
+}
+
+/** A date without a year takes it from the row's other date, its Year cell or `defaultYear`. */
 export function parseDatedRow(row: CsvRow, columnMap: ColumnMap, defaultYear?: number): DatedRow {
-  const year = getValueCell(row, columnMap.year) || String(defaultYear ?? '');
-  const startText = getStartText(row, columnMap, year);
-  const range = parseDateRangeCell(startText) ?? parseYearlessCell(startText, year);
-  const start = range?.start ?? createOrderIndependentCell(startText, null);
-
+  const rowYear = getValueCell(row, columnMap.year) || String(defaultYear ?? '');
+  const startText = getStartText(row, columnMap, rowYear);
   const endText = getValueCell(row, columnMap.endDate);
-  if (endText === '') return { ...row, start, end: range?.end ?? null };
-  const endRange = parseDateRangeCell(endText);
-  if (endRange) return { ...row, start, end: endRange.end ?? endRange.start };
+  const parseWithYear = (text: string, otherText: string): DateRangeCell =>
+    parseYearlessCell(text, findYear(otherText) ?? rowYear) ?? createUnreadableRange(text);
 
-  const yearlessEnd = parseYearlessCell(endText, year)?.start;
-  // A trip from "28 Dec" to "3 Jan" ends in the next year.
-  const end = mapDateCell(
-    yearlessEnd ?? createOrderIndependentCell(endText, null),
-    (date, order) => (isInLaterMonth(start[order], date) ? addYears(date, 1) : date),
-  );
-  return { ...row, start, end };
+  const startRange = parseDateRangeCell(startText);
+  const { start, end: rangeEnd } = startRange ?? parseWithYear(startText, endText);
+  if (endText === '') return { ...row, start, end: rangeEnd };
+
+  const endRange = parseDateRangeCell(endText);
+  if (!endRange)
+    return { ...row, start, end: moveAfterStart(parseWithYear(endText, startText).start, start) };
+  const end = endRange.end ?? endRange.start;
+  return { ...row, start: startRange ? start : moveBeforeEnd(start, end), end };
 }

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { omit, sumBy } from 'es-toolkit';
 
 import { getDayDifference } from '@/lib/dates/calendarDate';
 import { findCountryByName } from '@/lib/destinations/resolveLocation';
@@ -20,6 +20,8 @@ export interface ColumnGuess {
 type ColumnTest = (column: CsvColumn) => boolean;
 
 const COMPARED_ROW_COUNT = 200;
+/** Bounds the work of guessing. A later column is still matched by its header, or by hand. */
+const INSPECTED_COLUMN_COUNT = 60;
 /** The headers of dates that describe a booking or the row itself. */
 const BOOKKEEPING_KEY = /creat|updat|modif|edit|added|book|paid|purchas|expir|birth|timestamp/;
 
@@ -67,9 +69,10 @@ function mapByHeaders(columns: readonly CsvColumn[]): ColumnMap {
 }
 
 /** Numbers count as serial dates only if the start dates are numbers too. */
-function isDateColumn(column: CsvColumn, startColumn: CsvColumn | undefined): boolean {
+function getDateFraction({ samples }: CsvColumn, startColumn: CsvColumn | undefined): number {
   const allowsNumbers = startColumn !== undefined && isMostly(startColumn, isNumber);
-  return isMostly(column, (cell) => (allowsNumbers || !isNumber(cell)) && isDateOrRange(cell));
+  const dates = samples.filter((cell) => (allowsNumbers || !isNumber(cell)) && isDateOrRange(cell));
+  return dates.length / Math.max(samples.length, 1);
 }
 
 /** Without a header to confirm it, a code such as "CA" or "no" is as likely to be something else. */
@@ -92,7 +95,7 @@ function mapByValues(columns: readonly CsvColumn[], headerMap: ColumnMap): Colum
 
   const startColumn = columns.find(({ index }) => index === headerMap.startDate);
   const holdsTripDates: ColumnTest = (column) =>
-    !BOOKKEEPING_KEY.test(column.key) && isDateColumn(column, startColumn);
+    !BOOKKEEPING_KEY.test(column.key) && getDateFraction(column, startColumn) >= 0.5;
   const lacksEnd = (): boolean =>
     !('endDate' in columnMap || 'dayCount' in columnMap || 'nightCount' in columnMap);
 
@@ -140,31 +143,38 @@ function isReversible({ key }: CsvColumn): boolean {
   return !isKnown || REVERSIBLE_DATE_KEYS.includes(key);
 }
 
-export function guessColumns(columns: readonly CsvColumn[], rows: readonly CsvRow[]): ColumnGuess {
-  const headerMap = mapByHeaders(columns);
-  const columnMap = mapByValues(columns, headerMap);
+/** Swaps two date columns that may be in either order, and drops a guessed end that comes first. */
+function orientDates(
+  columnMap: ColumnMap,
+  columns: readonly CsvColumn[],
+  rows: readonly CsvRow[],
+): ColumnMap {
   const start = columns.find(({ index }) => index === columnMap.startDate);
   const end = columns.find(({ index }) => index === columnMap.endDate);
-  if (
-    start &&
-    end &&
-    [start, end].every(isReversible) &&
-    isReversed(rows, start.index, end.index)
-  ) {
-    columnMap.startDate = end.index;
-    columnMap.endDate = start.index;
-  }
+  if (!start || !end || !isReversed(rows, start.index, end.index)) return columnMap;
+  if (isReversible(start) && isReversible(end))
+    return { ...columnMap, startDate: end.index, endDate: start.index };
+  return HEADER_KEYS.endDate.includes(end.key) ? columnMap : omit(columnMap, ['endDate']);
+}
 
+export function guessColumns(columns: readonly CsvColumn[], rows: readonly CsvRow[]): ColumnGuess {
+  const inspectedColumns = columns.slice(0, INSPECTED_COLUMN_COUNT);
+  const headerMap = mapByHeaders(columns);
+  const columnMap = orientDates(mapByValues(inspectedColumns, headerMap), columns, rows);
+
+  const start = columns.find(({ index }) => index === columnMap.startDate);
   const unusedColumns = listUnusedColumns(columns, columnMap);
   const isCountryList = columns.length === 1 && 'country' in columnMap;
   const isGuessed = Object.keys(columnMap).length > Object.keys(headerMap).length;
   const lacksDestination = !('country' in columnMap || 'location' in columnMap);
   const lacksDates =
-    !start && !('year' in columnMap) && (unusedColumns.length > 0 || end !== undefined);
-  const hasUnusedDates = unusedColumns.some((column) => isDateColumn(column, start));
+    !start && !('year' in columnMap) && (unusedColumns.length > 0 || 'endDate' in columnMap);
+  const mayHaveUnusedDates =
+    columns.length > INSPECTED_COLUMN_COUNT ||
+    unusedColumns.some((column) => getDateFraction(column, start) > 0);
   return {
     columnMap,
     needsColumnReview:
-      !isCountryList && (isGuessed || lacksDestination || lacksDates || hasUnusedDates),
+      !isCountryList && (isGuessed || lacksDestination || lacksDates || mayHaveUnusedDates),
   };
 }

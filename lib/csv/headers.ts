@@ -25,6 +25,7 @@ export const CSV_FIELDS = Object.keys(EXPORT_HEADERS) as CsvField[];
 /** The label of everything that a column can hold, in the order that the interface lists them. */
 export const COLUMN_FIELD_LABELS = {
   ...EXPORT_HEADERS,
+  region: 'State or province',
   dayCount: 'Number of days',
   nightCount: 'Number of nights',
   year: 'Year',
@@ -53,7 +54,7 @@ export const REVERSIBLE_DATE_KEYS = [
 
 /** The normalised headers of each field, in descending order of preference. */
 export const HEADER_KEYS: Record<ColumnField, readonly string[]> = {
-  title: ['title', 'triptitle', 'tripname', 'trip', 'name', 'event', 'occasion', 'why'],
+  title: ['title', 'triptitle', 'tripname', 'trip', 'name', 'subject', 'event', 'occasion', 'why'],
   country: [
     ...['country', 'countryname', 'countrycode', 'destinationcountry', 'countryregion', 'iso'],
     'countries',
@@ -82,6 +83,7 @@ export const HEADER_KEYS: Record<ColumnField, readonly string[]> = {
   departureTime: ['departuretime'],
   additionalStops: ['stops'],
   id: ['dayboundid'],
+  region: ['state', 'province', 'stateprovince'],
   dayCount: ['days', 'numberofdays', 'durationdays'],
   nightCount: ['nights', 'numberofnights', 'durationnights'],
   year: ['year', 'yearvisited', 'years'],

@@ -1,28 +1,22 @@
-import { compact, memoize } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
-import {
-  findCountryByName,
-  resolveLocation,
-  type LocationQuery,
-} from '@/lib/destinations/resolveLocation';
 import {
   createOmissionIssue,
   removeInvalidFields,
   type ImportCandidate,
   type ImportIssue,
 } from '@/lib/imports/importCandidate';
-import { convertResolution, type LocationFields } from '@/lib/imports/locationFields';
 import { hasVisibleText } from '@/lib/text/visibleText';
 
-import { normalizeCountryCell, parseDegreesCell, parseTimeCell, splitListCell } from './cells';
+import { parseDegreesCell, parseTimeCell, splitListCell } from './cells';
 import { getCell, getValueCell, isExportedRow } from './columns';
-import { quoteCell } from './csvErrors';
 import type { DatedRow } from './datedRow';
 import type { ColumnField } from './headers';
 import type { CsvRow } from './readTable';
+import { createCountryResolver } from './rowCountry';
 import { resolveRowDates, type DateLayout } from './rowDates';
 import { findStructureIssue, type RowStructure } from './rowStructure';
-import { parseStopsCell } from './stopsCell';
+import { findStopOrderIssue, parseStopsCell } from './stopsCell';
 import { unescapeTextCell } from './textCell';
 
 /** What is decided once for the whole file. */
@@ -83,37 +77,9 @@ function parseOptionalFields(row: CsvRow, { columnMap, orders }: FileLayout): Ro
   return { fields, issues };
 }
 
-function resolveQuery(query: LocationQuery): LocationFields {
-  const resolution = resolveLocation(query);
-  const text = query.country || query.location;
-  if (resolution.status !== 'unknown' || !text) return convertResolution(resolution);
-  const message = `Which country is ${quoteCell(text)}${query.country ? '' : ' in'}?`;
-  return { fields: {}, issues: [{ subject: 'country', severity: 'error', message }] };
-}
-
 export function createRowParser(layout: FileLayout): (row: DatedRow) => ImportCandidate {
   const { columnMap, defaultCountryCode } = layout;
-  // A file names few destinations many times.
-  const findCountry = memoize(findCountryByName);
-  const resolveCachedQuery = memoize(resolveQuery, { getCacheKey: JSON.stringify });
-
-  function resolveCountry(row: CsvRow, values: RowValues['fields']): LocationFields {
-    const { location, title, lat, lng } = values;
-    const country = normalizeCountryCell(getCell(row, columnMap.country));
-    const statedCountry = findCountry(country);
-    // An exported trip already has the pin that its owner chose, or none.
-    if (isExportedRow(row, columnMap) && (statedCountry || country === '')) {
-      return { fields: statedCountry ? { countryCode: statedCountry.code } : {}, issues: [] };
-    }
-    if (statedCountry) return resolveCachedQuery({ country, location });
-
-    const point = typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : undefined;
-    if (country || !defaultCountryCode)
-      return resolveCachedQuery({ country, location, title, point });
-    const { fields } = resolveCachedQuery({ country: defaultCountryCode, location });
-    const isConfirmed = fields.countryCode === defaultCountryCode;
-    return { fields: isConfirmed ? fields : { countryCode: defaultCountryCode }, issues: [] };
-  }
+  const resolveCountry = createCountryResolver(columnMap, defaultCountryCode);
 
   return (row) => {
     const pin = parsePin(row, layout);
@@ -122,16 +88,18 @@ export function createRowParser(layout: FileLayout): (row: DatedRow) => ImportCa
     const country = resolveCountry(row, values);
     const dates = resolveRowDates(row, layout);
     const statedPin = typeof pin.fields.lat === 'number' ? pin.fields : undefined;
+    const fields = { ...values, ...country.fields, ...statedPin, ...dates.range };
     return removeInvalidFields({
       rowNumber: row.rowNumber,
       sourceId: getCell(row, columnMap.id) || undefined,
       visitYear: dates.visitYear,
-      fields: { ...values, ...country.fields, ...statedPin, ...dates.range },
+      fields,
       issues: compact([
         findStructureIssue(row, layout),
         findVisitIssue(row, layout),
         ...country.issues,
         dates.issue,
+        findStopOrderIssue(fields),
         ...pin.issues,
         ...optional.issues,
       ]),

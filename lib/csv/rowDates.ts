@@ -5,6 +5,7 @@ import { formatDate } from '@/lib/dates/formatDate';
 import type { ImportIssue } from '@/lib/imports/importCandidate';
 import { formatCount } from '@/lib/text/formatCount';
 import { formatList } from '@/lib/text/formatList';
+import { TRIP_LIMITS } from '@/lib/trips/trip';
 import { getDurationDays } from '@/lib/trips/tripStatus';
 
 import { parseNightCount } from './cells';
@@ -84,7 +85,8 @@ function resolveEndDate(row: DatedRow, startDate: CalendarDate, layout: DateLayo
 /** A trip of over a year usually has a mistyped year, or a year that was read as the day. */
 function findDurationIssue(row: DatedRow, range: DateRange): ImportIssue | undefined {
   const dayCount = getDurationDays(range);
-  if (dayCount <= MAX_USUAL_DURATION_DAYS) return undefined;
+  // The schema reports a duration over the limit.
+  if (dayCount <= MAX_USUAL_DURATION_DAYS || dayCount > TRIP_LIMITS.durationDays) return undefined;
   const canStartWithYear = ![null, range.startDate].includes(row.start.yearFirst);
   const message = `Did this trip last ${formatCount(dayCount, 'day')}?`;
   return createIssue(canStartWithYear ? 'error' : 'warning', message);

@@ -1,8 +1,9 @@
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 
 import { COUNTRIES, getCountry } from '@/lib/countries/countries';
 import { findCountryByName, resolveLocation } from '@/lib/destinations/resolveLocation';
-import { TRIP_LIMITS, type AdditionalStop } from '@/lib/trips/trip';
+import type { ImportIssue } from '@/lib/imports/importCandidate';
+import { TRIP_LIMITS, type AdditionalStop, type TripContent } from '@/lib/trips/trip';
 
 import { joinListCell, splitListCell } from './cells';
 import { quoteCell } from './csvErrors';
@@ -90,4 +91,12 @@ export function parseStopsCell(
     stops.push(stop);
   }
   return { stops };
+}
+
+/** The stored schema accepts any arrival date, so a mistyped one would otherwise be clamped unseen. */
+export function findStopOrderIssue({ startDate, endDate, additionalStops = [] }: Partial<TripContent>): ImportIssue | undefined {
+  if (additionalStops.length === 0) return undefined;
+  const dates = compact([startDate, ...additionalStops.map(({ arrivalDate }) => arrivalDate), endDate]);
+  if (isEqual(dates, [...dates].sort())) return undefined;
+  return { subject: 'other', severity: 'warning', message: 'A stop is out of order, or outside the trip’s dates' };
 }

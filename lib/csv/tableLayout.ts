@@ -76,7 +76,7 @@ function findLayoutByShape(sample: Sample): TableLayout {
   const typicalValueCount = median(compact(valueCounts));
   const index = valueCounts.findIndex(
     (valueCount, rowIndex) =>
-      valueCount >= Math.min(2, typicalValueCount) ||
+      valueCount > typicalValueCount / 2 ||
       compact(sample.rows[rowIndex] ?? []).some(isKnownLocation),
   );
   const cells = sample.rows[index] ?? [];

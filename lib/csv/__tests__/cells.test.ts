@@ -77,6 +77,21 @@ describe('the country', () => {
     expect(trips).toMatchObject([{ countryCode: 'AR', lat: -31.4, lng: -64.2 }]);
   });
 
+  it.each(['Paris,TX', 'Sacramento,CA', 'Athens,Georgia'])(
+    'comes from the city and state %s',
+    async (cells) => {
+      const { trips } = await parseLines(['City,State,Date', `${cells},2024-05-01`]);
+
+      expect(trips).toMatchObject([{ countryCode: 'US' }]);
+    },
+  );
+
+  it('that is named in full stays selected for review when its city is elsewhere', async () => {
+    expect(await previewLines(['City,Country,Date', 'Hong Kong,China,2024-05-01'])).toMatchObject([
+      { group: 'needsReview', isSelected: true, action: { content: { countryCode: 'CN' } } },
+    ]);
+  });
+
   it('can be chosen once for all rows', async () => {
     const { trips } = await parseLines(['Start,End', '2024-05-18,2024-06-04'], {
       countryCode: 'IE',
@@ -174,6 +189,10 @@ it.each([
   expect((await parseRow({ 'End date': '2026-07-01', Stops: text })).trips).toMatchObject([
     { additionalStops: [{ ...stop, arrivalDate: '2026-06-22' }] },
   ]);
+});
+
+it('warns of a stop that is outside the dates of its trip', async () => {
+  expect(listMessages(await parseRow({ Stops: 'Osaka from 2025-03-14' }))).toEqual(['A stop is out of order, or outside the trip’s dates']);
 });
 
 describe.each([

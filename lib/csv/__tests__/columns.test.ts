@@ -16,6 +16,8 @@ it.each([
   ['Date,Nights', '2024-05-01,8'],
   ['Date,Duration', '2024-05-01,8 nights'],
   ['Year,Month,Day,Days', '2024,May,1,9'],
+  ['From,To', '1 May,9 May 2024'],
+  ['From,To', '1 May 2024,9 May'],
   ['Year,From,To', '2024,1 May,9 May'],
 ])('derives the dates from "%s"', async (headers, cells) => {
   const csv = await parseLines([`Country,${headers}`, `Peru,${cells}`]);
@@ -52,6 +54,12 @@ it.each([
   ['an unused column of dates', true, 'Country,Date,Booked', 'Peru,2024-05-01,2024-01-09'],
   ['a guessed column', true, 'Country,Out,Home', 'Peru,2024-05-01,2024-05-09'],
   ['serial dates under an unknown header', true, 'Country,Out,Home', 'Peru,45413,45421'],
+  [
+    'one date among unused text',
+    true,
+    'Country,Date,Home',
+    'PE,2024-05-01,TBC\nCL,2024-06-01,TBC\nCU,2024-07-01,2024-07-09',
+  ],
   ['known headers', false, 'City,From,To', 'Lima,2024-05-01,2024-05-09'],
   ['unused numbers', false, 'Country,Date,Cost,Rating', 'Peru,2024-05-01,45421,4.5'],
   ['countries alone', false, 'Peru', 'Chile'],
@@ -59,8 +67,11 @@ it.each([
   expect((await parseLines(lines)).needsColumnReview).toBe(expected);
 });
 
-it('does not guess that the date of the last edit is the end date', async () => {
-  const csv = await parseRow({ 'Last updated': '2026-04-01' });
+it.each([
+  ['Last updated', '2026-04-01'],
+  ['Visa issued', '2026-01-20'],
+])('does not guess that "%s" is the end date', async (header, date) => {
+  const csv = await parseRow({ [header]: date });
 
   expect(listDateRanges(csv)).toEqual([['2026-03-14', '2026-03-14']]);
 });
