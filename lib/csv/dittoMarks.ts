@@ -2,6 +2,7 @@ import { parse } from 'papaparse';
 
 const QUOTE = '"';
 const DITTO_MARK = '〃';
+const TRAILING_ID = /[\da-f-]{36}$/i;
 
 function findLoneQuoteIndex(line: string, delimiter: string): number {
   return line.split(delimiter).findIndex((cell) => cell.trim() === QUOTE);
@@ -19,7 +20,11 @@ export function readDittoLine(
   const [line = '', ...laterLines] = recordText.replace(/\n$/, '').split('\n');
   const quoteIndex = findLoneQuoteIndex(line, delimiter);
   if (quoteIndex === -1) return null;
-  const endsAtDittoMark = findLoneQuoteIndex(laterLines.at(-1) ?? '', delimiter) === quoteIndex;
+  const lastLine = laterLines.at(-1) ?? '';
+  // An exported row ends with its id, and its text may imitate a ditto mark before that.
+  const isOneExportedRow = TRAILING_ID.test(lastLine) && !TRAILING_ID.test(line);
+  const endsAtDittoMark =
+    !isOneExportedRow && findLoneQuoteIndex(lastLine, delimiter) === quoteIndex;
   if (!isMalformed && !endsAtDittoMark) return null;
 
   const escapedLine = line

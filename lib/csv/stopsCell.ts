@@ -94,9 +94,21 @@ export function parseStopsCell(
 }
 
 /** The stored schema accepts any arrival date, so a mistyped one would otherwise be clamped unseen. */
-export function findStopOrderIssue({ startDate, endDate, additionalStops = [] }: Partial<TripContent>): ImportIssue | undefined {
+export function findStopOrderIssue({
+  startDate,
+  endDate,
+  additionalStops = [],
+}: Partial<TripContent>): ImportIssue | undefined {
   if (additionalStops.length === 0) return undefined;
-  const dates = compact([startDate, ...additionalStops.map(({ arrivalDate }) => arrivalDate), endDate]);
+  const dates = compact([
+    startDate,
+    ...additionalStops.map(({ arrivalDate }) => arrivalDate),
+    endDate,
+  ]);
   if (isEqual(dates, [...dates].sort())) return undefined;
-  return { subject: 'other', severity: 'warning', message: 'A stop is out of order, or outside the trip’s dates' };
+  return {
+    subject: 'other',
+    severity: 'warning',
+    message: 'A stop is out of order, or outside the trip’s dates',
+  };
 }

@@ -192,7 +192,9 @@ it.each([
 });
 
 it('warns of a stop that is outside the dates of its trip', async () => {
-  expect(listMessages(await parseRow({ Stops: 'Osaka from 2025-03-14' }))).toEqual(['A stop is out of order, or outside the trip’s dates']);
+  expect(listMessages(await parseRow({ Stops: 'Osaka from 2025-03-14' }))).toEqual([
+    'A stop is out of order, or outside the trip’s dates',
+  ]);
 });
 
 describe.each([

@@ -112,10 +112,13 @@ it('yields only valid trips, and never throws, after its text is corrupted', asy
   await fc.assert(property, PROPERTY_OPTIONS);
 });
 
-it('imports a note that holds a NUL', async () => {
-  const { text } = createCsvFile([createTestTrip({ notes: 'a\0b' })], TODAY);
+it.each([
+  ['a NUL', 'a\0b'],
+  ['lines that imitate ditto marks', ',\n,,,,,'],
+])('imports a note that holds %s', async (_, notes) => {
+  const { text } = createCsvFile([createTestTrip({ notes })], TODAY);
 
-  expect((await parseTripCsv(text)).trips).toMatchObject([{ notes: 'a\0b' }]);
+  expect((await parseTripCsv(text)).trips).toMatchObject([{ notes }]);
 });
 
 it('imports an export from version 1.0 whole', async () => {
