@@ -13,7 +13,7 @@ import {
   type TripDestination,
 } from '@/lib/trips/tripDestination';
 
-import { FieldAnchor } from './FieldAnchor';
+import { FieldAnchor } from '@/components/ui/FieldAnchor';
 import { useTripField, useTripFieldsSetter } from './useTripField';
 
 export function CountryField(): ReactNode {

@@ -12,8 +12,8 @@ import { moveStops } from '@/lib/trips/stopEdits';
 import type { AdditionalStop, TripContent } from '@/lib/trips/trip';
 import { getDateRangeError } from '@/lib/trips/tripForm';
 
-import { FieldAnchor } from './FieldAnchor';
-import { FieldRow } from './FieldRow';
+import { FieldAnchor } from '@/components/ui/FieldAnchor';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { useTripField, useTripFieldsSetter } from './useTripField';
 
 interface Itinerary extends DateRange {

@@ -4,13 +4,13 @@ import type { TextInput } from 'react-native';
 import type { TextFieldProps } from '@/components/ui/TextField';
 import { TRIP_LIMITS } from '@/lib/trips/trip';
 
-import { AnchoredTextField } from './AnchoredTextField';
+import { AnchoredTextField } from '@/components/ui/AnchoredTextField';
 import { ColorField } from './ColorField';
 import { CountryField } from './CountryField';
 import { DateFields } from './DateFields';
 import { DepartureTimeField } from './DepartureTimeField';
 import { EmojiField } from './EmojiField';
-import { FieldRow } from './FieldRow';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { HighlightsField } from './HighlightsField';
 import { NotesField } from './NotesField';
 import { PinField } from './PinField';

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SIZE, SPACING } from '@/lib/theme/metrics';
 import { DEFAULT_EMOJI } from '@/lib/trips/tripInput';
 
-import { FieldAnchor } from './FieldAnchor';
+import { FieldAnchor } from '@/components/ui/FieldAnchor';
 import { useTripField } from './useTripField';
 
 const SUGGESTIONS = [

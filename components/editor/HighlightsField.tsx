@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { countCodePoints } from '@/lib/text/unicode';
 import { TRIP_LIMITS } from '@/lib/trips/trip';
 
-import { AnchoredTextField } from './AnchoredTextField';
+import { AnchoredTextField } from '@/components/ui/AnchoredTextField';
 import { useTripField } from './useTripField';
 
 interface HighlightsFieldProps {

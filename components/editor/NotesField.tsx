@@ -2,7 +2,7 @@ import { useRef, type ReactNode } from 'react';
 
 import { TRIP_LIMITS } from '@/lib/trips/trip';
 
-import { AnchoredTextField } from './AnchoredTextField';
+import { AnchoredTextField } from '@/components/ui/AnchoredTextField';
 import { useTripField } from './useTripField';
 
 export function NotesField({ onTab }: { onTab: () => void }): ReactNode {

@@ -14,7 +14,7 @@ import { formatStopName, formatStopWithCountry, getStopEmoji } from '@/lib/trips
 import type { AdditionalStop } from '@/lib/trips/trip';
 import { useToday } from '@/store/hooks';
 
-import { FieldAnchor } from './FieldAnchor';
+import { FieldAnchor } from '@/components/ui/FieldAnchor';
 
 interface StopRowProps {
   stop: AdditionalStop;

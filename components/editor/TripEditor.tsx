@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DELETE_FAILURE_MESSAGE, DeleteTripSheet } from '@/components/trips/DeleteTripSheet';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DiscardChangesSheet } from '@/components/ui/DiscardChangesSheet';
 import { playDeletionHaptic, playSuccessHaptic } from '@/components/ui/haptics';
 import { dismissToTabs, navigateBack } from '@/components/ui/navigation';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
@@ -16,8 +16,8 @@ import { tripFormSchema } from '@/lib/trips/tripForm';
 import { useStores } from '@/store/StoreProvider';
 
 import { EditorFields } from './EditorFields';
-import { EditorHeader } from './EditorHeader';
-import { useExitGuard } from './useExitGuard';
+import { EditorHeader } from '@/components/ui/EditorHeader';
+import { useExitGuard } from '@/components/ui/useExitGuard';
 
 const SAVE_FAILURE_MESSAGE = 'This trip couldn’t be saved. Your text is still here.';
 const INVALID_FORM_MESSAGE = 'Not saved yet. Check the marked fields.';
@@ -115,15 +115,7 @@ export function TripEditor({
           onClose={() => setIsConfirmingDeletion(false)}
           onConfirm={deleteAction.runAction}
         />
-        <ConfirmSheet
-          title="Discard changes?"
-          message="What you’ve entered hasn’t been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isVisible={exitGuard.isPromptVisible}
-          onClose={exitGuard.closePrompt}
-          onConfirm={exitGuard.resumeExit}
-        />
+        <DiscardChangesSheet exitGuard={exitGuard} />
       </Screen>
     </SafeAreaProvider>
   );

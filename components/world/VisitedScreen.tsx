@@ -2,15 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CountryFilterControls } from '@/components/countries/CountryFilterControls';
 import { Card } from '@/components/ui/Card';
-import { ChipFilter } from '@/components/ui/ChipFilter';
 import { layoutStyles } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { SearchField } from '@/components/ui/SearchField';
 import { useIsKeyboardVisible } from '@/components/ui/useIsKeyboardVisible';
-import { CONTINENTS, type Continent } from '@/lib/countries/continents';
 import { getCountry } from '@/lib/countries/countries';
+import type { CountryListFilter } from '@/lib/countries/countryList';
 import { SPACING } from '@/lib/theme/metrics';
 import { countryCodeSchema } from '@/lib/trips/trip';
 
@@ -26,13 +25,13 @@ const MIN_FIXED_MAP_WINDOW_HEIGHT = 720;
 const initialQuerySchema = countryCodeSchema.transform((code) => getCountry(code).name).catch('');
 
 export function VisitedScreen(): ReactNode {
-  const [query, setQuery] = useState(initialQuerySchema.parse(useLocalSearchParams().country));
-  const [continent, setContinent] = useState<Continent | null>(null);
+  const initialQuery = initialQuerySchema.parse(useLocalSearchParams().country);
+  const [filter, setFilter] = useState<CountryListFilter>({ query: initialQuery, continent: null });
   const { selectStatistics, selectCountryStatuses } = useStatistics();
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isMapFixed = height / fontScale >= MIN_FIXED_MAP_WINDOW_HEIGHT;
-  const isSearching = query.trim() !== '';
+  const isSearching = filter.query.trim() !== '';
 
   const statuses = selectCountryStatuses(null);
   const map = (
@@ -50,21 +49,10 @@ export function VisitedScreen(): ReactNode {
     <Screen>
       <ScreenHeader title="Where I’ve been" hasBackButton />
       {isMapFixed && !isKeyboardVisible && map}
-      <View style={[layoutStyles.contentColumn, styles.section]}>
-        <SearchField label="Search countries" value={query} onChangeText={setQuery} />
-      </View>
-      {!isSearching && (
-        <ChipFilter
-          label="Continent"
-          options={CONTINENTS}
-          selectedOption={continent}
-          onSelect={setContinent}
-        />
-      )}
+      <CountryFilterControls filter={filter} onChange={setFilter} />
       <VisitedList
         countryStatistics={selectStatistics(null).countries}
-        query={query}
-        continent={continent}
+        filter={filter}
         header={isMapFixed || isSearching ? null : map}
       />
     </Screen>

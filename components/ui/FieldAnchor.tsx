@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, type ReactNode, type Ref, type RefObject } from 'react';
 import { View } from 'react-native';
 
-import { useScrollToView } from '@/components/ui/Screen';
+import { useScrollToView } from './Screen';
 import type { FocusHandle } from '@/lib/keyboard/keyboardService';
 
 interface FieldAnchorProps {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { layoutStyles } from '@/components/ui/layout';
-import { useIsLargeText } from '@/components/ui/theme';
+import { AppText } from './AppText';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { layoutStyles } from './layout';
+import { useIsLargeText } from './theme';
 import { SPACING } from '@/lib/theme/metrics';
 
 interface EditorHeaderProps {

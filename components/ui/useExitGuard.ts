@@ -9,7 +9,7 @@ import {
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-interface ExitGuard {
+export interface ExitGuard {
   isPromptVisible: boolean;
   closePrompt: () => void;
   /** Performs the navigation that the prompt interrupted. */

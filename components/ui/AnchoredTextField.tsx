@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 
-import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { TextField, type TextFieldProps } from './TextField';
 import type { FocusHandle } from '@/lib/keyboard/keyboardService';
 
 import { FieldAnchor } from './FieldAnchor';
