@@ -9,10 +9,8 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   'gifted-charts-core',
   'internmap',
-  'kdbush',
   'react-native',
   'standard-navigation',
-  'supercluster',
   'yoga-layout',
 ];
 

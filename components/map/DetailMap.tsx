@@ -8,8 +8,10 @@ import { createThemedStyles } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import type { Viewport } from '@/lib/map/camera';
+import { listMapStops } from '@/lib/map/mapStops';
 import { createTripMarker } from '@/lib/map/markers';
-import { getTripCamera } from '@/lib/map/tripCameras';
+import { buildRouteLines, createNumberedMarkers } from '@/lib/map/route';
+import { getRouteCamera } from '@/lib/map/tripCameras';
 import { RADIUS, SIZE, SPACING } from '@/lib/theme/metrics';
 import type { Trip } from '@/lib/trips/trip';
 
@@ -17,6 +19,7 @@ import { AppMap, MapFrame } from './MapFrame';
 import { ZoomControls } from './ZoomControls';
 
 const PHONE_MAP_HEIGHT = 168;
+const PHONE_ROUTE_MAP_HEIGHT = 208;
 const TABLET_MAP_HEIGHT = 304;
 
 interface DetailMapProps {
@@ -32,11 +35,17 @@ interface SingleTripMapProps extends DetailMapProps {
 
 function SingleTripMap({ trip, today, viewport, onExpand }: SingleTripMapProps): ReactNode {
   const styles = useStyles();
-  const [camera, setCamera] = useState(() => getTripCamera(trip, viewport));
+  const stops = listMapStops([trip]);
+  const [camera, setCamera] = useState(() => getRouteCamera(trip, stops, viewport));
+  const markers =
+    trip.additionalStops.length > 0
+      ? createNumberedMarkers(stops, camera.zoom)
+      : stops.map((stop) => createTripMarker([stop], today));
   const cameraProps = { camera, viewport, onCameraChange: setCamera };
   return (
     <AppMap
-      markers={[createTripMarker(trip, today)]}
+      markers={markers}
+      route={{ color: trip.color, lines: buildRouteLines(stops) }}
       areGesturesDisabled={onExpand !== undefined}
       {...cameraProps}
     >
@@ -51,7 +60,10 @@ function SingleTripMap({ trip, today, viewport, onExpand }: SingleTripMapProps):
           </View>
         </Touchable>
       )}
-      <ZoomControls {...cameraProps} />
+      <ZoomControls
+        markerCoordinates={stops.map(({ coordinate }) => coordinate)}
+        {...cameraProps}
+      />
     </AppMap>
   );
 }
@@ -60,13 +72,14 @@ function SingleTripMap({ trip, today, viewport, onExpand }: SingleTripMapProps):
 export function DetailMap({ trip, today }: DetailMapProps): ReactNode {
   const styles = useStyles();
   const isTablet = useWindowDimensions().width >= SIZE.maxContentWidth;
+  const phoneHeight = trip.additionalStops.length > 0 ? PHONE_ROUTE_MAP_HEIGHT : PHONE_MAP_HEIGHT;
   const [isExpanded, setIsExpanded] = useState(false);
-  // A new key recentres the map and redraws its marker.
+  // A new key recentres the map and redraws its markers and route.
   const mapKey = `${trip.updatedAt}-${today}`;
   return (
     <View style={styles.inlineMap}>
       <MapFrame
-        height={isTablet ? TABLET_MAP_HEIGHT : PHONE_MAP_HEIGHT}
+        height={isTablet ? TABLET_MAP_HEIGHT : phoneHeight}
         renderFallback={(notice) => notice}
       >
         {(viewport) => (

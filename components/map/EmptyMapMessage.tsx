@@ -1,16 +1,27 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { openNewTrip } from '@/components/ui/navigation';
+import { openNewTrip, openVisitedCountries } from '@/components/ui/navigation';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { formatCount } from '@/lib/text/formatCount';
 
-export function EmptyMapMessage(): ReactNode {
+/** The message for a user with no trip. */
+export function EmptyMapMessage({ visitedCount = 0 }: { visitedCount?: number }): ReactNode {
   return (
     <StateMessage
-      title="Your map is waiting"
+      title={
+        visitedCount === 0
+          ? 'Your map is waiting'
+          : `${formatCount(visitedCount, 'country', 'countries')} visited`
+      }
       description="Every trip gets a marker, and the countries you’ve been to are shaded."
     >
       <Button label="Add a trip" onPress={openNewTrip} />
+      <Button
+        label="Tick where you’ve been"
+        variant="secondary"
+        onPress={() => openVisitedCountries()}
+      />
     </StateMessage>
   );
 }

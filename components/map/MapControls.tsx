@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import type { MapMarker } from '@/lib/map/mapCanvas';
+import { openVisitedCountries } from '@/components/ui/navigation';
+import { countMarkerTrips, type TripMarker } from '@/lib/map/markers';
+import type { CountryStatuses } from '@/lib/statistics/countryStatuses';
 import { formatNumber } from '@/lib/text/formatCount';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
@@ -15,27 +16,38 @@ import { MapLegend } from './MapLegend';
 
 interface MapControlsProps {
   tripCount: number;
-  visibleMarkers: readonly MapMarker[];
+  countryStatuses: CountryStatuses;
+  visibleMarkers: readonly TripMarker[];
   onListTrips: () => void;
-  onFitTrips: () => void;
+  onFit: () => void;
 }
 
 /** The overlay of the Map tab. The bottom leading corner stays free for the provider's logo. */
 export function MapControls({
   tripCount,
+  countryStatuses,
   visibleMarkers,
   onListTrips,
-  onFitTrips,
+  onFit,
 }: MapControlsProps): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
-  const visibleTripCount = sumBy(visibleMarkers, (marker) => marker.tripCount);
+  const visibleTripCount = countMarkerTrips(visibleMarkers);
+  const hasTrips = tripCount > 0;
   return (
     <View style={[styles.overlay, { top, left, right }]}>
-      {tripCount > 0 ? (
+      {hasTrips || countryStatuses.size > 0 ? (
         <>
-          <MapLegend markers={visibleMarkers} />
+          <MapLegend
+            hasTrips={hasTrips}
+            markers={visibleMarkers}
+            countryStatuses={countryStatuses}
+          />
           <View style={styles.buttons}>
-            <IconButton icon="list-outline" label="List all trips" onPress={onListTrips} />
+            <IconButton
+              icon="list-outline"
+              label={hasTrips ? 'List all trips' : 'List visited countries'}
+              onPress={hasTrips ? onListTrips : () => openVisitedCountries()}
+            />
             <View style={styles.fitRow}>
               {visibleTripCount < tripCount && (
                 <Card style={styles.tripCount}>
@@ -44,7 +56,11 @@ export function MapControls({
                   </AppText>
                 </Card>
               )}
-              <IconButton icon="scan-outline" label="Fit all trips" onPress={onFitTrips} />
+              <IconButton
+                icon="scan-outline"
+                label={hasTrips ? 'Fit all trips' : 'Fit visited countries'}
+                onPress={onFit}
+              />
             </View>
           </View>
         </>

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFocusedTrips } from '@/components/trips/useFocusedTrips';
 import { layoutStyles } from '@/components/ui/layout';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useStatistics } from '@/components/world/useStatistics';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { EmptyMapMessage } from './EmptyMapMessage';
@@ -14,6 +15,9 @@ import { TripsMap } from './TripsMap';
 
 export function MapScreen(): ReactNode {
   const { trips, today } = useFocusedTrips();
+  const countryStatuses = useStatistics().selectCountryStatuses(null);
+  // The offline list is unmounted by every reconnect, however brief.
+  const scrollOffsetRef = useRef(0);
   const hasTrips = trips.length > 0;
 
   function renderTripList(notice: ReactNode): ReactNode {
@@ -22,21 +26,27 @@ export function MapScreen(): ReactNode {
         <ScreenHeader title="Map" />
         <View style={[layoutStyles.contentColumn, styles.notice]}>{notice}</View>
         {hasTrips ? (
-          <MapTripList trips={trips} />
+          <MapTripList trips={trips} scrollOffsetRef={scrollOffsetRef} />
         ) : (
           <ScreenScrollView>
-            <EmptyMapMessage />
+            <EmptyMapMessage visitedCount={countryStatuses.size} />
           </ScreenScrollView>
         )}
       </Screen>
     );
   }
 
-  // The key resets the camera when the first trip is added.
+  // The key resets the camera when the first trip or visited country is added.
   return (
     <MapFrame renderFallback={renderTripList}>
       {(viewport) => (
-        <TripsMap key={String(hasTrips)} trips={trips} today={today} viewport={viewport} />
+        <TripsMap
+          key={`${hasTrips}-${countryStatuses.size > 0}`}
+          trips={trips}
+          countryStatuses={countryStatuses}
+          today={today}
+          viewport={viewport}
+        />
       )}
     </MapFrame>
   );

@@ -9,6 +9,7 @@ import { SheetContent } from '@/components/ui/SheetContent';
 import { TextField } from '@/components/ui/TextField';
 import { useIsKeyboardVisible } from '@/components/ui/useIsKeyboardVisible';
 import { clampCamera, isCoordinateVisible, type Viewport } from '@/lib/map/camera';
+import { clampMarkerCoordinate } from '@/lib/map/mapStops';
 import type { Coordinate } from '@/lib/map/mercator';
 import { getCountryCamera, getTripCamera } from '@/lib/map/tripCameras';
 import {
@@ -40,17 +41,18 @@ function PinMap({ trip, pin, viewport, onPinChange }: PinMapProps): ReactNode {
   );
   const [previousPin, setPreviousPin] = useState(pin);
   const cameraProps = { camera, viewport, onCameraChange: setCamera };
+  const drawnPin = pin && clampMarkerCoordinate(pin);
 
   // Typed coordinates can put the pin outside the viewport.
-  if (pin && pin !== previousPin) {
+  if (drawnPin && pin !== previousPin) {
     setPreviousPin(pin);
-    if (!isCoordinateVisible(pin, camera, viewport)) {
-      setCamera(clampCamera({ ...camera, center: pin }, viewport));
+    if (!isCoordinateVisible(drawnPin, camera, viewport)) {
+      setCamera(clampCamera({ ...camera, center: drawnPin }, viewport));
     }
   }
 
   return (
-    <AppMap pin={pin} onPress={onPinChange} onPinDragEnd={onPinChange} {...cameraProps}>
+    <AppMap pin={drawnPin} onPress={onPinChange} onPinDragEnd={onPinChange} {...cameraProps}>
       <Card style={styles.hint}>
         <AppText
           variant="caption"
@@ -60,7 +62,7 @@ function PinMap({ trip, pin, viewport, onPinChange }: PinMapProps): ReactNode {
           {pin ? 'Tap again, or hold and drag the pin' : 'Tap the map to drop a pin'}
         </AppText>
       </Card>
-      <ZoomControls {...cameraProps} />
+      <ZoomControls markerCoordinates={drawnPin ? [drawnPin] : []} {...cameraProps} />
     </AppMap>
   );
 }

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,9 +10,10 @@ import { createThemedStyles } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatDateRange } from '@/lib/dates/formatDate';
 import type { Viewport } from '@/lib/map/camera';
+import type { Cluster } from '@/lib/map/clusters';
+import { formatStopNames } from '@/lib/map/markers';
 import type { Point } from '@/lib/map/mercator';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
-import type { Trip } from '@/lib/trips/trip';
 import { describeTrip, formatTripStatus } from '@/lib/trips/tripText';
 import { useToday } from '@/store/hooks';
 
@@ -20,17 +21,20 @@ const MARKER_GAP = 18;
 const MAX_WIDTH = 360;
 
 interface TripCalloutProps {
-  trip: Trip;
+  /** The stops that the marker represents, which belong to one trip. */
+  stops: Cluster;
   markerPoint: Point;
   viewport: Viewport;
 }
 
 /** A link to Trip detail above a marker, or below it where there is no room. */
-export function TripCallout({ trip, markerPoint, viewport }: TripCalloutProps): ReactNode {
+export function TripCallout({ stops, markerPoint, viewport }: TripCalloutProps): ReactNode {
   const styles = useStyles();
   const today = useToday();
   const insets = useSafeAreaInsets();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const { trip, stop } = stops[0];
+  const stopNames = formatStopNames(stops);
   const topAboveMarker = markerPoint.y - MARKER_GAP - height;
   const translateX = clamp(
     markerPoint.x - width / 2,
@@ -52,7 +56,7 @@ export function TripCallout({ trip, markerPoint, viewport }: TripCalloutProps): 
       ]}
     >
       <Touchable
-        aria-label={describeTrip(trip, today)}
+        aria-label={compact([stopNames, describeTrip(trip, today)]).join(', ')}
         onPress={() => openTripDetail(trip.id)}
         style={styles.content}
       >
@@ -60,6 +64,11 @@ export function TripCallout({ trip, markerPoint, viewport }: TripCalloutProps): 
           <AppText variant="cardTitle" numberOfLines={2}>
             {trip.emoji} {trip.title}
           </AppText>
+          {stopNames && (
+            <AppText variant="label" color="secondaryLabel" numberOfLines={2}>
+              {stops.length > 1 ? stopNames : `${stopNames} · ${formatDateRange(stop, today)}`}
+            </AppText>
+          )}
           <AppText variant="caption" color="tertiaryLabel">
             {formatTripStatus(trip, today)} · {formatDateRange(trip, today)}
           </AppText>

@@ -7,8 +7,9 @@ import {
   type MapCamera,
   type Viewport,
 } from '@/lib/map/camera';
-import { getClusterExpansionCamera, getClusterTrips, queryMarkers } from '@/lib/map/markers';
-import { getNextOverviewCamera, getOverviewCamera } from '@/lib/map/tripCameras';
+import { getClusterExpansionCamera, queryMarkers, type TripMarker } from '@/lib/map/markers';
+import { getNextOverviewCamera } from '@/lib/map/tripCameras';
+import type { CountryStatuses } from '@/lib/statistics/countryStatuses';
 import { formatCount } from '@/lib/text/formatCount';
 import type { Trip } from '@/lib/trips/trip';
 
@@ -17,16 +18,22 @@ import { AppMap } from './MapFrame';
 import { TripCallout } from './TripCallout';
 import { TripListSheet, type TripGroup } from './TripListSheet';
 import { useMapContent } from './useMapContent';
+import { useOverviewCamera } from './useOverviewCamera';
 
 interface TripsMapProps {
   trips: readonly Trip[];
+  countryStatuses: CountryStatuses;
   today: CalendarDate;
   viewport: Viewport;
 }
 
-export function TripsMap({ trips, today, viewport }: TripsMapProps): ReactNode {
-  const { clusterIndex, polygons, revision } = useMapContent(trips, today);
-  const [camera, setCamera] = useState(() => getOverviewCamera(trips, viewport));
+export function TripsMap({ trips, countryStatuses, today, viewport }: TripsMapProps): ReactNode {
+  const { locations, clusterIndex, polygons, revision } = useMapContent(
+    trips,
+    countryStatuses,
+    today,
+  );
+  const [camera, setCamera] = useOverviewCamera(locations, viewport);
   const [isCameraMoving, setIsCameraMoving] = useState(false);
   const [selectedMarkerId, setSelectedMarkerId] = useState<string>();
   const [listedGroup, setListedGroup] = useState<TripGroup>();
@@ -44,29 +51,18 @@ export function TripsMap({ trips, today, viewport }: TripsMapProps): ReactNode {
     setIsCameraMoving(false);
   }
 
-  function openCluster(clusterId: number): void {
-    const expansionCamera = getClusterExpansionCamera(
-      clusterIndex,
-      clusterId,
-      viewport,
-      camera.zoom,
-    );
-    if (expansionCamera) {
-      setCamera(expansionCamera);
-      return;
-    }
-    const clusterTrips = getClusterTrips(clusterIndex, clusterId);
-    setListedGroup({
-      title: `${formatCount(clusterTrips.length, 'trip')} here`,
-      trips: clusterTrips,
-    });
+  function openCluster(marker: TripMarker): void {
+    const expansionCamera = getClusterExpansionCamera(marker.stops, viewport, camera.zoom);
+    const title = `${formatCount(marker.tripCount, 'trip')} here`;
+    if (expansionCamera) setCamera(expansionCamera);
+    else setListedGroup({ title, trips: marker.trips });
   }
 
   function selectMarker(markerId: string): void {
     const marker = markers.find(({ id }) => id === markerId);
     setSelectedMarkerId(markerId);
     setIsCameraMoving(false);
-    if (marker && 'clusterId' in marker) openCluster(marker.clusterId);
+    if (marker && marker.tripCount > 1) openCluster(marker);
   }
 
   return (
@@ -85,14 +81,15 @@ export function TripsMap({ trips, today, viewport }: TripsMapProps): ReactNode {
       >
         <MapControls
           tripCount={trips.length}
+          countryStatuses={countryStatuses}
           visibleMarkers={visibleMarkers}
           onListTrips={() => setListedGroup({ title: 'All trips', trips })}
-          onFitTrips={() => setCamera(getNextOverviewCamera(trips, viewport, camera))}
+          onFit={() => setCamera(getNextOverviewCamera(locations, viewport, camera))}
         />
-        {calloutMarker && 'trip' in calloutMarker && !isCameraMoving && (
+        {calloutMarker?.tripCount === 1 && !isCameraMoving && (
           <TripCallout
             key={calloutMarker.id}
-            trip={calloutMarker.trip}
+            stops={calloutMarker.stops}
             markerPoint={getScreenPoint(calloutMarker.coordinate, camera, viewport)}
             viewport={viewport}
           />

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { clampCamera, getZoomRange, type MapCamera, type Viewport } from '@/lib/map/camera';
+import { getZoomedCamera, getZoomRange, type MapCamera, type Viewport } from '@/lib/map/camera';
+import type { Coordinate } from '@/lib/map/mercator';
 import { SPACING } from '@/lib/theme/metrics';
 
 /** A native map reports its zoom with a rounding error. */
@@ -11,15 +12,22 @@ const ZOOM_TOLERANCE = 0.01;
 interface ZoomControlsProps {
   camera: MapCamera;
   viewport: Viewport;
+  /** If any of these is in view, one stays in view. */
+  markerCoordinates: readonly Coordinate[];
   onCameraChange: (camera: MapCamera) => void;
 }
 
 /** Two buttons in the bottom trailing corner of a map. */
-export function ZoomControls({ camera, viewport, onCameraChange }: ZoomControlsProps): ReactNode {
+export function ZoomControls({
+  camera,
+  viewport,
+  markerCoordinates,
+  onCameraChange,
+}: ZoomControlsProps): ReactNode {
   const { minZoom, maxZoom } = getZoomRange(viewport);
 
   function changeZoom(zoomChange: number): void {
-    onCameraChange(clampCamera({ ...camera, zoom: camera.zoom + zoomChange }, viewport));
+    onCameraChange(getZoomedCamera(camera, camera.zoom + zoomChange, viewport, markerCoordinates));
   }
 
   return (

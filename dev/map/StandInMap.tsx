@@ -53,7 +53,7 @@ function DraggablePin({ point, onDragEnd }: DraggablePinProps): ReactNode {
 
 /** A map of the bundled borders that needs no key. Like iOS, it never calls `onTilesLoad`. */
 export function StandInMap(props: MapCanvasProps): ReactNode {
-  const { viewport, colorScheme, markers = [], polygons, pin } = props;
+  const { viewport, colorScheme, markers = [], polygons, route, pin } = props;
   const { camera, panCamera, zoomCamera, endMove } = useLiveCamera(props);
 
   function pressPoint(point: Point): void {
@@ -95,6 +95,7 @@ export function StandInMap(props: MapCanvasProps): ReactNode {
             camera={camera}
             colorScheme={colorScheme}
             polygons={polygons}
+            route={route}
             viewport={viewport}
           />
           {markers.map((marker) => (

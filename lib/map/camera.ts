@@ -16,6 +16,9 @@ const MAX_ZOOM = 18;
 /** Keeps the visible longitude span under 360°, beyond which a reported region is ambiguous. */
 const MIN_WORLD_TO_VIEWPORT_WIDTH = 1.1;
 
+/** A zoom button keeps a marker this far inside the viewport, in points. */
+const MARKER_MARGIN = 44;
+
 /** A north-up camera. Each `zoom` level doubles the scale. */
 export interface MapCamera {
   center: Coordinate;
@@ -87,4 +90,31 @@ export function isCoordinateVisible(
 ): boolean {
   const { x, y } = getScreenPoint(coordinate, camera, viewport);
   return x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height;
+}
+
+/** Returns the size of `viewport` without `padding` on each side. */
+export function insetViewport({ width, height }: Viewport, padding: Point): Viewport {
+  return { width: width - 2 * padding.x, height: height - 2 * padding.y };
+}
+
+/**
+ * Returns `camera` at `zoom`. It keeps its centre, unless that would leave none of the visible
+ * `markerCoordinates` in view; then it centres on the first of them.
+ */
+export function getZoomedCamera(
+  camera: MapCamera,
+  zoom: number,
+  viewport: Viewport,
+  markerCoordinates: readonly Coordinate[],
+): MapCamera {
+  const zoomedCamera = clampCamera({ ...camera, zoom }, viewport);
+  const innerViewport = insetViewport(viewport, { x: MARKER_MARGIN, y: MARKER_MARGIN });
+  const visibleCoordinates = markerCoordinates.filter((coordinate) =>
+    isCoordinateVisible(coordinate, camera, viewport),
+  );
+  const keepsMarker = visibleCoordinates.some((coordinate) =>
+    isCoordinateVisible(coordinate, zoomedCamera, innerViewport),
+  );
+  const [center] = visibleCoordinates;
+  return center && !keepsMarker ? clampCamera({ center, zoom }, viewport) : zoomedCamera;
 }

@@ -5,6 +5,7 @@ import {
   getWorldSize,
   getZoomForWorldSize,
   getZoomRange,
+  insetViewport,
   isCoordinateVisible,
   type MapCamera,
   type Viewport,
@@ -92,10 +93,7 @@ export function* fitCameraSequence(
 ): Generator<MapCamera> {
   const { viewport, padding } = options;
   // A point in the inner half of the side padding is visible enough to need no further camera.
-  const innerViewport = {
-    width: viewport.width - padding.x,
-    height: viewport.height - 2 * padding.y,
-  };
+  const innerViewport = insetViewport(viewport, { ...padding, x: padding.x / 2 });
   let remainingPoints = coordinates.map(projectCoordinate);
   while (remainingPoints.length > 0) {
     const { camera: groupCamera, fittedPoints } = fitLargestGroup(remainingPoints, options);

@@ -6,20 +6,38 @@ import type { MapCamera, Viewport } from './camera';
 import type { Coordinate } from './mercator';
 import type { MarkerStatus } from './markerStyles';
 
-export interface MapMarker {
+interface BaseMarker {
   /** Markers with the same `id` must look the same, since a native map draws each only once. */
   id: string;
   coordinate: Coordinate;
-  status: MarkerStatus;
-  /** A marker for several trips shows this number. */
-  tripCount: number;
   accessibilityLabel: string;
 }
 
+export interface StatusMarker extends BaseMarker {
+  status: MarkerStatus;
+  /** A marker for several trips shows this number. */
+  tripCount: number;
+}
+
+/** A stop on a route. */
+export interface NumberedMarker extends BaseMarker {
+  numberText: string;
+  color: string;
+}
+
+export type MapMarker = StatusMarker | NumberedMarker;
+
 export interface MapPolygon {
   id: string;
+  status: 'completed' | 'ongoing';
   exterior: Coordinate[];
   holes: Coordinate[][];
+}
+
+export interface MapRoute {
+  color: string;
+  /** No line crosses the antimeridian. */
+  lines: Coordinate[][];
 }
 
 export interface MapCanvasProps {
@@ -30,6 +48,8 @@ export interface MapCanvasProps {
   markers?: readonly MapMarker[];
   /** Must not change while the canvas is mounted. */
   polygons?: readonly MapPolygon[];
+  /** Must not change while the canvas is mounted. */
+  route?: MapRoute;
   /** The position of a draggable pin. */
   pin?: Coordinate | null;
   onCameraMoveStart?: () => void;

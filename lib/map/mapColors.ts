@@ -5,7 +5,7 @@ const LIGHT_MAP_COLORS = {
   land: '#FBFAF6',
   border: '#D3D8D4',
   road: '#E9E6DE',
-  shading: '#AD5A3361',
+  shading: { completed: '#AD5A3361', ongoing: '#2F7D3B70' },
 };
 
 export const MAP_COLORS: Record<ColorScheme, typeof LIGHT_MAP_COLORS> = {
@@ -15,6 +15,6 @@ export const MAP_COLORS: Record<ColorScheme, typeof LIGHT_MAP_COLORS> = {
     land: '#2A302B',
     border: '#4F5852',
     road: '#3D453F',
-    shading: '#D9784866',
+    shading: { completed: '#D9784866', ongoing: '#5CC26D66' },
   },
 };

@@ -1,6 +1,9 @@
 import { RADIUS } from '@/lib/theme/metrics';
 import type { TripStatus } from '@/lib/trips/tripStatus';
 
+/** In points. */
+export const ROUTE_WIDTH = 3;
+
 /** `mixed` is the status of a cluster whose trips differ in status. */
 export type MarkerStatus = TripStatus | 'mixed';
 

@@ -1,132 +1,134 @@
-import type { BBox, Position } from 'geojson';
-import Supercluster, { type ClusterFeature, type PointFeature } from 'supercluster';
+import { compact, memoize, uniq } from 'es-toolkit';
 
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { formatCount } from '@/lib/text/formatCount';
+import { formatList } from '@/lib/text/formatList';
+import { formatStopName } from '@/lib/trips/stopText';
 import type { Trip } from '@/lib/trips/trip';
 import { getTripStatus } from '@/lib/trips/tripStatus';
 import { STATUS_LABELS } from '@/lib/trips/tripText';
 
-import { getCoordinateAtPoint, getWorldSize, type MapCamera, type Viewport } from './camera';
+import { getWorldSize, getZoomForWorldSize, type MapCamera, type Viewport } from './camera';
+import { clusterStops, getDistanceX, getPointDistance, type Cluster } from './clusters';
 import { fitCamera } from './fitCamera';
-import type { MapMarker } from './mapCanvas';
-import type { MarkerStatus } from './markerStyles';
-import { convertPosition } from './mercator';
+import type { StatusMarker } from './mapCanvas';
+import type { MapStop } from './mapStops';
+import { projectCoordinate } from './mercator';
 import { OVERVIEW_PADDING } from './tripCameras';
-import { getTripCoordinate } from './tripCoordinate';
 
 const MAX_MARKER_COUNT = 200;
+const MAX_NAMED_STOP_COUNT = 4;
 
-/** Trips that still share a cluster at this zoom, at most 100 metres apart, count as one point. */
-const MAX_CLUSTER_ZOOM = 16;
-const CLUSTER_RADIUS = 40;
+/** Stops that still share a cluster at this zoom, at most 100 metres apart, count as one point. */
+export const MAX_CLUSTER_ZOOM = 16;
+/** In points. */
+export const CLUSTER_RADIUS = 40;
 /** The margin around the viewport in which markers are mounted ahead of a pan, in points. */
 const OVERSCAN = 160;
 
-interface ClusterProperties {
-  status: MarkerStatus;
+export interface TripMarker extends StatusMarker {
+  stops: Cluster;
+  /** The trips of `stops`, each once. */
+  trips: Trip[];
 }
 
-interface TripProperties extends ClusterProperties {
-  trip: Trip;
-}
-
+/** Both functions cache their results, so a zoom level is clustered when it is first shown. */
 export interface ClusterIndex {
-  clusters: Supercluster<TripProperties, ClusterProperties>;
-  today: CalendarDate;
+  getClusters: (zoom: number) => Cluster[];
+  getMarker: (cluster: Cluster) => TripMarker;
 }
 
-export type TripMarker = MapMarker & ({ trip: Trip } | { clusterId: number });
+/**
+ * Returns "Berlin", "Berlin and Prague" or "Berlin and 5 more stops" for `stops` of one trip, or
+ * undefined if that trip has a single destination.
+ */
+export function formatStopNames(stops: Cluster): string | undefined {
+  if (stops[0].trip.additionalStops.length === 0) return undefined;
+  const names = uniq(stops.map(({ stop }) => formatStopName(stop)));
+  return names.length > MAX_NAMED_STOP_COUNT
+    ? `${names[0]} and ${stops.length - 1} more stops`
+    : formatList(names);
+}
 
-export function createTripMarker(trip: Trip, today: CalendarDate): TripMarker {
-  const status = getTripStatus(trip, today);
+export function createTripMarker(stops: Cluster, today: CalendarDate): TripMarker {
+  const { stopNumber, coordinate, trip: firstTrip } = stops[0];
+  const trips = uniq(stops.map(({ trip }) => trip));
+  const firstStatus = getTripStatus(firstTrip, today);
+  const isMixed = trips.some((trip) => getTripStatus(trip, today) !== firstStatus);
+  const status = isMixed ? 'mixed' : firstStatus;
+  const accessibilityLabel =
+    trips.length > 1
+      ? `Group of ${formatCount(trips.length, 'trip')}`
+      : compact([
+          `${STATUS_LABELS[firstStatus]} trip: ${firstTrip.title}`,
+          formatStopNames(stops),
+        ]).join(', ');
   return {
-    id: trip.id,
-    coordinate: getTripCoordinate(trip),
+    id: [firstTrip.id, stopNumber, status, trips.length, stops.length].join('/'),
+    coordinate,
     status,
-    tripCount: 1,
-    accessibilityLabel: `${STATUS_LABELS[status]} trip: ${trip.title}`,
-    trip,
+    tripCount: trips.length,
+    accessibilityLabel,
+    stops,
+    trips,
   };
 }
 
-function createClusterMarker(
-  position: Position,
-  properties: ClusterFeature<ClusterProperties>['properties'],
-): TripMarker {
+export function createClusterIndex(stops: readonly MapStop[], today: CalendarDate): ClusterIndex {
   return {
-    id: `cluster-${properties.cluster_id}`,
-    coordinate: convertPosition(position),
-    status: properties.status,
-    tripCount: properties.point_count,
-    accessibilityLabel: `Group of ${formatCount(properties.point_count, 'trip')}`,
-    clusterId: properties.cluster_id,
+    getClusters: memoize((zoom: number) =>
+      clusterStops(stops, CLUSTER_RADIUS / getWorldSize(zoom)),
+    ),
+    getMarker: memoize((cluster: Cluster) => createTripMarker(cluster, today)),
   };
 }
 
-export function buildClusterIndex(trips: readonly Trip[], today: CalendarDate): ClusterIndex {
-  const features = trips.map((trip): PointFeature<TripProperties> => {
-    const { latitude, longitude } = getTripCoordinate(trip);
-    return {
-      type: 'Feature',
-      geometry: { type: 'Point', coordinates: [longitude, latitude] },
-      properties: { trip, status: getTripStatus(trip, today) },
-    };
+function filterNearViewport(clusters: Cluster[], camera: MapCamera, viewport: Viewport): Cluster[] {
+  const center = projectCoordinate(camera.center);
+  const maxDistanceX = (viewport.width / 2 + OVERSCAN) / getWorldSize(camera.zoom);
+  const maxDistanceY = (viewport.height / 2 + OVERSCAN) / getWorldSize(camera.zoom);
+  return clusters.filter((cluster) => {
+    const { point } = cluster[0];
+    return (
+      Math.abs(point.y - center.y) <= maxDistanceY && getDistanceX(point, center) <= maxDistanceX
+    );
   });
-  const clusters = new Supercluster<TripProperties, ClusterProperties>({
-    extent: getWorldSize(0),
-    radius: CLUSTER_RADIUS,
-    maxZoom: MAX_CLUSTER_ZOOM,
-    map: ({ status }) => ({ status }),
-    reduce(cluster, { status }) {
-      if (cluster.status !== status) cluster.status = 'mixed';
-    },
-  });
-  return { clusters: clusters.load(features), today };
-}
-
-function getOverscanBounds(camera: MapCamera, viewport: Viewport): BBox {
-  const { longitude } = camera.center;
-  const halfSpan = (360 * (viewport.width / 2 + OVERSCAN)) / getWorldSize(camera.zoom);
-  const north = getCoordinateAtPoint({ x: 0, y: -OVERSCAN }, camera, viewport);
-  const south = getCoordinateAtPoint({ x: 0, y: viewport.height + OVERSCAN }, camera, viewport);
-  return [longitude - halfSpan, south.latitude, longitude + halfSpan, north.latitude];
 }
 
 /** Returns the markers in and near the viewport, clustered until `MAX_MARKER_COUNT` suffice. */
 export function queryMarkers(
-  { clusters, today }: ClusterIndex,
+  { getClusters, getMarker }: ClusterIndex,
   camera: MapCamera,
   viewport: Viewport,
 ): TripMarker[] {
-  const bounds = getOverscanBounds(camera, viewport);
   let zoom = Math.min(Math.round(camera.zoom), MAX_CLUSTER_ZOOM);
-  let features = clusters.getClusters(bounds, zoom);
-  while (features.length > MAX_MARKER_COUNT && zoom > 0) {
+  let clusters = filterNearViewport(getClusters(zoom), camera, viewport);
+  while (clusters.length > MAX_MARKER_COUNT) {
     zoom -= 1;
-    features = clusters.getClusters(bounds, zoom);
+    clusters = filterNearViewport(getClusters(zoom), camera, viewport);
   }
-  return features.map(({ geometry, properties }) =>
-    'trip' in properties
-      ? createTripMarker(properties.trip, today)
-      : createClusterMarker(geometry.coordinates, properties),
-  );
+  return clusters.map((cluster) => getMarker(cluster));
 }
 
-export function getClusterTrips({ clusters }: ClusterIndex, clusterId: number): Trip[] {
-  return clusters.getLeaves(clusterId, Infinity).map(({ properties }) => properties.trip);
+/** A trip with stops in several `markers` counts once. */
+export function countMarkerTrips(markers: readonly TripMarker[]): number {
+  return new Set(markers.flatMap(({ trips }) => trips)).size;
 }
 
-/** Returns a camera at which the cluster splits, or null if its trips are on one point. */
+/** Returns a camera at which `cluster` splits, or null if its stops are on one point. */
 export function getClusterExpansionCamera(
-  index: ClusterIndex,
-  clusterId: number,
+  cluster: Cluster,
   viewport: Viewport,
   currentZoom: number,
 ): MapCamera | null {
-  const expansionZoom = index.clusters.getClusterExpansionZoom(clusterId);
+  const maxDistance = cluster.reduce(
+    (distance, { point }) => Math.max(distance, getPointDistance(point, cluster[0].point)),
+    0,
+  );
+  const expansionZoom = Math.floor(getZoomForWorldSize(CLUSTER_RADIUS / maxDistance)) + 1;
   if (expansionZoom > MAX_CLUSTER_ZOOM) return null;
-  const { center, zoom } = fitCamera(getClusterTrips(index, clusterId).map(getTripCoordinate), {
+  const coordinates = cluster.map(({ coordinate }) => coordinate);
+  const { center, zoom } = fitCamera(coordinates, {
     viewport,
     padding: OVERVIEW_PADDING,
     maxZoom: expansionZoom + 1,

@@ -4,11 +4,10 @@ import MapView, { PROVIDER_GOOGLE, type MapViewProps, type Region } from 'react-
 
 import { getZoomRange, type MapCamera } from '@/lib/map/camera';
 import type { MapCanvasProps, MapMarker } from '@/lib/map/mapCanvas';
-import { MAP_COLORS } from '@/lib/map/mapColors';
 import { DURATION_MS } from '@/lib/theme/metrics';
 
 import { buildGoogleMapStyle } from './googleMapStyle';
-import { NativeMarker, NativePin, NativePolygons } from './NativeOverlays';
+import { NativeMarker, NativePin, NativePolygons, NativeRoute } from './NativeOverlays';
 import { convertAppleRegion, convertGoogleRegion, createAppleRegion } from './regions';
 import { useAppendOnlyOrder } from './useAppendOnlyOrder';
 import { useControlledCamera } from './useControlledCamera';
@@ -31,6 +30,7 @@ export function NativeMap({
   colorScheme,
   markers = NO_MARKERS,
   polygons,
+  route,
   pin,
   onCameraChange,
   onCameraMoveStart,
@@ -92,12 +92,9 @@ export function NativeMap({
       style={StyleSheet.absoluteFill}
     >
       {polygons && (
-        <NativePolygons
-          isGoogle={isGoogle}
-          polygons={polygons}
-          fillColor={MAP_COLORS[colorScheme].shading}
-        />
+        <NativePolygons isGoogle={isGoogle} polygons={polygons} colorScheme={colorScheme} />
       )}
+      {route && <NativeRoute route={route} />}
       {orderedMarkers.map((marker) => (
         <NativeMarker key={marker.id} marker={marker} />
       ))}

@@ -1,8 +1,11 @@
 import { memo, useEffect, useState, type ReactNode } from 'react';
-import { Marker, Polygon, type MapMarkerProps } from 'react-native-maps';
+import { Marker, Polygon, Polyline, type MapMarkerProps } from 'react-native-maps';
 
-import type { MapMarker, MapPolygon } from '@/lib/map/mapCanvas';
+import type { MapMarker, MapPolygon, MapRoute } from '@/lib/map/mapCanvas';
+import { MAP_COLORS } from '@/lib/map/mapColors';
+import { ROUTE_WIDTH } from '@/lib/map/markerStyles';
 import type { Coordinate } from '@/lib/map/mercator';
+import type { ColorScheme } from '@/lib/theme/colors';
 
 import { ICON_SIZE, MarkerIcon, PinIcon } from './MarkerIcons';
 
@@ -56,6 +59,12 @@ export function NativePin({ coordinate, onDragEnd }: NativePinProps): ReactNode 
   );
 }
 
+export function NativeRoute({ route: { lines, color } }: { route: MapRoute }): ReactNode {
+  return lines.map((line, index) => (
+    <Polyline key={index} coordinates={line} strokeColor={color} strokeWidth={ROUTE_WIDTH} />
+  ));
+}
+
 /** Returns one ring that reaches each hole, and returns from it, along a cut of zero width. */
 function mergeRings({ exterior, holes }: MapPolygon): Coordinate[] {
   return [...exterior, ...holes.flatMap((hole) => [...hole, ...exterior.slice(0, 1)])];
@@ -63,16 +72,17 @@ function mergeRings({ exterior, holes }: MapPolygon): Coordinate[] {
 
 interface NativePolygonsProps {
   polygons: readonly MapPolygon[];
-  fillColor: string;
+  colorScheme: ColorScheme;
   isGoogle: boolean;
 }
 
 export const NativePolygons = memo(function NativePolygons({
   polygons,
-  fillColor,
+  colorScheme,
   isGoogle,
 }: NativePolygonsProps): ReactNode {
   return polygons.map((polygon) => {
+    const fillColor = MAP_COLORS[colorScheme].shading[polygon.status];
     // The Apple polygon ignores `holes` unless they happen to be set before `coordinates`.
     const shapeProps = isGoogle
       ? { coordinates: polygon.exterior, holes: polygon.holes, strokeColor: fillColor }

@@ -28,7 +28,7 @@ it.each(['app/(tabs)/index.tsx', 'assets/data/countries.json'])(
 it.each([
   ['another screen', /^app\/(?!.*_layout|\(tabs\)\/index)/],
   ['the charts', /gifted-charts|^components\/insights\//],
-  ['the map', /react-native-maps|supercluster|^(lib|components)\/map\//],
+  ['the map', /react-native-maps|^(lib|components)\/map\//],
   ['the country borders', /d3-geo|topojson|^assets\/data\/.*borders/i],
   ['CSV', /papaparse|^lib\/csv\//],
   ['calendar files', /ical\.js|^lib\/ics\//],

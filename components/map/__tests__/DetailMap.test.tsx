@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { chooseCountry, pressButton } from '@/tests/support/actions';
-import { getMapProps, layOutMaps, listMountedMaps } from '@/tests/support/map';
+import { emitMapEvent, getMapProps, layOutMaps, listMountedMaps } from '@/tests/support/map';
 import { renderApp } from '@/tests/support/renderApp';
+import { AMSTERDAM, BERLIN, createRouteTrip } from '@/tests/support/routeTrips';
 import { createTestTrip } from '@/tests/support/trips';
 
 const trip = createTestTrip({ countryCode: 'JP', lat: 35.01, lng: 135.77 });
@@ -38,6 +39,14 @@ describe('Trip detail map', () => {
     expect(getMapProps().camera.zoom).toBe(zoom + 1);
   });
 
+  it('returns to a pin that zooming in would hide', async () => {
+    await emitMapEvent('onCameraChange', { center: { latitude: 35, longitude: 130 }, zoom: 5 });
+
+    await pressButton('Zoom in');
+
+    expect(getMapProps().camera.center).toEqual({ latitude: 35.01, longitude: 135.77 });
+  });
+
   it('expands into a map that takes gestures', async () => {
     await pressButton('Expand map');
     layOutMaps();
@@ -51,5 +60,21 @@ describe('Trip detail map', () => {
     await pressButton('Save');
 
     expect(getMapProps().camera.center.longitude).toBeCloseTo(178, 0);
+  });
+});
+
+describe('Trip detail map with stops', () => {
+  beforeEach(async () => {
+    const routeTrip = createRouteTrip([AMSTERDAM, BERLIN]);
+    await renderApp({ trips: [routeTrip], initialUrl: `/trip/${routeTrip.id}` });
+    layOutMaps();
+  });
+
+  it('numbers the stops', () => {
+    expect(getMapProps().markers).toMatchObject([{ numberText: '1' }, { numberText: '2' }]);
+  });
+
+  it('joins the stops with a line', () => {
+    expect(getMapProps().route.lines).toMatchObject([[{ longitude: 4.9 }, { longitude: 13.4 }]]);
   });
 });

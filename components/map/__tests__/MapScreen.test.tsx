@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { pressButton, pressControl } from '@/tests/support/actions';
 import { emitMapEvent, getMapProps, layOutMaps } from '@/tests/support/map';
 import { advanceTime, renderApp } from '@/tests/support/renderApp';
+import { AMSTERDAM, BERLIN, createRouteTrip, PRAGUE } from '@/tests/support/routeTrips';
 import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
 
 const amalfiTrip = createTestTrip({
@@ -31,6 +32,19 @@ async function openMapTab(trips, options) {
 
 function pressFirstMarker() {
   return emitMapEvent('onMarkerPress', getMapProps().markers[0].id);
+}
+
+function pressMarker(labelPattern) {
+  const marker = getMapProps().markers.find(({ accessibilityLabel }) =>
+    labelPattern.test(accessibilityLabel),
+  );
+  return emitMapEvent('onMarkerPress', marker.id);
+}
+
+function getShadingStatuses() {
+  return Object.fromEntries(
+    getMapProps().polygons.map(({ id, status }) => [id.slice(0, 2), status]),
+  );
 }
 
 describe('Map tab', () => {
@@ -108,8 +122,8 @@ describe('when a trip completes at midnight', () => {
     expect(getMapProps().markers).toMatchObject([{ status: 'completed' }]);
   });
 
-  it('shades its country', () => {
-    expect(getMapProps().polygons[0].id).toMatch(/^IT/);
+  it('shades its country as visited', () => {
+    expect(getShadingStatuses()).toEqual({ IT: 'completed' });
   });
 });
 
@@ -124,6 +138,17 @@ describe('when trips change while the Map tab is hidden', () => {
     expect(getMapProps().markers).toBe(markers);
   });
 
+  it('brings a moved marker into view', async () => {
+    const { stores } = await openMapTab([amalfiTrip, lisbonTrip]);
+    await pressControl('tab', 'Trips');
+    const movedTrip = { ...lisbonTrip, countryCode: 'JP', lat: 35, lng: 135 };
+    await act(() => stores.tripStore.updateTrip(lisbonTrip.id, lisbonTrip, movedTrip));
+
+    await pressControl('tab', 'Map');
+
+    expect(getMapProps().camera.center.longitude).toBeCloseTo(135);
+  });
+
   it('shows the change once the tab is visible', async () => {
     const { stores } = await openMapTab([amalfiTrip, lisbonTrip]);
     await pressControl('tab', 'Trips');
@@ -131,7 +156,44 @@ describe('when trips change while the Map tab is hidden', () => {
 
     await pressControl('tab', 'Map');
 
-    expect(getMapProps().markers).toMatchObject([{ id: lisbonTrip.id }]);
+    expect(getMapProps().markers).toMatchObject([{ accessibilityLabel: 'Completed trip: Lisbon' }]);
+  });
+});
+
+describe('on the second stop of a trip', () => {
+  beforeEach(() => openMapTab([createRouteTrip([AMSTERDAM, BERLIN, PRAGUE], -4)]));
+
+  it('shades the countries reached so far', () => {
+    expect(getShadingStatuses()).toEqual({ NL: 'completed', DE: 'ongoing' });
+  });
+
+  it('names the current country in the legend', () => {
+    expect(screen.getByText('Now in Germany')).toBeOnTheScreen();
+  });
+
+  it('names the pressed stop and its dates in the callout', async () => {
+    await pressMarker(/Prague/);
+
+    expect(screen.getByText(/^Prague · 22\s–\s25\sMar$/)).toBeOnTheScreen();
+  });
+});
+
+describe('with a visited country and no trip', () => {
+  beforeEach(async () => {
+    const { stores } = await openMapTab([]);
+    await act(() => stores.settingsStore.updateSettings({ visitedCountries: { NZ: null } }));
+  });
+
+  it('shades the country', () => {
+    expect(getShadingStatuses()).toEqual({ NZ: 'completed' });
+  });
+
+  it('opens on the country', () => {
+    expect(getMapProps().camera.center.longitude).toBeGreaterThan(165);
+  });
+
+  it('does not cover the map with the empty message', () => {
+    expect(screen.queryByText('Your map is waiting')).toBeNull();
   });
 });
 
@@ -180,7 +242,7 @@ describe('callout', () => {
 
   it('closes when its trip is deleted', async () => {
     const { stores } = await openMapTab([amalfiTrip, lisbonTrip]);
-    await emitMapEvent('onMarkerPress', amalfiTrip.id);
+    await pressMarker(/Amalfi/);
 
     await act(() => stores.tripStore.deleteTrip(amalfiTrip.id));
 

@@ -1,12 +1,16 @@
 import { range, sumBy } from 'es-toolkit';
 
 import { generatePinnedTrips } from '@/dev/generatePinnedTrips';
+import { AMSTERDAM, APIA, BERLIN, createRouteTrip, PRAGUE, SUVA } from '@/tests/support/routeTrips';
 import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
 
+import { clampCamera, getScreenPoint } from '../camera';
+import { listMapStops } from '../mapStops';
 import {
-  buildClusterIndex,
+  countMarkerTrips,
+  createClusterIndex,
+  formatStopNames,
   getClusterExpansionCamera,
-  getClusterTrips,
   queryMarkers,
 } from '../markers';
 import { getCountryCentroid } from '../tripCoordinate';
@@ -18,8 +22,8 @@ const PARIS = { countryCode: 'FR', lat: 48.86, lng: 2.35 };
 const LYON = { countryCode: 'FR', lat: 45.76, lng: 4.84 };
 
 function indexTrips(tripFields) {
-  return buildClusterIndex(
-    tripFields.map((fields) => createTestTrip(fields)),
+  return createClusterIndex(
+    listMapStops(tripFields.map((fields) => createTestTrip(fields))),
     TODAY,
   );
 }
@@ -72,7 +76,7 @@ describe('queryMarkers', () => {
 
     const markers = queryMarkers(index, camera, PHONE_VIEWPORT);
 
-    expect(markers.map(({ trip }) => trip.countryCode)).toEqual(['FJ', 'WS']);
+    expect(markers.map(({ trips }) => trips[0].countryCode)).toEqual(['FJ', 'WS']);
   });
 
   it('keeps trips on one point in a cluster at the maximum zoom', () => {
@@ -82,8 +86,35 @@ describe('queryMarkers', () => {
     expect(queryMarkers(index, camera, PHONE_VIEWPORT)).toMatchObject([{ tripCount: 2 }]);
   });
 
+  it('counts a trip once in a cluster that has several of its stops', () => {
+    const index = indexTrips([createRouteTrip([BERLIN, PRAGUE]), BERLIN]);
+
+    expect(queryWorld(index)).toMatchObject([{ tripCount: 2 }]);
+  });
+
+  it('names the stop in the label of each marker of a trip', () => {
+    const markers = queryWorld(indexTrips([createRouteTrip([BERLIN, SUVA])]));
+
+    expect(markers.map(({ accessibilityLabel }) => accessibilityLabel)).toEqual([
+      'Upcoming trip: Grand tour, Berlin',
+      'Upcoming trip: Grand tour, Suva',
+    ]);
+  });
+
+  it.each([90, -90])('draws the whole marker of a pin at latitude %d inside the map', (lat) => {
+    const camera = clampCamera(
+      { center: { latitude: lat, longitude: 0 }, zoom: 2 },
+      PHONE_VIEWPORT,
+    );
+
+    const [marker] = queryMarkers(indexTrips([{ lat, lng: 0 }]), camera, PHONE_VIEWPORT);
+
+    const { y } = getScreenPoint(marker.coordinate, camera, PHONE_VIEWPORT);
+    expect(Math.min(y, PHONE_VIEWPORT.height - y)).toBeGreaterThan(22);
+  });
+
   describe('with 10,000 pinned trips', () => {
-    const index = buildClusterIndex(generatePinnedTrips(10_000, TODAY), TODAY);
+    const index = createClusterIndex(listMapStops(generatePinnedTrips(10_000, TODAY)), TODAY);
 
     it('returns at most 200 markers at any zoom', () => {
       const markerCounts = range(2, 19).map(
@@ -103,12 +134,7 @@ describe('getClusterExpansionCamera', () => {
   it('returns a camera at which nearby trips have a marker each', () => {
     const index = indexTrips([PARIS, LYON]);
 
-    const camera = getClusterExpansionCamera(
-      index,
-      queryWorld(index)[0].clusterId,
-      PHONE_VIEWPORT,
-      2,
-    );
+    const camera = getClusterExpansionCamera(queryWorld(index)[0].stops, PHONE_VIEWPORT, 2);
 
     expect(queryMarkers(index, camera, PHONE_VIEWPORT)).toHaveLength(2);
   });
@@ -116,12 +142,7 @@ describe('getClusterExpansionCamera', () => {
   it('zooms in on a cluster that only the marker limit keeps together', () => {
     const index = indexTrips([PARIS, LYON]);
 
-    const camera = getClusterExpansionCamera(
-      index,
-      queryWorld(index)[0].clusterId,
-      PHONE_VIEWPORT,
-      7,
-    );
+    const camera = getClusterExpansionCamera(queryWorld(index)[0].stops, PHONE_VIEWPORT, 7);
 
     expect(camera.zoom).toBe(8);
   });
@@ -129,16 +150,22 @@ describe('getClusterExpansionCamera', () => {
   it('returns null for trips on one point', () => {
     const index = indexTrips([PARIS, PARIS]);
 
-    expect(
-      getClusterExpansionCamera(index, queryWorld(index)[0].clusterId, PHONE_VIEWPORT, 2),
-    ).toBeNull();
+    expect(getClusterExpansionCamera(queryWorld(index)[0].stops, PHONE_VIEWPORT, 2)).toBeNull();
   });
 });
 
-describe('getClusterTrips', () => {
-  it('returns every trip of a large cluster', () => {
-    const index = indexTrips(range(300).map(() => PARIS));
+describe('countMarkerTrips', () => {
+  it('counts a trip with two markers once', () => {
+    expect(countMarkerTrips(queryWorld(indexTrips([createRouteTrip([BERLIN, SUVA])])))).toBe(1);
+  });
+});
 
-    expect(getClusterTrips(index, queryWorld(index)[0].clusterId)).toHaveLength(300);
+describe('formatStopNames', () => {
+  it.each([
+    [undefined, [BERLIN]],
+    ['Berlin and Prague', [BERLIN, PRAGUE, BERLIN]],
+    ['Berlin and 4 more stops', [BERLIN, PRAGUE, AMSTERDAM, SUVA, APIA]],
+  ])('returns %s', (expectedText, stops) => {
+    expect(formatStopNames(listMapStops([createRouteTrip(stops)]))).toBe(expectedText);
   });
 });

@@ -2,15 +2,27 @@ import fc from 'fast-check';
 
 import { COUNTRIES } from '@/lib/countries/countries';
 import { PROPERTY_OPTIONS } from '@/tests/support/arbitraries';
+import {
+  AMSTERDAM,
+  APIA,
+  AT_SEA,
+  BERLIN,
+  createRouteTrip,
+  PRAGUE,
+  SUVA,
+} from '@/tests/support/routeTrips';
 
 import { isCoordinateVisible } from '../camera';
+import { createCountryLocation, listMapStops } from '../mapStops';
 import {
+  getCameraShowingLocations,
   getCountryCamera,
   getNextOverviewCamera,
   getOverviewCamera,
+  getRouteCamera,
   getTripCamera,
 } from '../tripCameras';
-import { getCountryCentroid, getTripCoordinate } from '../tripCoordinate';
+import { getCountryCentroid } from '../tripCoordinate';
 
 const TAB_VIEWPORT = { width: 390, height: 760 };
 const DETAIL_VIEWPORT = { width: 358, height: 168 };
@@ -19,9 +31,52 @@ function createUnpinnedTrip(countryCode) {
   return { countryCode, lat: null, lng: null };
 }
 
-function filterVisibleTrips(trips, camera) {
-  return trips.filter((trip) => isCoordinateVisible(getTripCoordinate(trip), camera, TAB_VIEWPORT));
+function createPinLocation(latitude, longitude) {
+  return { coordinate: { latitude, longitude }, isPinned: true };
 }
+
+function filterVisibleLocations(locations, camera, viewport = TAB_VIEWPORT) {
+  return locations.filter(({ coordinate }) => isCoordinateVisible(coordinate, camera, viewport));
+}
+
+describe('getRouteCamera', () => {
+  it.each([
+    ['in Europe', [AMSTERDAM, BERLIN, PRAGUE]],
+    ['across the antimeridian', [SUVA, APIA]],
+  ])('shows every stop of a route %s', (_description, tripStops) => {
+    const trip = createRouteTrip(tripStops);
+    const stops = listMapStops([trip]);
+
+    const camera = getRouteCamera(trip, stops, DETAIL_VIEWPORT);
+
+    expect(filterVisibleLocations(stops, camera, DETAIL_VIEWPORT)).toEqual(stops);
+  });
+
+  it('treats stops on one point as a single destination', () => {
+    const trip = createRouteTrip([AMSTERDAM, AT_SEA, AMSTERDAM]);
+
+    expect(getRouteCamera(trip, listMapStops([trip]), DETAIL_VIEWPORT)).toEqual(
+      getTripCamera(trip, DETAIL_VIEWPORT),
+    );
+  });
+});
+
+describe('getCameraShowingLocations', () => {
+  const camera = { center: getCountryCentroid('FR'), zoom: 4 };
+
+  it('keeps a camera that shows the locations', () => {
+    expect(getCameraShowingLocations([createCountryLocation('BE')], TAB_VIEWPORT, camera)).toBe(
+      camera,
+    );
+  });
+
+  it('moves to a location out of view at the same zoom', () => {
+    expect(getCameraShowingLocations([createPinLocation(35, 135)], TAB_VIEWPORT, camera)).toEqual({
+      center: { latitude: expect.closeTo(35), longitude: expect.closeTo(135) },
+      zoom: 4,
+    });
+  });
+});
 
 describe('getTripCamera', () => {
   it('centres near −18, 178 for FJ with no pin', () => {
@@ -67,35 +122,34 @@ describe('getOverviewCamera', () => {
   it.each([[['JP']], [['IS', 'ZA', 'BR']], [['NZ', 'FJ', 'WS', 'PF']]])(
     'shows all of %j',
     (countryCodes) => {
-      const trips = countryCodes.map(createUnpinnedTrip);
+      const locations = countryCodes.map(createCountryLocation);
 
-      expect(filterVisibleTrips(trips, getOverviewCamera(trips, TAB_VIEWPORT))).toEqual(trips);
+      expect(filterVisibleLocations(locations, getOverviewCamera(locations, TAB_VIEWPORT))).toEqual(
+        locations,
+      );
     },
   );
 
   it('shows the largest group of trips that do not all fit', () => {
-    const trips = ['NZ', 'FR', 'ES'].map(createUnpinnedTrip);
+    const locations = ['NZ', 'FR', 'ES'].map(createCountryLocation);
 
-    expect(filterVisibleTrips(trips, getOverviewCamera(trips, TAB_VIEWPORT))).toEqual(
-      trips.slice(1),
+    expect(filterVisibleLocations(locations, getOverviewCamera(locations, TAB_VIEWPORT))).toEqual(
+      locations.slice(1),
     );
   });
 
   it('zooms out fully when trips are too far apart to fit', () => {
-    const trips = ['CA', 'JP'].map(createUnpinnedTrip);
+    const locations = ['CA', 'JP'].map(createCountryLocation);
 
-    expect(getOverviewCamera(trips, TAB_VIEWPORT).zoom).toBe(2);
+    expect(getOverviewCamera(locations, TAB_VIEWPORT).zoom).toBe(2);
   });
 
   it('shows Canada from coast to coast for an unpinned trip there', () => {
-    const coastalPins = [
-      { lat: 49.28, lng: -123.12 },
-      { lat: 44.65, lng: -63.58 },
-    ];
+    const coastalPins = [createPinLocation(49.28, -123.12), createPinLocation(44.65, -63.58)];
 
-    const camera = getOverviewCamera([createUnpinnedTrip('CA')], TAB_VIEWPORT);
+    const camera = getOverviewCamera([createCountryLocation('CA')], TAB_VIEWPORT);
 
-    expect(filterVisibleTrips(coastalPins, camera)).toEqual(coastalPins);
+    expect(filterVisibleLocations(coastalPins, camera)).toEqual(coastalPins);
   });
 
   it('zooms out fully when there are no trips', () => {
@@ -105,43 +159,48 @@ describe('getOverviewCamera', () => {
 
 describe('getNextOverviewCamera', () => {
   it('adds no camera for a trip that is already in view near the edge', () => {
-    const trips = ['MX', 'MX', 'DE', 'IT'].map(createUnpinnedTrip);
-    const camera = getOverviewCamera(trips, TAB_VIEWPORT);
+    const locations = ['MX', 'MX', 'DE', 'IT'].map(createCountryLocation);
+    const camera = getOverviewCamera(locations, TAB_VIEWPORT);
 
-    expect(getNextOverviewCamera(trips, TAB_VIEWPORT, camera)).toEqual(camera);
+    expect(getNextOverviewCamera(locations, TAB_VIEWPORT, camera)).toEqual(camera);
   });
 
   it('does not skip the camera between two that have similar centres', () => {
     const viewport = { width: 320, height: 505 };
-    const northernPin = { lat: 32, lng: -70 };
-    const trips = [
+    const northernPin = createPinLocation(32, -70);
+    const locations = [
       northernPin,
-      { lat: -54, lng: -103 },
-      { lat: -73, lng: -59 },
-      { lat: -84, lng: -81 },
+      createPinLocation(-54, -103),
+      createPinLocation(-73, -59),
+      createPinLocation(-84, -81),
     ];
 
-    const camera = getNextOverviewCamera(trips, viewport, getOverviewCamera(trips, viewport));
+    const camera = getNextOverviewCamera(
+      locations,
+      viewport,
+      getOverviewCamera(locations, viewport),
+    );
 
-    expect(isCoordinateVisible(getTripCoordinate(northernPin), camera, viewport)).toBe(true);
+    expect(isCoordinateVisible(northernPin.coordinate, camera, viewport)).toBe(true);
   });
 
   it('shows every trip over repeated calls', () => {
-    const pinArbitrary = fc.record({
-      lat: fc.integer({ min: -84, max: 84 }),
-      lng: fc.integer({ min: -180, max: 180 }),
-    });
+    const pinArbitrary = fc
+      .tuple(fc.integer({ min: -84, max: 84 }), fc.integer({ min: -180, max: 180 }))
+      .map(([latitude, longitude]) => createPinLocation(latitude, longitude));
 
     fc.assert(
-      fc.property(fc.array(pinArbitrary, { maxLength: 30, size: 'max' }), (trips) => {
-        const shownTrips = new Set();
+      fc.property(fc.array(pinArbitrary, { maxLength: 30, size: 'max' }), (locations) => {
+        const shownLocations = new Set();
         let camera = { center: { latitude: 0, longitude: 0 }, zoom: 18 };
-        for (let callCount = 0; callCount < trips.length; callCount += 1) {
-          camera = getNextOverviewCamera(trips, TAB_VIEWPORT, camera);
-          filterVisibleTrips(trips, camera).forEach((trip) => shownTrips.add(trip));
+        for (let callCount = 0; callCount < locations.length; callCount += 1) {
+          camera = getNextOverviewCamera(locations, TAB_VIEWPORT, camera);
+          filterVisibleLocations(locations, camera).forEach((location) =>
+            shownLocations.add(location),
+          );
         }
 
-        expect(shownTrips.size).toBe(trips.length);
+        expect(shownLocations.size).toBe(locations.length);
       }),
       PROPERTY_OPTIONS,
     );

@@ -11,7 +11,6 @@ import {
   renderNativeMap,
   spyOnMapMethod,
 } from '@/tests/support/nativeMap';
-import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
 
 function renderAppleMap(props) {
   return renderNativeMap({ apiKeys: { android: 'android-key', ios: '' }, ...props });
@@ -77,9 +76,8 @@ describe('map on iOS with no key', () => {
     ['ZA', true],
     ['LS', false],
   ])('draws South Africa as one ring that contains %s: %s', (countryCode, expected) => {
-    const trip = createTestTrip({ countryCode: 'ZA', ...createRelativeDates(-1) });
     const { lat, lng } = getCountry(countryCode);
-    renderAppleMap({ polygons: buildShadedPolygons([trip], TODAY) });
+    renderAppleMap({ polygons: buildShadedPolygons(new Map([['ZA', 'completed']])) });
 
     const { coordinates } = listHostViews(/Polygon$/)[0].props;
     const ring = coordinates.map(({ latitude, longitude }) => [longitude, latitude]);

@@ -10,7 +10,6 @@ import {
   renderNativeMap,
   spyOnMapMethod,
 } from '@/tests/support/nativeMap';
-import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
 
 import { VIEW_TRACKING_DURATION_MS } from '../NativeOverlays';
 
@@ -60,6 +59,27 @@ describe('markers', () => {
   });
 });
 
+describe('route', () => {
+  it('draws each line in the colour of the route', () => {
+    const line = [KYOTO, INITIAL_CAMERA.center];
+
+    renderNativeMap({ route: { color: '#0E7499', lines: [line] } });
+
+    expect(listHostViews(/Polyline$/)[0].props).toMatchObject({
+      coordinates: line,
+      strokeColor: '#0E7499',
+    });
+  });
+
+  it('shows the number of a stop', () => {
+    renderNativeMap({
+      markers: [{ id: '2', coordinate: KYOTO, numberText: '2', color: '#0E7499' }],
+    });
+
+    expect(screen.getByText('2')).toBeOnTheScreen();
+  });
+});
+
 describe('pin', () => {
   it('is a draggable marker', () => {
     renderNativeMap({ pin: KYOTO });
@@ -78,8 +98,7 @@ describe('pin', () => {
 });
 
 describe('polygons', () => {
-  const trip = createTestTrip({ countryCode: 'ZA', ...createRelativeDates(-1) });
-  const polygons = buildShadedPolygons([trip], TODAY);
+  const polygons = buildShadedPolygons(new Map([['ZA', 'completed']]));
 
   it('draws a polygon with its holes', () => {
     renderNativeMap({ polygons });
@@ -87,8 +106,14 @@ describe('polygons', () => {
     expect(listHostViews(/Polygon$/)[0].props).toMatchObject({
       coordinates: polygons[0].exterior,
       holes: [expect.any(Array)],
-      fillColor: MAP_COLORS.light.shading,
+      fillColor: MAP_COLORS.light.shading.completed,
     });
+  });
+
+  it('fills the current country with the ongoing colour', () => {
+    renderNativeMap({ polygons: buildShadedPolygons(new Map([['CZ', 'ongoing']])) });
+
+    expect(listHostViews(/Polygon$/)[0].props.fillColor).toBe(MAP_COLORS.light.shading.ongoing);
   });
 
   it('does not render a polygon again when the camera and markers change', () => {

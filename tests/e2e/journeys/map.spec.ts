@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
+import { range } from 'es-toolkit';
 
-import { createTestTrip } from '@/tests/support/trips';
+import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
 
 import { getButton, openApp } from '../app';
 
@@ -69,4 +70,26 @@ test('scrolls Trip detail with the pointer over its map', async ({ page }) => {
   await page.mouse.wheel(0, 1000);
 
   await expect(getButton(page, 'Expand map')).not.toBeInViewport();
+});
+
+test('keeps the scroll offset of the offline list through a reconnect', async ({
+  page,
+  context,
+}) => {
+  const trips = range(30).map((index) =>
+    createTestTrip({ title: `Trip ${index}`, ...createRelativeDates(index + 1) }),
+  );
+  const lastCard = getButton(page, /^Trip 29, /);
+  await openApp(page, { trips, path: '/map' });
+  await expect(getButton(page, 'Fit all trips')).toBeVisible();
+  await context.setOffline(true);
+  await getButton(page, /^Trip 0, /).hover();
+  await page.mouse.wheel(0, 10_000);
+  await expect(lastCard).toBeInViewport();
+
+  await context.setOffline(false);
+  await expect(lastCard).toBeHidden();
+  await context.setOffline(true);
+
+  await expect(lastCard).toBeInViewport();
 });

@@ -2,6 +2,15 @@ import { expect, test } from '@playwright/test';
 
 import { generateTrips } from '@/dev/generateTrips';
 import { createSampleTrips } from '@/dev/sampleTrips';
+import {
+  AMSTERDAM,
+  APIA,
+  AT_SEA,
+  BERLIN,
+  createRouteTrip,
+  PRAGUE,
+  SUVA,
+} from '@/tests/support/routeTrips';
 import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
 
 import { getButton, openApp, saveScreenshot } from '../app';
@@ -32,6 +41,35 @@ test('map with many trips', async ({ page }) => {
   await saveScreenshot(page, 'map-many');
   await getButton(page, 'List all trips').click();
   await saveScreenshot(page, 'map-list');
+});
+
+test('map during a trip with stops', async ({ page }) => {
+  const trip = { ...createRouteTrip([AMSTERDAM, BERLIN, PRAGUE], -4), color: '#0E7499' };
+  await openApp(page, { trips: [trip], path: '/map' });
+  await page.getByLabel('Ongoing trip: Grand tour, Berlin').click();
+  await saveScreenshot(page, 'map-stops');
+  await getButton(page, /^Berlin, Grand tour/).click();
+  await getButton(page, 'Zoom out').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'map-route');
+});
+
+test('round trip across the antimeridian', async ({ page }) => {
+  const tonga = { countryCode: 'TO', location: '', lat: null, lng: null };
+  const trip = createRouteTrip([SUVA, AT_SEA, APIA, tonga, SUVA]);
+  await openApp(page, { trips: [trip], path: `/trip/${trip.id}` });
+  await getButton(page, 'Expand map').click();
+  await saveScreenshot(page, 'map-route-antimeridian');
+});
+
+test('map with visited countries only', async ({ page }) => {
+  await openApp(page, { trips: [], path: '/map' });
+  await getButton(page, 'Tick where you’ve been').click();
+  for (const name of ['Greece', 'Spain', 'Norway', 'Egypt']) {
+    await page.getByPlaceholder(/^Search/).fill(name);
+    await page.getByRole('checkbox', { name }).first().click();
+  }
+  await getButton(page, 'Back').click();
+  await saveScreenshot(page, 'map-visited');
 });
 
 test('empty map', async ({ page }) => {
