@@ -14,9 +14,25 @@ it.each([
   ['München', 'DE'],
   ['Edinburgh', 'GB'],
   ['Korea', 'KR'],
+  ['Georgia', 'GE'],
   ['trinidad & tobago', 'TT'],
 ])('lists %s first in %s', (query, countryCode) => {
   expect(listOptions(query)[0].destination.countryCode).toBe(countryCode);
+});
+
+it.each([
+  ['an exact destination above a country that it begins', 'Kos', 'Kos'],
+  ['an exact local spelling above a country that it begins', 'Roma', 'Rome'],
+  ['an exact destination above a native country name that it begins', 'Ella', 'Ella'],
+  ['a part of a country above that country', 'Scotland', 'Scotland'],
+  ['a country above a foreign destination with its other name', 'Holland', 'Netherlands'],
+  ['a country above a destination when both are incomplete', 'mal', 'Malawi'],
+])('lists %s', (_name, query, expectedName) => {
+  expect(listOptions(query)[0].name).toBe(expectedName);
+});
+
+it('lists a match inside a country name below the destinations', () => {
+  expect(listOptions('ber').slice(0, 2)).toMatchObject([{ name: 'Bermuda' }, { name: 'Berlin' }]);
 });
 
 it('pins Edinburgh in Scotland', () => {
