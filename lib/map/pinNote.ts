@@ -2,6 +2,7 @@ import { geoContains, geoDistance } from 'd3-geo';
 
 import { getCountry } from '@/lib/countries/countries';
 import { getSphericalPolygons } from '@/lib/countries/sphericalGeometry';
+import { listNearbyCountryCodes } from '@/lib/destinations/nearbyCountries';
 
 import type { Coordinate } from './mercator';
 
@@ -11,7 +12,7 @@ const MAX_BORDER_DISTANCE_KM = 300;
 /** Antarctica's border is cut at this latitude. */
 const MIN_BORDER_LATITUDE = -85;
 
-function isNearCountry(countryCode: string, { latitude, longitude }: Coordinate): boolean {
+function isNearPolygons(countryCode: string, { latitude, longitude }: Coordinate): boolean {
   const position: [number, number] = [longitude, Math.max(latitude, MIN_BORDER_LATITUDE)];
   const polygons = getSphericalPolygons(countryCode);
   const maxAngle = MAX_BORDER_DISTANCE_KM / EARTH_RADIUS_KM;
@@ -19,6 +20,14 @@ function isNearCountry(countryCode: string, { latitude, longitude }: Coordinate)
     .flatMap(({ coordinates }) => coordinates.flat())
     .some(([lng = NaN, lat = NaN]) => geoDistance([lng, lat], position) <= maxAngle);
   return isNearBorder || polygons.some((polygon) => geoContains(polygon, position));
+}
+
+/** The bundled destinations include remote islands that the borders omit, such as Lord Howe. */
+function isNearCountry(countryCode: string, pin: Coordinate): boolean {
+  return (
+    isNearPolygons(countryCode, pin) ||
+    listNearbyCountryCodes({ lat: pin.latitude, lng: pin.longitude }).includes(countryCode)
+  );
 }
 
 /** Returns a note for the user if `pin` is far from the country. Such a pin is still valid. */
