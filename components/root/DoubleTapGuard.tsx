@@ -8,20 +8,19 @@ const EDITOR_SEGMENTS = ['new-trip', 'edit-trip'];
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 /**
- * Absorbs touches just after the editor closes. The second tap of a double tap on Save or Cancel
- * would otherwise press the control in the same position on the screen below, such as Delete.
+ * Absorbs touches just after the editor opens or closes. Save has the same position as Add, Edit
+ * and Delete on the screens below, so the second tap of a double tap would press the other control.
  */
 export function DoubleTapGuard(): ReactNode {
   const isEditorOpen = useSegments().some((segment) => EDITOR_SEGMENTS.includes(segment));
-  const [isArmed, setIsArmed] = useState(false);
-  if (isEditorOpen && !isArmed) setIsArmed(true);
-  const isActive = isArmed && !isEditorOpen;
+  const [wasEditorOpen, setWasEditorOpen] = useState(isEditorOpen);
+  const isActive = isEditorOpen !== wasEditorOpen;
 
   useEffect(() => {
     if (!isActive) return;
-    const timer = setTimeout(() => setIsArmed(false), DOUBLE_TAP_TIMEOUT_MS);
+    const timer = setTimeout(() => setWasEditorOpen(isEditorOpen), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [isActive]);
+  }, [isActive, isEditorOpen]);
 
   if (!isActive) return null;
   return <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />;

@@ -17,6 +17,15 @@ test('a second tap on Save does not reach the screen below', async ({ page }) =>
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('a second tap on Add trip does not reach Save', async ({ page }) => {
+  await openApp(page, { trips: [trip] });
+
+  await getButton(page, 'Add trip').dblclick({ delay: 150 });
+
+  await getButton(page, 'Save').click({ trial: true });
+  await expect(page.getByText('Give your trip a title')).toHaveCount(0);
+});
+
 test('Save scrolls to an invalid highlight and focuses it', async ({ page }) => {
   await openApp(page, { trips: [trip], path: `/edit-trip/${trip.id}` });
   const highlight = page.getByLabel('Highlight 18', { exact: true });
