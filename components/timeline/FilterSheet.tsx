@@ -13,7 +13,7 @@ import { listYears } from '@/lib/dates/calendarDate';
 import { formatCount } from '@/lib/text/formatCount';
 import { countActiveFilters, EMPTY_FILTERS } from '@/lib/trips/filterTrips';
 import { TRIP_STATUSES } from '@/lib/trips/tripStatus';
-import { listTripStops } from '@/lib/trips/tripStops';
+import { listTripCountryCodes } from '@/lib/trips/tripStops';
 import { STATUS_LABELS } from '@/lib/trips/tripText';
 import { useTrips } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
@@ -54,7 +54,7 @@ function FilterGroups(): ReactNode {
   const filters = useStore(tripListStore, (state) => state.filters);
   const years = useMemo(() => listYears(trips), [trips]);
   const countries = useMemo(() => {
-    const countryCodes = new Set(trips.flatMap(listTripStops).map((stop) => stop.countryCode));
+    const countryCodes = new Set(trips.flatMap(listTripCountryCodes));
     return COUNTRIES.filter(({ code }) => countryCodes.has(code));
   }, [trips]);
 

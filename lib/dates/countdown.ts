@@ -1,4 +1,5 @@
 import { addDays, getDayDifference, type CalendarDate } from './calendarDate';
+import { formatTwoDigits } from './clockTime';
 import { getDeviceTimeZone, MIDNIGHT, type TimeZone } from './timeZone';
 
 /** One number of a countdown with its unit, such as "04" and "h". */
@@ -15,17 +16,13 @@ interface CountdownDay {
   dayCount: number;
 }
 
-function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
 function createParts(dayCount: number, remainderMs: number): CountdownPart[] {
   const totalSeconds = Math.floor(remainderMs / 1000);
   return [
     { valueText: String(dayCount), unit: 'd' },
-    { valueText: padTwoDigits(Math.floor(totalSeconds / 3600)), unit: 'h' },
-    { valueText: padTwoDigits(Math.floor(totalSeconds / 60) % 60), unit: 'm' },
-    { valueText: padTwoDigits(totalSeconds % 60), unit: 's' },
+    { valueText: formatTwoDigits(Math.floor(totalSeconds / 3600)), unit: 'h' },
+    { valueText: formatTwoDigits(Math.floor(totalSeconds / 60) % 60), unit: 'm' },
+    { valueText: formatTwoDigits(totalSeconds % 60), unit: 's' },
   ];
 }
 

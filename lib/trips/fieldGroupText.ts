@@ -1,8 +1,7 @@
-import { compact } from 'es-toolkit';
-
 import { getCountry } from '@/lib/countries/countries';
 import { formatDate } from '@/lib/dates/formatDate';
 
+import { formatStopWithCountry } from './stopText';
 import type { AdditionalStop, TripContent } from './trip';
 import type { TripFieldGroup } from './tripFields';
 
@@ -17,9 +16,8 @@ function formatCountryAndPin({ countryCode, lat, lng }: TripContent): string {
   return `${getCountry(countryCode).name}, ${pinText}`;
 }
 
-function formatStop({ countryCode, location, arrivalDate }: AdditionalStop): string {
-  const countryName = countryCode === null ? 'At sea' : getCountry(countryCode).name;
-  return `${compact([location, countryName]).join(', ')} from ${formatDate(arrivalDate)}`;
+function formatStop(stop: AdditionalStop): string {
+  return `${formatStopWithCountry(stop)} from ${formatDate(stop.arrivalDate)}`;
 }
 
 /** Describes each field group, for the user to compare two versions of a trip. */
