@@ -20,9 +20,9 @@ interface DateRangeSheetProps extends RangeSelection {
    * without it, the end date never precedes the start date.
    */
   getRangeError?: (range: DateRange) => string | undefined;
-  /** Called once, when the sheet closes by any means after a date was tapped. */
+  /** Called by Done if a date was tapped. Dismissing the sheet discards the taps. */
   onChange: (range: DateRange) => void;
-  /** Must set `isVisible` to false. */
+  /** Must set `isVisible` to false. Also called after `onChange`. */
   onClose: () => void;
 }
 
@@ -45,12 +45,11 @@ export function DateRangeSheet({
 
   function applyAndClose(): void {
     if (draft && range) onChange(range);
-    setDraft(null);
     onClose();
   }
 
   return (
-    <Sheet title={title} isVisible={isVisible} onClose={applyAndClose}>
+    <Sheet title={title} isVisible={isVisible} onClose={onClose} onClosed={() => setDraft(null)}>
       <SheetContent footer={<Button label={doneLabel} onPress={applyAndClose} />}>
         <DateRangePicker
           selection={selection}

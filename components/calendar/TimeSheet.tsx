@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -20,30 +20,33 @@ interface TimeSheetProps {
   title: string;
   isVisible: boolean;
   /** `HH:mm`, or null when no time is set. */
-  time: string | null;
-  /** Called on every tap. */
+  initialTime: string | null;
+  /** Called by Done and Remove time. Dismissing the sheet discards the taps. */
   onChange: (time: string | null) => void;
+  /** Must set `isVisible` to false. Also called after `onChange`. */
   onClose: () => void;
 }
 
 /** Sets a time of day without a date, so no time zone or clock change can shift it. */
-export function TimeSheet({ time, onChange, ...sheetProps }: TimeSheetProps): ReactNode {
+export function TimeSheet({ initialTime, onChange, ...sheetProps }: TimeSheetProps): ReactNode {
+  const [draft, setDraft] = useState<string | null>(null);
+  const time = draft ?? initialTime;
   const { hour, minute } = parseClockTime(time ?? '00:00');
   const isSet = time !== null;
 
   function changeTime(changes: Partial<ClockTime>): void {
     const nextTime = formatClockTime({ hour, minute, ...changes });
-    onChange(nextTime);
+    setDraft(nextTime);
     AccessibilityInfo.announceForAccessibility(nextTime);
   }
 
-  function removeTime(): void {
-    onChange(null);
+  function applyAndClose(nextTime: string | null): void {
+    onChange(nextTime);
     sheetProps.onClose();
   }
 
   return (
-    <Sheet {...sheetProps}>
+    <Sheet onClosed={() => setDraft(null)} {...sheetProps}>
       <View style={styles.stepper}>
         <IconButton
           icon="remove"
@@ -73,10 +76,10 @@ export function TimeSheet({ time, onChange, ...sheetProps }: TimeSheetProps): Re
               label="Remove time"
               variant="secondary"
               isDisabled={!isSet}
-              onPress={removeTime}
+              onPress={() => applyAndClose(null)}
               style={layoutStyles.grow}
             />
-            <Button label="Done" onPress={sheetProps.onClose} style={layoutStyles.grow} />
+            <Button label="Done" onPress={() => applyAndClose(time)} style={layoutStyles.grow} />
           </View>
         }
       >

@@ -3,12 +3,14 @@ import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { OptionRow } from '@/components/ui/ListRow';
+import { ListRow, OptionRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useScrollReset } from '@/components/ui/useScrollReset';
 import { getCountry } from '@/lib/countries/countries';
 import { prepareDestinationSearch } from '@/lib/destinations/searchDestinations';
+import { hasVisibleText } from '@/lib/text/visibleText';
 import { DURATION_MS, SPACING } from '@/lib/theme/metrics';
 import { listOptionSections, type DestinationOption } from '@/lib/trips/destinationOptions';
 import { listRecentCountryCodes, type TripDestination } from '@/lib/trips/tripDestination';
@@ -21,7 +23,6 @@ export interface DestinationPickerProps {
   selectedCountryCodes?: readonly string[];
   /** Leaves out cities, islands and regions. */
   isCountryOnly?: boolean;
-  initialQuery?: string;
   /** Returns a row to show above the results for `query`, or null. */
   renderExtraOption?: (query: string) => ReactElement | null;
   /** Called for Enter while that row is the first result. */
@@ -33,19 +34,23 @@ export interface DestinationPickerProps {
 export function DestinationPicker({
   selectedCountryCodes = [],
   isCountryOnly = false,
-  initialQuery = '',
   renderExtraOption,
   onSubmitExtraOption,
   onSelect,
 }: DestinationPickerProps): ReactNode {
   const trips = useTrips();
   const recentCountryCodes = useMemo(() => listRecentCountryCodes(trips), [trips]);
-  const [query, setQuery] = useState(initialQuery);
-  const sections = listOptionSections(query, recentCountryCodes, isCountryOnly);
+  const [query, setQuery] = useState('');
+  // A name that the bundled destinations lack. Once it is set, the user chooses its country.
+  const [customLocation, setCustomLocation] = useState<string>();
+  const countryPrompt = customLocation && `Which country is ${customLocation} in?`;
+  const isCountrySearch = isCountryOnly || customLocation !== undefined;
+  const sections = listOptionSections(query, recentCountryCodes, isCountrySearch);
   const rows = sections.flatMap(({ title, options }) => (title ? [title, ...options] : options));
-  const extraOption = renderExtraOption?.(query);
+  const extraOption = customLocation ? null : renderExtraOption?.(query);
   const listRef = useRef<FlashListRef<PickerRow>>(null);
   useScrollReset(listRef, query);
+  useAnnouncement(countryPrompt);
 
   // Indexing blocks the JavaScript thread, so it waits for the sheet to open.
   useEffect(() => {
@@ -54,21 +59,24 @@ export function DestinationPicker({
     return () => clearTimeout(timer);
   }, [isCountryOnly]);
 
+  function selectOption({ destination }: DestinationOption): void {
+    onSelect({ ...destination, location: customLocation ?? destination.location });
+  }
+
+  function selectCustomLocation(): void {
+    setCustomLocation(query.trim());
+    setQuery('');
+  }
+
   function selectBestMatch(): void {
     if (query.trim() === '') return;
     const bestMatch = sections[0]?.options[0];
     if (extraOption) onSubmitExtraOption?.();
-    else if (bestMatch) onSelect(bestMatch.destination);
+    else if (bestMatch) selectOption(bestMatch);
   }
 
   function renderRow({ item: row }: { item: PickerRow }): ReactElement {
-    if (typeof row === 'string') {
-      return (
-        <AppText role="heading" variant="overline" color="tertiaryLabel" style={styles.heading}>
-          {row}
-        </AppText>
-      );
-    }
+    if (typeof row === 'string') return <ListHeading title={row} />;
     const { countryCode, location } = row.destination;
     return (
       <OptionRow
@@ -76,17 +84,38 @@ export function DestinationPicker({
         description={row.description}
         emoji={getCountry(countryCode).flag}
         isSelected={location === '' && selectedCountryCodes.includes(countryCode)}
-        onPress={() => onSelect(row.destination)}
+        onPress={() => selectOption(row)}
       />
+    );
+  }
+
+  function renderCustomOption(): ReactElement | null {
+    if (isCountrySearch || extraOption || !hasVisibleText(query)) return null;
+    return (
+      <>
+        <ListHeading title={rows.length === 0 ? 'Nothing found' : 'Not in the list?'} />
+        <ListRow
+          icon="create-outline"
+          title={`Use “${query.trim()}”`}
+          description="Then choose its country"
+          onPress={selectCustomLocation}
+        />
+      </>
     );
   }
 
   return (
     <>
+      {countryPrompt !== undefined && (
+        <AppText variant="label" color="secondaryLabel" numberOfLines={2} style={styles.prompt}>
+          {countryPrompt}
+        </AppText>
+      )}
       <SearchField
-        label={isCountryOnly ? 'Search countries' : 'Search countries and cities'}
+        label={isCountrySearch ? 'Search countries' : 'Search countries and cities'}
         value={query}
         autoFocus
+        autoCapitalize="words"
         onChangeText={setQuery}
         onSubmitEditing={selectBestMatch}
         style={styles.search}
@@ -100,25 +129,29 @@ export function DestinationPicker({
         contentContainerStyle={styles.list}
         renderItem={renderRow}
         ListHeaderComponent={extraOption}
-        ListEmptyComponent={extraOption ? null : <NoMatchMessage isCountryOnly={isCountryOnly} />}
+        ListEmptyComponent={isCountrySearch ? NoCountryMessage : null}
+        ListFooterComponent={renderCustomOption()}
       />
     </>
   );
 }
 
-function NoMatchMessage({ isCountryOnly }: { isCountryOnly: boolean }): ReactNode {
-  return isCountryOnly ? (
+function ListHeading({ title }: { title: string }): ReactNode {
+  return (
+    <AppText role="heading" variant="overline" color="tertiaryLabel" style={styles.heading}>
+      {title}
+    </AppText>
+  );
+}
+
+function NoCountryMessage(): ReactNode {
+  return (
     <StateMessage icon="earth-outline" title="No country found" description="Check the spelling." />
-  ) : (
-    <StateMessage
-      icon="earth-outline"
-      title="Nothing found"
-      description="Check the spelling, or search for the country. You can name any location afterwards."
-    />
   );
 }
 
 const styles = StyleSheet.create({
+  prompt: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   search: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
   list: { padding: SPACING.xs },
   heading: { paddingHorizontal: 14, paddingTop: SPACING.md, paddingBottom: SPACING.xs },

@@ -1,19 +1,23 @@
 import { useState, type ReactNode } from 'react';
 
 import { DatePicker } from '@/components/calendar/DateSheet';
+import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetContent } from '@/components/ui/SheetContent';
-import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
+import type { DateRange } from '@/lib/dates/calendarDate';
+import { formatDate } from '@/lib/dates/formatDate';
+import { formatStopName } from '@/lib/trips/stopText';
 import type { AdditionalStop } from '@/lib/trips/trip';
+import type { StopDestination } from '@/lib/trips/tripDestination';
 
 import { StopDestinationField } from './StopDestinationField';
-import { StopDestinationPicker, type StopDestination } from './StopDestinationPicker';
+import { StopDestinationPicker } from './StopDestinationPicker';
 
 interface AddStopSheetProps {
   isVisible: boolean;
   tripRange: DateRange;
-  /** The calendar opens on its month. */
-  lastArrivalDate: CalendarDate;
+  /** The calendar opens on its month. Undefined before the first stop is added. */
+  lastStop: AdditionalStop | undefined;
   onAdd: (stop: AdditionalStop) => void;
   /** Must set `isVisible` to false. Also called after `onAdd`. */
   onClose: () => void;
@@ -28,7 +32,7 @@ function getTitle(destination: StopDestination | null): string {
 export function AddStopSheet({
   isVisible,
   tripRange,
-  lastArrivalDate,
+  lastStop,
   onAdd,
   onClose,
 }: AddStopSheetProps): ReactNode {
@@ -52,9 +56,14 @@ export function AddStopSheet({
       ) : (
         <SheetContent>
           <StopDestinationField destination={destination} onPress={() => setDestination(null)} />
+          {lastStop && (
+            <AppText variant="caption" color="secondaryLabel">
+              {`Last stop so far: ${formatStopName(lastStop)}, from ${formatDate(lastStop.arrivalDate, 'ddd D MMM')}`}
+            </AppText>
+          )}
           <DatePicker
             date={null}
-            initialDate={lastArrivalDate}
+            initialDate={lastStop?.arrivalDate ?? tripRange.startDate}
             highlightedRange={tripRange}
             onSelect={(arrivalDate) => addStop({ ...destination, arrivalDate })}
           />

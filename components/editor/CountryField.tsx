@@ -7,11 +7,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { getCountry } from '@/lib/countries/countries';
 import type { FocusHandle } from '@/lib/keyboard/keyboardService';
 import type { TripContent } from '@/lib/trips/trip';
-import {
-  applyDestination,
-  EMPTY_DESTINATION_HISTORY,
-  type TripDestination,
-} from '@/lib/trips/tripDestination';
+import { applyDestination, type TripDestination } from '@/lib/trips/tripDestination';
 
 import { FieldAnchor } from '@/components/ui/FieldAnchor';
 import { useTripField, useTripFieldsSetter } from './useTripField';
@@ -24,15 +20,16 @@ export function CountryField(): ReactNode {
     fieldState,
   } = useTripField('countryCode');
   const controlRef = useRef<FocusHandle>(null);
-  const [history, setHistory] = useState(EMPTY_DESTINATION_HISTORY);
+  const [earlierDestinations, setEarlierDestinations] = useState<TripDestination[]>([]);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const country = countryCode === '' ? undefined : getCountry(countryCode);
 
   function selectDestination(choice: TripDestination): void {
-    const fields = pick(getValues(), ['title', 'countryCode', 'location', 'lat', 'lng']);
-    const result = applyDestination(fields, choice, history);
-    setFields(result.fields);
-    setHistory(result.history);
+    const current = pick(getValues(), ['countryCode', 'location', 'lat', 'lng']);
+    setFields(
+      applyDestination({ ...current, title: getValues('title') }, choice, earlierDestinations),
+    );
+    setEarlierDestinations([...earlierDestinations, current]);
   }
 
   return (

@@ -19,7 +19,7 @@ export function DepartureTimeField(): ReactNode {
       <TimeSheet
         title="What time do you leave?"
         isVisible={isPickerVisible}
-        time={time}
+        initialTime={time}
         onChange={onChange}
         onClose={() => setIsPickerVisible(false)}
       />

@@ -1,8 +1,10 @@
+import { isEqual } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { DateSheet } from '@/components/calendar/DateSheet';
 import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { layoutStyles } from '@/components/ui/layout';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -12,48 +14,79 @@ import type { DateRange } from '@/lib/dates/calendarDate';
 import { formatDate } from '@/lib/dates/formatDate';
 import { formatStopWithCountry, getStopEmoji } from '@/lib/trips/stopText';
 import { TRIP_LIMITS, type AdditionalStop } from '@/lib/trips/trip';
+import { changeDestination, type StopDestination } from '@/lib/trips/tripDestination';
 import { getArrivalError } from '@/lib/trips/tripForm';
 
-import { StopDestinationPicker, type StopDestination } from './StopDestinationPicker';
+import { PinField } from './PinField';
+import { StopDestinationPicker } from './StopDestinationPicker';
 
 interface EditStopSheetProps {
   isVisible: boolean;
-  stop: AdditionalStop;
+  initialStop: AdditionalStop;
   tripRange: DateRange;
-  onChange: (stop: AdditionalStop) => void;
-  onRemove: () => void;
+  /** Called by Done, and with null by Remove stop. */
+  onChange: (stop: AdditionalStop | null) => void;
+  /** Must set `isVisible` to false. Also called after `onChange`. */
   onClose: () => void;
 }
 
+/** Asks before a dismissal discards any change. */
 export function EditStopSheet({
   isVisible,
-  stop,
+  initialStop,
   tripRange,
   onChange,
-  onRemove,
   onClose,
 }: EditStopSheetProps): ReactNode {
-  const [openPicker, setOpenPicker] = useState<'destination' | 'date' | null>(null);
+  const [draft, setDraft] = useState<AdditionalStop | null>(null);
+  const [nestedSheet, setNestedSheet] = useState<'destination' | 'date' | 'discard' | null>(null);
+  const stop = draft ?? initialStop;
 
-  function selectDestination(destination: StopDestination): void {
-    const isSameCountry =
-      destination.location === '' && destination.countryCode === stop.countryCode;
-    if (!isSameCountry) onChange({ ...stop, ...destination });
-    setOpenPicker(null);
+  function updateDraft(changes: Partial<AdditionalStop>): void {
+    setDraft({ ...stop, ...changes });
+  }
+
+  function closeNestedSheet(): void {
+    setNestedSheet(null);
+  }
+
+  function selectDestination(choice: StopDestination): void {
+    updateDraft(changeDestination(stop, choice));
+    closeNestedSheet();
+  }
+
+  function applyAndClose(nextStop: AdditionalStop | null): void {
+    onChange(nextStop);
+    onClose();
+  }
+
+  function requestClose(): void {
+    // Android's back button still reaches a sheet that is closing after Done.
+    if (!isVisible || isEqual(stop, initialStop)) {
+      onClose();
+    } else {
+      Keyboard.dismiss();
+      setNestedSheet('discard');
+    }
   }
 
   return (
-    <Sheet title="Edit stop" isVisible={isVisible} onClose={onClose}>
+    <Sheet
+      title="Edit stop"
+      isVisible={isVisible}
+      onClose={requestClose}
+      onClosed={() => setDraft(null)}
+    >
       <SheetContent
         footer={
           <View style={layoutStyles.wrappingRow}>
             <Button
               label="Remove stop"
               variant="secondary"
-              onPress={onRemove}
+              onPress={() => applyAndClose(null)}
               style={layoutStyles.grow}
             />
-            <Button label="Done" onPress={onClose} style={layoutStyles.grow} />
+            <Button label="Done" onPress={() => applyAndClose(stop)} style={layoutStyles.grow} />
           </View>
         }
       >
@@ -61,7 +94,7 @@ export function EditStopSheet({
           label="Destination"
           value={formatStopWithCountry(stop)}
           emoji={getStopEmoji(stop)}
-          onPress={() => setOpenPicker('destination')}
+          onPress={() => setNestedSheet('destination')}
         />
         <TextField
           label="Stop name"
@@ -69,31 +102,48 @@ export function EditStopSheet({
           autoCapitalize="words"
           value={stop.location}
           lengthLimit={TRIP_LIMITS.locationLength}
-          onChangeText={(location) => onChange({ ...stop, location })}
+          onChangeText={(location) => updateDraft({ location })}
         />
         <SelectField
           label="Arrival date"
           value={formatDate(stop.arrivalDate)}
           icon="calendar-outline"
           error={getArrivalError(stop.arrivalDate, tripRange)}
-          onPress={() => setOpenPicker('date')}
+          onPress={() => setNestedSheet('date')}
         />
+        {stop.countryCode !== null && (
+          <PinField
+            countryCode={stop.countryCode}
+            lat={stop.lat}
+            lng={stop.lng}
+            onChange={updateDraft}
+          />
+        )}
       </SheetContent>
       <Sheet
         title="Where to?"
         isFullHeight
-        isVisible={openPicker === 'destination'}
-        onClose={() => setOpenPicker(null)}
+        isVisible={nestedSheet === 'destination'}
+        onClose={closeNestedSheet}
       >
         <StopDestinationPicker onSelect={selectDestination} />
       </Sheet>
       <DateSheet
         title="Arrival date"
-        isVisible={openPicker === 'date'}
+        isVisible={nestedSheet === 'date'}
         date={stop.arrivalDate}
         highlightedRange={tripRange}
-        onSelect={(arrivalDate) => onChange({ ...stop, arrivalDate })}
-        onClose={() => setOpenPicker(null)}
+        onSelect={(arrivalDate) => updateDraft({ arrivalDate })}
+        onClose={closeNestedSheet}
+      />
+      <ConfirmSheet
+        title="Discard changes to this stop?"
+        message="To keep them, go back and tap Done."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isVisible={nestedSheet === 'discard'}
+        onClose={closeNestedSheet}
+        onConfirm={onClose}
       />
     </Sheet>
   );

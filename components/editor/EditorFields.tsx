@@ -1,8 +1,9 @@
 import { useRef, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 
 import type { TextFieldProps } from '@/components/ui/TextField';
-import { TRIP_LIMITS } from '@/lib/trips/trip';
+import { TRIP_LIMITS, type TripContent } from '@/lib/trips/trip';
 
 import { AnchoredTextField } from '@/components/ui/AnchoredTextField';
 import { ColorField } from './ColorField';
@@ -16,7 +17,7 @@ import { NotesField } from './NotesField';
 import { PinField } from './PinField';
 import { StopsField } from './StopsField';
 import { TripPreview } from './TripPreview';
-import { useTripField } from './useTripField';
+import { useTripField, useTripFieldsSetter } from './useTripField';
 
 interface TripTextFieldProps extends Omit<TextFieldProps, 'value'> {
   name: 'title' | 'location';
@@ -36,6 +37,14 @@ function TripTextField({ name, ...textFieldProps }: TripTextFieldProps): ReactNo
       {...textFieldProps}
     />
   );
+}
+
+function TripPinField(): ReactNode {
+  const countryCode = useWatch<TripContent, 'countryCode'>({ name: 'countryCode' });
+  const lat = useTripField('lat').field.value;
+  const lng = useTripField('lng').field.value;
+  const setFields = useTripFieldsSetter();
+  return <PinField countryCode={countryCode} lat={lat} lng={lng} onChange={setFields} />;
 }
 
 interface EditorFieldsProps {
@@ -69,7 +78,7 @@ export function EditorFields({ isNewTrip, onSubmit }: EditorFieldsProps): ReactN
       <StopsField />
       <EmojiField />
       <ColorField />
-      <PinField />
+      <TripPinField />
       <NotesField onTab={() => highlightInputsRef.current[0]?.focus()} />
       <HighlightsField inputsRef={highlightInputsRef} onSubmit={onSubmit} />
     </>

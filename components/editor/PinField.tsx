@@ -1,28 +1,20 @@
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 
 import { PinNote } from '@/components/map/PinNote';
 import { PinSheet } from '@/components/map/PinSheet';
-import type { Coordinate } from '@/lib/map/mercator';
-import { formatCoordinate, getTripPin } from '@/lib/map/tripCoordinate';
-import type { TripContent } from '@/lib/trips/trip';
+import { formatCoordinate, getTripPin, type TripLocation } from '@/lib/map/tripCoordinate';
 
 import { OptionalField } from './OptionalField';
-import { useTripField, useTripFieldsSetter } from './useTripField';
 
-export function PinField(): ReactNode {
-  const setFields = useTripFieldsSetter();
-  const countryCode = useWatch<TripContent, 'countryCode'>({ name: 'countryCode' });
-  const lat = useTripField('lat').field.value;
-  const lng = useTripField('lng').field.value;
+interface PinFieldProps extends TripLocation {
+  onChange: (pin: Pick<TripLocation, 'lat' | 'lng'>) => void;
+}
+
+/** The pin of a trip or of a stop. It is disabled while `countryCode` is empty. */
+export function PinField({ countryCode, lat, lng, onChange }: PinFieldProps): ReactNode {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const pin = getTripPin({ lat, lng });
   const hasCountry = countryCode !== '';
-
-  function setPin(nextPin: Coordinate | null): void {
-    setFields({ lat: nextPin?.latitude ?? null, lng: nextPin?.longitude ?? null });
-  }
-
   return (
     <>
       <OptionalField
@@ -37,7 +29,9 @@ export function PinField(): ReactNode {
       <PinSheet
         trip={{ countryCode, lat, lng }}
         isVisible={isPickerVisible}
-        onChange={setPin}
+        onChange={(nextPin) =>
+          onChange({ lat: nextPin?.latitude ?? null, lng: nextPin?.longitude ?? null })
+        }
         onClose={() => setIsPickerVisible(false)}
       />
     </>

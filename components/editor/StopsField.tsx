@@ -30,8 +30,8 @@ export function StopsField(): ReactNode {
   });
   const [, ...stopRanges] = useWatch({ compute: listTripStops });
   const [visibleSheet, setVisibleSheet] = useState<'add' | 'edit' | null>(null);
-  // Applied when its sheet closes, because a new arrival date can change the stop's index.
-  const [draft, setDraft] = useState<{ index: number; stop: AdditionalStop }>();
+  // Holds the stop too, because the closing sheet still shows one that was removed or reordered.
+  const [selection, setSelection] = useState<{ index: number; stop: AdditionalStop }>();
   const tripRange = { startDate, endDate };
   const errors = stops.map((stop) => getStopError(stop, tripRange));
   const firstInvalidIndex = errors.findIndex(Boolean);
@@ -43,14 +43,8 @@ export function StopsField(): ReactNode {
   }
 
   function editStop(stop: AdditionalStop, index: number): void {
-    setDraft({ index, stop });
+    setSelection({ index, stop });
     openSheet('edit');
-  }
-
-  function finishEditing(nextStops: AdditionalStop[]): void {
-    // Android's back button still reaches a closing sheet, when `draft.index` is out of date.
-    if (visibleSheet === 'edit') onChange(nextStops);
-    setVisibleSheet(null);
   }
 
   return (
@@ -85,18 +79,17 @@ export function StopsField(): ReactNode {
       <AddStopSheet
         isVisible={visibleSheet === 'add'}
         tripRange={tripRange}
-        lastArrivalDate={stopRanges.at(-1)?.startDate ?? startDate}
+        lastStop={stops.at(-1)}
         onAdd={(stop) => onChange(setStop(stops, stops.length, stop))}
         onClose={() => setVisibleSheet(null)}
       />
-      {draft && (
+      {selection && (
         <EditStopSheet
           isVisible={visibleSheet === 'edit'}
-          stop={draft.stop}
+          initialStop={selection.stop}
           tripRange={tripRange}
-          onChange={(stop) => setDraft({ ...draft, stop })}
-          onRemove={() => finishEditing(stops.filter((_, index) => index !== draft.index))}
-          onClose={() => finishEditing(setStop(stops, draft.index, draft.stop))}
+          onChange={(stop) => onChange(setStop(stops, selection.index, stop))}
+          onClose={() => setVisibleSheet(null)}
         />
       )}
     </Field>

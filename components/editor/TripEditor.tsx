@@ -12,7 +12,7 @@ import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { getFailureMessage } from '@/lib/errors/failureMessage';
 import type { TripContent } from '@/lib/trips/trip';
-import { tripFormSchema } from '@/lib/trips/tripForm';
+import { createTripFormSchema } from '@/lib/trips/tripForm';
 import { useStores } from '@/store/StoreProvider';
 
 import { EditorFields } from './EditorFields';
@@ -36,9 +36,10 @@ export function TripEditor({
   isNewTrip,
 }: TripEditorProps): ReactNode {
   const { tripListStore, tripStore } = useStores();
+  const [schema] = useState(() => createTripFormSchema(isNewTrip ? null : initialContent));
   const form = useForm<TripContent>({
     defaultValues: initialContent,
-    resolver: zodResolver(tripFormSchema),
+    resolver: zodResolver(schema),
   });
   const { errors, isDirty } = form.formState;
   const exitGuard = useExitGuard(isDirty);

@@ -1,17 +1,21 @@
-import { sortBy } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 
 import { addDays, getDayDifference, type DateRange } from '@/lib/dates/calendarDate';
 import { isDateInRange } from '@/lib/dates/rangeSelection';
 
 import type { AdditionalStop } from './trip';
 
-/** Replaces the stop at `index`, or appends at `stops.length`. Stops of one day keep their order. */
+/**
+ * Replaces the stop at `index`, appends at `stops.length`, or removes it if `stop` is null. Stops of
+ * one day keep their order.
+ */
 export function setStop(
   stops: readonly AdditionalStop[],
   index: number,
-  stop: AdditionalStop,
+  stop: AdditionalStop | null,
 ): AdditionalStop[] {
-  return sortBy([...stops.slice(0, index), stop, ...stops.slice(index + 1)], ['arrivalDate']);
+  const nextStops = compact([...stops.slice(0, index), stop, ...stops.slice(index + 1)]);
+  return sortBy(nextStops, ['arrivalDate']);
 }
 
 /**

@@ -1,60 +1,67 @@
 import { getCountry } from '@/lib/countries/countries';
+import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName';
+import { findEntries } from '@/lib/destinations/destinations';
 import { hasVisibleText } from '@/lib/text/visibleText';
 
-import type { Trip, TripContent } from './trip';
+import { formatStopName } from './stopText';
+import type { AdditionalStop, Trip, TripContent } from './trip';
 import { listTripCountryCodes } from './tripStops';
 
 /** What "Where to?" returns. A whole country has an empty `location` and no pin. */
 export type TripDestination = Pick<TripContent, 'countryCode' | 'location' | 'lat' | 'lng'>;
 
-export type DestinationFields = TripDestination & Pick<TripContent, 'title'>;
+/** A `TripDestination` whose `countryCode` may be null, which means at sea. */
+export type StopDestination = Omit<AdditionalStop, 'arrivalDate'>;
 
-/** What earlier choices in one editor wrote and replaced. */
-export interface DestinationHistory {
-  filledTitle: string;
-  filledLocations: readonly string[];
-  replacedByCountry: Readonly<Record<string, TripDestination>>;
-}
-
-export const EMPTY_DESTINATION_HISTORY: DestinationHistory = {
-  filledTitle: '',
-  filledLocations: [],
-  replacedByCountry: {},
-};
+type DestinationFields = TripDestination & Pick<TripContent, 'title'>;
 
 const RECENT_COUNTRY_COUNT = 5;
 
+function isBundledDestination({ location, countryCode }: StopDestination): boolean {
+  const entries = findEntries(normalizeGeographicName(location));
+  return entries.some((entry) => entry.countryCode === countryCode);
+}
+
 /**
- * Writes `choice` into `fields`. A typed title is never replaced, and a typed location only by a
- * `choice` that has one. Returning to a country restores the pin that it had.
+ * Returns what replaces `current` when the user picks `choice`. A whole country regains its entry
+ * in `earlierDestinations`, and keeps a location that is not known to lie in the former country.
  */
+export function changeDestination<Destination extends StopDestination>(
+  current: Destination,
+  choice: Destination,
+  earlierDestinations: readonly Destination[] = [],
+): Destination {
+  if (choice.location !== '') return choice;
+  if (choice.countryCode === current.countryCode) return current;
+
+  const next =
+    earlierDestinations.findLast(({ countryCode }) => countryCode === choice.countryCode) ?? choice;
+  const isLocationKept = hasVisibleText(current.location) && !isBundledDestination(current);
+  return isLocationKept ? { ...next, location: current.location } : next;
+}
+
+/** Returns true if `title` is empty, or only names the location or country that `next` replaces. */
+function isTitleReplaceable(
+  title: string,
+  current: TripDestination,
+  next: TripDestination,
+): boolean {
+  if (!hasVisibleText(title) || title === current.location) return true;
+  const isCountryReplaced = current.countryCode !== '' && current.countryCode !== next.countryCode;
+  return isCountryReplaced && title === getCountry(current.countryCode).name;
+}
+
+/** Applies `changeDestination` to a trip, whose title can follow its destination. */
 export function applyDestination(
   { title, ...current }: DestinationFields,
   choice: TripDestination,
-  history: DestinationHistory,
-): { fields: DestinationFields; history: DestinationHistory } {
-  const replacedByCountry = { ...history.replacedByCountry, [current.countryCode]: current };
-  const isWholeCountry = choice.location === '';
-  const next = isWholeCountry ? (replacedByCountry[choice.countryCode] ?? choice) : choice;
-  const isLocationKept = isWholeCountry && isTyped(current.location, history.filledLocations);
-  const isTitleKept = isTyped(title, [history.filledTitle]);
-  const filledTitle = isTitleKept ? '' : next.location || getCountry(next.countryCode).name;
+  earlierDestinations: readonly TripDestination[],
+): DestinationFields {
+  const next = changeDestination(current, choice, earlierDestinations);
   return {
-    fields: {
-      ...next,
-      location: isLocationKept ? current.location : next.location,
-      title: isTitleKept ? title : filledTitle,
-    },
-    history: {
-      filledTitle,
-      filledLocations: [...history.filledLocations, choice.location],
-      replacedByCountry,
-    },
+    ...next,
+    title: isTitleReplaceable(title, current, next) ? formatStopName(next) : title,
   };
-}
-
-function isTyped(text: string, filledTexts: readonly string[]): boolean {
-  return hasVisibleText(text) && !filledTexts.includes(text);
 }
 
 /** Returns the countries of the trips that were saved last, latest first. */

@@ -1,3 +1,4 @@
+import { isEqual, pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
@@ -11,6 +12,8 @@ import {
   type TripContent,
 } from './trip';
 import { createEmptyTripContent, tripInputSchema } from './tripInput';
+
+const ITINERARY_FIELDS = ['startDate', 'endDate', 'additionalStops'] as const;
 
 function clearInvisibleText(text: string): string {
   return hasVisibleText(text) ? text : '';
@@ -46,20 +49,32 @@ export function getArrivalError(
   return undefined;
 }
 
-/** Returns the error that Save would report for `stop`. */
 export function getStopError(stop: AdditionalStop, tripRange: DateRange): string | undefined {
   const { error } = additionalStopSchema.safeParse({ ...stop, location: stop.location.trim() });
   return getArrivalError(stop.arrivalDate, tripRange) ?? error?.issues[0]?.message;
 }
 
-/** The editor's rules. They are stricter than those for stored, synced and restored trips. */
-export const tripFormSchema = z
-  .transform(clearInvisibleFields)
-  .pipe(tripInputSchema)
-  .superRefine((content, context) => {
-    content.additionalStops.forEach(({ arrivalDate }, index) => {
-      const message = getArrivalError(arrivalDate, content);
-      const path = ['additionalStops', index, 'arrivalDate'];
-      if (message) context.addIssue({ code: 'custom', message, path });
+function hasSameItinerary(first: TripContent, second: TripContent): boolean {
+  return isEqual(pick(first, ITINERARY_FIELDS), pick(second, ITINERARY_FIELDS));
+}
+
+/**
+ * Returns the editor's rules, which are stricter than those for stored, synced and restored trips.
+ * A merge can leave the stops of `storedTrip` outside its dates, so they are checked only once the
+ * user edits the dates or the stops.
+ */
+export function createTripFormSchema(
+  storedTrip: TripContent | null,
+): z.ZodType<TripContent, TripContent> {
+  return z
+    .transform(clearInvisibleFields)
+    .pipe(tripInputSchema)
+    .superRefine((content, context) => {
+      if (storedTrip && hasSameItinerary(content, storedTrip)) return;
+      content.additionalStops.forEach(({ arrivalDate }, index) => {
+        const message = getArrivalError(arrivalDate, content);
+        const path = ['additionalStops', index, 'arrivalDate'];
+        if (message) context.addIssue({ code: 'custom', message, path });
+      });
     });
-  });
+}

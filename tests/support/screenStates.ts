@@ -130,6 +130,12 @@ export const SIGNED_OUT_STATES = {
   '/edit-trip with stops': openEditorWithStops,
   '/edit-trip with a stop’s destination': (services) => openStopField(/^Destination:/, services),
   '/edit-trip with a stop’s date': (services) => openStopField(/^Arrival date:/, services),
+  '/edit-trip with a stop’s discard question': async (services) => {
+    await openEditorWithStops(services);
+    await pressButton(/^Stop: South Georgia/);
+    await typeText('Stop name', 'Grytviken');
+    await pressButton('Close');
+  },
   '/import with a preview': (services) =>
     openFile(
       '/import',

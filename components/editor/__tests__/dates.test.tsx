@@ -25,15 +25,25 @@ it('keeps the duration when the start date moves past the end date', async () =>
   expect(await saveTrip(app)).toMatchObject({ startDate: '2027-07-01', endDate: '2027-07-10' });
 });
 
-it('keeps the tapped dates when the sheet is closed without Done', async () => {
-  const app = await openTripEditor(FEBRUARY_DATES);
-  await pressButton(/^Start date:/);
-  await pressDay('2027-02-03');
-  await pressDay('2027-02-05');
+describe('closing the sheet without Done', () => {
+  let app;
 
-  await pressButton('Close');
+  beforeEach(async () => {
+    app = await openTripEditor(FEBRUARY_DATES);
+    await pressButton(/^Start date:/);
+    await pressDay('2027-02-03');
+    await pressButton('Close');
+  });
 
-  expect(await saveTrip(app)).toMatchObject({ startDate: '2027-02-03', endDate: '2027-02-05' });
+  it('discards the tapped dates', async () => {
+    expect(await saveTrip(app)).toMatchObject(FEBRUARY_DATES);
+  });
+
+  it('opens on the dates of the trip again', async () => {
+    await pressButton(/^Start date:/);
+
+    expect(screen.getByLabelText('Start: Wednesday 17 February 2027')).toBeOnTheScreen();
+  });
 });
 
 describe('an end date before the start date', () => {

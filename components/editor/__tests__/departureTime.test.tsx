@@ -22,6 +22,16 @@ it('steps to a minute that the grid lacks', async () => {
   expect((await saveTrip(app)).departureTime).toBe('06:41');
 });
 
+it('discards the tapped time when the sheet is closed without Done', async () => {
+  const app = await openTripEditor({ departureTime: '06:40' });
+
+  await pressButton('Departure time: 06:40');
+  await pressControl('radio', 'Hour 18');
+  await pressButton('Close');
+
+  expect((await saveTrip(app)).departureTime).toBe('06:40');
+});
+
 it('removes the time', async () => {
   const app = await openTripEditor({ departureTime: '06:40' });
 

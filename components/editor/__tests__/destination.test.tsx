@@ -56,6 +56,14 @@ it('restores the pin when its country is chosen again', async () => {
   expect(await saveTrip(app)).toMatchObject(PINNED_JAPAN);
 });
 
+it('replaces the title and location that a saved trip took from its destination', async () => {
+  const app = await openTripEditor({ title: 'Mallorca', countryCode: 'ES', location: 'Mallorca' });
+
+  await chooseCountry('Greece');
+
+  expect(await saveTrip(app)).toMatchObject({ title: 'Greece', countryCode: 'GR', location: '' });
+});
+
 it('clears the errors of the fields that a choice fills', async () => {
   await openNewTripEditor();
   await pressButton('Save');

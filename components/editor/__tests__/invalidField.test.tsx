@@ -3,6 +3,7 @@ import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { chooseDate, pressButton, typeText } from '@/tests/support/actions';
 import { openNewTripEditor, openTripEditor } from '@/tests/support/editor';
 import { recordInputFocus } from '@/tests/support/keyboard';
+import { createStop } from '@/tests/support/tripsWithStops';
 
 function getFocusedControlLabel() {
   const [control] = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.lastCall;
@@ -44,14 +45,12 @@ describe('a refused Save', () => {
   });
 
   it('focuses an invalid stop', async () => {
-    const stop = {
-      countryCode: 'KR',
-      location: '',
-      lat: null,
-      lng: null,
-      arrivalDate: '2030-01-01',
-    };
-    await openTripEditor({ additionalStops: [stop] });
+    await openTripEditor({
+      startDate: '2027-04-02',
+      endDate: '2027-04-11',
+      additionalStops: [createStop('KR', '', '2027-04-08')],
+    });
+    await chooseDate('End date', '2027-04-05');
 
     await pressButton('Save');
 

@@ -57,6 +57,20 @@ describe('Add a stop', () => {
     ]);
   });
 
+  it('takes a name that the bundled destinations lack, and then its country', async () => {
+    const app = await openRailTrip([]);
+
+    await pressButton('Add a stop');
+    await typeText(/^Search countries/, 'Klein Kleckersdorf ');
+    await pressButton(/^Use “Klein Kleckersdorf”/);
+    await pickDestination('Germany');
+    await pressDay('2027-06-22');
+
+    expect(await saveStops(app)).toEqual([
+      { ...BERLIN, location: 'Klein Kleckersdorf', lat: null, lng: null },
+    ]);
+  });
+
   it('offers At sea', async () => {
     const app = await openRailTrip([]);
 
@@ -123,11 +137,40 @@ describe('Edit stop', () => {
     ]);
   });
 
-  it('keeps a typed name when the sheet is closed without Done', async () => {
+  it('renames the stop', async () => {
     await typeText('Stop name', 'Kreuzberg');
-    await pressButton('Close');
+    await pressButton('Done');
 
     expect(await saveStops(app)).toEqual([{ ...BERLIN, location: 'Kreuzberg' }, VIENNA]);
+  });
+
+  it('moves the pin', async () => {
+    await pressButton('Map pin: 52.5, 13.4');
+    await typeText('Coordinates', '52.4, 13.06');
+    fireEvent(screen.getByLabelText('Coordinates'), 'submitEditing');
+    await waitForTransitions();
+    await pressButton('Done');
+
+    expect(await saveStops(app)).toEqual([{ ...BERLIN, lat: 52.4, lng: 13.06 }, VIENNA]);
+  });
+
+  it('discards a change on Close only after asking', async () => {
+    await typeText('Stop name', 'Kreuzberg');
+
+    await pressButton('Close');
+    await pressButton('Discard');
+    await waitForTransitions();
+
+    expect(await saveStops(app)).toEqual([BERLIN, VIENNA]);
+  });
+
+  it('shows no earlier change for the next stop', async () => {
+    await typeText('Stop name', 'Kreuzberg');
+    await pressButton('Done');
+
+    await pressButton(/^Stop: Vienna/);
+
+    expect(screen.getByLabelText('Stop name')).toHaveDisplayValue('Vienna');
   });
 
   it('removes the stop', async () => {
@@ -179,4 +222,13 @@ describe('an arrival outside the trip', () => {
   it('is not saved', async () => {
     expect(await saveTrip(app)).toMatchObject(DATES);
   });
+});
+
+it('saves the notes of a trip that a merge left with a stop outside its dates', async () => {
+  const additionalStops = [{ ...VIENNA, arrivalDate: '2027-07-09' }];
+  const app = await openRailTrip(additionalStops);
+
+  await typeText('Notes', 'Pack light');
+
+  expect(await saveTrip(app)).toMatchObject({ notes: 'Pack light', additionalStops });
 });

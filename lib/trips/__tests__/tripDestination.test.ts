@@ -1,10 +1,6 @@
 import { createTestTrip } from '@/tests/support/trips';
 
-import {
-  applyDestination,
-  EMPTY_DESTINATION_HISTORY,
-  listRecentCountryCodes,
-} from '../tripDestination';
+import { applyDestination, listRecentCountryCodes } from '../tripDestination';
 
 const MALLORCA = { countryCode: 'ES', location: 'Mallorca', lat: 39.6, lng: 3 };
 const BALI = { countryCode: 'ID', location: 'Bali', lat: -8.4, lng: 115.2 };
@@ -12,28 +8,48 @@ const SPAIN = { countryCode: 'ES', location: '', lat: null, lng: null };
 const JAPAN = { ...SPAIN, countryCode: 'JP' };
 const EMPTY_FIELDS = { ...SPAIN, countryCode: '', title: '' };
 
-function applyChoices(initialFields, choices) {
-  return choices.reduce(
-    ({ fields, history }, choice) => applyDestination(fields, choice, history),
-    {
-      fields: { ...EMPTY_FIELDS, ...initialFields },
-      history: EMPTY_DESTINATION_HISTORY,
-    },
-  ).fields;
-}
-
 describe('applyDestination', () => {
   it.each([
-    ['fills every field from a destination', {}, [MALLORCA], { ...MALLORCA, title: 'Mallorca' }],
-    ['fills the title from a country', {}, [JAPAN], { ...JAPAN, title: 'Japan' }],
-    ['keeps a typed title', { title: 'Summer' }, [MALLORCA, BALI], { title: 'Summer' }],
-    ['replaces a filled title', {}, [MALLORCA, BALI], { title: 'Bali' }],
-    ['keeps a typed location for a country', { location: 'Uji' }, [JAPAN], { location: 'Uji' }],
-    ['clears a filled location for another country', {}, [MALLORCA, JAPAN], JAPAN],
-    ['keeps a destination when its country is chosen', {}, [MALLORCA, SPAIN], MALLORCA],
-    ['restores a destination with its country', {}, [MALLORCA, BALI, JAPAN, SPAIN], MALLORCA],
-  ])('%s', (_name, initialFields, choices, expectedFields) => {
-    expect(applyChoices(initialFields, choices)).toMatchObject(expectedFields);
+    ['fills every field from a destination', {}, MALLORCA, { ...MALLORCA, title: 'Mallorca' }],
+    ['fills the title from a country', {}, JAPAN, { ...JAPAN, title: 'Japan' }],
+    ['keeps a typed title', { ...MALLORCA, title: 'Summer' }, BALI, { title: 'Summer' }],
+    [
+      'replaces the former location as a title',
+      { ...BALI, title: 'Bali' },
+      JAPAN,
+      { title: 'Japan' },
+    ],
+    [
+      'replaces the former country as a title',
+      { ...SPAIN, title: 'Spain' },
+      BALI,
+      { title: 'Bali' },
+    ],
+    [
+      'keeps the same country as a title',
+      { ...SPAIN, title: 'Spain' },
+      MALLORCA,
+      { title: 'Spain' },
+    ],
+    ['keeps a location typed before any country', { location: 'Uji' }, JAPAN, { location: 'Uji' }],
+    [
+      'keeps an unknown location',
+      { ...SPAIN, location: 'Villa Ana' },
+      JAPAN,
+      { location: 'Villa Ana' },
+    ],
+    ['clears a location of the former country', MALLORCA, JAPAN, JAPAN],
+    ['keeps a destination when its country is chosen', MALLORCA, SPAIN, MALLORCA],
+  ])('%s', (_name, fields, choice, expectedFields) => {
+    expect(applyDestination({ ...EMPTY_FIELDS, ...fields }, choice, [])).toMatchObject(
+      expectedFields,
+    );
+  });
+
+  it('restores the last destination of an earlier country', () => {
+    const fields = { ...JAPAN, title: 'Summer' };
+
+    expect(applyDestination(fields, SPAIN, [SPAIN, MALLORCA, BALI])).toMatchObject(MALLORCA);
   });
 });
 

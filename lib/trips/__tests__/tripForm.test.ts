@@ -1,13 +1,15 @@
 import { createTestTrip } from '@/tests/support/trips';
 
-import { getDateRangeError, getStopError, tripFormSchema } from '../tripForm';
+import { createTripFormSchema, getDateRangeError, getStopError } from '../tripForm';
 import { tripInputSchema } from '../tripInput';
 
 const DATES = { startDate: '2027-06-19', endDate: '2027-07-02' };
 const STOP = { countryCode: 'DE', location: '', lat: null, lng: null, arrivalDate: '2027-06-22' };
 
-function listErrors(fields) {
-  const { error } = tripFormSchema.safeParse(createTestTrip({ ...DATES, ...fields }));
+const tripFormSchema = createTripFormSchema(null);
+
+function listErrors(fields, schema = tripFormSchema) {
+  const { error } = schema.safeParse(createTestTrip({ ...DATES, ...fields }));
   return error?.issues.map(({ message }) => message) ?? [];
 }
 
@@ -41,6 +43,21 @@ it.each([
   ['2027-07-03', ['Arrives after the trip ends on 2 Jul 2027']],
 ])('validates an arrival on %s', (arrivalDate, expectedErrors) => {
   expect(listErrors({ additionalStops: [{ ...STOP, arrivalDate }] })).toEqual(expectedErrors);
+});
+
+describe('a stored trip with a stop outside its dates', () => {
+  const lateStop = { ...STOP, arrivalDate: '2027-07-09' };
+  const storedTrip = createTestTrip({ ...DATES, additionalStops: [lateStop] });
+
+  it.each([
+    ['accepts an edit of the notes', { notes: 'Pack light' }, 0],
+    ['refuses an edit of the dates', { endDate: '2027-07-03' }, 1],
+    ['refuses an edit of the stops', { additionalStops: [STOP, lateStop] }, 1],
+  ])('%s', (_name, changes, expectedErrorCount) => {
+    const errors = listErrors({ ...storedTrip, ...changes }, createTripFormSchema(storedTrip));
+
+    expect(errors).toHaveLength(expectedErrorCount);
+  });
 });
 
 it('reports a stop location over the limit', () => {

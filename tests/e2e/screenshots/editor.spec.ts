@@ -34,8 +34,6 @@ test('destination, time and pin', async ({ page }) => {
   await openApp(page, { trips, path: '/new-trip' });
   await getButton(page, /^Country:/).click();
   await saveScreenshot(page, 'editor-recent-countries');
-  await page.getByLabel('Search countries').fill('zzzz');
-  await saveScreenshot(page, 'editor-no-destination');
   await page.getByLabel('Search countries').fill('mal');
   await saveScreenshot(page, 'editor-destinations');
   await page.getByLabel('Search countries').fill('mallorca');
@@ -51,6 +49,15 @@ test('destination, time and pin', async ({ page }) => {
   await saveScreenshot(page, 'editor-pin-note');
   await getButton(page, 'Close').click();
   await saveScreenshot(page, 'editor-pin-discard');
+});
+
+test('a name that is not in the list', async ({ page }) => {
+  await openApp(page, { trips, path: '/new-trip' });
+  await getButton(page, /^Country:/).click();
+  await page.getByLabel('Search countries').fill('Little Snoring');
+  await saveScreenshot(page, 'editor-no-destination');
+  await getButton(page, /^Use “Little Snoring”/).click();
+  await saveScreenshot(page, 'editor-custom-location');
 });
 
 test('stops', async ({ page }) => {
