@@ -12,10 +12,10 @@ const LIBRARY_SOURCE_DIRECTORY =
 
 const LOCK_SCREEN_FAMILIES = '.accessoryInline, .accessoryCircular, .accessoryRectangular';
 
-function resolveAutolinking(platform) {
+function resolveAutolinking(platform, command = 'resolve') {
   const output = execFileSync(
     'npx',
-    ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'],
+    ['expo-modules-autolinking', command, '--platform', platform, '--json'],
     { stdio: 'pipe' },
   );
   return JSON.parse(output);
@@ -169,6 +169,15 @@ describe('the Android project', () => {
       expect(packageNames).toContain('widget-alarm');
     });
 
+    it('includes the Gradle project that the alarm module depends on', () => {
+      const buildScript = readOutputFile('modules/widget-alarm/android/build.gradle');
+      const [, projectName] = buildScript.match(/project\(':(.+)'\)/);
+
+      const { dependencies } = resolveAutolinking('android', 'react-native-config');
+
+      expect(Object.keys(dependencies)).toContain(projectName);
+    });
+
     it('excludes expo-widgets', () => {
       expect(packageNames).not.toContain('expo-widgets');
     });
@@ -178,6 +187,8 @@ describe('the Android project', () => {
     ['random image names', 'RNWidget.java', 'UUID.randomUUID()'],
     ['direct taps', 'RNWidget.java', 'PendingIntent.getActivity('],
     ['the portrait size on phones', 'RNWidgetUtil.java', 'isLauncherPortrait(context)'],
+    ['a shared React host', 'RNWidgetConfigurationActivity.java', '.unloadApp()'],
+    ['a late result', 'AndroidWidgetModule.java', 'instanceof RNWidgetConfigurationActivity'],
   ])('builds the widget library with the patch for %s', (_, fileName, expectedCode) => {
     expect(readOutputFile(`${LIBRARY_SOURCE_DIRECTORY}/${fileName}`)).toContain(expectedCode);
   });
