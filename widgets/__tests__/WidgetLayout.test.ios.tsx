@@ -178,6 +178,17 @@ describe('the home screen widget', () => {
     expect(findModifier(root, 'privacySensitive')).toMatchObject({ sensitive: true });
   });
 
+  it('includes the spoken title and dates in what a locked phone redacts', async () => {
+    await publishTrips(host, [UPCOMING_TRIP]);
+
+    const [root] = (await host.readWidget({ size: 'medium' })).nodes;
+
+    expect(root.props.modifiers.slice(-2)).toMatchObject([
+      { $type: 'accessibilityLabel' },
+      { $type: 'privacySensitive' },
+    ]);
+  });
+
   it('draws the progress bar in white', async () => {
     await publishTrips(host, [ONGOING_TRIP]);
 

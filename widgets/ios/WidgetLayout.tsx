@@ -245,13 +245,14 @@ export function WidgetLayout(
     );
 
   modifiers.push(widgetURL(content.url));
-  // Today View can show a widget, with its titles and dates, while the phone is locked.
-  if (hasTripDetails && (content.type === 'count' || content.type === 'list')) {
-    modifiers.push(privacySensitive());
-  }
   // Each row of a list is an accessibility element of its own.
   if (content.type !== 'list') {
     modifiers.push(accessibilityElement('ignore'), accessibilityLabel(getLabel(content)));
+  }
+  // Today View can show a widget, with its titles and dates, while the phone is locked.
+  // A modifier applies to those before it, so this one must follow the label.
+  if (hasTripDetails && (content.type === 'count' || content.type === 'list')) {
+    modifiers.push(privacySensitive());
   }
   return <ZStack modifiers={modifiers}>{renderContent(content)}</ZStack>;
 }
