@@ -109,6 +109,11 @@ export function createWidgetHost(storage = createInMemoryStorage()) {
       setTimeZone(timeZone);
       return redrawWidgets();
     },
+    /** Android clears every alarm, then sends APPWIDGET_UPDATE for each placed widget. */
+    rebootDevice() {
+      alarmTimestamps.clear();
+      return redrawWidgets();
+    },
     readStoredText: async () => JSON.stringify(await storage.multiGet(await storage.getAllKeys())),
   };
 }

@@ -45,10 +45,26 @@ function describeTree(root) {
   };
 }
 
+/** Copies `value` as `UserDefaults` does, which aborts the app on anything but a property list. */
+function copyPropertyList(value) {
+  const json = JSON.stringify(value, (key, item) => {
+    if (item === null || item === undefined) throw new TypeError(`property ${key} is ${item}`);
+    return item;
+  });
+  return JSON.parse(json);
+}
+
+/** Foundation resolves a skipped time to the end of the gap, where `Date` adds the gap to it. */
+function resolveLocalTime(localTime) {
+  const date = new Date(localTime);
+  const isSkipped = date.getHours() !== Number(localTime.slice(11, 13));
+  return isSkipped ? date.setMinutes(0) : date.getTime();
+}
+
 /** Models `parseTimeline` in patches/expo-widgets: the current entry and those that follow it. */
 function provideEntries(storedEntries, reloadTimestamp) {
   const entries = storedEntries.map(({ props }) => ({
-    timestamp: new Date(props.localTime).getTime(),
+    timestamp: resolveLocalTime(props.localTime),
     props,
   }));
   const currentIndex = entries.findLastIndex(({ timestamp }) => timestamp <= reloadTimestamp);
@@ -63,8 +79,12 @@ export function createWidgetHost() {
     widget.entries = provideEntries(widget.storedEntries, timestamp);
   }
 
+  function reloadTimelines() {
+    for (const widget of widgets.values()) reloadTimeline(widget);
+  }
+
   const storeEntries = jest.fn((widget, entries) => {
-    widget.storedEntries = JSON.parse(JSON.stringify(entries));
+    widget.storedEntries = copyPropertyList(entries);
     reloadTimeline(widget);
   });
 
@@ -110,8 +130,9 @@ export function createWidgetHost() {
     storeEntries,
     async changeTimeZone(timeZone) {
       setTimeZone(timeZone);
-      for (const widget of widgets.values()) reloadTimeline(widget);
+      reloadTimelines();
     },
+    rebootDevice: async () => reloadTimelines(),
     readStoredText: async () => JSON.stringify([...widgets.values()]),
   };
 }

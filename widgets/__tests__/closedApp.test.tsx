@@ -107,6 +107,25 @@ describe('with the app closed, the countdown', () => {
     expect(await readCountdown(4, '09:00:00')).toBe('96 days to go');
   });
 
+  it('changes at the first midnight after a reboot', async () => {
+    await placeCountdown([createTestTrip(createRelativeDates(100))]);
+
+    await host.rebootDevice();
+
+    expect(await readCountdown(1, '00:00:00')).toBe('99 days to go');
+  });
+
+  it('departs at the end of an hour that the clocks skip', async () => {
+    setTimeZone('Europe/London');
+    await placeCountdown([
+      { ...DEPARTING_TRIP, startDate: '2027-03-28', endDate: '2027-03-29', departureTime: '01:30' },
+    ]);
+
+    jest.setSystemTime(new Date('2027-03-28T02:00:00'));
+
+    expect((await host.readWidget()).texts).toContain('Day 1/2');
+  });
+
   describe.each(['Europe/Berlin', 'Asia/Tokyo', 'America/Los_Angeles'])(
     'published in Berlin and read in %s',
     (timeZone) => {
