@@ -14,7 +14,7 @@ export interface DaySpan {
   dayCount: number;
 }
 
-interface WidgetDay<Item extends DatedTrip> {
+export interface WidgetDay<Item extends DatedTrip> {
   date: CalendarDate;
   tripsByWidget: Record<WidgetName, Item[]>;
 }

@@ -44,7 +44,7 @@ import type {
   RowContent,
   WidgetContent,
 } from '@/lib/widgets/widgetContent';
-import type { TimelineProps } from '@/lib/widgets/widgetTimeline';
+import type { TimelineEntry } from '@/lib/widgets/widgetTimeline';
 
 /**
  * Every iOS widget and family. Babel compiles this function to a string that the widget extension
@@ -53,7 +53,7 @@ import type { TimelineProps } from '@/lib/widgets/widgetTimeline';
  * `props` is empty in the placeholder that WidgetKit renders without a timeline.
  */
 export function WidgetLayout(
-  props: Partial<TimelineProps>,
+  props: Partial<TimelineEntry>,
   environment: WidgetEnvironment,
 ): ReactElement {
   'widget';
