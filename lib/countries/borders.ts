@@ -1,11 +1,22 @@
-import type { FeatureCollection, MultiPolygon } from 'geojson';
+import { chunk, memoize } from 'es-toolkit';
+import type { MultiPolygon, Position } from 'geojson';
 
-import borderCollection from '@/assets/data/borders.json';
+import encodedBorders from '@/assets/data/borders.json';
 
-// A JSON import widens the GeoJSON `type` literals to string.
-const { features } = borderCollection as FeatureCollection<MultiPolygon>;
+export const UNITS_PER_DEGREE = 10_000;
 
-const BORDERS_BY_CODE = new Map(features.map(({ id, geometry }) => [id, geometry]));
+/**
+ * Alternating longitudes and latitudes, as integers in `UNITS_PER_DEGREE`. Hermes bytecode stores
+ * them in a third of the space of GeoJSON positions.
+ */
+export type EncodedRing = number[];
+
+const POLYGONS_BY_CODE = new Map<string, EncodedRing[][]>(Object.entries(encodedBorders));
+
+function decodeRing(ring: EncodedRing): Position[] {
+  const degrees = ring.map((unitCount) => unitCount / UNITS_PER_DEGREE);
+  return chunk(degrees, 2);
+}
 
 /**
  * Returns the border of `code` as RFC 7946 GeoJSON: positions are [lng, lat], exterior rings are
@@ -13,10 +24,10 @@ const BORDERS_BY_CODE = new Map(features.map(({ id, geometry }) => [id, geometry
  *
  * @throws RangeError if `code` is unknown.
  */
-export function getCountryBorder(code: string): MultiPolygon {
-  const border = BORDERS_BY_CODE.get(code);
-  if (!border) {
+export const getCountryBorder = memoize((code: string): MultiPolygon => {
+  const polygons = POLYGONS_BY_CODE.get(code);
+  if (!polygons) {
     throw new RangeError(`code must be a known alpha-2 country code, received "${code}"`);
   }
-  return border;
-}
+  return { type: 'MultiPolygon', coordinates: polygons.map((rings) => rings.map(decodeRing)) };
+});

@@ -17,8 +17,9 @@ export interface Destination {
 export type DestinationRow = [
   name: string,
   countryCode: string,
-  lat: number,
-  lng: number,
+  /** In Hermes bytecode, an integer takes half the space of a decimal fraction. */
+  latCentidegrees: number,
+  lngCentidegrees: number,
   /** An index into `DestinationFile.regions`, or -1. */
   regionIndex: number,
   /** Logarithmic: 10 more means a destination that is ten times as well known. */
@@ -47,6 +48,8 @@ export interface DestinationEntry extends Omit<Destination, 'region'> {
   score: number;
 }
 
+export const CENTIDEGREES_PER_DEGREE = 100;
+
 const FIRST_ALTERNATIVE_NAME_INDEX = 6;
 
 export const loadDestinationFile = once(
@@ -62,8 +65,8 @@ function createEntry(row: DestinationRow, rowIndex: number, name: string): Desti
     rowIndex,
     name: row[0],
     countryCode: row[1],
-    lat: row[2],
-    lng: row[3],
+    lat: row[2] / CENTIDEGREES_PER_DEGREE,
+    lng: row[3] / CENTIDEGREES_PER_DEGREE,
     regionIndex: row[4],
     score: row[5],
   };

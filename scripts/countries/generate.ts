@@ -1,25 +1,25 @@
-import type { Feature } from 'geojson';
 import sourceCountries from 'world-countries';
 
-import { serializeArray, writeDataFile } from '../dataFile';
+import { UNITS_PER_DEGREE, type EncodedRing } from '@/lib/countries/borders';
+
+import { serializeArray, serializeMap, writeDataFile } from '../dataFile';
 import { buildCountryRecord } from './countryRecord';
+import type { Ring } from './geometry';
 import { simplifyBorder } from './simplifyBorder';
 import { readSourceBorder } from './sourceBorders';
+
+function encodeRing(ring: Ring): EncodedRing {
+  return ring.flat().map((degrees) => Math.round(degrees * UNITS_PER_DEGREE));
+}
 
 const entries = [...sourceCountries]
   .sort((first, second) => first.name.common.localeCompare(second.name.common, 'en'))
   .map((source) => ({ source, border: simplifyBorder(readSourceBorder(source)) }));
 
 const countries = entries.map(({ source, border }) => buildCountryRecord(source, border));
-const features = entries.map(({ source, border }): Feature => ({
-  type: 'Feature',
-  id: source.cca2,
-  properties: null,
-  geometry: { type: 'MultiPolygon', coordinates: border },
-}));
+const bordersByCode = new Map(
+  entries.map(({ source, border }) => [source.cca2, border.map((rings) => rings.map(encodeRing))]),
+);
 
 writeDataFile('countries.json', serializeArray(countries));
-writeDataFile(
-  'borders.json',
-  `{"type":"FeatureCollection","features":${serializeArray(features)}}`,
-);
+writeDataFile('borders.json', serializeMap(bordersByCode));

@@ -1,6 +1,4 @@
-import { round } from 'es-toolkit';
-
-import type { DestinationRow } from '@/lib/destinations/destinations';
+import { CENTIDEGREES_PER_DEGREE, type DestinationRow } from '@/lib/destinations/destinations';
 
 import { serializeArray, serializeMap, writeDataFile } from '../dataFile';
 import { buildAirportIndexes } from './airports';
@@ -10,9 +8,6 @@ import { buildRegionRecords, buildRegionRows } from './regions';
 import { selectRecords } from './selection';
 import { applySupplement } from './supplement';
 import { readTowns } from './towns';
-
-/** Two decimals locate a point to about a kilometre. */
-const DECIMAL_COUNT = 2;
 
 const towns = readTowns();
 const sourceRecords = [...towns, ...buildRegionRecords(towns), ...buildIslandRecords(towns)];
@@ -25,8 +20,8 @@ const regionIndexes = new Map(regions.map(([code], index) => [code, index]));
 const destinations = records.map((record): DestinationRow => [
   record.name,
   record.countryCode,
-  round(record.lat, DECIMAL_COUNT),
-  round(record.lng, DECIMAL_COUNT),
+  Math.round(record.lat * CENTIDEGREES_PER_DEGREE),
+  Math.round(record.lng * CENTIDEGREES_PER_DEGREE),
   regionIndexes.get(record.regionCode) ?? -1,
   record.score,
   ...record.alternativeNames,

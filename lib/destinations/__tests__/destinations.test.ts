@@ -5,7 +5,11 @@ import { geoCircle, geoContains } from 'd3-geo';
 
 import { getCountryBorder } from '@/lib/countries/borders';
 
-import { findAirportDestination, loadDestinationFile } from '../destinations';
+import {
+  CENTIDEGREES_PER_DEGREE,
+  findAirportDestination,
+  loadDestinationFile,
+} from '../destinations';
 
 const DATA_PATH = '@/assets/data/destinations.json';
 const MAX_DISTANCE_DEGREES = 0.9;
@@ -44,7 +48,9 @@ const UNMAPPED_NAMES = [
 ];
 
 /** A circle finds a long edge between vertices, and a vertex finds an island inside the circle. */
-function isNearCountry([, countryCode, lat, lng]) {
+function isNearCountry([, countryCode, latCentidegrees, lngCentidegrees]) {
+  const lat = latCentidegrees / CENTIDEGREES_PER_DEGREE;
+  const lng = lngCentidegrees / CENTIDEGREES_PER_DEGREE;
   const border = getCountryBorder(countryCode);
   if (booleanPointInPolygon([lng, lat], border)) return true;
 
