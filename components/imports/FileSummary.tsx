@@ -21,7 +21,7 @@ interface FileSummaryProps {
 
 function describeCounts(entriesText: string, omittedCount: number, omittedNoun: string): string {
   if (omittedCount === 0) return entriesText;
-  return `${entriesText} · ${formatCount(omittedCount, omittedNoun)} left out`;
+  return `${entriesText}\n${formatCount(omittedCount, omittedNoun)} left out`;
 }
 
 function describeCsv({ candidates, columns, columnMap }: TripCsv): string {
