@@ -24,11 +24,15 @@ function getDateParts(date: CalendarDate): { day: number; month?: string; year: 
 }
 
 /** Returns the text of each end of a range, or of its only day, without repeating a month or year. */
-function formatRangeEnds({ startDate, endDate }: DateRange, today: CalendarDate): string[] {
+function formatRangeEnds(
+  { startDate, endDate }: DateRange,
+  today: CalendarDate,
+  space = ' ',
+): string[] {
   const start = getDateParts(startDate);
   const end = getDateParts(endDate);
-  const startText = `${start.day} ${start.month}`;
-  const endText = `${end.day} ${end.month}`;
+  const startText = `${start.day}${space}${start.month}`;
+  const endText = `${end.day}${space}${end.month}`;
   if (start.year !== end.year) return [`${startText} ${start.year}`, `${endText} ${end.year}`];
 
   const lastText = end.year === getYear(today) ? endText : `${endText} ${end.year}`;
@@ -39,6 +43,11 @@ function formatRangeEnds({ startDate, endDate }: DateRange, today: CalendarDate)
 /** Formats `range` as "2 – 11 Apr", adding the year when it differs from the year of `today`. */
 export function formatDateRange(range: DateRange, today: CalendarDate): string {
   return formatRangeEnds(range, today).join(' – ');
+}
+
+/** Like `formatDateRange`, for text that wraps: no line break separates a day from its month. */
+export function formatWrappingDateRange(range: DateRange, today: CalendarDate): string {
+  return formatRangeEnds(range, today, '\u00A0').join('\u00A0– ');
 }
 
 /** Formats `range` for a screen reader, as "2 to 11 Apr". */

@@ -1,7 +1,8 @@
 import { compact } from 'es-toolkit';
 
+import { getCountry } from '@/lib/countries/countries';
 import { getDayDifference, type CalendarDate, type DateRange } from '@/lib/dates/calendarDate';
-import { formatDateRange, formatRelativeDay } from '@/lib/dates/formatDate';
+import { formatRelativeDay, formatWrappingDateRange } from '@/lib/dates/formatDate';
 import { formatCount } from '@/lib/text/formatCount';
 
 import {
@@ -18,8 +19,8 @@ import { listTripStops } from './tripStops';
 import {
   describeDepartureToday,
   describeTrip,
-  formatSchedule,
   formatTripStatus,
+  formatWrappingDuration,
   LEAVING_TODAY,
 } from './tripText';
 
@@ -56,6 +57,11 @@ function formatCalendarCount(trip: DateRange, today: CalendarDate): string | nul
   }
 }
 
+/** Returns "Kyoto", or "Japan" if the title already says Kyoto. */
+function formatDestination(trip: TripContent): string {
+  return trip.location === trip.title ? getCountry(trip.countryCode).name : formatStopName(trip);
+}
+
 /** Returns "🇯🇵 Kyoto · 2 – 11 Apr · 10 days". Several flags or `departureText` replace the duration. */
 function formatTripSummary(
   trip: TripContent,
@@ -64,11 +70,9 @@ function formatTripSummary(
 ): string {
   const hasOneStop = listTripStops(trip).length === 1;
   return compact([
-    `${formatFlags(trip)} ${hasOneStop ? formatStopName(trip) : formatRoute(trip)}`,
-    hasOneStop && departureText === null
-      ? formatSchedule(trip, today)
-      : formatDateRange(trip, today),
-    departureText,
+    `${formatFlags(trip)} ${hasOneStop ? formatDestination(trip) : formatRoute(trip)}`,
+    formatWrappingDateRange(trip, today),
+    departureText ?? (hasOneStop && formatWrappingDuration(trip)),
   ]).join(' · ');
 }
 

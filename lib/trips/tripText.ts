@@ -1,5 +1,5 @@
 import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
-import { formatDateRange, formatSpokenDateRange } from '@/lib/dates/formatDate';
+import { formatSpokenDateRange, formatWrappingDateRange } from '@/lib/dates/formatDate';
 import { formatCount, formatNumber, pluralizeNoun } from '@/lib/text/formatCount';
 
 import { describeRoute } from './stopText';
@@ -58,11 +58,15 @@ export function formatDuration(trip: DateRange): string {
   return formatCount(getDurationDays(trip), 'day');
 }
 
-/** Returns "2 – 11 Apr · 10 days", with a no-break space inside the duration. */
-export function formatSchedule(trip: DateRange, today: CalendarDate): string {
+/** Like `formatDuration`, for text that wraps: no line break separates the count from its noun. */
+export function formatWrappingDuration(trip: DateRange): string {
   const dayCount = getDurationDays(trip);
-  const durationText = `${formatNumber(dayCount)}\u00A0${pluralizeNoun(dayCount, 'day')}`;
-  return `${formatDateRange(trip, today)} · ${durationText}`;
+  return `${formatNumber(dayCount)}\u00A0${pluralizeNoun(dayCount, 'day')}`;
+}
+
+/** Returns "2 – 11 Apr · 10 days". */
+export function formatSchedule(trip: DateRange, today: CalendarDate): string {
+  return `${formatWrappingDateRange(trip, today)} · ${formatWrappingDuration(trip)}`;
 }
 
 /** Returns the status that a screen reader announces on `startDate` before `departureTime`. */

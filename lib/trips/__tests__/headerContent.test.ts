@@ -24,10 +24,16 @@ describe('getHeroContent', () => {
   });
 
   it.each([
-    ['2027-03-30', '🇯🇵 Kyoto · 31 Mar – 9 Apr · leaves\u00A006:40'],
-    ['2027-04-01', '🇯🇵 Kyoto · 31 Mar – 9 Apr · 10\u00A0days'],
+    ['2027-03-30', '🇯🇵 Kyoto · 31\u00A0Mar\u00A0– 9\u00A0Apr · leaves\u00A006:40'],
+    ['2027-04-01', '🇯🇵 Kyoto · 31\u00A0Mar\u00A0– 9\u00A0Apr · 10\u00A0days'],
   ])('on %s has the summary "%s"', (today, expected) => {
     expect(getHeroContent(trip, today, false).summary).toBe(expected);
+  });
+
+  it('names the country when the location is the title', () => {
+    const { summary } = getHeroContent({ ...trip, title: 'Kyoto' }, '2027-03-30', false);
+
+    expect(summary).toMatch(/^🇯🇵 Japan ·/);
   });
 
   it('announces the days left and the stops of an ongoing trip', () => {
