@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListRow, OptionRow } from '@/components/ui/ListRow';
@@ -48,6 +48,7 @@ export function DestinationPicker({
   const sections = listOptionSections(query, recentCountryCodes, isCountrySearch);
   const rows = sections.flatMap(({ title, options }) => (title ? [title, ...options] : options));
   const extraOption = customLocation ? null : renderExtraOption?.(query);
+  const searchRef = useRef<TextInput>(null);
   const listRef = useRef<FlashListRef<PickerRow>>(null);
   useScrollReset(listRef, query);
   useAnnouncement(countryPrompt);
@@ -66,6 +67,7 @@ export function DestinationPicker({
   function selectCustomLocation(): void {
     setCustomLocation(query.trim());
     setQuery('');
+    searchRef.current?.focus();
   }
 
   function selectBestMatch(): void {
@@ -112,6 +114,7 @@ export function DestinationPicker({
         </AppText>
       )}
       <SearchField
+        ref={searchRef}
         label={isCountrySearch ? 'Search countries' : 'Search countries and cities'}
         value={query}
         autoFocus

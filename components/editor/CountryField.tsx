@@ -3,13 +3,13 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import { DestinationSheet } from '@/components/destinations/DestinationSheet';
+import { FieldAnchor } from '@/components/ui/FieldAnchor';
 import { SelectField } from '@/components/ui/SelectField';
 import { getCountry } from '@/lib/countries/countries';
 import type { FocusHandle } from '@/lib/keyboard/keyboardService';
 import type { TripContent } from '@/lib/trips/trip';
 import { applyDestination, type TripDestination } from '@/lib/trips/tripDestination';
 
-import { FieldAnchor } from '@/components/ui/FieldAnchor';
 import { useTripField, useTripFieldsSetter } from './useTripField';
 
 export function CountryField(): ReactNode {

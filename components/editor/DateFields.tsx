@@ -3,6 +3,8 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import { DateRangeSheet } from '@/components/calendar/DateRangeSheet';
+import { FieldAnchor } from '@/components/ui/FieldAnchor';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { SelectField } from '@/components/ui/SelectField';
 import type { DateRange } from '@/lib/dates/calendarDate';
 import { formatDate } from '@/lib/dates/formatDate';
@@ -12,8 +14,6 @@ import { moveStops } from '@/lib/trips/stopEdits';
 import type { AdditionalStop, TripContent } from '@/lib/trips/trip';
 import { getDateRangeError } from '@/lib/trips/tripForm';
 
-import { FieldAnchor } from '@/components/ui/FieldAnchor';
-import { FieldRow } from '@/components/ui/FieldRow';
 import { useTripField, useTripFieldsSetter } from './useTripField';
 
 interface Itinerary extends DateRange {

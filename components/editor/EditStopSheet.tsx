@@ -19,6 +19,7 @@ import { getArrivalError } from '@/lib/trips/tripForm';
 
 import { PinField } from './PinField';
 import { StopDestinationPicker } from './StopDestinationPicker';
+import { useDestinationRename } from './useDestinationRename';
 
 interface EditStopSheetProps {
   isVisible: boolean;
@@ -41,6 +42,7 @@ export function EditStopSheet({
   const [draft, setDraft] = useState<AdditionalStop | null>(null);
   const [nestedSheet, setNestedSheet] = useState<'destination' | 'date' | 'discard' | null>(null);
   const stop = draft ?? initialStop;
+  const changeLocation = useDestinationRename(stop, setDraft);
 
   function updateDraft(changes: Partial<AdditionalStop>): void {
     setDraft({ ...stop, ...changes });
@@ -102,7 +104,7 @@ export function EditStopSheet({
           autoCapitalize="words"
           value={stop.location}
           lengthLimit={TRIP_LIMITS.locationLength}
-          onChangeText={(location) => updateDraft({ location })}
+          onChangeText={changeLocation}
         />
         <SelectField
           label="Arrival date"
@@ -137,8 +139,8 @@ export function EditStopSheet({
         onClose={closeNestedSheet}
       />
       <ConfirmSheet
-        title="Discard changes to this stop?"
-        message="To keep them, go back and tap Done."
+        title="Discard changes?"
+        message="To use them for this stop, keep editing and tap Done."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         isVisible={nestedSheet === 'discard'}

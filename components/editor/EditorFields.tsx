@@ -2,39 +2,37 @@ import { useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 
-import type { TextFieldProps } from '@/components/ui/TextField';
+import { AnchoredTextField } from '@/components/ui/AnchoredTextField';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { TRIP_LIMITS, type TripContent } from '@/lib/trips/trip';
 
-import { AnchoredTextField } from '@/components/ui/AnchoredTextField';
 import { ColorField } from './ColorField';
 import { CountryField } from './CountryField';
 import { DateFields } from './DateFields';
 import { DepartureTimeField } from './DepartureTimeField';
 import { EmojiField } from './EmojiField';
-import { FieldRow } from '@/components/ui/FieldRow';
 import { HighlightsField } from './HighlightsField';
+import { LocationField } from './LocationField';
 import { NotesField } from './NotesField';
 import { PinField } from './PinField';
 import { StopsField } from './StopsField';
 import { TripPreview } from './TripPreview';
 import { useTripField, useTripFieldsSetter } from './useTripField';
 
-interface TripTextFieldProps extends Omit<TextFieldProps, 'value'> {
-  name: 'title' | 'location';
-}
-
-function TripTextField({ name, ...textFieldProps }: TripTextFieldProps): ReactNode {
+function TitleField(): ReactNode {
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useTripField(name);
+  } = useTripField('title');
   return (
     <AnchoredTextField
       anchorRef={ref}
+      label="Title"
+      placeholder="Name your trip"
+      lengthLimit={TRIP_LIMITS.titleLength}
       value={value}
-      onChangeText={onChange}
       error={fieldState.error?.message}
-      {...textFieldProps}
+      onChangeText={onChange}
     />
   );
 }
@@ -57,21 +55,10 @@ export function EditorFields({ isNewTrip, onSubmit }: EditorFieldsProps): ReactN
   return (
     <>
       <TripPreview />
-      <TripTextField
-        name="title"
-        label="Title"
-        placeholder="Name your trip"
-        lengthLimit={TRIP_LIMITS.titleLength}
-      />
+      <TitleField />
       <FieldRow>
         <CountryField />
-        <TripTextField
-          name="location"
-          label="Location"
-          placeholder="City or region"
-          autoCapitalize="words"
-          lengthLimit={TRIP_LIMITS.locationLength}
-        />
+        <LocationField />
       </FieldRow>
       <DateFields isNewTrip={isNewTrip} />
       <DepartureTimeField />

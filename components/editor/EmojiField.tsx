@@ -4,6 +4,7 @@ import { ScrollView, View, type TextInput } from 'react-native';
 import { useChipStyles } from '@/components/ui/Chip';
 import { Emoji } from '@/components/ui/Emoji';
 import { Field } from '@/components/ui/Field';
+import { FieldAnchor } from '@/components/ui/FieldAnchor';
 import { IconButton } from '@/components/ui/IconButton';
 import { InputBox } from '@/components/ui/InputBox';
 import { createThemedStyles } from '@/components/ui/theme';
@@ -11,7 +12,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SIZE, SPACING } from '@/lib/theme/metrics';
 import { DEFAULT_EMOJI } from '@/lib/trips/tripInput';
 
-import { FieldAnchor } from '@/components/ui/FieldAnchor';
 import { useTripField } from './useTripField';
 
 const SUGGESTIONS = [

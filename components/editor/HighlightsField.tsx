@@ -2,12 +2,12 @@ import { dropRightWhile } from 'es-toolkit';
 import type { ReactNode, RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
+import { AnchoredTextField } from '@/components/ui/AnchoredTextField';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { countCodePoints } from '@/lib/text/unicode';
 import { TRIP_LIMITS } from '@/lib/trips/trip';
 
-import { AnchoredTextField } from '@/components/ui/AnchoredTextField';
 import { useTripField } from './useTripField';
 
 interface HighlightsFieldProps {

@@ -1,9 +1,10 @@
 import { pick } from 'es-toolkit';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { TripNotFoundScreen } from '@/components/root/NotFoundScreen';
 import { addDays } from '@/lib/dates/calendarDate';
+import { getTripPath } from '@/lib/routes';
 import type { TripContent } from '@/lib/trips/trip';
 import { TRIP_FIELD_NAMES } from '@/lib/trips/tripFields';
 import { createEmptyTripContent, createTripId } from '@/lib/trips/tripInput';
@@ -29,11 +30,12 @@ export function NewTripScreen(): ReactNode {
     );
   });
 
-  function getTitle(): string {
-    if (copyOf !== undefined) return 'Duplicate';
-    return isPastTrip ? 'Past trip' : 'New trip';
-  }
-
   if (!content) return <TripNotFoundScreen />;
-  return <TripEditor title={getTitle()} tripId={tripId} initialContent={content} isNewTrip />;
+  const editorProps = { tripId, initialContent: content, isNewTrip: true };
+  if (copyOf === undefined) {
+    return <TripEditor title={isPastTrip ? 'Past trip' : 'New trip'} {...editorProps} />;
+  }
+  // Going back would show the original, which the user could take for the copy.
+  const openCopy = (): void => router.replace(getTripPath(tripId));
+  return <TripEditor title="Duplicate" onSaved={openCopy} {...editorProps} />;
 }

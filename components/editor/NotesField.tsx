@@ -1,8 +1,8 @@
 import { useRef, type ReactNode } from 'react';
 
+import { AnchoredTextField } from '@/components/ui/AnchoredTextField';
 import { TRIP_LIMITS } from '@/lib/trips/trip';
 
-import { AnchoredTextField } from '@/components/ui/AnchoredTextField';
 import { useTripField } from './useTripField';
 
 export function NotesField({ onTab }: { onTab: () => void }): ReactNode {

@@ -2,6 +2,7 @@ import { useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { FieldAnchor } from '@/components/ui/FieldAnchor';
 import { Icon } from '@/components/ui/Icon';
 import { StaticRow } from '@/components/ui/ListRow';
 import { Touchable } from '@/components/ui/Touchable';
@@ -13,8 +14,6 @@ import { SPACING } from '@/lib/theme/metrics';
 import { formatStopName, formatStopWithCountry, getStopEmoji } from '@/lib/trips/stopText';
 import type { AdditionalStop } from '@/lib/trips/trip';
 import { useToday } from '@/store/hooks';
-
-import { FieldAnchor } from '@/components/ui/FieldAnchor';
 
 interface StopRowProps {
   stop: AdditionalStop;

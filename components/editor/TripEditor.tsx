@@ -6,18 +6,18 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DELETE_FAILURE_MESSAGE, DeleteTripSheet } from '@/components/trips/DeleteTripSheet';
 import { Button } from '@/components/ui/Button';
 import { DiscardChangesSheet } from '@/components/ui/DiscardChangesSheet';
+import { EditorHeader } from '@/components/ui/EditorHeader';
 import { playDeletionHaptic, playSuccessHaptic } from '@/components/ui/haptics';
 import { dismissToTabs, navigateBack } from '@/components/ui/navigation';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import { useExitGuard } from '@/components/ui/useExitGuard';
 import { getFailureMessage } from '@/lib/errors/failureMessage';
 import type { TripContent } from '@/lib/trips/trip';
 import { createTripFormSchema } from '@/lib/trips/tripForm';
 import { useStores } from '@/store/StoreProvider';
 
 import { EditorFields } from './EditorFields';
-import { EditorHeader } from '@/components/ui/EditorHeader';
-import { useExitGuard } from '@/components/ui/useExitGuard';
 
 const SAVE_FAILURE_MESSAGE = 'This trip couldn’t be saved. Your text is still here.';
 const INVALID_FORM_MESSAGE = 'Not saved yet. Check the marked fields.';
@@ -27,6 +27,8 @@ interface TripEditorProps {
   tripId: string;
   initialContent: TripContent;
   isNewTrip: boolean;
+  /** Closes the editor after a save. Defaults to going back. */
+  onSaved?: () => void;
 }
 
 export function TripEditor({
@@ -34,6 +36,7 @@ export function TripEditor({
   tripId,
   initialContent,
   isNewTrip,
+  onSaved = navigateBack,
 }: TripEditorProps): ReactNode {
   const { tripListStore, tripStore } = useStores();
   const [schema] = useState(() => createTripFormSchema(isNewTrip ? null : initialContent));
@@ -67,7 +70,7 @@ export function TripEditor({
       throw error;
     }
     playSuccessHaptic();
-    exitGuard.exitWithoutPrompt(navigateBack);
+    exitGuard.exitWithoutPrompt(onSaved);
   });
   const deleteAction = useAsyncAction(async () => {
     await tripStore.deleteTrip(tripId);

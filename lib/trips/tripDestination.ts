@@ -1,6 +1,6 @@
 import { getCountry } from '@/lib/countries/countries';
 import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName';
-import { findEntries } from '@/lib/destinations/destinations';
+import { findEntries, type DestinationEntry } from '@/lib/destinations/destinations';
 import { hasVisibleText } from '@/lib/text/visibleText';
 
 import { formatStopName } from './stopText';
@@ -17,9 +17,27 @@ type DestinationFields = TripDestination & Pick<TripContent, 'title'>;
 
 const RECENT_COUNTRY_COUNT = 5;
 
-function isBundledDestination({ location, countryCode }: StopDestination): boolean {
+function findEntriesInCountry({ location, countryCode }: StopDestination): DestinationEntry[] {
   const entries = findEntries(normalizeGeographicName(location));
-  return entries.some((entry) => entry.countryCode === countryCode);
+  return entries.filter((entry) => entry.countryCode === countryCode);
+}
+
+/**
+ * Sets a typed `location`. If that names a bundled destination in the same country, a pin that came
+ * from "Where to?" moves there. A pin that the user placed never moves.
+ */
+export function renameDestination<Destination extends StopDestination>(
+  current: Destination,
+  location: string,
+): Destination {
+  const renamed = { ...current, location };
+  const isAtPin = ({ lat, lng }: DestinationEntry): boolean =>
+    lat === current.lat && lng === current.lng;
+  if (current.lat === null || !findEntriesInCountry(current).some(isAtPin)) return renamed;
+
+  const entries = findEntriesInCountry(renamed);
+  const { lat, lng } = entries.find(isAtPin) ?? entries[0] ?? current;
+  return { ...renamed, lat, lng };
 }
 
 /**
@@ -36,7 +54,8 @@ export function changeDestination<Destination extends StopDestination>(
 
   const next =
     earlierDestinations.findLast(({ countryCode }) => countryCode === choice.countryCode) ?? choice;
-  const isLocationKept = hasVisibleText(current.location) && !isBundledDestination(current);
+  const isLocationKept =
+    hasVisibleText(current.location) && findEntriesInCountry(current).length === 0;
   return isLocationKept ? { ...next, location: current.location } : next;
 }
 

@@ -64,6 +64,26 @@ it('replaces the title and location that a saved trip took from its destination'
   expect(await saveTrip(app)).toMatchObject({ title: 'Greece', countryCode: 'GR', location: '' });
 });
 
+describe('typing over a chosen location', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await openNewTripEditor();
+    await chooseCountry('Edinburgh');
+    await typeText('Location', 'Bath');
+  });
+
+  it('moves the pin to a bundled destination', async () => {
+    expect((await saveTrip(app)).lat).toBeCloseTo(51.4, 0);
+  });
+
+  it('moves the pin back when the text goes on', async () => {
+    await typeText('Location', 'Bath Street');
+
+    expect((await saveTrip(app)).lat).toBeCloseTo(55.95, 1);
+  });
+});
+
 it('clears the errors of the fields that a choice fills', async () => {
   await openNewTripEditor();
   await pressButton('Save');

@@ -34,6 +34,17 @@ it('saves a duplicate as a second trip', async () => {
   ]);
 });
 
+it('opens the copy after a duplicate is saved', async () => {
+  const trip = createTestTrip();
+  const app = await renderApp({ trips: [trip], initialUrl: `/trip/${trip.id}` });
+  await pressButton('Duplicate trip');
+  await typeText('Title', 'Again');
+
+  const copy = await saveTrip(app);
+
+  expect(app.getPathname()).toBe(`/trip/${copy.id}`);
+});
+
 it('opens no editor for a duplicate of a missing trip', async () => {
   await renderApp({ initialUrl: '/new-trip?copyOf=unknown' });
 

@@ -1,6 +1,7 @@
+import { searchDestinations } from '@/lib/destinations/searchDestinations';
 import { createTestTrip } from '@/tests/support/trips';
 
-import { applyDestination, listRecentCountryCodes } from '../tripDestination';
+import { applyDestination, listRecentCountryCodes, renameDestination } from '../tripDestination';
 
 const MALLORCA = { countryCode: 'ES', location: 'Mallorca', lat: 39.6, lng: 3 };
 const BALI = { countryCode: 'ID', location: 'Bali', lat: -8.4, lng: 115.2 };
@@ -50,6 +51,27 @@ describe('applyDestination', () => {
     const fields = { ...JAPAN, title: 'Summer' };
 
     expect(applyDestination(fields, SPAIN, [SPAIN, MALLORCA, BALI])).toMatchObject(MALLORCA);
+  });
+});
+
+describe('renameDestination', () => {
+  function findDestination(query) {
+    const [{ name, countryCode, lat, lng }] = searchDestinations(query);
+    return { countryCode, location: name, lat, lng };
+  }
+
+  it('moves a bundled pin to the destination that is typed', () => {
+    expect(renameDestination(findDestination('Kos'), 'Rhodes')).toEqual(findDestination('Rhodes'));
+  });
+
+  it.each([
+    ['a bundled pin for unknown text', findDestination('Kos'), 'Villa Ana'],
+    ['a bundled pin for a destination abroad', findDestination('Kos'), 'Bodrum'],
+    ['the pin of a lesser namesake', findDestination('Portland, Maine'), 'portland'],
+    ['a pin that the user placed', { ...MALLORCA, lat: 39.9076, lng: 3.0834 }, 'Menorca'],
+    ['a missing pin', SPAIN, 'Menorca'],
+  ])('keeps %s', (_name, destination, location) => {
+    expect(renameDestination(destination, location)).toEqual({ ...destination, location });
   });
 });
 
