@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/metrics';
@@ -16,6 +16,7 @@ interface RowGroupProps {
 /** A card of rows with a separator between its direct children. */
 export function RowGroup({ title, footnote, children }: RowGroupProps): ReactNode {
   const styles = useStyles();
+  const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View style={styles.group}>
       {title !== undefined && (
@@ -24,8 +25,8 @@ export function RowGroup({ title, footnote, children }: RowGroupProps): ReactNod
         </AppText>
       )}
       <Card style={styles.card}>
-        {Children.toArray(children).map((row, index) => (
-          <View key={index} style={index > 0 && styles.separator}>
+        {rows.map((row, index) => (
+          <View key={row.key} style={index > 0 && styles.separator}>
             {row}
           </View>
         ))}
