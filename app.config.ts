@@ -59,6 +59,7 @@ const config: ExpoConfig = {
     ],
     './plugins/withAsyncStorageSize.ts',
     './plugins/withIosSourceMap.ts',
+    './plugins/withKeyboardConfigChanges.ts',
     // Mods run in reverse order, and withPrivacy edits the Xcode target that withWidgets adds.
     './plugins/withPrivacy.ts',
     './plugins/withWidgets.ts',
