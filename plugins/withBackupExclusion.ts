@@ -10,35 +10,59 @@ import {
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
-const RULES_RESOURCE_NAME = 'data_extraction_rules';
-const STORAGE_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
+const STORAGE_DOMAINS = [
+  'root',
+  'file',
+  'database',
+  'sharedpref',
+  'external',
+  'device_root',
+  'device_file',
+  'device_database',
+  'device_sharedpref',
+];
 
-const EXTRACTION_RULES = {
-  'cloud-backup': { exclude: STORAGE_DOMAINS.map((domain) => ({ $: { domain, path: '.' } })) },
-  // AsyncStorage's database holds the trips, the settings and the sign-in.
-  'device-transfer': { include: { $: { domain: 'database', path: '.' } } },
+const EXCLUDE_ALL = { exclude: STORAGE_DOMAINS.map((domain) => ({ $: { domain, path: '.' } })) };
+
+/** AsyncStorage's database holds the trips, the settings and the sign-in. */
+const DATABASES = { domain: 'database', path: '.' };
+
+/** By resource path, the rules that keep all data out of a cloud backup. */
+const BACKUP_RULES = {
+  // Before Android 9, a rule cannot distinguish a device-to-device transfer from a cloud backup.
+  'xml/backup_rules.xml': { 'full-backup-content': EXCLUDE_ALL },
+  // Android 9 to 11. An `include` excludes everything else.
+  'xml-v28/backup_rules.xml': {
+    'full-backup-content': {
+      include: { $: { ...DATABASES, requireFlags: 'deviceToDeviceTransfer' } },
+    },
+  },
+  // Android 12 and later.
+  'xml/data_extraction_rules.xml': {
+    'data-extraction-rules': {
+      'cloud-backup': EXCLUDE_ALL,
+      'device-transfer': { include: { $: DATABASES } },
+    },
+  },
 };
 
-/** From Android 12, `allowBackup` no longer governs device-to-device transfer. These rules do. */
-const withDataExtractionRules: ConfigPlugin = (config) =>
+const withBackupRuleFiles: ConfigPlugin = (config) =>
   withDangerousMod(config, [
     'android',
     async (modConfig) => {
-      await XML.writeXMLAsync({
-        path: path.join(
-          modConfig.modRequest.platformProjectRoot,
-          `app/src/main/res/xml/${RULES_RESOURCE_NAME}.xml`,
-        ),
-        xml: { 'data-extraction-rules': EXTRACTION_RULES },
-      });
+      const directory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src/main/res');
+      for (const [resourcePath, xml] of Object.entries(BACKUP_RULES)) {
+        await XML.writeXMLAsync({ path: path.join(directory, resourcePath), xml });
+      }
       return modConfig;
     },
   ]);
 
-const withDataExtractionAttribute: ConfigPlugin = (config) =>
+const withBackupRuleAttributes: ConfigPlugin = (config) =>
   withAndroidManifest(config, (modConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
-    application.$['android:dataExtractionRules'] = `@xml/${RULES_RESOURCE_NAME}`;
+    application.$['android:fullBackupContent'] = '@xml/backup_rules';
+    application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
     return modConfig;
   });
 
@@ -49,9 +73,6 @@ const withIcloudExclusion: ConfigPlugin = (config) =>
     return modConfig;
   });
 
+/** Leaves `allowBackup` true, because false can also disable a device-to-device transfer. */
 export const withBackupExclusion: ConfigPlugin = (config) =>
-  withPlugins({ ...config, android: { ...config.android, allowBackup: false } }, [
-    withDataExtractionRules,
-    withDataExtractionAttribute,
-    withIcloudExclusion,
-  ]);
+  withPlugins(config, [withBackupRuleFiles, withBackupRuleAttributes, withIcloudExclusion]);

@@ -26,7 +26,7 @@
     <ul>
       <li>
         <strong>Phone backups.</strong> This data is left out of iCloud and Google backups. On
-        Android 12 or later, a direct transfer to a new phone carries it across, together with your
+        Android 9 or later, a direct transfer to a new phone carries it across, together with your
         sign-in.
       </li>
       <li>

@@ -26,7 +26,7 @@ const TOPICS: readonly PrivacyTopic[] = [
   {
     icon: 'swap-horizontal-outline',
     title: 'Moving to a new phone',
-    text: 'Restore a backup file, or sign in to your account. On Android 12 or later, a direct phone-to-phone transfer also carries your trips and your sign-in. Check that they’ve arrived before you erase the old phone.',
+    text: 'Restore a backup file, or sign in to your account. On Android 9 or later, a direct phone-to-phone transfer also carries your trips and your sign-in. Check that they’ve arrived before you erase the old phone.',
   },
   {
     icon: 'archive-outline',

@@ -22,9 +22,9 @@ function listResourceNames(targetName) {
     .map(({ value }) => project.pbxBuildFileSection()[value].fileRef_comment);
 }
 
-async function readExtractionRules(mode) {
-  const rules = await readXmlFile('android/app/src/main/res/xml/data_extraction_rules.xml');
-  return rules['data-extraction-rules'][mode][0];
+async function readBackupRules(resourcePath) {
+  const document = await readXmlFile(`android/app/src/main/res/${resourcePath}`);
+  return Object.values(document)[0];
 }
 
 /** Applies the manifest merger's rule to the app's manifest and that of every npm package. */
@@ -51,28 +51,54 @@ describe('Android', () => {
       ]),
     );
   });
+});
 
-  it('disables the system backup', async () => {
+describe('the Android backup rules', () => {
+  const DATABASES = { domain: 'database', path: '.' };
+  const EXCLUDE_ALL = {
+    exclude: [
+      'root',
+      'file',
+      'database',
+      'sharedpref',
+      'external',
+      'device_root',
+      'device_file',
+      'device_database',
+      'device_sharedpref',
+    ].map((domain) => ({ $: { domain, path: '.' } })),
+  };
+
+  it('are referenced by the manifest', async () => {
     const { manifest } = await readXmlFile(APP_MANIFEST_PATH);
 
     expect(manifest.application[0].$).toMatchObject({
-      'android:allowBackup': 'false',
+      'android:allowBackup': 'true',
+      'android:fullBackupContent': '@xml/backup_rules',
       'android:dataExtractionRules': '@xml/data_extraction_rules',
     });
   });
 
-  it('excludes app data from cloud backup', async () => {
-    const domains = ['root', 'file', 'database', 'sharedpref', 'external'];
+  it('exclude everything before Android 9', async () => {
+    expect(await readBackupRules('xml/backup_rules.xml')).toEqual(EXCLUDE_ALL);
+  });
 
-    expect(await readExtractionRules('cloud-backup')).toEqual({
-      exclude: domains.map((domain) => ({ $: { domain, path: '.' } })),
+  it('include the databases only in a device-to-device transfer on Android 9 to 11', async () => {
+    expect(await readBackupRules('xml-v28/backup_rules.xml')).toEqual({
+      include: [{ $: { ...DATABASES, requireFlags: 'deviceToDeviceTransfer' } }],
     });
   });
 
-  it('includes the databases in a device-to-device transfer', async () => {
-    expect(await readExtractionRules('device-transfer')).toEqual({
-      include: [{ $: { domain: 'database', path: '.' } }],
-    });
+  it('exclude everything from a cloud backup from Android 12', async () => {
+    const rules = await readBackupRules('xml/data_extraction_rules.xml');
+
+    expect(rules['cloud-backup']).toEqual([EXCLUDE_ALL]);
+  });
+
+  it('include the databases in a device-to-device transfer from Android 12', async () => {
+    const rules = await readBackupRules('xml/data_extraction_rules.xml');
+
+    expect(rules['device-transfer']).toEqual([{ include: [{ $: DATABASES }] }]);
   });
 });
 
