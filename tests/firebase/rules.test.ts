@@ -12,10 +12,12 @@ import {
   setDoc,
   Timestamp,
   updateDoc,
+  writeBatch,
 } from 'firebase/firestore';
 
 import { DEFAULT_SETTINGS, settingsSchema } from '@/lib/settings/settings';
 import { STAY_LIMIT_BOUNDS } from '@/lib/settings/stayLimit';
+import { MAX_BATCH_SIZE } from '@/lib/sync/requestSize';
 import { TRIP_LIMITS } from '@/lib/trips/trip';
 import { createTestTrip } from '@/tests/support/trips';
 
@@ -28,6 +30,15 @@ const SETTINGS_PATH = 'users/alice/settings/main';
 const MARKER_PATH = 'users/alice/account/deletion';
 const OTHER_CLIENT_NAMES = ['another user', 'a signed-out client'];
 const TOMBSTONE = { updatedAt: 1000, deletedAt: 1000 };
+const STOP = { countryCode: 'JP', location: 'Nara', lat: 1, lng: 2, arrivalDate: TRIP.startDate };
+const LIMIT = {
+  name: 'Schengen',
+  countries: { FR: null, HR: '2023-01-01' },
+  maxDayCount: 90,
+  window: { type: 'rolling', dayCount: 180 },
+  excludedTripIds: [TRIP.id],
+};
+const ROLE = { role: 'admin' };
 const DOCUMENTS = [
   ['trip', TRIP_PATH, TRIP],
   ['tombstone', TRIP_PATH, TOMBSTONE],
@@ -36,13 +47,12 @@ const DOCUMENTS = [
 
 let clients;
 
+function addVersionFields(fields) {
+  return { formatVersion: 2, baseUpdatedAt: 1000, syncedAt: serverTimestamp(), ...fields };
+}
+
 function writeDocument(path, fields, client = clients.owner) {
-  return setDoc(doc(client, path), {
-    formatVersion: 2,
-    baseUpdatedAt: 1000,
-    syncedAt: serverTimestamp(),
-    ...fields,
-  });
+  return setDoc(doc(client, path), addVersionFields(fields));
 }
 
 function writeMarker(client = clients.owner, fields = {}) {
@@ -206,11 +216,22 @@ describe('trip fields', () => {
     ['a map as additionalStops', { additionalStops: { role: 'admin' } }],
     ['too many stops', { additionalStops: Array(TRIP_LIMITS.additionalStopCount + 1).fill({}) }],
     ['an unknown field group', { fieldUpdatedAt: { role: 1 } }],
+    ['a map as a group timestamp', { fieldUpdatedAt: { notes: ROLE } }],
     ['text as createdAt', { createdAt: 'today' }],
     ['a deletion that keeps the content', { deletedAt: 1000 }],
   ])('deny %s', (_, changes) => assertFails(writeDocument(TRIP_PATH, { ...TRIP, ...changes })));
 
   it('deny a missing field', () => assertFails(writeDocument(TRIP_PATH, omit(TRIP, ['notes']))));
+
+  it.each([
+    ['a role', ROLE],
+    ['a map as a location', { location: ROLE }],
+  ])('deny %s in the stop at every index', async (_, changes) => {
+    for (let index = 0; index < TRIP_LIMITS.additionalStopCount; index += 1) {
+      const additionalStops = [...Array(index).fill(STOP), { ...STOP, ...changes }];
+      await assertFails(writeDocument(TRIP_PATH, { ...TRIP, additionalStops }));
+    }
+  });
 
   it('deny an oversized highlight at every index', async () => {
     const oversizedText = createOversizedText(TRIP_LIMITS.highlightLength);
@@ -219,6 +240,18 @@ describe('trip fields', () => {
       await assertFails(writeDocument(TRIP_PATH, { ...TRIP, highlights }));
     }
   });
+});
+
+it('allows a full batch of trips that each have the most stops', async () => {
+  const additionalStops = Array(TRIP_LIMITS.additionalStopCount).fill(STOP);
+  const client = getTestEnvironment().authenticatedContext('carol').firestore();
+  const batch = writeBatch(client);
+  for (let index = 0; index < MAX_BATCH_SIZE; index += 1) {
+    const trip = { ...TRIP, id: randomUUID(), ownerId: 'carol', additionalStops };
+    batch.set(doc(client, `users/carol/trips/${trip.id}`), addVersionFields(trip));
+  }
+
+  await assertSucceeds(batch.commit());
 });
 
 describe('settings fields', () => {
@@ -237,14 +270,58 @@ describe('settings fields', () => {
 
   it.each([
     ['a role as a visited country', { visitedCountries: { role: 1 } }],
+    ['a map as the year of a visit', { visitedCountries: { GR: ROLE } }],
+    ['an unknown field group', { fieldUpdatedAt: { role: 1 } }],
+    ['a map as a group timestamp', { fieldUpdatedAt: { theme: ROLE } }],
+    ['a role as a stay limit', { stayLimits: ROLE }],
     ['a list as stayLimits', { stayLimits: [] }],
     [
       'too many stay limits',
-      { stayLimits: { ...Array(STAY_LIMIT_BOUNDS.limitCount + 1).fill({}) } },
+      { stayLimits: { ...Array(STAY_LIMIT_BOUNDS.limitCount + 1).fill(LIMIT) } },
     ],
   ])('deny %s', (_, changes) =>
     assertFails(writeDocument(SETTINGS_PATH, { ...SETTINGS, ...changes })),
   );
+
+  function writeLimits(limits) {
+    return writeDocument(SETTINGS_PATH, { ...SETTINGS, stayLimits: { ...limits } });
+  }
+
+  it('allow the most stay limits in an update, which evaluates the most expressions', async () => {
+    const stayLimits = { ...Array(STAY_LIMIT_BOUNDS.limitCount).fill(LIMIT) };
+    await writeDocument(SETTINGS_PATH, SETTINGS);
+
+    await assertSucceeds(
+      writeDocument(SETTINGS_PATH, {
+        ...SETTINGS,
+        stayLimits,
+        widgetTripId: TRIP.id,
+        updatedAt: 2000,
+      }),
+    );
+  });
+
+  it.each([
+    ['name', ROLE],
+    ['countries', ROLE],
+    ['countries', { FR: ROLE }],
+    ['maxDayCount', ROLE],
+    ['window', ROLE],
+    ['window', { type: ROLE }],
+    ['excludedTripIds', [ROLE]],
+  ])('deny a stay limit whose %s is %j', (field, value) =>
+    assertFails(writeLimits([{ ...LIMIT, [field]: value }])),
+  );
+
+  it.each([
+    ['a role', ROLE],
+    ['a map as a name', { name: ROLE }],
+  ])('deny %s in the stay limit at every index', async (_, changes) => {
+    for (let index = 0; index < STAY_LIMIT_BOUNDS.limitCount; index += 1) {
+      const limits = Array(STAY_LIMIT_BOUNDS.limitCount).fill(LIMIT);
+      await assertFails(writeLimits(limits.with(index, { ...LIMIT, ...changes })));
+    }
+  });
 });
 
 describe.each([
