@@ -17,6 +17,7 @@ export type CloudErrorCode =
   | 'sessionExpired'
   | 'storageFailed'
   | 'tooManyRequests'
+  | 'tooManyStayLimits'
   | 'unknown'
   | 'weakPassword';
 

@@ -1,8 +1,9 @@
 import { isEqual } from 'es-toolkit';
 
+import { STAY_LIMIT_BOUNDS } from '@/lib/settings/stayLimit';
 import type { Tombstone, Trip } from '@/lib/trips/trip';
 
-import { getErrorCode } from './cloudError';
+import { CloudError, getErrorCode } from './cloudError';
 import type { CycleContext } from './cycleContext';
 import { assertAccountIsActive } from './deletionMarker';
 import { acknowledgeVersion, planMergedRecords } from './merge';
@@ -92,6 +93,10 @@ export async function pushSettings(context: CycleContext): Promise<number> {
   if (!upload) return 0;
 
   const { value, baseUpdatedAt } = upload;
+  // A merge or a restore can combine more limits than the rules accept.
+  if (Object.keys(value.stayLimits).length > STAY_LIMIT_BOUNDS.limitCount) {
+    throw new CloudError('tooManyStayLimits');
+  }
   if (await checkIsAccepted(connection.writeSettings(createSettingsWrite(value, baseUpdatedAt)))) {
     await replica.updateSettings((record) => acknowledgeVersion(record, value));
     return 0;

@@ -2,7 +2,7 @@ import type { Logger } from '@/lib/errors/logger';
 import type { AppLifecycle, NetworkMonitor } from '@/lib/platformEvents';
 
 import { throwIfAborted } from './abort';
-import { CloudError, getErrorCode, type CloudErrorCode } from './cloudError';
+import { CloudError, type CloudErrorCode } from './cloudError';
 import type { CloudConnection, CloudLoader } from './cloudService';
 import type { LocalReplica, SyncProgress } from './cycleContext';
 import { assignSettingsOwner, planOwnerAssignment } from './ownership';
@@ -98,9 +98,9 @@ export function startSyncEngine(options: EngineOptions): SyncEngine {
       return await runSyncCycle(context, kind);
     } catch (error) {
       if (!signal.aborted) logger.logError('runSyncCycle', error);
-      // A failed connection delays its own reconnection, and its unsent writes would hide the
-      // server's documents from the next pull.
-      if (getErrorCode(error) !== 'recordRejected') await closeConnection();
+      // A failed connection delays its own reconnection, its unsent writes would hide the server's
+      // documents, and its listeners fire when a refused write is rolled back, bypassing the backoff.
+      await closeConnection();
       throw error;
     }
   }

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 
+import { STAY_LIMIT_BOUNDS } from '@/lib/settings/stayLimit';
 import { formatCount, formatNumber } from '@/lib/text/formatCount';
 
 import { getErrorCode, type CloudErrorCode } from './cloudError';
@@ -36,6 +37,7 @@ export const ERROR_MESSAGES: Record<CloudErrorCode, string> = {
   sessionExpired: 'Your sign-in has expired. Sign in again to carry on syncing.',
   storageFailed: 'Daybound couldn’t save to this phone. Free up some space and try again.',
   tooManyRequests: 'Too many attempts. Wait a few minutes and try again.',
+  tooManyStayLimits: `Your settings can’t sync with more than ${STAY_LIMIT_BOUNDS.limitCount} stay limits. Delete the ones you don’t need.`,
   unknown: 'Something went wrong. Please try again.',
   weakPassword: 'That password is too easy to guess. Choose a longer one.',
 };

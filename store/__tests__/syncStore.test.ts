@@ -1,4 +1,5 @@
 import { generateTrips } from '@/dev/generateTrips';
+import { STAY_LIMIT_BOUNDS } from '@/lib/settings/stayLimit';
 import { createPendingMarker } from '@/lib/storage/localRecord';
 import { getTripKey } from '@/lib/storage/tripStorage';
 import { CloudError } from '@/lib/sync/cloudError';
@@ -117,6 +118,28 @@ it('stores no clock offset from a request during which the app was suspended', a
   await jest.advanceTimersByTimeAsync(0);
 
   expect(tablet.getSession().clockOffsetMs).toBe(0);
+});
+
+it('names the cause when a merge exceeds the number of stay limits', async () => {
+  const limit = {
+    name: 'Schengen',
+    countries: { FR: null },
+    maxDayCount: 90,
+    window: { type: 'rolling', dayCount: 180 },
+    excludedTripIds: [],
+  };
+  const tablet = await launchTablet();
+  phone.setAirplaneMode(true);
+  await phone.updateSettings({ stayLimits: { offline: limit } });
+  await tablet.updateSettings({
+    stayLimits: { ...Array(STAY_LIMIT_BOUNDS.limitCount).fill(limit) },
+  });
+  await syncDevices(tablet);
+
+  phone.setAirplaneMode(false);
+  await phone.stores.syncStore.syncNow();
+
+  expect(phone.getSyncState().errorCode).toBe('tooManyStayLimits');
 });
 
 it('never uploads a record of another account', async () => {

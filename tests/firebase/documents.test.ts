@@ -1,5 +1,8 @@
+import { delay } from 'es-toolkit';
+
 import { createPendingMarker } from '@/lib/storage/localRecord';
 import { getTripKey } from '@/lib/storage/tripStorage';
+import { getBackoffDelayMs } from '@/lib/sync/timing';
 import { TRIP_LIMITS } from '@/lib/trips/trip';
 import {
   disconnectDevice,
@@ -8,6 +11,7 @@ import {
   syncDevices,
   waitForState,
 } from '@/tests/support/sync/device';
+import { interceptRequests } from '@/tests/support/sync/interceptRequests';
 import { createTestTrip } from '@/tests/support/trips';
 
 import {
@@ -88,6 +92,21 @@ describe('trips', () => {
 
     expect(phone.getSyncState()).toMatchObject({ status: 'error', pendingCount: 1 });
     expect(await readServerDocuments(uid)).toMatchObject([{ title: 'Kyoto' }]);
+  });
+
+  it('are not resent before the backoff delay when the rules refuse them', async () => {
+    const { phone } = await launchSyncedPair({ trips: [trip] });
+    const writeTrips = interceptRequests(phone.client.cloud, 'writeTrips');
+    await phone.restartApp();
+    await syncDevices(phone);
+    const record = { value: createTestTrip({ title: '' }), pending: createPendingMarker() };
+    await phone.stores.tripStore.applyChanges(() => ({ writes: [record], purgedIds: [] }));
+    await phone.stores.syncStore.syncNow();
+    writeTrips.mockClear();
+
+    await delay(getBackoffDelayMs(1) / 2);
+
+    expect(writeTrips).not.toHaveBeenCalled();
   });
 
   it('are repaired from the server when the local record is corrupt', async () => {
