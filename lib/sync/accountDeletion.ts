@@ -1,4 +1,4 @@
-import { CloudError, getErrorCode } from './cloudError';
+import { getErrorCode } from './cloudError';
 import type { CloudService } from './cloudService';
 import type { CycleContext } from './cycleContext';
 import { queueFullUpload } from './deletionMarker';
@@ -63,8 +63,7 @@ export async function deleteCloudAccount(
   if (lateRisk && !isRiskAccepted) return lateRisk;
 
   await queueFullUpload(replica);
-  await context.runPageRequest((pageSize) => connection.deleteAllDocuments(pageSize));
-  if (!(await connection.checkHasDeletionMarker())) throw new CloudError('deletionCancelled');
+  await context.runBatchRequest((pageSize) => connection.deleteAllDocuments(pageSize));
   await replica.updateSession({ isUserDeletionSent: true });
   await cloud.deleteUser(account);
   return null;

@@ -55,7 +55,10 @@ export interface CloudConnection {
   /** While the marker exists, the server denies `writeTrips` and `writeSettings`. */
   writeDeletionMarker(): Promise<void>;
   removeDeletionMarker(): Promise<void>;
-  /** Deletes the trips, `pageSize` at a time, then the settings. The deletion marker stays. */
+  /**
+   * Deletes the trips, `pageSize` at a time, then the settings. Without the deletion marker, it
+   * stops and rejects with `deletionCancelled`.
+   */
   deleteAllDocuments(pageSize: number): Promise<void>;
   /** Calls `onChange` whenever a fetch may have a new outcome, until the connection is closed. */
   watchChanges(onChange: () => void): void;

@@ -19,6 +19,7 @@ import {
   where,
   writeBatch,
   type CollectionReference,
+  type DocumentReference,
   type Firestore,
   type FirestoreError,
   type QueryConstraint,
@@ -27,6 +28,7 @@ import {
 } from 'firebase/firestore';
 
 import type { Unsubscribe } from '@/lib/platformEvents';
+import { CloudError } from '@/lib/sync/cloudError';
 import type { CloudConnection, DocumentWrite, RemoteDocument } from '@/lib/sync/cloudService';
 import { SETTINGS_DOCUMENT_ID } from '@/lib/sync/serverDocuments';
 
@@ -76,6 +78,18 @@ export function createFirestoreConnection(
         batch.set(doc(parent, id), data, isTombstone ? {} : { mergeFields: Object.keys(data) });
       }
       return batch.commit();
+    });
+  }
+
+  /** Updating a missing marker fails the batch, so nothing is deleted after a cancellation. */
+  function deleteDocuments(references: readonly DocumentReference[]): Promise<void> {
+    return sendRequest(() => {
+      const batch = writeBatch(firestore);
+      batch.update(markerReference, { requestedAt: serverTimestamp() });
+      for (const reference of references) batch.delete(reference);
+      return batch.commit().catch((error: FirestoreError) => {
+        throw error.code === 'not-found' ? new CloudError('deletionCancelled', error) : error;
+      });
     });
   }
 
@@ -133,12 +147,10 @@ export function createFirestoreConnection(
     async deleteAllDocuments(pageSize) {
       let snapshots = await queryTrips(limit(pageSize));
       while (snapshots.length > 0) {
-        const batch = writeBatch(firestore);
-        for (const { ref } of snapshots) batch.delete(ref);
-        await sendRequest(() => batch.commit());
+        await deleteDocuments(snapshots.map(({ ref }) => ref));
         snapshots = await queryTrips(limit(pageSize));
       }
-      await sendRequest(() => deleteDoc(settingsReference));
+      await deleteDocuments([settingsReference]);
     },
 
     watchChanges(onChange) {

@@ -80,7 +80,9 @@ describe('a cancelled account deletion', () => {
   });
 
   it('stops the device that is still running it', async () => {
-    deleteAllDocuments.mockImplementationOnce(() => tablet.stores.accountActions.cancelDeletion());
+    deleteAllDocuments.mockImplementationOnce((sendRequest) =>
+      tablet.stores.accountActions.cancelDeletion().then(sendRequest),
+    );
 
     await expect(phone.deleteAccount(credentials.password)).rejects.toThrow('deletionCancelled');
   });

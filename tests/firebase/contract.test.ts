@@ -146,11 +146,20 @@ describe.each([
   it('deletes all documents', async () => {
     await writeTrips([trip]);
     await connection.writeSettings(createSettingsWrite(DEFAULT_SETTINGS, 0));
+    await connection.writeDeletionMarker();
 
-    await connection.deleteAllDocuments(500);
+    await connection.deleteAllDocuments(200);
 
     expect(await fetchFields(trip.id)).toBeUndefined();
     expect(await connection.fetchSettings()).toBeNull();
+  });
+
+  it('deletes no trip without the deletion marker', async () => {
+    await writeTrips([trip]);
+
+    await expectErrorCode(connection.deleteAllDocuments(200), 'deletionCancelled');
+
+    expect(await fetchFields(trip.id)).toBeDefined();
   });
 
   it('denies a write while the deletion marker exists', async () => {

@@ -49,6 +49,7 @@ function createFakeConnection(client, database, account) {
     removeDeletionMarker: () => sendRequest(() => database.setHasDeletionMarker(false)),
     deleteAllDocuments: () =>
       sendRequest(() => {
+        if (!database.hasDeletionMarker) throw new CloudError('deletionCancelled');
         database.trips.clear();
         database.settings.clear();
       }),
