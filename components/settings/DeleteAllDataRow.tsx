@@ -14,7 +14,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useProgressAction } from '@/components/ui/useProgressAction';
 import { getFailureMessage } from '@/lib/errors/failureMessage';
-import { CloudError, getErrorCode } from '@/lib/sync/cloudError';
+import { CloudError, type CloudErrorCode } from '@/lib/sync/cloudError';
 import { getErrorMessage } from '@/lib/sync/syncText';
 import { deleteAllData } from '@/store/deleteAllData';
 import { useAccount } from '@/store/hooks';
@@ -26,8 +26,15 @@ const SIGNED_IN_WARNING =
 const SIGNED_OUT_WARNING =
   'This deletes every trip and setting on this phone and clears your widgets. It can’t be undone. Backup files you’ve saved are kept.';
 
-const OFFLINE_WARNING =
-  'Daybound can’t reach your account, so it can’t delete what’s stored there. Try again when you’re online, or sign out and clear this phone only.';
+const UNREACHABLE_ACCOUNT_WARNING =
+  'Daybound can’t reach your account, so it can’t delete what’s stored there. Try again later, or sign out and clear this phone only.';
+
+const UNREACHABLE_ACCOUNT_CODES: readonly CloudErrorCode[] = [
+  'accountDeleting',
+  'accountDisabled',
+  'offline',
+  'sessionExpired',
+];
 
 function describeFailure(error: Error): string {
   const summary = 'Some data couldn’t be deleted.';
@@ -50,9 +57,10 @@ export function DeleteAllDataRow(): ReactNode {
     playDeletionHaptic();
     setStep('deleted');
   });
-  const isOffline =
+  const isAccountUnreachable =
     account !== null &&
-    (syncErrorCode === 'offline' || getErrorCode(deleteAction.error) === 'offline');
+    (UNREACHABLE_ACCOUNT_CODES.some((code) => code === syncErrorCode) ||
+      deleteAction.error instanceof CloudError);
   useAnnouncement(step === 'deleted' ? 'All data deleted' : undefined);
 
   function openSheet(): void {
@@ -87,7 +95,7 @@ export function DeleteAllDataRow(): ReactNode {
         isBusy={deleteAction.isRunning}
         onPress={() => deleteAction.runAction('everywhere')}
       />
-      {isOffline && (
+      {isAccountUnreachable && (
         <Button
           label="Sign out and clear this phone"
           variant="plainDestructive"
@@ -110,8 +118,12 @@ export function DeleteAllDataRow(): ReactNode {
       >
         <SheetContent footer={form}>
           {deleteAction.error && <Banner message={describeFailure(deleteAction.error)} />}
-          {isOffline && (
-            <Banner tone="info" icon="cloud-offline-outline" message={OFFLINE_WARNING} />
+          {isAccountUnreachable && (
+            <Banner
+              tone="info"
+              icon="cloud-offline-outline"
+              message={UNREACHABLE_ACCOUNT_WARNING}
+            />
           )}
           {deleteAction.isRunning && deleteAction.progress && (
             <ProgressBar

@@ -79,3 +79,15 @@ describe('Delete all data while signed in and offline', () => {
     }).toEqual({ account: null, localCount: 0, serverCount: 1 });
   });
 });
+
+it('can clear a phone whose account another device has deleted', async () => {
+  const app = await renderSignedIn({ trips: [createTestTrip()], initialUrl: '/settings' });
+  app.server.getDatabase(app.account.uid).setHasDeletionMarker(true);
+  await advanceTime();
+  await pressButton('Delete all data');
+  await typeText('Type DELETE to confirm', 'DELETE');
+
+  await pressButton('Sign out and clear this phone');
+
+  expect(app.stores.tripStore.getRecords().size).toBe(0);
+});
