@@ -1,14 +1,16 @@
+import { pick } from 'es-toolkit';
+
 import type { SettingsRecord } from '@/lib/settings/settingsDocument';
 import { SETTINGS_GROUPING } from '@/lib/settings/settingsGroups';
-import { mergeGroups, TRIP_GROUPING } from '@/lib/storage/fieldGroups';
+import { mergeGroups, TRIP_GROUPING, type GroupTimestamps } from '@/lib/storage/fieldGroups';
 import {
-  createPendingMarker,
   createPendingRecord,
   getNextMarker,
   getNextUpdatedAt,
   type EditContext,
+  type PendingMarker,
 } from '@/lib/storage/localRecord';
-import { addConflicts, createConflicts } from '@/lib/storage/tripConflicts';
+import { addConflicts, createConflicts, listEditedGroups } from '@/lib/storage/tripConflicts';
 import { createEditedRecord } from '@/lib/storage/tripEdits';
 import type { TripChanges, TripRecord, TripRecords } from '@/lib/storage/tripRecords';
 
@@ -36,16 +38,21 @@ export function getRestoreChoice(
 }
 
 /**
- * `updatedAt` is the time of the restore, so the trip beats any earlier deletion. The marker names no
- * server version, so the trip is merged with a live one before it is uploaded.
+ * The marker names no server version, so the trip is merged with a live one before it is uploaded.
+ * A restored value that loses that merge is no conflict, because the file still holds it.
  */
+function createRestoreMarker(restoredTimestamps: GroupTimestamps): PendingMarker {
+  return { serverUpdatedAt: 0, serverFieldUpdatedAt: restoredTimestamps };
+}
+
+/** `updatedAt` is the time of the restore, so the trip beats any earlier deletion. */
 function createNewRecord(trip: BackupTrip, records: TripRecords, context: EditContext): TripRecord {
   const tombstone = records.get(trip.id);
   const ownerId = tombstone?.value.ownerId ?? context.ownerId;
   const updatedAt = getNextUpdatedAt(tombstone, context.now);
   return {
     value: { ...trip, ownerId, updatedAt, deletedAt: null },
-    pending: createPendingMarker(),
+    pending: createRestoreMarker(trip.fieldUpdatedAt),
   };
 }
 
@@ -56,18 +63,18 @@ function createMergedRecord(
   { now }: EditContext,
 ): TripRecord {
   const previous = records.get(currentValue.id);
-  const { createdAt, fieldUpdatedAt } = currentValue;
-  const editedGroups = newerGroups.filter(
-    (group) => (fieldUpdatedAt[group] ?? createdAt) !== createdAt,
-  );
+  const marker = getNextMarker(previous);
+  const hasSynced = marker.serverUpdatedAt > 0;
+  const restoredTimestamps = hasSynced ? {} : (marker.serverFieldUpdatedAt ?? {});
+  const editedGroups = listEditedGroups(currentValue, newerGroups, restoredTimestamps);
   const value = {
     ...mergeGroups(TRIP_GROUPING, currentValue, backupValue, newerGroups),
     updatedAt: getNextUpdatedAt(previous, now),
   };
-  return addConflicts(
-    { ...previous, value, pending: getNextMarker(previous) },
-    createConflicts(currentValue, editedGroups),
-  );
+  const pending = hasSynced
+    ? marker
+    : createRestoreMarker({ ...restoredTimestamps, ...pick(value.fieldUpdatedAt, newerGroups) });
+  return addConflicts({ ...previous, value, pending }, createConflicts(currentValue, editedGroups));
 }
 
 function createReplacedRecord(

@@ -15,8 +15,10 @@ export interface Versioned {
 export interface PendingMarker {
   /** 0 if the device has seen no server version. */
   serverUpdatedAt: number;
-  /** Null in a marker that was migrated from format 1. */
+  /** Null in a marker that was migrated from format 1. A restored trip has those of its backup. */
   serverFieldUpdatedAt: GroupTimestamps | null;
+  /** Identifies the trip values that the user has seen and replaced since that version. */
+  replacedValueHashes?: number[];
 }
 
 /** A syncable value as stored on the device. The pending records are the sync queue. */
@@ -42,6 +44,7 @@ export const groupTimestampsSchema: z.ZodType<GroupTimestamps> = z.record(
 export const pendingMarkerSchema = z.object({
   serverUpdatedAt: timestampSchema,
   serverFieldUpdatedAt: groupTimestampsSchema.nullable(),
+  replacedValueHashes: z.array(z.int()).optional(),
 });
 
 /** Returns the marker for a change that is based on `serverValue`, or on no server version. */

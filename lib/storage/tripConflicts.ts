@@ -1,8 +1,11 @@
 import { isEqual, pick, union, uniqWith } from 'es-toolkit';
 import { z } from 'zod';
 
-import { tripContentSchema, type TripContent } from '@/lib/trips/trip';
+import { hashText } from '@/lib/text/hashText';
+import { tripContentSchema, type Trip, type TripContent } from '@/lib/trips/trip';
 import { listGroupFields, TRIP_FIELD_GROUPS, type TripFieldGroup } from '@/lib/trips/tripFields';
+
+import type { GroupTimestamps } from './fieldGroups';
 
 export const tripConflictSchema = z.object({
   group: z.enum(TRIP_FIELD_GROUPS),
@@ -25,6 +28,22 @@ export function createConflicts(
   return groups
     .filter((group) => !COSMETIC_GROUPS.includes(group))
     .map((group) => createConflict(replacedContent, group));
+}
+
+export function hashGroupValue(content: TripContent, group: TripFieldGroup): number {
+  return hashText(JSON.stringify(createConflict(content, group)));
+}
+
+/** Returns the `groups` whose value dates neither from `createdAt` nor from `baseTimestamps`. */
+export function listEditedGroups(
+  { createdAt, fieldUpdatedAt }: Pick<Trip, 'createdAt' | 'fieldUpdatedAt'>,
+  groups: readonly TripFieldGroup[],
+  baseTimestamps: GroupTimestamps,
+): TripFieldGroup[] {
+  return groups.filter((group) => {
+    const timestamp = fieldUpdatedAt[group] ?? createdAt;
+    return timestamp !== createdAt && timestamp !== baseTimestamps[group];
+  });
 }
 
 /** Adds `newConflicts` to `record`, dropping duplicates and any that equal the current value. */

@@ -1,7 +1,7 @@
 import { intersection, isEqual } from 'es-toolkit';
 
 import type { Trip, TripContent } from '@/lib/trips/trip';
-import { TRIP_FIELD_GROUPS } from '@/lib/trips/tripFields';
+import { TRIP_FIELD_GROUPS, type TripFieldGroup } from '@/lib/trips/tripFields';
 import { tripInputSchema } from '@/lib/trips/tripInput';
 
 import { TRIP_GROUPING } from './fieldGroups';
@@ -10,11 +10,28 @@ import {
   getNextMarker,
   getNextUpdatedAt,
   type EditContext,
+  type PendingMarker,
 } from './localRecord';
-import { addConflicts, createConflicts, type TripConflict } from './tripConflicts';
+import { addConflicts, createConflicts, hashGroupValue, type TripConflict } from './tripConflicts';
 import { findTrip, type TripChanges, type TripRecord, type TripRecords } from './tripRecords';
 
 const NO_CHANGES: TripChanges = { writes: [], purgedIds: [] };
+
+/** Bounds the marker of a trip that never syncs. */
+const MAX_REPLACED_VALUE_COUNT = 30;
+
+/** The server can hold a replaced value, because the response to its upload can be lost. */
+function addReplacedValues(
+  marker: PendingMarker,
+  replacedTrip: Trip,
+  groups: readonly TripFieldGroup[],
+): PendingMarker {
+  const hashes = [
+    ...(marker.replacedValueHashes ?? []),
+    ...groups.map((group) => hashGroupValue(replacedTrip, group)),
+  ];
+  return { ...marker, replacedValueHashes: hashes.slice(-MAX_REPLACED_VALUE_COUNT) };
+}
 
 /** Returns the record that saves the valid `content` as trip `id`, which restores a deleted trip. */
 export function createEditedRecord(
@@ -36,7 +53,10 @@ export function createEditedRecord(
     deletedAt: null,
   };
   const record = createPendingRecord(fields, editedGroups, previous, now);
-  return addConflicts(record, previous?.conflicts ?? []);
+  if (!previousTrip) return record;
+
+  const pending = addReplacedValues(getNextMarker(previous), previousTrip, editedGroups);
+  return addConflicts({ ...record, pending }, previous?.conflicts ?? []);
 }
 
 /** Normalises `content` and saves it as trip `id`. Throws if `content` is invalid. */

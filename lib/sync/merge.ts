@@ -4,6 +4,7 @@ import type { Settings } from '@/lib/settings/settings';
 import type { SettingsRecord } from '@/lib/settings/settingsDocument';
 import { CLEARED_AT_KEY, SETTINGS_GROUPING } from '@/lib/settings/settingsGroups';
 import {
+  createGroupTimestamps,
   getGroupTimestamp,
   listNewerGroups,
   mergeGroups,
@@ -16,10 +17,16 @@ import {
   type PendingMarker,
   type Versioned,
 } from '@/lib/storage/localRecord';
-import { addConflicts, createConflicts, type TripConflict } from '@/lib/storage/tripConflicts';
+import {
+  addConflicts,
+  createConflicts,
+  hashGroupValue,
+  listEditedGroups,
+  type TripConflict,
+} from '@/lib/storage/tripConflicts';
 import type { TripChanges, TripRecord, TripRecords } from '@/lib/storage/tripRecords';
 import type { Tombstone, Trip } from '@/lib/trips/trip';
-import type { TripFieldGroup } from '@/lib/trips/tripFields';
+import { TRIP_FIELD_GROUPS, type TripFieldGroup } from '@/lib/trips/tripFields';
 
 /** Applies `localGroups` of `localValue` to `serverValue`. The result is pending if there are any. */
 function rebaseGroups<Content, Value extends Content & Required<Versioned>>(
@@ -38,30 +45,37 @@ function rebaseGroups<Content, Value extends Content & Required<Versioned>>(
   };
 }
 
-/** Returns the values that lose the merge although they were edited after the marker's version. */
+/** Returns the edits that lose the merge, apart from those that the user has seen and replaced. */
 function listConflicts(
   localTrip: Trip,
   localGroups: readonly string[],
   serverTrip: Trip,
-  { serverUpdatedAt, serverFieldUpdatedAt }: PendingMarker,
+  { serverUpdatedAt, serverFieldUpdatedAt, replacedValueHashes = [] }: PendingMarker,
 ): TripConflict[] {
   if (serverTrip.updatedAt === serverUpdatedAt) return [];
+  const baseTimestamps =
+    serverFieldUpdatedAt ?? createGroupTimestamps(TRIP_FIELD_GROUPS, serverUpdatedAt);
 
-  function listLostEdits(trip: Trip, lostGroups: TripFieldGroup[]): TripConflict[] {
-    const editedGroups = listNewerGroups(trip.fieldUpdatedAt, serverFieldUpdatedAt ?? {});
-    return createConflicts(
-      trip,
-      lostGroups.filter((group) => editedGroups.includes(group)),
-    );
+  /** Uses the `createdAt` of `winningTrip`, because saving a deleted trip creates it again. */
+  function listLostEdits(
+    losingTrip: Trip,
+    winningTrip: Trip,
+    groups: TripFieldGroup[],
+  ): TripConflict[] {
+    const timestamps = { ...losingTrip, createdAt: winningTrip.createdAt };
+    return createConflicts(losingTrip, listEditedGroups(timestamps, groups, baseTimestamps));
   }
 
   const [serverLostGroups, localLostGroups] = partition(
     TRIP_GROUPING.listDifferentGroups(localTrip, serverTrip),
     (group) => localGroups.includes(group),
   );
+  const unseenGroups = serverLostGroups.filter(
+    (group) => !replacedValueHashes.includes(hashGroupValue(serverTrip, group)),
+  );
   return [
-    ...listLostEdits(serverTrip, serverLostGroups),
-    ...listLostEdits(localTrip, localLostGroups),
+    ...listLostEdits(serverTrip, localTrip, unseenGroups),
+    ...listLostEdits(localTrip, serverTrip, localLostGroups),
   ];
 }
 
@@ -73,7 +87,11 @@ export function mergeTripRecord(
   local: TripRecord | undefined,
   serverValue: Trip | Tombstone,
 ): TripRecord {
-  if (!local?.pending) return { ...local, value: serverValue, pending: null };
+  if (!local?.pending) {
+    return serverValue.deletedAt === null
+      ? addConflicts({ value: serverValue, pending: null }, local?.conflicts ?? [])
+      : { value: serverValue, pending: null };
+  }
 
   const { value, pending } = local;
   if (value.deletedAt !== null || serverValue.deletedAt !== null) {
@@ -88,7 +106,7 @@ export function mergeTripRecord(
 
 /**
  * Delete all data acts as a tombstone for the settings: only the unsynced groups of a record that
- * was edited after it survive.
+ * was edited after it survive. It does not apply to settings that the account has never held.
  */
 function listLocalSettingsGroups(
   { value, pending }: SettingsRecord,
@@ -98,6 +116,8 @@ function listLocalSettingsGroups(
   const newerGroups = listNewerGroups(value.fieldUpdatedAt, serverValue.fieldUpdatedAt).filter(
     (group) => group !== CLEARED_AT_KEY,
   );
+  if (pending.serverUpdatedAt === 0) return newerGroups;
+
   const baseTimestamps = pending.serverFieldUpdatedAt ?? {};
   const clearedAt = getGroupTimestamp(serverValue.fieldUpdatedAt, CLEARED_AT_KEY);
   if (clearedAt <= getGroupTimestamp(baseTimestamps, CLEARED_AT_KEY)) return newerGroups;

@@ -1,6 +1,6 @@
 import type { SettingsRecord } from '@/lib/settings/settingsDocument';
 import { hasTravelHistory } from '@/lib/settings/settingsGroups';
-import { createPendingMarker } from '@/lib/storage/localRecord';
+import { createPendingMarker, getNextMarker } from '@/lib/storage/localRecord';
 import {
   listTrips,
   type TripChanges,
@@ -47,7 +47,8 @@ export function countUnownedData(
 }
 
 function changeOwner(records: TripRecords, trip: Trip, ownerId: string | null): TripRecord {
-  return { ...records.get(trip.id), value: { ...trip, ownerId }, pending: createPendingMarker() };
+  const record = records.get(trip.id);
+  return { ...record, value: { ...trip, ownerId }, pending: getNextMarker(record) };
 }
 
 /** Queues the trips that have no owner for account `uid`. Their timestamps do not change. */
@@ -65,8 +66,10 @@ export function planOwnerRemoval(records: TripRecords): TripChanges {
   };
 }
 
+/** Resets a pending marker, which can name a version in another account. */
 export function assignSettingsOwner(record: SettingsRecord, uid: string): SettingsRecord {
-  return record.ownerId === uid ? record : { ...record, ownerId: uid };
+  if (record.ownerId === uid) return record;
+  return { value: record.value, pending: record.pending && createPendingMarker(), ownerId: uid };
 }
 
 export function removeSettingsOwner({ value }: SettingsRecord): SettingsRecord {

@@ -70,6 +70,16 @@ it('deletes a trip that is unreadable on the phone and on the server', async () 
   expect(await readServerDocuments(uid)).toMatchObject([TOMBSTONE]);
 });
 
+it('spares older visited countries that a later sign-in adds to the account', async () => {
+  await tablet.signOut('removeTrips');
+  await tablet.updateSettings({ visitedCountries: { PE: null } });
+  await phone.deleteAllData();
+
+  await signInDevice(tablet, credentials);
+
+  expect(tablet.getSettings().visitedCountries).toEqual({ PE: null });
+});
+
 it('leaves the account alone while signed out', async () => {
   await phone.signOut('keepTrips');
 

@@ -1,3 +1,4 @@
+import { migrateRecord } from '@/lib/formats/migrations';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 import { SETTINGS_GROUPING } from '@/lib/settings/settingsGroups';
 import { TRIP_GROUPING } from '@/lib/storage/fieldGroups';
@@ -80,21 +81,27 @@ describe('mergeTripRecord', () => {
   });
 
   it.each([
-    ['has moved', serverTrip, ['title', 'notes']],
-    ['has not moved', base.value, []],
+    ['nothing', base.value, []],
+    ['the title', editTrip({ title: 'Server' }, 12).value, ['title']],
+    ['the notes', editTrip({ notes: 'Server' }, 12).value, ['notes']],
+    ['the departure time', editTrip({ departureTime: '06:40' }, 12).value, []],
   ])(
-    'treats differing groups under a format 1 marker as conflicts if the server %s',
-    (_, value, expected) => {
-      const pending = { serverUpdatedAt: 10, serverFieldUpdatedAt: null };
+    'merges a format 1 edit of the title with a server that changed %s',
+    (_, serverValue, expectedGroups) => {
+      const value = { ...base.value, title: 'Local', updatedAt: 15 };
+      const local = migrateRecord('tripRecord', { value, pending: { serverUpdatedAt: 10 } }, 1);
 
-      const { conflicts = [] } = mergeTripRecord(
-        { ...editTrip({ title: 'Local' }, 15), pending },
-        value,
-      );
+      const { conflicts = [] } = mergeTripRecord(local, serverValue);
 
-      expect(conflicts.map(({ group }) => group)).toEqual(expected);
+      expect(conflicts.map(({ group }) => group)).toEqual(expectedGroups);
     },
   );
+
+  it('drops a conflict once the server holds its value', () => {
+    const local = { ...base, conflicts: [{ group: 'notes', fields: { notes: 'Server' } }] };
+
+    expect(mergeTripRecord(local, serverTrip).conflicts).toEqual([]);
+  });
 
   it.each([
     [19, 20],
