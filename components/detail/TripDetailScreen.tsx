@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TripConflicts } from '@/components/conflicts/TripConflicts';
 import { DetailMap } from '@/components/map/DetailMap';
 import { TripNotFoundScreen } from '@/components/root/NotFoundScreen';
+import { openLimit } from '@/components/stayLimits/navigation';
+import { TripLimitWarnings } from '@/components/stayLimits/TripLimitWarnings';
 import { DELETE_FAILURE_MESSAGE, DeleteTripSheet } from '@/components/trips/DeleteTripSheet';
 import { Banner } from '@/components/ui/Banner';
 import { playDeletionHaptic } from '@/components/ui/haptics';
@@ -76,6 +78,7 @@ export function TripDetailScreen(): ReactNode {
             />
           )}
           <TripConflicts trip={trip} />
+          <TripLimitWarnings trip={trip} onOpenLimit={openLimit} />
           <TripDates trip={trip} today={today} />
           <DetailMap trip={trip} today={today} />
           <TripStops trip={trip} today={today} />

@@ -10,6 +10,7 @@ import { ColorField } from './ColorField';
 import { CountryField } from './CountryField';
 import { DateFields } from './DateFields';
 import { DepartureTimeField } from './DepartureTimeField';
+import { DraftLimitWarnings } from './DraftLimitWarnings';
 import { EmojiField } from './EmojiField';
 import { HighlightsField } from './HighlightsField';
 import { LocationField } from './LocationField';
@@ -46,11 +47,12 @@ function TripPinField(): ReactNode {
 }
 
 interface EditorFieldsProps {
+  tripId: string;
   isNewTrip: boolean;
   onSubmit: () => void;
 }
 
-export function EditorFields({ isNewTrip, onSubmit }: EditorFieldsProps): ReactNode {
+export function EditorFields({ tripId, isNewTrip, onSubmit }: EditorFieldsProps): ReactNode {
   const highlightInputsRef = useRef<(TextInput | null)[]>([]);
   return (
     <>
@@ -61,6 +63,7 @@ export function EditorFields({ isNewTrip, onSubmit }: EditorFieldsProps): ReactN
         <LocationField />
       </FieldRow>
       <DateFields isNewTrip={isNewTrip} />
+      <DraftLimitWarnings tripId={tripId} />
       <DepartureTimeField />
       <StopsField />
       <EmojiField />

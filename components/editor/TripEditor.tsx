@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DELETE_FAILURE_MESSAGE, DeleteTripSheet } from '@/components/trips/DeleteTripSheet';
 import { Button } from '@/components/ui/Button';
 import { DiscardChangesSheet } from '@/components/ui/DiscardChangesSheet';
-import { EditorHeader } from '@/components/ui/EditorHeader';
+import { EditorHeader, INVALID_FORM_MESSAGE } from '@/components/ui/EditorHeader';
 import { playDeletionHaptic, playSuccessHaptic } from '@/components/ui/haptics';
 import { dismissToTabs, navigateBack } from '@/components/ui/navigation';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
@@ -20,7 +20,6 @@ import { useStores } from '@/store/StoreProvider';
 import { EditorFields } from './EditorFields';
 
 const SAVE_FAILURE_MESSAGE = 'This trip couldn’t be saved. Your text is still here.';
-const INVALID_FORM_MESSAGE = 'Not saved yet. Check the marked fields.';
 
 interface TripEditorProps {
   title: string;
@@ -102,7 +101,7 @@ export function TripEditor({
         />
         <ScreenScrollView>
           <FormProvider {...form}>
-            <EditorFields isNewTrip={isNewTrip} onSubmit={submitForm} />
+            <EditorFields tripId={tripId} isNewTrip={isNewTrip} onSubmit={submitForm} />
           </FormProvider>
           {!isNewTrip && (
             <Button

@@ -8,7 +8,7 @@ import { formatNumber } from '@/lib/text/formatCount';
 import { CHART_COLORS } from '@/lib/theme/chartColors';
 import { createDisplayStyle } from '@/lib/theme/typography';
 
-import { ChartText, DIGIT_WIDTH_RATIO } from './ChartText';
+import { ChartText, DIGIT_WIDTH_RATIO } from '@/components/ui/ChartText';
 import { PLOT_BASELINE, PLOT_PROPS } from './plotLayout';
 
 const BAR_WIDTH_RATIO = 0.78;

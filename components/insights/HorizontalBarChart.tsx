@@ -10,7 +10,7 @@ import { formatNumber } from '@/lib/text/formatCount';
 import { SPACING } from '@/lib/theme/metrics';
 import { createDisplayStyle } from '@/lib/theme/typography';
 
-import { DIGIT_WIDTH_RATIO } from './ChartText';
+import { DIGIT_WIDTH_RATIO } from '@/components/ui/ChartText';
 
 const VALUE_FONT_SIZE = 16;
 const MAX_SHORT_LABEL_LENGTH = 9;

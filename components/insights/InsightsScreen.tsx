@@ -2,6 +2,8 @@ import { useScrollToTop } from 'expo-router';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { LimitCards } from '@/components/stayLimits/LimitCards';
+import { StayLimitsLink } from '@/components/stayLimits/StayLimitsLink';
 import { useFocusedTrips } from '@/components/trips/useFocusedTrips';
 import { ChipFilter } from '@/components/ui/ChipFilter';
 import { layoutStyles } from '@/components/ui/layout';
@@ -56,6 +58,8 @@ export function InsightsScreen(): ReactNode {
           )}
           <PeriodNotes year={year} isTodayCounted={statistics.isTodayCounted} />
           <WorldCard statuses={selectCountryStatuses(year)} />
+          <LimitCards />
+          <StayLimitsLink />
           <AchievementsLink allYearsStatistics={selectStatistics(null)} />
           {hasCountedDay && (
             <InsightCharts

@@ -14,7 +14,7 @@ import { CHART_COLORS } from '@/lib/theme/chartColors';
 import { SPACING } from '@/lib/theme/metrics';
 import { createDisplayStyle } from '@/lib/theme/typography';
 
-import { ChartText } from './ChartText';
+import { ChartText } from '@/components/ui/ChartText';
 
 const MAX_RADIUS = 80;
 const RADIUS_TO_WIDTH_RATIO = 0.23;

@@ -9,7 +9,7 @@ import { buildValueAxis, selectLabelIndexes } from '@/lib/statistics/chartAxes';
 import { getMaxValue, type ChartPoint } from '@/lib/statistics/charts';
 import { CHART_COLORS } from '@/lib/theme/chartColors';
 
-import { ChartText } from './ChartText';
+import { ChartText } from '@/components/ui/ChartText';
 import { PLOT_BASELINE, PLOT_HEIGHT, PLOT_PROPS } from './plotLayout';
 import { TrendMarker } from './TrendMarker';
 

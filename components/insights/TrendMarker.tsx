@@ -6,7 +6,7 @@ import { CHART_COLORS } from '@/lib/theme/chartColors';
 import { RADIUS } from '@/lib/theme/metrics';
 import { createDisplayStyle } from '@/lib/theme/typography';
 
-import { ChartText } from './ChartText';
+import { ChartText } from '@/components/ui/ChartText';
 
 const MARKER_SIZE = 44;
 const CIRCLE_SIZE = 9;

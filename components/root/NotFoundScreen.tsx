@@ -21,6 +21,15 @@ export function TripNotFoundScreen(): ReactNode {
   );
 }
 
+export function LimitNotFoundScreen(): ReactNode {
+  return (
+    <NotFoundScreen
+      title="Limit not found"
+      description="This stay limit isn’t on this phone. It may have been deleted."
+    />
+  );
+}
+
 export function RouteNotFoundScreen(): ReactNode {
   return (
     <NotFoundScreen

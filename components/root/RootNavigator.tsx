@@ -39,12 +39,16 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="achievements" />
           <Stack.Screen name="countries" />
           <Stack.Screen name="visited" />
+          <Stack.Screen name="stay-limits" />
+          <Stack.Screen name="stay-limit/[id]" />
           <Stack.Screen name="restore" />
           <Stack.Screen name="import" />
           <Stack.Screen name="privacy" />
           <Stack.Screen name="credits" />
           <Stack.Screen name="new-trip" options={{ presentation: 'modal' }} />
           <Stack.Screen name="edit-trip/[id]" options={{ presentation: 'modal' }} />
+          <Stack.Screen name="new-stay-limit" options={{ presentation: 'modal' }} />
+          <Stack.Screen name="edit-stay-limit/[id]" options={{ presentation: 'modal' }} />
         </Stack.Protected>
         <Stack.Protected guard={!isOnboarded}>
           <Stack.Screen name="onboarding" />

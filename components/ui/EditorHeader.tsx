@@ -9,6 +9,8 @@ import { layoutStyles } from './layout';
 import { useIsLargeText } from './theme';
 import { SPACING } from '@/lib/theme/metrics';
 
+export const INVALID_FORM_MESSAGE = 'Not saved yet. Check the marked fields.';
+
 interface EditorHeaderProps {
   title: string;
   errorMessage: string | undefined;

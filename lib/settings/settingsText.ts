@@ -24,12 +24,20 @@ export interface SettingText {
   valueText: string;
 }
 
+/** Formats `MM-DD` as "6 April". The year is a leap year, so that every month and day exists. */
+export function formatMonthDay(monthDay: string): string {
+  return formatDate(`2000-${monthDay}`, 'D MMMM');
+}
+
 /** Returns "90 days in any 180" or "182 days a year from 6 April". */
-export function formatLimitRule({ maxDayCount, window }: StayLimit): string {
+export function formatLimitRule({
+  maxDayCount,
+  window,
+}: Pick<StayLimit, 'maxDayCount' | 'window'>): string {
   const windowText =
     window.type === 'rolling'
       ? `in any ${window.dayCount}`
-      : `a year from ${formatDate(`2001-${window.startMonthDay}`, 'D MMMM')}`;
+      : `a year from ${formatMonthDay(window.startMonthDay)}`;
   return `${formatCount(maxDayCount, 'day')} ${windowText}`;
 }
 

@@ -8,7 +8,7 @@ export const STAY_LIMIT_BOUNDS = { limitCount: 20, nameLength: 60, dayCount: 365
 const dayCountSchema = z.int().min(1).max(STAY_LIMIT_BOUNDS.dayCount);
 
 /** `MM-DD`. It is checked against a common year, because a window must start in every year. */
-const monthDaySchema = z
+export const monthDaySchema = z
   .string()
   .refine((monthDay) => calendarDateSchema.safeParse(`2001-${monthDay}`).success);
 

@@ -26,11 +26,21 @@ export function toDayRange({ startDate, endDate }: DateRange): DayRange {
   return { startDay: toDayNumber(startDate), endDay: toDayNumber(endDate) };
 }
 
-/** Returns the days that are in both ranges, or null if there are none. */
-export function intersectRanges(first: DayRange, second: DayRange): DayRange | null {
-  const startDay = Math.max(first.startDay, second.startDay);
-  const endDay = Math.min(first.endDay, second.endDay);
-  return startDay <= endDay ? { startDay, endDay } : null;
+/** Returns the part of each range from `startDay` to `endDay`, and omits a range with no such day. */
+export function clipRanges(
+  ranges: readonly DayRange[],
+  { startDay = -Infinity, endDay = Infinity }: Partial<DayRange>,
+): DayRange[] {
+  return ranges
+    .map((range) => ({
+      startDay: Math.max(range.startDay, startDay),
+      endDay: Math.min(range.endDay, endDay),
+    }))
+    .filter((range) => range.startDay <= range.endDay);
+}
+
+export function includesDay(ranges: readonly DayRange[], day: number): boolean {
+  return ranges.some(({ startDay, endDay }) => startDay <= day && day <= endDay);
 }
 
 export function getRangeLength({ startDay, endDay }: DayRange): number {

@@ -1,4 +1,4 @@
-import { countDistinctDays, intersectRanges, mergeRanges, toRangeBounds } from '../dayRanges';
+import { clipRanges, countDistinctDays, mergeRanges, toRangeBounds } from '../dayRanges';
 
 function createRange([startDay, endDay]) {
   return { startDay, endDay };
@@ -48,12 +48,12 @@ describe.each([
   });
 });
 
-describe('intersectRanges', () => {
-  it('returns the one day that two ranges have in common', () => {
-    expect(intersectRanges(createRange([1, 3]), createRange([3, 5]))).toEqual(createRange([3, 3]));
+describe('clipRanges', () => {
+  it('keeps the day on which a range meets the bounds', () => {
+    expect(clipRanges([createRange([1, 3])], createRange([3, 5]))).toEqual([createRange([3, 3])]);
   });
 
-  it('returns null for adjacent ranges', () => {
-    expect(intersectRanges(createRange([1, 2]), createRange([3, 5]))).toBeNull();
+  it('omits a range that ends on the day before startDay', () => {
+    expect(clipRanges([createRange([1, 2])], { startDay: 3 })).toEqual([]);
   });
 });

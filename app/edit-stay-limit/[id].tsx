@@ -1,0 +1,1 @@
+export { EditLimitScreen as default } from '@/components/stayLimits/EditLimitScreen';

@@ -1,0 +1,1 @@
+export { NewLimitScreen as default } from '@/components/stayLimits/NewLimitScreen';

@@ -1,0 +1,1 @@
+export { StayLimitsScreen as default } from '@/components/stayLimits/StayLimitsScreen';

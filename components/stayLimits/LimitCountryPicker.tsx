@@ -1,0 +1,117 @@
+import { omit } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { DatePicker } from '@/components/calendar/DateSheet';
+import { CountryCheckboxRow } from '@/components/countries/CountryCheckboxRow';
+import { CountryChecklist } from '@/components/countries/CountryChecklist';
+import { CountryFilterControls } from '@/components/countries/CountryFilterControls';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { SheetContent } from '@/components/ui/SheetContent';
+import type { Country } from '@/lib/countries/countries';
+import type { CountryItem, CountryListFilter } from '@/lib/countries/countryList';
+import type { CalendarDate } from '@/lib/dates/calendarDate';
+import { formatDate } from '@/lib/dates/formatDate';
+import type { StayLimit } from '@/lib/settings/stayLimit';
+import { formatCount } from '@/lib/text/formatCount';
+import { SPACING } from '@/lib/theme/metrics';
+
+type LimitCountries = StayLimit['countries'];
+
+interface LimitCountryPickerProps {
+  countries: LimitCountries;
+  onChange: (countries: LimitCountries) => void;
+  onDone: () => void;
+}
+
+/** The content of a sheet: the country list, or the calendar for one country's start date. */
+export function LimitCountryPicker({
+  countries,
+  onChange,
+  onDone,
+}: LimitCountryPickerProps): ReactNode {
+  const [filter, setFilter] = useState<CountryListFilter>({ query: '', continent: null });
+  const [editedCountry, setEditedCountry] = useState<Country | null>(null);
+  // Checking a country again restores its start date.
+  const [previousCountries, setPreviousCountries] = useState(countries);
+  const countryCodes = Object.keys(countries);
+
+  function toggleCountry({ country: { code }, isChecked }: CountryItem): void {
+    setPreviousCountries({ ...previousCountries, ...countries });
+    onChange(
+      isChecked
+        ? omit(countries, [code])
+        : { ...countries, [code]: previousCountries[code] ?? null },
+    );
+  }
+
+  function setStartDate({ code }: Country, startDate: CalendarDate | null): void {
+    onChange({ ...countries, [code]: startDate });
+    setEditedCountry(null);
+  }
+
+  function openCalendar(country: Country): void {
+    Keyboard.dismiss();
+    setEditedCountry(country);
+  }
+
+  function renderCountry(item: CountryItem): ReactNode {
+    const { country, isChecked } = item;
+    const startDate = countries[country.code];
+    const dateButton = {
+      label: startDate ? 'Date' : '+ Date',
+      spokenLabel: `Date from which ${country.name} counts`,
+      onPress: () => openCalendar(country),
+    };
+    return (
+      <CountryCheckboxRow
+        item={item}
+        description={startDate ? `From ${formatDate(startDate)}` : undefined}
+        detailButton={isChecked ? dateButton : undefined}
+        onToggle={() => toggleCountry(item)}
+      />
+    );
+  }
+
+  if (editedCountry) {
+    return (
+      <SheetContent>
+        <AppText role="heading" variant="cardTitle">
+          {editedCountry.name} counts from
+        </AppText>
+        <DatePicker
+          date={countries[editedCountry.code] ?? null}
+          onSelect={(date) => setStartDate(editedCountry, date)}
+        />
+        <Button
+          label="Always counts"
+          variant="secondary"
+          onPress={() => setStartDate(editedCountry, null)}
+        />
+        <Button label="Back to countries" variant="plain" onPress={() => setEditedCountry(null)} />
+      </SheetContent>
+    );
+  }
+  return (
+    <>
+      <CountryFilterControls filter={filter} onChange={setFilter} />
+      <CountryChecklist
+        checkedCodes={new Set(countryCodes)}
+        checkedLabel="chosen"
+        filter={filter}
+        renderCountry={renderCountry}
+      />
+      <View style={styles.footer}>
+        <Button
+          label={`Done · ${formatCount(countryCodes.length, 'country', 'countries')}`}
+          onPress={onDone}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { padding: SPACING.lg, paddingTop: SPACING.sm },
+});

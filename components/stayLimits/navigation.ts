@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openLimit(limitId: string): void {
+  router.navigate(`/stay-limit/${limitId}`);
+}

@@ -1,0 +1,80 @@
+import { createCountryTrip } from '@/tests/support/statisticsCases';
+import { ALPS_TRIP, createYearlyLimit, LISBON_TRIP, OVERSTAY_TRIPS, SPAIN_TRIP } from '@/tests/support/stayLimits';
+import { TODAY } from '@/tests/support/trips';
+
+import { describeTripBreaches } from '../breachText';
+import { SCHENGEN_LIMIT } from '../presets';
+import { findTripBreaches } from '../tripBreaches';
+
+const ROME_TRIP = { ...createCountryTrip('IT', '2027-05-20', '2027-05-29'), title: 'Rome' };
+
+function getWarning(trip, { trips = OVERSTAY_TRIPS, limit = SCHENGEN_LIMIT, today = TODAY } = {}) {
+  const message = describeTripBreaches('This trip', findTripBreaches(trip, trips, limit, today), today);
+  return message && `${message.title}. ${message.description}`;
+}
+
+describe('the warning for a trip', () => {
+  it.each([
+    ['2027-03-20', 'This trip goes over by 8 days. Leave by 5 May to stay within the limit.'],
+    ['2027-05-05', 'This trip goes over by 8 days. Leave by 5 May to stay within the limit.'],
+    ['2027-05-08', 'This trip goes over by 8 days. The last permitted day was 5 May.'],
+    ['2029-01-01', 'This trip went over by 8 days. The last permitted day was 5 May 2027.'],
+  ])('on %s is "%s"', (today, expectedWarning) => {
+    expect(getWarning(SPAIN_TRIP, { today })).toBe(expectedWarning);
+  });
+
+  it.each([
+    ['ends on the last permitted day', { endDate: '2027-05-05' }],
+    ['is in another country', { countryCode: 'MA' }],
+    ['has no country', { countryCode: '' }],
+    ['ends before it starts', { startDate: '2027-06-01' }],
+  ])('is absent for an unsaved version that %s', (_, changes) => {
+    expect(getWarning({ ...SPAIN_TRIP, ...changes })).toBeNull();
+  });
+
+  it('is absent for an excluded trip', () => {
+    expect(getWarning(SPAIN_TRIP, { limit: { ...SCHENGEN_LIMIT, excludedTripIds: [SPAIN_TRIP.id] } })).toBeNull();
+  });
+
+  it('is absent for a trip outside the window of a later breach', () => {
+    expect(getWarning(createCountryTrip('FR', '2026-10-01', '2026-10-03'))).toBeNull();
+  });
+
+  it('gives no date to leave by if the first day exceeds the limit', () => {
+    expect(getWarning(ROME_TRIP)).toBe('This trip goes over by 10 days. No days are left on arrival, 20 May.');
+  });
+
+  it('names a later trip that it causes to exceed the limit', () => {
+    const trips = [ALPS_TRIP, LISBON_TRIP, ROME_TRIP];
+
+    expect(getWarning({ ...SPAIN_TRIP, endDate: '2027-04-30' }, { trips })).toBe(
+      'This trip pushes Rome over by 5 days. Leave by 25 Apr to avoid that.',
+    );
+  });
+
+  it('gives both dates if its own last permitted day is too late for a later trip', () => {
+    expect(getWarning(SPAIN_TRIP, { trips: [...OVERSTAY_TRIPS, ROME_TRIP] })).toBe(
+      'This trip goes over by 8 days. Leave by 5 May to stay within the limit. To save days for Rome, leave by 25 Apr.',
+    );
+  });
+
+  it('reports that it extends an existing breach', () => {
+    expect(getWarning(createCountryTrip('BE', '2027-03-25', '2027-03-26'))).toBe(
+      'This trip pushes Spring in Spain further over. That trip’s last permitted day becomes 3 May.',
+    );
+  });
+
+  it('suggests no end date that has passed', () => {
+    expect(getWarning(LISBON_TRIP)).toBe(
+      'This trip pushes Spring in Spain over by 8 days. That trip’s last permitted day becomes 5 May.',
+    );
+  });
+
+  it('describes the next breach of a stay that also exceeded the previous year’s limit', () => {
+    const trip = createCountryTrip('TH', '2026-01-01', '2027-07-03');
+
+    expect(getWarning(trip, { limit: createYearlyLimit(182) })).toBe(
+      'This trip goes over by 2 days. Leave by 1 Jul to stay within the limit.',
+    );
+  });
+});

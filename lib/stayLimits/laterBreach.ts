@@ -1,0 +1,63 @@
+import { minBy, range } from 'es-toolkit';
+
+import { toCalendarDate, toDayNumber, type CalendarDate } from '@/lib/dates/calendarDate';
+import type { StayLimit } from '@/lib/settings/stayLimit';
+import { clipRanges, type DayRange } from '@/lib/statistics/dayRanges';
+import type { Trip } from '@/lib/trips/trip';
+
+import { findLastByBinarySearch } from './binarySearch';
+import { findBreach, type Breach } from './breaches';
+import { getMaxWindowLength } from './limitWindow';
+import { listStayRanges, type Stay } from './stays';
+import { createUsageCounter } from './usageCounter';
+
+interface CausedBreach extends Breach {
+  trip: Trip;
+  /** True if `trip` has a shorter breach without the added stay. */
+  isPreexisting: boolean;
+}
+
+/** The breach of another trip that an added stay causes or extends. */
+export interface LaterBreach extends CausedBreach {
+  /** The latest end of the added stay that affects no other trip, or null if there is none. */
+  safeEndDate: CalendarDate | null;
+}
+
+/** Ignores breaches and end dates before `fromDay`, which the user can no longer change. */
+export function findLaterBreach(
+  addedRanges: readonly DayRange[],
+  otherStays: readonly Stay[],
+  limit: StayLimit,
+  fromDay: number,
+): LaterBreach | null {
+  const lastAffectedDay =
+    (addedRanges.at(-1)?.endDay ?? -Infinity) + getMaxWindowLength(limit.window);
+  const affectedStays = otherStays.filter(
+    ({ ranges }) => clipRanges(ranges, { startDay: fromDay, endDay: lastAffectedDay }).length > 0,
+  );
+  const baseCounter = createUsageCounter(listStayRanges(otherStays), limit);
+  const baselines = affectedStays.map((stay) => ({
+    ...stay,
+    baseDayCount: findBreach(baseCounter, stay.ranges, fromDay)?.dayCount ?? 0,
+  }));
+
+  function listCausedBreaches(ranges: readonly DayRange[]): CausedBreach[] {
+    const counter = createUsageCounter([...baseCounter.ranges, ...ranges], limit);
+    return baselines.flatMap(({ trip, ranges: stayRanges, baseDayCount }) => {
+      const breach = findBreach(counter, stayRanges, fromDay);
+      if (!breach || breach.dayCount <= baseDayCount) return [];
+      return { ...breach, trip, isPreexisting: baseDayCount > 0 };
+    });
+  }
+
+  const breach = minBy(listCausedBreaches(addedRanges), ({ firstDate }) => toDayNumber(firstDate));
+  if (!breach) return null;
+  const possibleEndDays = clipRanges(addedRanges, { startDay: fromDay }).flatMap(
+    ({ startDay, endDay }) => range(startDay, endDay + 1),
+  );
+  const safeEndDay = findLastByBinarySearch(
+    possibleEndDays,
+    (endDay) => listCausedBreaches(clipRanges(addedRanges, { endDay })).length === 0,
+  );
+  return { ...breach, safeEndDate: safeEndDay === undefined ? null : toCalendarDate(safeEndDay) };
+}
