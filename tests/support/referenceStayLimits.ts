@@ -25,7 +25,9 @@ export function countUsedDates(countedDates, { window }, lastDate) {
   for (let date = lastDate, windowLength = 1; ; date = getPreviousDate(date), windowLength += 1) {
     if (countedDates.has(date)) usedDayCount += 1;
     const isWindowStart =
-      window.type === 'rolling' ? windowLength === window.dayCount : date.endsWith(window.startMonthDay);
+      window.type === 'rolling'
+        ? windowLength === window.dayCount
+        : date.endsWith(window.startMonthDay);
     if (isWindowStart) return usedDayCount;
   }
 }

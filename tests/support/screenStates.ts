@@ -6,8 +6,10 @@ import { pressButton, pressControl, typeText, waitForTransitions } from './actio
 import { createBackupText } from './backups';
 import { emitMapEvent, getMapProps, layOutMaps } from './map';
 import { renderApp } from './renderApp';
+import { renderWithLimits, SCHENGEN_URL } from './renderLimits';
 import { renderRoute, ROUTE_PATHS } from './routes';
 import { createTestServices } from './services';
+import { createYearlyLimit, SPAIN_TRIP } from './stayLimits';
 import { CREDENTIALS, renderSignedIn, renderSignedOut } from './sync/renderAccount';
 import { createRelativeDates, createTestTrip, TODAY } from './trips';
 import { createStop } from './tripsWithStops';
@@ -58,6 +60,19 @@ async function openStopField(name, services) {
   await waitForTransitions();
 }
 
+function openWithLongLimit(initialUrl, services) {
+  const limit = {
+    ...createYearlyLimit(30, '09-30'),
+    name: 'Visitor’s permit for Saint Vincent and the Grenadines',
+    countries: { VC: null, GS: TODAY },
+  };
+  return renderWithLimits(initialUrl, {
+    trips: [tripWithStopsAndLink, longTextTrips[2]],
+    stayLimits: { long: limit },
+    services,
+  });
+}
+
 async function openFile(path, content, services) {
   const app = await renderRoute(path, services);
   app.services.files.selectFile(content);
@@ -102,6 +117,23 @@ export const SIGNED_OUT_STATES = {
     await pressControl('checkbox', /Grenadines/);
     await pressButton(/Grenadines/);
   },
+  '/stay-limits with long text': (services) => openWithLongLimit('/stay-limits', services),
+  '/stay-limit with long text': (services) => openWithLongLimit('/stay-limit/long', services),
+  '/stay-limit with a planned overstay': (services) => renderWithLimits(SCHENGEN_URL, { services }),
+  '/stay-limit with no trips': (services) =>
+    renderWithLimits(SCHENGEN_URL, { trips: [], services }),
+  '/edit-stay-limit with errors': async (services) => {
+    await openWithLongLimit('/edit-stay-limit/long', services);
+    await typeText('Days allowed', '400');
+    await pressButton('Save');
+  },
+  '/edit-stay-limit with a country’s date': async (services) => {
+    await openWithLongLimit('/edit-stay-limit/long', services);
+    await pressButton(/^Countries:/);
+    await typeText(/^Search/, 'Grenadines');
+    await pressButton(/^Date from which/);
+  },
+  '/trip with an overstay': (services) => renderWithLimits(`/trip/${SPAIN_TRIP.id}`, { services }),
   '/new-trip with errors': async (services) => {
     await openRoute('/new-trip', services);
     await pressButton('Save');

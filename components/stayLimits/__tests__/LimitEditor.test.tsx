@@ -46,7 +46,9 @@ describe('LimitEditor', () => {
 
     await pressButton('Save');
 
-    expect(listStoredLimits(stores)).toEqual([{ ...SCHENGEN_LIMIT, countries: { ...SCHENGEN_LIMIT.countries, CY: TODAY } }]);
+    expect(listStoredLimits(stores)).toEqual([
+      { ...SCHENGEN_LIMIT, countries: { ...SCHENGEN_LIMIT.countries, CY: TODAY } },
+    ]);
   });
 
   it('restores the start date of a country that is checked again', async () => {
@@ -70,7 +72,9 @@ describe('LimitEditor', () => {
   });
 
   it('does not save a 21st limit', async () => {
-    const { stores } = await renderWithLimits('/new-stay-limit?preset=schengen', { stayLimits: createLimitsById(20) });
+    const { stores } = await renderWithLimits('/new-stay-limit?preset=schengen', {
+      stayLimits: createLimitsById(20),
+    });
 
     await pressButton('Save');
 

@@ -8,7 +8,9 @@ describe('Insights', () => {
   it('shows only one row to a user with no limit', async () => {
     await renderWithLimits('/insights', { stayLimits: {} });
 
-    expect(screen.getByRole('button', { name: /limit|days used/i })).toHaveAccessibleName(/^Stay limits/);
+    expect(screen.getByRole('button', { name: /limit|days used/i })).toHaveAccessibleName(
+      /^Stay limits/,
+    );
   });
 
   it('opens a limit from its card', async () => {

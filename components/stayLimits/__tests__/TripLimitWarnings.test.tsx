@@ -4,7 +4,8 @@ import { chooseDate, pressButton, typeText } from '@/tests/support/actions';
 import { renderWithLimits, SCHENGEN_URL } from '@/tests/support/renderLimits';
 import { SPAIN_TRIP } from '@/tests/support/stayLimits';
 
-const WARNING = 'Schengen Area: This trip goes over by 8 days. Leave by 5 May to stay within the limit.';
+const WARNING =
+  'Schengen Area: This trip goes over by 8 days. Leave by 5 May to stay within the limit.';
 
 describe('TripLimitWarnings', () => {
   it('opens the limit from Trip detail', async () => {

@@ -5,15 +5,22 @@ import { SCHENGEN_LIMIT } from '../presets';
 
 describe('saveLimit', () => {
   it('adds a 20th limit', () => {
-    expect(saveLimit({ stayLimits: createLimitsById(19) }, 'new', SCHENGEN_LIMIT).stayLimits).toHaveProperty('new');
+    expect(
+      saveLimit({ stayLimits: createLimitsById(19) }, 'new', SCHENGEN_LIMIT).stayLimits,
+    ).toHaveProperty('new');
   });
 
   it('rejects a 21st limit', () => {
-    expect(() => saveLimit({ stayLimits: createLimitsById(20) }, 'new', SCHENGEN_LIMIT)).toThrow(RangeError);
+    expect(() => saveLimit({ stayLimits: createLimitsById(20) }, 'new', SCHENGEN_LIMIT)).toThrow(
+      RangeError,
+    );
   });
 
   it('updates one of more than 20 limits', () => {
-    const { stayLimits } = saveLimit({ stayLimits: createLimitsById(21) }, 'limit-0', { ...SCHENGEN_LIMIT, name: 'Europe' });
+    const { stayLimits } = saveLimit({ stayLimits: createLimitsById(21) }, 'limit-0', {
+      ...SCHENGEN_LIMIT,
+      name: 'Europe',
+    });
 
     expect(stayLimits['limit-0'].name).toBe('Europe');
   });

@@ -17,24 +17,39 @@ function listQuotaErrors(changes) {
 }
 
 describe('limitFormSchema', () => {
-  it.each([SCHENGEN_LIMIT, createYearlyLimit(182, '04-06')])('returns an unedited $window.type limit unchanged', (limit) => {
-    expect(limitFormSchema.parse(toLimitFormValues(limit))).toEqual(omit(limit, ['excludedTripIds']));
-  });
+  it.each([SCHENGEN_LIMIT, createYearlyLimit(182, '04-06')])(
+    'returns an unedited $window.type limit unchanged',
+    (limit) => {
+      expect(limitFormSchema.parse(toLimitFormValues(limit))).toEqual(
+        omit(limit, ['excludedTripIds']),
+      );
+    },
+  );
 
-  it.each(['', '0', '-5', '1.5', '1e2', '0x10', 'ninety', '3651'])('rejects the maxDayCount "%s"', (maxDayCount) => {
-    expect(listQuotaErrors({ maxDayCount })).toEqual(['maxDayCount: Enter a whole number from 1 to 3,650']);
-  });
+  it.each(['', '0', '-5', '1.5', '1e2', '0x10', 'ninety', '3651'])(
+    'rejects the maxDayCount "%s"',
+    (maxDayCount) => {
+      expect(listQuotaErrors({ maxDayCount })).toEqual([
+        'maxDayCount: Enter a whole number from 1 to 3,650',
+      ]);
+    },
+  );
 
   it.each([
     [{ type: 'rolling', dayCount: '0' }, 'dayCount: Enter a whole number from 1 to 3,650'],
-    [{ type: 'rolling', dayCount: '90' }, 'maxDayCount: Enter fewer than 90, or you could never go over'],
+    [
+      { type: 'rolling', dayCount: '90' },
+      'maxDayCount: Enter fewer than 90, or you could never go over',
+    ],
     [{ type: 'yearly', startMonthDay: '02-29' }, 'startMonthDay: Choose a day that every year has'],
   ])('rejects the window %j', (window, expectedError) => {
     expect(listQuotaErrors({ window })).toEqual([expectedError]);
   });
 
   it('ignores an invalid dayCount while the window is yearly', () => {
-    expect(listQuotaErrors({ window: { type: 'yearly', startMonthDay: '01-01', dayCount: '' } })).toEqual([]);
+    expect(
+      listQuotaErrors({ window: { type: 'yearly', startMonthDay: '01-01', dayCount: '' } }),
+    ).toEqual([]);
   });
 
   it.each([

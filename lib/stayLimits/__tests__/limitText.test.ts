@@ -12,9 +12,12 @@ describe('describeCurrentAllowance', () => {
     [0, false, 'No days are left today.'],
     [0, true, 'You’re over the limit today.'],
     [Infinity, true, 'No stay can go over this limit.'],
-  ])('describes maxStayDays %d with isTodayCounted %s', (maxStayDays, isTodayCounted, expectedText) => {
-    expect(describeCurrentAllowance({ maxStayDays, isTodayCounted }, TODAY)).toBe(expectedText);
-  });
+  ])(
+    'describes maxStayDays %d with isTodayCounted %s',
+    (maxStayDays, isTodayCounted, expectedText) => {
+      expect(describeCurrentAllowance({ maxStayDays, isTodayCounted }, TODAY)).toBe(expectedText);
+    },
+  );
 });
 
 describe('formatLimitCountries', () => {

@@ -3,7 +3,12 @@ import fc from 'fast-check';
 
 import { addDays, toCalendarDate } from '@/lib/dates/calendarDate';
 import { PROPERTY_OPTIONS } from '@/tests/support/arbitraries';
-import { collectCountedDates, countUsedDates, listBreachDates, simulateLongestStay } from '@/tests/support/referenceStayLimits';
+import {
+  collectCountedDates,
+  countUsedDates,
+  listBreachDates,
+  simulateLongestStay,
+} from '@/tests/support/referenceStayLimits';
 import { createTripWithStops } from '@/tests/support/statisticsCases';
 import { createRollingLimit, createYearlyLimit } from '@/tests/support/stayLimits';
 
@@ -26,7 +31,10 @@ const tripArbitrary = fc
   )
   .map(([countryCode, startDate, endOffsetDays, stops]) =>
     createTripWithStops(
-      [[countryCode, startDate], ...stops.map(([code, offsetDays]) => [code, addDays(startDate, offsetDays)])],
+      [
+        [countryCode, startDate],
+        ...stops.map(([code, offsetDays]) => [code, addDays(startDate, offsetDays)]),
+      ],
       addDays(startDate, endOffsetDays),
     ),
   );
@@ -34,7 +42,9 @@ const tripArbitrary = fc
 const dayCountArbitrary = fc.integer({ min: 1, max: 100 });
 const rollingLimitArbitrary = fc
   .tuple(dayCountArbitrary, dayCountArbitrary)
-  .map(([maxDayCount, extraDayCount]) => createRollingLimit(maxDayCount, maxDayCount + extraDayCount));
+  .map(([maxDayCount, extraDayCount]) =>
+    createRollingLimit(maxDayCount, maxDayCount + extraDayCount),
+  );
 const yearlyLimitArbitrary = fc
   .tuple(dayCountArbitrary, fc.constantFrom('01-01', '02-28', '03-01', '04-06', '12-31'))
   .map(([maxDayCount, startMonthDay]) => createYearlyLimit(maxDayCount, startMonthDay));
@@ -50,7 +60,11 @@ function createScenarioArbitrary(limitArbitrary) {
     })
     .map(({ trips, excludedTrip, limit, countryStartDate, today }) => ({
       trips: [...trips, excludedTrip],
-      limit: { ...limit, countries: { TH: null, KH: countryStartDate }, excludedTripIds: [excludedTrip.id] },
+      limit: {
+        ...limit,
+        countries: { TH: null, KH: countryStartDate },
+        excludedTripIds: [excludedTrip.id],
+      },
       today,
     }));
 }
@@ -59,7 +73,9 @@ function createScenarioArbitrary(limitArbitrary) {
 function listCausedBreachDates(trip, otherTrips, limit) {
   const otherDates = collectCountedDates(otherTrips, limit);
   const breachDates = listBreachDates([trip, ...otherTrips], limit);
-  return difference(breachDates, listBreachDates(otherTrips, limit)).filter((date) => otherDates.has(date));
+  return difference(breachDates, listBreachDates(otherTrips, limit)).filter((date) =>
+    otherDates.has(date),
+  );
 }
 
 describe.each([
@@ -69,7 +85,10 @@ describe.each([
   const DATE_BEFORE_TRIPS = '2023-01-01';
 
   function assertProperty(predicate, numRuns = PROPERTY_OPTIONS.numRuns) {
-    fc.assert(fc.property(createScenarioArbitrary(limitArbitrary), predicate), { ...PROPERTY_OPTIONS, numRuns });
+    fc.assert(fc.property(createScenarioArbitrary(limitArbitrary), predicate), {
+      ...PROPERTY_OPTIONS,
+      numRuns,
+    });
   }
 
   it('has the same usedDayCount', () => {
@@ -128,7 +147,12 @@ describe.each([
 
   it('reports a later breach exactly when a permitted trip causes one', () => {
     assertProperty(({ trips: [trip, ...otherTrips], limit }) => {
-      const { ownBreach, laterBreach } = findTripBreaches(trip, otherTrips, limit, DATE_BEFORE_TRIPS);
+      const { ownBreach, laterBreach } = findTripBreaches(
+        trip,
+        otherTrips,
+        limit,
+        DATE_BEFORE_TRIPS,
+      );
       fc.pre(ownBreach === null);
 
       expect(laterBreach !== null).toBe(listCausedBreachDates(trip, otherTrips, limit).length > 0);

@@ -1,5 +1,10 @@
 import { createCountryTrip } from '@/tests/support/statisticsCases';
-import { ALPS_TRIP, createRollingLimit, createYearlyLimit, LISBON_TRIP } from '@/tests/support/stayLimits';
+import {
+  ALPS_TRIP,
+  createRollingLimit,
+  createYearlyLimit,
+  LISBON_TRIP,
+} from '@/tests/support/stayLimits';
 import { TODAY } from '@/tests/support/trips';
 
 import { LIMIT_PRESETS, SCHENGEN_LIMIT } from '../presets';
@@ -48,13 +53,18 @@ describe('computeStayAllowance', () => {
   ])('gives the next entry date after %s', (_, endDate, nextEntryDate) => {
     const trips = [createCountryTrip('FR', '2027-01-01', endDate)];
 
-    expect(computeStayAllowance(trips, SCHENGEN_LIMIT, '2027-05-01')).toEqual({ type: 'exhausted', nextEntryDate });
+    expect(computeStayAllowance(trips, SCHENGEN_LIMIT, '2027-05-01')).toEqual({
+      type: 'exhausted',
+      nextEntryDate,
+    });
   });
 
   it('reports the later trip that the longest stay causes to exceed the limit', () => {
     const laterTrip = createCountryTrip('IT', '2027-05-01', '2027-05-20');
 
-    expect(computeStayAllowance([ALPS_TRIP, LISBON_TRIP, laterTrip], SCHENGEN_LIMIT, TODAY)).toMatchObject({
+    expect(
+      computeStayAllowance([ALPS_TRIP, LISBON_TRIP, laterTrip], SCHENGEN_LIMIT, TODAY),
+    ).toMatchObject({
       lastPermittedDate: '2027-04-23',
       laterBreach: { trip: laterTrip, dayCount: 20, safeEndDate: '2027-04-03' },
     });

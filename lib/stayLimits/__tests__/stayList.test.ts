@@ -16,12 +16,21 @@ describe('buildStayList', () => {
     const limit = { ...SCHENGEN_LIMIT, excludedTripIds: [LISBON_TRIP.id] };
 
     expect(buildStayList(trips, limit, TODAY).map(({ key }) => key)).toEqual([
-      'counted', SPAIN_TRIP.id, ALPS_TRIP.id, 'excluded', LISBON_TRIP.id, 'expired', oldTrip.id,
+      'counted',
+      SPAIN_TRIP.id,
+      ALPS_TRIP.id,
+      'excluded',
+      LISBON_TRIP.id,
+      'expired',
+      oldTrip.id,
     ]);
   });
 
   it('counts the days of a stay that are still in the window', () => {
-    expect(getFirstStay([ALPS_TRIP], '2027-06-30')).toMatchObject({ dayCount: 25, unexpiredDayCount: 2 });
+    expect(getFirstStay([ALPS_TRIP], '2027-06-30')).toMatchObject({
+      dayCount: 25,
+      unexpiredDayCount: 2,
+    });
   });
 
   it('reports an overstay before the current window', () => {
@@ -29,8 +38,18 @@ describe('buildStayList', () => {
   });
 
   it('describes only the stops that count', () => {
-    const trip = createTripWithStops([['GB', '2027-03-01'], ['FR', '2027-03-04']], '2027-03-10');
+    const trip = createTripWithStops(
+      [
+        ['GB', '2027-03-01'],
+        ['FR', '2027-03-04'],
+      ],
+      '2027-03-10',
+    );
 
-    expect(getFirstStay([trip], TODAY)).toMatchObject({ firstCountryCode: 'FR', startDate: '2027-03-04', dayCount: 7 });
+    expect(getFirstStay([trip], TODAY)).toMatchObject({
+      firstCountryCode: 'FR',
+      startDate: '2027-03-04',
+      dayCount: 7,
+    });
   });
 });

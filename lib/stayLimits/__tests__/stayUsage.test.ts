@@ -1,7 +1,13 @@
 import { searchDestinations } from '@/lib/destinations/searchDestinations';
 import { stayLimitSchema } from '@/lib/settings/stayLimit';
 import { createCountryTrip, createTripWithStops } from '@/tests/support/statisticsCases';
-import { createRollingLimit, createYearlyLimit, LISBON_TRIP, OVERSTAY_TRIPS, SPAIN_TRIP } from '@/tests/support/stayLimits';
+import {
+  createRollingLimit,
+  createYearlyLimit,
+  LISBON_TRIP,
+  OVERSTAY_TRIPS,
+  SPAIN_TRIP,
+} from '@/tests/support/stayLimits';
 import { TODAY } from '@/tests/support/trips';
 
 import { SCHENGEN_LIMIT } from '../presets';
@@ -12,7 +18,10 @@ function countSchengenDays(trips, today = TODAY) {
 }
 
 describe('Schengen stays on 1 January 2024 and from 1 June to 20 September', () => {
-  const trips = [createCountryTrip('FR', '2024-01-01'), createCountryTrip('FR', '2024-06-01', '2024-09-20')];
+  const trips = [
+    createCountryTrip('FR', '2024-01-01'),
+    createCountryTrip('FR', '2024-06-01', '2024-09-20'),
+  ];
 
   it.each([
     [15, '2024-06-14'],
@@ -42,11 +51,15 @@ describe('SCHENGEN_LIMIT', () => {
     ['BG', '2024-03-20', '2024-03-31', 1],
     ['GI', '2026-07-10', '2026-07-16', 2],
   ])('counts %s from %s to %s as %i days', (countryCode, startDate, endDate, expectedDayCount) => {
-    expect(countSchengenDays([createCountryTrip(countryCode, startDate, endDate)], endDate)).toBe(expectedDayCount);
+    expect(countSchengenDays([createCountryTrip(countryCode, startDate, endDate)], endDate)).toBe(
+      expectedDayCount,
+    );
   });
 
   it('counts France and Spain on one day as 1 day', () => {
-    expect(countSchengenDays([createCountryTrip('FR', TODAY), createCountryTrip('ES', TODAY)])).toBe(1);
+    expect(
+      countSchengenDays([createCountryTrip('FR', TODAY), createCountryTrip('ES', TODAY)]),
+    ).toBe(1);
   });
 
   it.each([
@@ -67,26 +80,44 @@ describe('SCHENGEN_LIMIT', () => {
   });
 
   it('does not count a whole day at sea', () => {
-    const cruise = createTripWithStops([['ES', '2027-03-01'], [null, '2027-03-01'], ['IT', '2027-03-03']], '2027-03-03');
+    const cruise = createTripWithStops(
+      [
+        ['ES', '2027-03-01'],
+        [null, '2027-03-01'],
+        ['IT', '2027-03-03'],
+      ],
+      '2027-03-03',
+    );
 
     expect(countSchengenDays([cruise])).toBe(2);
   });
 
   it('counts the arrival and departure days of a stop in a trip that starts elsewhere', () => {
-    const trip = createTripWithStops([['GB', '2027-03-01'], ['FR', '2027-03-04'], ['GB', '2027-03-06']], '2027-03-10');
+    const trip = createTripWithStops(
+      [
+        ['GB', '2027-03-01'],
+        ['FR', '2027-03-04'],
+        ['GB', '2027-03-06'],
+      ],
+      '2027-03-10',
+    );
 
     expect(countSchengenDays([trip])).toBe(3);
   });
 
   it('counts a trip to a member whose pin is outside the area', () => {
-    expect(countSchengenDays([{ ...createCountryTrip('NO', TODAY), lat: 78.22, lng: 15.65 }])).toBe(1);
+    expect(countSchengenDays([{ ...createCountryTrip('NO', TODAY), lat: 78.22, lng: 15.65 }])).toBe(
+      1,
+    );
   });
 
   it.each([
     ['2024-06-28', 1],
     ['2024-06-29', 0],
   ])('on %s counts 1 January of that leap year as %i', (today, expectedDayCount) => {
-    expect(countSchengenDays([createCountryTrip('FR', '2024-01-01')], today)).toBe(expectedDayCount);
+    expect(countSchengenDays([createCountryTrip('FR', '2024-01-01')], today)).toBe(
+      expectedDayCount,
+    );
   });
 });
 
@@ -94,7 +125,10 @@ describe('computeStayUsage', () => {
   const limitWithoutLisbon = { ...SCHENGEN_LIMIT, excludedTripIds: [LISBON_TRIP.id] };
 
   it('ignores an excluded trip', () => {
-    expect(computeStayUsage(OVERSTAY_TRIPS, limitWithoutLisbon, TODAY)).toMatchObject({ usedDayCount: 25, firstBreachDate: null });
+    expect(computeStayUsage(OVERSTAY_TRIPS, limitWithoutLisbon, TODAY)).toMatchObject({
+      usedDayCount: 25,
+      firstBreachDate: null,
+    });
   });
 
   it('counts a trip that overlaps an excluded trip', () => {
@@ -115,7 +149,9 @@ describe('computeStayUsage', () => {
   ])('on %s counts %i days of a stay across a reset on 6 April', (today, expectedDayCount) => {
     const trips = [createCountryTrip('TH', '2027-03-01', '2027-05-01')];
 
-    expect(computeStayUsage(trips, createYearlyLimit(182, '04-06'), today).usedDayCount).toBe(expectedDayCount);
+    expect(computeStayUsage(trips, createYearlyLimit(182, '04-06'), today).usedDayCount).toBe(
+      expectedDayCount,
+    );
   });
 
   it('finds no breach of a limit that equals its window', () => {

@@ -1,5 +1,11 @@
 import { createCountryTrip } from '@/tests/support/statisticsCases';
-import { ALPS_TRIP, createYearlyLimit, LISBON_TRIP, OVERSTAY_TRIPS, SPAIN_TRIP } from '@/tests/support/stayLimits';
+import {
+  ALPS_TRIP,
+  createYearlyLimit,
+  LISBON_TRIP,
+  OVERSTAY_TRIPS,
+  SPAIN_TRIP,
+} from '@/tests/support/stayLimits';
 import { TODAY } from '@/tests/support/trips';
 
 import { describeTripBreaches } from '../breachText';
@@ -9,7 +15,11 @@ import { findTripBreaches } from '../tripBreaches';
 const ROME_TRIP = { ...createCountryTrip('IT', '2027-05-20', '2027-05-29'), title: 'Rome' };
 
 function getWarning(trip, { trips = OVERSTAY_TRIPS, limit = SCHENGEN_LIMIT, today = TODAY } = {}) {
-  const message = describeTripBreaches('This trip', findTripBreaches(trip, trips, limit, today), today);
+  const message = describeTripBreaches(
+    'This trip',
+    findTripBreaches(trip, trips, limit, today),
+    today,
+  );
   return message && `${message.title}. ${message.description}`;
 }
 
@@ -33,7 +43,9 @@ describe('the warning for a trip', () => {
   });
 
   it('is absent for an excluded trip', () => {
-    expect(getWarning(SPAIN_TRIP, { limit: { ...SCHENGEN_LIMIT, excludedTripIds: [SPAIN_TRIP.id] } })).toBeNull();
+    expect(
+      getWarning(SPAIN_TRIP, { limit: { ...SCHENGEN_LIMIT, excludedTripIds: [SPAIN_TRIP.id] } }),
+    ).toBeNull();
   });
 
   it('is absent for a trip outside the window of a later breach', () => {
@@ -41,7 +53,9 @@ describe('the warning for a trip', () => {
   });
 
   it('gives no date to leave by if the first day exceeds the limit', () => {
-    expect(getWarning(ROME_TRIP)).toBe('This trip goes over by 10 days. No days are left on arrival, 20 May.');
+    expect(getWarning(ROME_TRIP)).toBe(
+      'This trip goes over by 10 days. No days are left on arrival, 20 May.',
+    );
   });
 
   it('names a later trip that it causes to exceed the limit', () => {

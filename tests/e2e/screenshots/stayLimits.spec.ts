@@ -24,8 +24,17 @@ test('stay limit with a planned overstay', async ({ page }) => {
 
 test('stay limit with an ongoing overstay', async ({ page }) => {
   const trips = [
-    { title: 'Grandmother’s ninetieth birthday with the whole family', countryCode: 'IT', ...createRelativeDates(-80, 10) },
-    { title: 'Polar bears', countryCode: 'NO', location: 'Svalbard', ...createRelativeDates(-190, -166) },
+    {
+      title: 'Grandmother’s ninetieth birthday with the whole family',
+      countryCode: 'IT',
+      ...createRelativeDates(-80, 10),
+    },
+    {
+      title: 'Polar bears',
+      countryCode: 'NO',
+      location: 'Svalbard',
+      ...createRelativeDates(-190, -166),
+    },
     { title: 'Oktoberfest', countryCode: 'DE', ...createRelativeDates(-540, -536) },
   ];
   await openSchengenLimit(page, trips.map(createTestTrip));
@@ -43,7 +52,8 @@ test('stay limit with no trip', async ({ page }) => {
   await saveScreenshot(page, 'limit-editor');
   await getButton(page, /^Countries:/).click();
   await saveScreenshot(page, 'limit-countries');
-  await getButton(page, /^Date from which Åland/).click();
+  await page.getByLabel('Search countries').fill('Croatia');
+  await getButton(page, /^Date from which Croatia/).click();
   await saveScreenshot(page, 'limit-country-date');
 });
 
