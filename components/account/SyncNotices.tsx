@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { ExcessLimitsBanner } from '@/components/stayLimits/ExcessLimitsBanner';
 import { Banner } from '@/components/ui/Banner';
 import { ERROR_MESSAGES } from '@/lib/sync/syncText';
 import { formatCount } from '@/lib/text/formatCount';
@@ -26,6 +27,7 @@ export function SyncNotices(): ReactNode {
           message={`${formatCount(skippedCount, 'item')} in your account couldn’t be opened. Nothing has been removed. Update Daybound to see everything.`}
         />
       )}
+      <ExcessLimitsBanner />
     </>
   );
 }

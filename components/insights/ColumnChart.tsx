@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 
+import { ChartText, DIGIT_WIDTH_RATIO } from '@/components/ui/ChartText';
 import { useAppColorScheme, useColors } from '@/components/ui/theme';
 import { getMaxValue, type ChartPoint } from '@/lib/statistics/charts';
 import { formatNumber } from '@/lib/text/formatCount';
 import { CHART_COLORS } from '@/lib/theme/chartColors';
 import { createDisplayStyle } from '@/lib/theme/typography';
 
-import { ChartText, DIGIT_WIDTH_RATIO } from '@/components/ui/ChartText';
 import { PLOT_BASELINE, PLOT_PROPS } from './plotLayout';
 
 const BAR_WIDTH_RATIO = 0.78;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { DIGIT_WIDTH_RATIO } from '@/components/ui/ChartText';
 import { Emoji } from '@/components/ui/Emoji';
 import { layoutStyles } from '@/components/ui/layout';
 import { createThemedStyles, useIsLargeText } from '@/components/ui/theme';
@@ -9,8 +10,6 @@ import { getMaxValue, type ChartPoint } from '@/lib/statistics/charts';
 import { formatNumber } from '@/lib/text/formatCount';
 import { SPACING } from '@/lib/theme/metrics';
 import { createDisplayStyle } from '@/lib/theme/typography';
-
-import { DIGIT_WIDTH_RATIO } from '@/components/ui/ChartText';
 
 const VALUE_FONT_SIZE = 16;
 const MAX_SHORT_LABEL_LENGTH = 9;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 
 import { AppText } from '@/components/ui/AppText';
+import { ChartText } from '@/components/ui/ChartText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layout';
 import { useAppColorScheme, useColors } from '@/components/ui/theme';
@@ -13,8 +14,6 @@ import { formatNumber, pluralizeNoun } from '@/lib/text/formatCount';
 import { CHART_COLORS } from '@/lib/theme/chartColors';
 import { SPACING } from '@/lib/theme/metrics';
 import { createDisplayStyle } from '@/lib/theme/typography';
-
-import { ChartText } from '@/components/ui/ChartText';
 
 const MAX_RADIUS = 80;
 const RADIUS_TO_WIDTH_RATIO = 0.23;

@@ -4,12 +4,12 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import Svg, { Line } from 'react-native-svg';
 
+import { ChartText } from '@/components/ui/ChartText';
 import { useAppColorScheme, useColors } from '@/components/ui/theme';
 import { buildValueAxis, selectLabelIndexes } from '@/lib/statistics/chartAxes';
 import { getMaxValue, type ChartPoint } from '@/lib/statistics/charts';
 import { CHART_COLORS } from '@/lib/theme/chartColors';
 
-import { ChartText } from '@/components/ui/ChartText';
 import { PLOT_BASELINE, PLOT_HEIGHT, PLOT_PROPS } from './plotLayout';
 import { TrendMarker } from './TrendMarker';
 

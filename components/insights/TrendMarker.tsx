@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ChartText } from '@/components/ui/ChartText';
 import { createThemedStyles, useAppColorScheme } from '@/components/ui/theme';
 import { CHART_COLORS } from '@/lib/theme/chartColors';
 import { RADIUS } from '@/lib/theme/metrics';
 import { createDisplayStyle } from '@/lib/theme/typography';
-
-import { ChartText } from '@/components/ui/ChartText';
 
 const MARKER_SIZE = 44;
 const CIRCLE_SIZE = 9;

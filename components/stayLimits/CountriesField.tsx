@@ -1,8 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 
+import { FieldAnchor } from '@/components/ui/FieldAnchor';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
+import type { FocusHandle } from '@/lib/keyboard/keyboardService';
 import type { StayLimit } from '@/lib/settings/stayLimit';
 import type { LimitFormValues } from '@/lib/stayLimits/limitForm';
 import { formatLimitCountries } from '@/lib/stayLimits/limitText';
@@ -13,12 +15,16 @@ import { useLimitField } from './useLimitField';
 /** Also names the limit after its countries, until the user types another name. */
 export function CountriesField(): ReactNode {
   const { formState, getValues, setValue } = useFormContext<LimitFormValues>();
-  const { field, fieldState } = useLimitField('countries');
+  const {
+    field: { ref: anchorRef, value, onChange },
+    fieldState,
+  } = useLimitField('countries');
+  const controlRef = useRef<FocusHandle>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const countriesText = formatLimitCountries(field.value);
+  const countriesText = formatLimitCountries(value);
 
   function changeCountries(countries: StayLimit['countries']): void {
-    field.onChange(countries);
+    onChange(countries);
     if (['', countriesText].includes(getValues('name'))) {
       setValue('name', formatLimitCountries(countries), { shouldValidate: formState.isSubmitted });
     }
@@ -26,12 +32,15 @@ export function CountriesField(): ReactNode {
 
   return (
     <>
-      <SelectField
-        label="Countries"
-        value={countriesText || undefined}
-        error={fieldState.error?.message}
-        onPress={() => setIsSheetVisible(true)}
-      />
+      <FieldAnchor ref={anchorRef} controlRef={controlRef}>
+        <SelectField
+          ref={controlRef}
+          label="Countries"
+          value={countriesText || undefined}
+          error={fieldState.error?.message}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      </FieldAnchor>
       <Sheet
         title="Countries"
         isFullHeight
@@ -39,7 +48,7 @@ export function CountriesField(): ReactNode {
         onClose={() => setIsSheetVisible(false)}
       >
         <LimitCountryPicker
-          countries={field.value}
+          countries={value}
           onChange={changeCountries}
           onDone={() => setIsSheetVisible(false)}
         />

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit, uniq } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { CountryFilterControls } from '@/components/countries/CountryFilterContr
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SheetContent } from '@/components/ui/SheetContent';
+import { getContinent, type Continent } from '@/lib/countries/continents';
 import type { Country } from '@/lib/countries/countries';
 import type { CountryItem, CountryListFilter } from '@/lib/countries/countryList';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
@@ -25,17 +26,25 @@ interface LimitCountryPickerProps {
   onDone: () => void;
 }
 
+function findCommonContinent(countryCodes: readonly string[]): Continent | null {
+  const [continent = null, ...otherContinents] = uniq(countryCodes.map(getContinent));
+  return otherContinents.length === 0 ? continent : null;
+}
+
 /** The content of a sheet: the country list, or the calendar for one country's start date. */
 export function LimitCountryPicker({
   countries,
   onChange,
   onDone,
 }: LimitCountryPickerProps): ReactNode {
-  const [filter, setFilter] = useState<CountryListFilter>({ query: '', continent: null });
+  const countryCodes = Object.keys(countries);
+  const [filter, setFilter] = useState<CountryListFilter>({
+    query: '',
+    continent: findCommonContinent(countryCodes),
+  });
   const [editedCountry, setEditedCountry] = useState<Country | null>(null);
   // Checking a country again restores its start date.
   const [previousCountries, setPreviousCountries] = useState(countries);
-  const countryCodes = Object.keys(countries);
 
   function toggleCountry({ country: { code }, isChecked }: CountryItem): void {
     setPreviousCountries({ ...previousCountries, ...countries });

@@ -74,7 +74,7 @@ export function StayList({ limitId, limit, header }: StayListProps): ReactNode {
         ListEmptyComponent={
           <StateMessage
             title="No stays yet"
-            description="Trips to this limit’s countries count by themselves. Add any recent ones, so that the count is right."
+            description="Trips to this limit’s countries are counted automatically. Add any recent ones, so that the count is right."
           >
             <Button label="Add a past trip" variant="secondary" onPress={openPastTrip} />
           </StateMessage>

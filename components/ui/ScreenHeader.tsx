@@ -8,6 +8,9 @@ import { IconButton } from './IconButton';
 import { layoutStyles } from './layout';
 import { navigateBack } from './navigation';
 
+/** A longer title, such as a name that the user typed, would shrink too far on one line. */
+const MAX_PAGE_TITLE_LENGTH = 22;
+
 interface ScreenHeaderProps {
   title: string;
   hasBackButton?: boolean;
@@ -16,13 +19,14 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, hasBackButton, children }: ScreenHeaderProps): ReactNode {
+  const isLongTitle = title.length > MAX_PAGE_TITLE_LENGTH;
   return (
     <View style={[layoutStyles.contentColumn, styles.header]}>
       {hasBackButton && <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />}
       <AppText
         role="heading"
-        variant="pageTitle"
-        numberOfLines={1}
+        variant={isLongTitle ? 'section' : 'pageTitle'}
+        numberOfLines={isLongTitle ? 2 : 1}
         adjustsFontSizeToFit
         style={layoutStyles.fill}
       >

@@ -69,7 +69,8 @@ test('stay limit for one country', async ({ page }) => {
   await page.getByLabel('Search countries').fill('Portugal');
   await page.getByRole('checkbox', { name: 'Portugal' }).click();
   await getButton(page, /^Done/).click();
+  await page.getByLabel('Name').fill('Tax residence in Portugal, including Madeira');
   await getButton(page, 'Save').click();
-  await getButton(page, /^Portugal:/).click();
+  await getButton(page, /^Tax residence/).click();
   await saveScreenshot(page, 'limit-yearly');
 });
