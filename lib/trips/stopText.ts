@@ -69,7 +69,13 @@ export function describeRoute(trip: TripContent): string {
   return formatList(countryCodes.map((countryCode) => getCountry(countryCode).name));
 }
 
-export interface StopProgress {
+function formatNextStop(stop: TripStop | undefined, today: CalendarDate): string {
+  if (!stop) return 'Last stop';
+  if (stop.countryCode === null && stop.startDate === today) return 'Sailing today';
+  return `${formatStopName(stop)} ${formatRelativeDay(stop.startDate, today)}`;
+}
+
+interface StopProgress {
   /** The country of the current stop; null at sea. */
   countryCode: string | null;
   /** For example "🇩🇪 In Berlin · Prague in 2 days". */
@@ -87,9 +93,7 @@ export function getStopProgress(trip: TripContent, today: CalendarDate): StopPro
 
   const currentText =
     currentStop.countryCode === null ? AT_SEA_LABEL : `In ${formatStopName(currentStop)}`;
-  const nextText = nextStop
-    ? `${formatStopName(nextStop)} ${formatRelativeDay(nextStop.startDate, today)}`
-    : 'Last stop';
+  const nextText = formatNextStop(nextStop, today);
   return {
     countryCode: currentStop.countryCode,
     text: `${getStopEmoji(currentStop)} ${currentText} · ${nextText}`,

@@ -1,6 +1,6 @@
 import { compact, uniq } from 'es-toolkit';
 
-import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
+import { addDays, type CalendarDate, type DateRange } from '@/lib/dates/calendarDate';
 
 import type { AdditionalStop, TripContent } from './trip';
 
@@ -28,10 +28,21 @@ export function listTripStops(trip: TripContent): [TripStop, ...TripStop[]] {
   return stops;
 }
 
-/** Returns the index of the last stop reached by `date`, or 0 before the trip starts. */
-export function getCurrentStopIndex(stops: readonly DateRange[], date: CalendarDate): number {
-  const index = stops.findLastIndex(({ startDate }) => startDate <= date);
-  return Math.max(0, index);
+/**
+ * Returns the first date on which `stop` is the current one. That is its `startDate`, except that a
+ * ship's one-day call at a port stays current for that day.
+ */
+export function getFirstCurrentDate(stop: TripStop, previousStop?: TripStop): CalendarDate {
+  const isAfterPortCall = stop.countryCode === null && previousStop?.startDate === stop.startDate;
+  return isAfterPortCall ? addDays(stop.startDate, 1) : stop.startDate;
+}
+
+/** Returns the index of the stop that is current on `date`, or 0 before the trip starts. */
+export function getCurrentStopIndex(stops: readonly TripStop[], date: CalendarDate): number {
+  const currentIndex = stops.findLastIndex(
+    (stop, index) => getFirstCurrentDate(stop, stops[index - 1]) <= date,
+  );
+  return Math.max(0, currentIndex);
 }
 
 /** Returns each country of `trip` once, in order of first arrival. */

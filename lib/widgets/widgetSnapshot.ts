@@ -6,7 +6,7 @@ import { findPinnedTrip } from '@/lib/trips/featuredTrip';
 import { getStopEmoji } from '@/lib/trips/stopText';
 import { timestampSchema, type Trip } from '@/lib/trips/trip';
 import { getTripStatus, TRIP_STATUSES } from '@/lib/trips/tripStatus';
-import { listTripStops } from '@/lib/trips/tripStops';
+import { getFirstCurrentDate, listTripStops } from '@/lib/trips/tripStops';
 
 import { getPublishedSpan, listWidgetDays } from './widgetDays';
 
@@ -52,7 +52,10 @@ export function createWidgetSnapshot(
     departureTime: trip.departureTime,
     additionalStops: stops
       .slice(1)
-      .map((stop) => ({ flag: getStopEmoji(stop), startDate: stop.startDate })),
+      .map((stop, previousIndex) => ({
+        flag: getStopEmoji(stop),
+        startDate: getFirstCurrentDate(stop, stops[previousIndex]),
+      })),
     isPinned: trip.id === pinnedTripId,
     status: getTripStatus(trip, today),
     writtenAt,

@@ -1,7 +1,7 @@
 import { createTestTrip } from '@/tests/support/trips';
-import { createStop } from '@/tests/support/tripsWithStops';
+import { createCruise, createStop } from '@/tests/support/tripsWithStops';
 
-import { describeRoute, formatRouteWithFlags } from '../stopText';
+import { describeRoute, formatRouteWithFlags, getStopProgress } from '../stopText';
 
 function createTripFromParis(countryCodes) {
   const additionalStops = countryCodes.map((code) => createStop(code, '', '2027-04-02'));
@@ -24,4 +24,10 @@ it.each([
   [['CH', 'IT', 'AT', 'CZ', 'DE', 'NL'], '7\u00A0countries'],
 ])('describeRoute for Paris and then %j is "%s"', (countryCodes, expected) => {
   expect(describeRoute(createTripFromParis(countryCodes))).toBe(expected);
+});
+
+it('getStopProgress names the port on the day that the ship leaves it', () => {
+  const cruise = { ...createCruise(), additionalStops: [createStop(null, '', '2027-05-01')] };
+
+  expect(getStopProgress(cruise, '2027-05-01').text).toBe('🇪🇸 In Barcelona · Sailing today');
 });

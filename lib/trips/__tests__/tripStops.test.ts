@@ -58,6 +58,15 @@ it.each([
   );
 });
 
+it.each([
+  ['the port on the day of the call', '2027-06-12', 1],
+  ['the sea on the next day', '2027-06-13', 2],
+])('getCurrentStopIndex for a one-day port call returns %s', (_name, date, expected) => {
+  const stops = listTripStops(createTripWithStops(['DE', '12'], [null, '12']));
+
+  expect(getCurrentStopIndex(stops, date)).toBe(expected);
+});
+
 it('listTripCountryCodes omits repeated countries and days at sea', () => {
   const trip = createTripWithStops([null, '11'], ['DE', '12'], ['NL', '15']);
 
