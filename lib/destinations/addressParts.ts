@@ -13,7 +13,7 @@ const FLAG = /[\u{1F1E6}-\u{1F1FF}]{2}/gu;
 /** Punctuation, a spaced dash, arrows, symbols and emoji other than flags. */
 const SEPARATOR = /[,;:|/()+>\n·•–—\u2190-\u2BFF\uFE0F\u200D\u{1F300}-\u{1FAFF}]|\s-+\s/u;
 /** A house number, a postcode or a year. */
-const WORD_WITH_DIGIT = /\b[A-Za-z-]{0,3}\d[\w-]*/g;
+const WORD_WITH_DIGIT = /\b[A-Za-z-]{0,3}\d[\w\u00C0-\u024F-]*/g;
 const CONJUNCTION = / (?:and|to|via|then) /;
 
 /** Returns the normalized parts of `text`, without numbers. */

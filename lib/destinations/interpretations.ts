@@ -5,6 +5,7 @@ import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName
 import { findCodeByIsoCode, findCodesByName } from './countryNames';
 import { findEntries, loadDestinationFile, type DestinationEntry } from './destinations';
 import { appendToGroup } from './groups';
+import { isNear } from './nearbyCountries';
 
 /** One thing that a name can mean. */
 export type Interpretation =
@@ -69,11 +70,7 @@ export function isWithin(inner: Interpretation, outer: Interpretation): boolean 
     case 'region':
       return inner.type === 'destination' && inner.regionIndex === outer.regionIndex;
     case 'destination':
-      return (
-        inner.type === 'destination' &&
-        Math.abs(inner.lat - outer.lat) < MAX_NEIGHBOR_DEGREES &&
-        Math.abs(inner.lng - outer.lng) < MAX_NEIGHBOR_DEGREES
-      );
+      return inner.type === 'destination' && isNear(inner, outer, MAX_NEIGHBOR_DEGREES);
   }
 }
 

@@ -7,6 +7,13 @@ export type Point = Pick<Destination, 'lat' | 'lng'>;
 /** In degrees. The point's own cell is first. */
 const CELL_OFFSETS = [0, -1, 1];
 
+/** Returns whether the latitudes and the longitudes each differ by less than `maxDegrees`. */
+export function isNear(first: Point, second: Point, maxDegrees: number): boolean {
+  return (
+    Math.abs(first.lat - second.lat) < maxDegrees && Math.abs(first.lng - second.lng) < maxDegrees
+  );
+}
+
 function getCellKey(lat: number, lng: number): number {
   return Math.floor(lat) * 360 + Math.floor(lng);
 }

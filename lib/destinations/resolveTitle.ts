@@ -1,25 +1,41 @@
+import { compact } from 'es-toolkit';
+
 import { interpretAddress, splitAddress } from './addressParts';
 import { interpretName } from './interpretations';
 import { listChoices, suggestChoices, type LocationResolution } from './locationResolution';
 import { isWellKnown, listMentions } from './mentions';
 import { resolveAddress } from './resolveAddress';
 
-const TRAVEL_WORDS = new Set(
-  `annual away backpacking break business camping city conference cruise diving family getaway half
-  hen hiking holiday holidays hols honeymoon leave long my offsite ooo our pto road roadtrip safari
-  sailing ski skiing stag stay term tour travel traveling travelling trek trekking trip vacation
-  visit week weekend wedding work spring summer autumn fall winter christmas xmas easter january february
-  march april may june july august september october november december ferien reise urlaub vacaciones
-  vacances vacanza vacanze vakantie viagem viaggio viaje voyage`.split(/\s+/),
+function createWordSet(words: string): Set<string> {
+  return new Set(words.split(/\s+/));
+}
+
+/** Each implies a journey. */
+const TRAVEL_WORDS = createWordSet(
+  `backpacking camping conference cruise diving getaway hiking holiday hols honeymoon offsite
+  roadtrip safari sailing ski skiing stay travel traveling travelling trek trekking trip vacation
+  wedding reise urlaub vacaciones vacances vacanza vacanze vakantie viagem viaggio viaje voyage`,
+);
+
+/** Each often stands beside a destination, but also in other titles. */
+const QUALIFIER_WORDS = createWordSet(
+  `annual away break business city family ferien half hen holidays leave long my ooo our pto road
+  stag term tour visit week weekend work spring summer autumn fall winter christmas xmas easter
+  january february march april may june july august september october november december`,
+);
+
+/** Each can lead up to a destination, as in "two weeks in Greece". */
+const INTRODUCTORY_WORDS = createWordSet(
+  `a and anniversary around at au days drive em en ferry going in naar nach new nights one the three
+  to train two weeks year`,
 );
 
 /** Well-known destinations that a title often uses as a first name or an ordinary word. */
-const HOMOGRAPHS = new Set(
+const HOMOGRAPHS = createWordSet(
   `adelaide alexandria are aurora austin chad champagne charlotte chili dania derby dominique ella
-  eugene fatima hamilton iona ios jackson jasper jordan kent kerry levi lincoln madison man maurice
-  nelson oma petra reading regina reunion sal salvador savannah side sofia tours victoria virginia`.split(
-    /\s+/,
-  ),
+  eugene fatima hamilton iona ios island jackson jasper jordan kent kerry levi lincoln madison man
+  maurice nelson oma petra reading regina reunion sal salvador savannah side sofia tours victoria
+  virginia`,
 );
 
 const BEFORE_DESTINATION =
@@ -27,9 +43,12 @@ const BEFORE_DESTINATION =
 const AFTER_DESTINATION = / (?:in|with|for|from|mit|avec|con) .*/;
 /** The pronoun, which must not be read as "US". */
 const LOWER_CASE_US = /\bus\b/g;
+const COMPANIONS = / (?:with|for|mit|avec|con) .*/;
+/** As in "F1 Monaco", or "CRES break" for a school and not the Croatian island. */
+const ABBREVIATION = /\b[A-Z]\d\b|\b[A-Z]{4,} [A-Z]?[a-z]/;
 
 function isTravelWord(word: string): boolean {
-  return TRAVEL_WORDS.has(word);
+  return TRAVEL_WORDS.has(word) || QUALIFIER_WORDS.has(word);
 }
 
 /** Removes travel words from both ends, until a well-known name such as "mexico city" remains. */
@@ -75,4 +94,24 @@ export function resolveTitle(title: string): LocationResolution {
   return parts.some(isWellKnown)
     ? resolveAddress(parts)
     : suggestChoices(listChoices(phrases.flatMap(listMentions)));
+}
+
+function isOnlyDestination(phrase: string): boolean {
+  const name = extractName(phrase);
+  const otherWords = compact(phrase.replace(COMPANIONS, '').replace(name, '').split(' '));
+  return (
+    otherWords.every((word) => isTravelWord(word) || INTRODUCTORY_WORDS.has(word)) &&
+    interpretAddress(compact([name])).every((part) => part.length > 0)
+  );
+}
+
+/**
+ * Returns whether `title` describes a trip: it has a travel word, or no subject but a destination.
+ * "Tom in Berlin" and "Olympics: Paris" name a destination, but do not.
+ */
+export function isTripTitle(title: string): boolean {
+  const phrases = splitAddress(title);
+  const words = phrases.flatMap((phrase) => phrase.split(' '));
+  if (words.some((word) => TRAVEL_WORDS.has(word))) return true;
+  return !ABBREVIATION.test(title) && phrases.every(isOnlyDestination);
 }

@@ -1,10 +1,9 @@
 import { compact, pickBy, unescape } from 'es-toolkit';
 
-import type { LocationMatch } from '@/lib/destinations/locationResolution';
 import { listNearbyCountryCodes } from '@/lib/destinations/nearbyCountries';
-import { findCountryByName, resolveLocation } from '@/lib/destinations/resolveLocation';
+import { resolveLocation } from '@/lib/destinations/resolveLocation';
 import type { ImportCandidate, ImportIssue } from '@/lib/imports/importCandidate';
-import { convertResolution } from '@/lib/imports/locationFields';
+import { convertResolution, removeCountryName } from '@/lib/imports/locationFields';
 import { formatStopWithCountry } from '@/lib/trips/stopText';
 import { TRIP_LIMITS } from '@/lib/trips/trip';
 
@@ -37,12 +36,10 @@ export function createTextFields(
   return pickBy({ title: summary.replace(/\s+/g, ' '), location, notes }, (text) => text !== '');
 }
 
-/** Turns "Lima, Peru" into "Lima", because the interface appends the country. */
-function removeCountryName(location: string, match: LocationMatch | undefined): string {
-  const parts = compact(location.split(/[,\n]/).map((part) => part.trim()));
-  const endsWithCountry =
-    match && findCountryByName(parts.at(-1) ?? '')?.code === match.countryCode;
-  return (endsWithCountry ? parts.slice(0, -1) : parts).join(', ');
+/** Turns "The Inn, 1 High Street, Bray, Wicklow" into "Bray, Wicklow". */
+function shortenAddress(address: string): string {
+  const parts = address.split(', ').filter((part) => !/\d/.test(part));
+  return parts.slice(-2).join(', ');
 }
 
 export function readEventFields({
@@ -57,15 +54,17 @@ export function readEventFields({
 
   // A postal address is too long for a trip card, so it moves to the notes and its town remains.
   const destinationName = match?.destination?.name;
-  const shortLocation = removeCountryName(location, match);
-  const isAddress =
-    shortLocation.length > TRIP_LIMITS.locationLength ||
-    (destinationName !== undefined && /\d/.test(shortLocation));
+  const shortLocation = removeCountryName(location, match?.countryCode);
+  const isAddress = shortLocation.length > TRIP_LIMITS.locationLength || /\d/.test(shortLocation);
   const plainDescription = unescape(
     description.replace(HTML_LINE_BREAK, '\n').replace(HTML_TAG, ''),
   ).trim();
   const textFields = isAddress
-    ? createTextFields(summary, destinationName, compact([location, plainDescription]).join('\n\n'))
+    ? createTextFields(
+        summary,
+        destinationName ?? shortenAddress(shortLocation),
+        compact([location, plainDescription]).join('\n\n'),
+      )
     : createTextFields(summary, shortLocation || destinationName, plainDescription);
   // Some calendars swap the coordinates, so a point that is far from the country is not used.
   const isPointUsable = match && point && listNearbyCountryCodes(point).includes(match.countryCode);

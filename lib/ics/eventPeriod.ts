@@ -24,7 +24,15 @@ export interface EventPeriod {
 /** ical.js appends "T::" to a date that lacks VALUE=DATE. */
 const JCAL_TIME = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d):\d*(Z)?|T::)?$/;
 const MAX_TIMESTAMP = Date.UTC(9999, 11, 31);
+const TIMED_START = /\nDTSTART[^\n]*:(\d{8})T\d{6}/;
+const TIMED_END = /\nDTEND[^\n]*:(\d{8})T\d{6}/;
 const dateSchema = z.iso.date();
+
+/** Returns `YYYYMMDD` for a timed event within one day, without the cost of parsing the event. */
+export function findAppointmentDate(unfoldedText: string): string | undefined {
+  const startDate = TIMED_START.exec(unfoldedText)?.[1];
+  return startDate === TIMED_END.exec(unfoldedText)?.[1] ? startDate : undefined;
+}
 
 function parseTime(value: string): EventTime | null {
   const [, date, time = '00:00', utcSuffix] = JCAL_TIME.exec(value) ?? [];
@@ -52,10 +60,6 @@ export function parsePeriod(
   if (!end || end.timestamp > MAX_TIMESTAMP) return null;
   // A flight across the date line can land at an earlier clock reading than it departs.
   return end.timestamp > start.timestamp - MILLISECONDS_PER_DAY ? { start, end } : null;
-}
-
-export function isLongerThanOneDay({ start, end }: EventPeriod): boolean {
-  return end.timestamp - start.timestamp > MILLISECONDS_PER_DAY;
 }
 
 function getDate({ timestamp, isUtc }: EventTime, timeZone: TimeZone): CalendarDate {

@@ -1,15 +1,22 @@
 import { findAirportDestination, type Destination } from '@/lib/destinations/destinations';
 import { UNKNOWN_LOCATION, type LocationResolution } from '@/lib/destinations/locationResolution';
+import type { Point } from '@/lib/destinations/nearbyCountries';
 import { resolveLocation } from '@/lib/destinations/resolveLocation';
+
+import type { CalendarEvent } from './parseEvent';
+
+/** Covers the airports that serve one town. */
+export const AIRPORT_AREA_DEGREES = 0.7;
 
 /** "Flight to Oslo" and "Flight: SK 810", but not "Book flights" or "Flight simulator". */
 const FLIGHT_PHRASE =
   /\b(?:flight|flug|vlucht)\b.{0,40}?(?:\b(?:to|from|nach|naar)\b|[\d→>])|\b(?:fly to|flying to|vuelo a|volo per) /i;
 /** "LHR to OSL", "LHR-OSL" or "LHR → OSL". */
-const AIRPORT_ROUTE = /\b([A-Z]{3}) ?(?:to|->|[-–—→>]|✈\uFE0F?) ?([A-Z]{3})\b/;
+const AIRPORT_ROUTE = /\b([A-Z]{3}) ?(?:to|->|[-–—→>/]|✈\uFE0F?) ?([A-Z]{3})\b/;
 /** "AY 123 Helsinki to London" or "✈ Helsinki → London". */
 const NUMBERED_ROUTE = /^(?:✈|[A-Z][A-Z\d] ?\d{1,4} [A-Z]).{0,40}?(?: to |→ ?)\p{Lu}/u;
 
+const ORIGIN_NAME = /(?:\bfrom|[:\d]) (?!from )(\D{1,40}?)(?: to | ?-*[→>]|$)/;
 const BEFORE_DESTINATION = /^.*(?: (?:to|nach|naar|a|per) |[→>])/i;
 const AFTER_DESTINATION = / (?:from|via|with|at|on|[-–—•·|]) .*/;
 const PARENTHESIS = /\(.*/;
@@ -52,4 +59,16 @@ export function resolveFlightDestination(summary: string): LocationResolution {
   return destination && (name === '' || name.includes(destination.name))
     ? resolveDestination(destination)
     : resolveLocation({ location: name });
+}
+
+/** Returns the likeliest point of departure. It serves only to find the return flight. */
+export function findFlightOrigin({ summary, location, point }: CalendarEvent): Point | undefined {
+  const code = AIRPORT_ROUTE.exec(summary)?.[1] ?? AIRPORT_CODE.exec(location)?.[0] ?? '';
+  const knownOrigin = findAirportDestination(code) ?? point;
+  if (knownOrigin) return knownOrigin;
+
+  const resolution = resolveLocation({ location: ORIGIN_NAME.exec(summary)?.[1] ?? location });
+  if (resolution.status === 'unknown') return undefined;
+  const match = resolution.status === 'clear' ? resolution.match : resolution.choices[0];
+  return match?.destination ?? undefined;
 }

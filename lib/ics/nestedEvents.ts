@@ -1,10 +1,12 @@
+import { union } from 'es-toolkit';
+
 import { toDayNumber } from '@/lib/dates/calendarDate';
-import type { ImportCandidate, ImportIssue } from '@/lib/imports/importCandidate';
+import { hasError, type ImportIssue } from '@/lib/imports/importCandidate';
 
 import type { TravelEvent } from './travelEvent';
 
 /** A longer event is more likely a term or a lease, and the trips during it are separate. */
-const MAX_TRIP_DAY_COUNT = 90;
+export const MAX_TRIP_DAY_COUNT = 90;
 /** A time zone or a night in the air can date a flight one day outside its trip. */
 const FLIGHT_TOLERANCE_DAYS = 1;
 
@@ -26,18 +28,13 @@ interface EventSpan {
   lastDay: number;
 }
 
-/** Returns no span for an event that is always listed as it is. */
-function listSpans(event: TravelEvent): EventSpan[] {
-  const { startDate, endDate } = event.candidate.fields;
-  if (!startDate || !endDate || event.type === 'malformed') return [];
+function createSpan(event: TravelEvent): EventSpan {
   const tolerance = event.type === 'flight' ? FLIGHT_TOLERANCE_DAYS : 0;
-  return [
-    {
-      event,
-      firstDay: toDayNumber(startDate) + tolerance,
-      lastDay: toDayNumber(endDate) - tolerance,
-    },
-  ];
+  return {
+    event,
+    firstDay: toDayNumber(event.startDate) + tolerance,
+    lastDay: toDayNumber(event.endDate) - tolerance,
+  };
 }
 
 /** Among events with the same dates, the one of the earliest type represents the trip. */
@@ -52,31 +49,39 @@ function compareSpans(first: EventSpan, second: EventSpan): number {
   );
 }
 
-function addIssue(candidate: ImportCandidate, issue: ImportIssue): ImportCandidate {
-  return { ...candidate, issues: [...candidate.issues, issue] };
+function addIssue(event: TravelEvent, issue: ImportIssue): TravelEvent {
+  const { candidate } = event;
+  return { ...event, candidate: { ...candidate, issues: union(candidate.issues, [issue]) } };
 }
 
 /**
- * Returns the candidates of `events` in order, without the flights, hotels and tours that lie within
- * a trip. Only an event with a clear country counts as a trip.
+ * Returns `events` in order of their start, without the flights, hotels and tours that lie within
+ * a trip. Only an event of several days that the preview would select counts as a trip.
  */
-export function removeNestedEvents(events: TravelEvent[]): ImportCandidate[] {
-  const candidates = new Map(events.map((event) => [event, event.candidate]));
+export function removeNestedEvents(events: readonly TravelEvent[]): TravelEvent[] {
+  const keptEvents: TravelEvent[] = [];
   let tripSpan: EventSpan | undefined;
-  for (const span of events.flatMap(listSpans).sort(compareSpans)) {
+  for (const span of events.map(createSpan).sort(compareSpans)) {
     const { event } = span;
-    const { countryCode } = event.candidate.fields;
-    const isStay = event.type !== 'flight' && countryCode !== undefined;
-    if (tripSpan && span.lastDay <= tripSpan.lastDay) {
-      if (event.type === 'exported') continue;
-      const isAbroad = isStay && countryCode !== tripSpan.event.candidate.fields.countryCode;
-      if (isAbroad) candidates.set(event, addIssue(event.candidate, OVERLAP_ISSUE));
-      else candidates.delete(event);
-    } else if (isStay) {
-      const isTrip = event.type === 'exported' || span.lastDay - span.firstDay < MAX_TRIP_DAY_COUNT;
-      if (isTrip) tripSpan = span;
-      else candidates.set(event, addIssue(event.candidate, LONG_EVENT_ISSUE));
+    const { fields, issues } = event.candidate;
+    const isStay = event.type !== 'flight' && fields.countryCode !== undefined;
+    const outerTrip = tripSpan && span.lastDay <= tripSpan.lastDay ? tripSpan.event : undefined;
+    if (event.type === 'exported') {
+      keptEvents.push(event);
+      if (!outerTrip) tripSpan = span;
+    } else if (outerTrip) {
+      const isAbroad = isStay && fields.countryCode !== outerTrip.candidate.fields.countryCode;
+      if (isAbroad) keptEvents.push(addIssue(event, OVERLAP_ISSUE));
+    } else if (!isStay || hasError(issues) || span.firstDay === span.lastDay) {
+      keptEvents.push(event);
+    } else if (span.lastDay - span.firstDay >= MAX_TRIP_DAY_COUNT) {
+      keptEvents.push(addIssue(event, LONG_EVENT_ISSUE));
+    } else {
+      keptEvents.push(event);
+      tripSpan = span;
     }
   }
-  return [...candidates.values()];
+  return keptEvents.sort(
+    (first, second) => first.period.start.timestamp - second.period.start.timestamp,
+  );
 }

@@ -8,10 +8,13 @@ import {
   createRefusedImport,
   type ParsedImport,
 } from '@/lib/imports/parsedImport';
+import { compareStrings } from '@/lib/text/unicode';
 
 import { splitEvents } from './eventLines';
+import { listHomePoints } from './homeAreas';
+import { joinFlights, joinStays } from './joinedEvents';
 import { removeNestedEvents } from './nestedEvents';
-import { readTravelEvent } from './travelEvent';
+import { readTravelEvent, type TravelEvent } from './travelEvent';
 
 export interface ParsedCalendar extends ParsedImport {
   /** The events that are not travel, or that are part of a listed trip. */
@@ -22,6 +25,22 @@ const NO_EVENTS_ERROR: FileError = {
   title: 'This calendar has no events',
   description: 'Export the calendar that holds your trips, then choose that file.',
 };
+
+/** On its own, one day at a hotel is as likely to be a wedding or a course. */
+function isOneDayLodging({ type, startDate, endDate }: TravelEvent): boolean {
+  return type === 'lodging' && startDate === endDate;
+}
+
+/** Returns one event for each possible trip, earliest first. */
+function combineEvents(events: readonly TravelEvent[]): TravelEvent[] {
+  const joinedEvents = joinStays(removeNestedEvents(events)).filter(
+    (event) => !isOneDayLodging(event),
+  );
+  // Joined stays can contain an event that none of them contained alone.
+  return joinFlights(removeNestedEvents(joinedEvents)).sort((first, second) =>
+    compareStrings(first.startDate, second.startDate),
+  );
+}
 
 /** Finds the trips in the text of an iCalendar file. Progress is counted in events. */
 export async function parseTripIcs(
@@ -35,12 +54,17 @@ export async function parseTripIcs(
   }
 
   const timeZone = getDeviceTimeZone();
-  const events = await mapInBatches(
+  const homePoints = listHomePoints(eventTexts);
+  const results = await mapInBatches(
     eventTexts,
-    (eventText) => readTravelEvent(eventText, timeZone),
+    (eventText) => readTravelEvent(eventText, timeZone, homePoints),
     options,
   );
-  const candidates = removeNestedEvents(compact(events));
+  const events = compact(results);
+  const candidates = [
+    ...combineEvents(events.filter((event) => event.type !== 'malformed')),
+    ...events.filter((event) => event.type === 'malformed'),
+  ].map(({ candidate }) => candidate);
   return {
     ...(await createParsedImport(candidates, options.signal)),
     omittedEventCount: eventTexts.length - candidates.length,

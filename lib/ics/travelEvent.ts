@@ -1,5 +1,13 @@
+import { compact } from 'es-toolkit';
+
+import { MILLISECONDS_PER_DAY, type DateRange } from '@/lib/dates/calendarDate';
 import type { TimeZone } from '@/lib/dates/timeZone';
+import { isNear, type Point } from '@/lib/destinations/nearbyCountries';
+import { resolveLocation } from '@/lib/destinations/resolveLocation';
+import { isTripTitle } from '@/lib/destinations/resolveTitle';
 import {
+  createConfirmationIssue,
+  getStatedPoint,
   removeInvalidFields,
   type ImportCandidate,
   type ImportIssue,
@@ -12,14 +20,24 @@ import {
   readFlightFields,
 } from './eventFields';
 import { unfoldEvent } from './eventLines';
-import { getPeriodDates, isLongerThanOneDay, type EventPeriod } from './eventPeriod';
-import { isFlight } from './flights';
+import { findAppointmentDate, getPeriodDates, type EventPeriod } from './eventPeriod';
+import { AIRPORT_AREA_DEGREES, findFlightOrigin, isFlight } from './flights';
+import { HOME_AREA_DEGREES } from './homeAreas';
 import { parseEvent, type CalendarEvent } from './parseEvent';
 
 type TravelEventType = 'exported' | 'flight' | 'lodging' | 'general';
 
-export interface TravelEvent {
-  type: TravelEventType | 'malformed';
+export interface TravelEvent extends DateRange {
+  type: TravelEventType;
+  candidate: ImportCandidate;
+  period: EventPeriod;
+  isNearHome: boolean;
+  /** A flight's point of departure. */
+  origin?: Point;
+}
+
+interface MalformedEvent {
+  type: 'malformed';
   candidate: ImportCandidate;
 }
 
@@ -31,12 +49,20 @@ const FIELD_READERS: Record<TravelEventType, (event: CalendarEvent) => ImportCan
 };
 
 const RECURRING_OR_CANCELLED = /\n(?:RRULE[;:]|RDATE[;:]|RECURRENCE-ID[;:]|STATUS:CANCELLED)/;
-const TIMED_START = /\nDTSTART[^\n]*:(\d{8})T\d{6}/;
-const TIMED_END = /\nDTEND[^\n]*:(\d{8})T\d{6}/;
 const SUMMARY = /\nSUMMARY[^:\n]*:(.{0,300})/;
-/** Outlook marks a cancelled meeting in its summary only. */
-const CANCELLED_SUMMARY = /^Cancell?ed\b/i;
-const LODGING = /\b(?:stay at|hotel|hostel|airbnb)\b/i;
+/** Outlook marks a cancelled meeting in its summary only, and so do users. */
+const CANCELLED_SUMMARY = /\bcancell?ed\b/i;
+/** A reminder about a trip, such as "Book flight to Rome". */
+const TASK_SUMMARY = /^(?:apply|book|buy|cancel|check.?in for|pack|pay|plan|renew)\b/i;
+const TENTATIVE_SUMMARY = /\?|\b(?:maybe|postponed|provisional|tbc|tbd|tentative)\b/i;
+const NON_TRAVEL_TEXT =
+  /\b(?:online|virtual|webinar|com(?:es?|ing) to (?:stay|visit)|(?:bank|national|public|school|uk|us) holidays?)\b/i;
+const LODGING = /\b(?:stay|staying at|hotel|hostel|airbnb|b&b)\b|🏨/i;
+/** A party in a hotel can pass midnight too. */
+const MIN_LODGING_DURATION_MS = MILLISECONDS_PER_DAY / 3;
+
+const NEAR_HOME_ISSUE = createConfirmationIssue('Close to your usual appointments. Is it a trip?');
+const UNCERTAIN_TRIP_ISSUE = createConfirmationIssue('Is this a trip of yours?');
 
 const INVALID_DATES_ISSUE: ImportIssue = {
   subject: 'dates',
@@ -50,50 +76,73 @@ const MALFORMED_ISSUE: ImportIssue = {
   message: 'Part of this event couldn’t be read',
 };
 
-/** Most of a calendar is appointments, which this recognizes without the cost of parsing them. */
+/** Most of a calendar is appointments, which are left out before they are parsed. */
 function isAppointment(unfoldedText: string): boolean {
-  const startDate = TIMED_START.exec(unfoldedText)?.[1];
-  if (startDate === undefined || startDate !== TIMED_END.exec(unfoldedText)?.[1]) return false;
+  if (findAppointmentDate(unfoldedText) === undefined) return false;
   return !isFlight(SUMMARY.exec(unfoldedText)?.[1] ?? '');
 }
 
 function classifyEvent(
   { summary, tripJson }: CalendarEvent,
-  period: EventPeriod,
+  { start, end }: EventPeriod,
 ): TravelEventType | null {
   if (tripJson !== '') return 'exported';
   if (CANCELLED_SUMMARY.test(summary)) return null;
-  if (isFlight(summary)) return 'flight';
-  // A stay of one night lasts less than a day.
-  if (LODGING.test(summary)) return 'lodging';
-  return isLongerThanOneDay(period) ? 'general' : null;
+  if (isFlight(summary) && !TASK_SUMMARY.test(summary)) return 'flight';
+  const durationMs = end.timestamp - start.timestamp;
+  if (LODGING.test(summary) && durationMs >= MIN_LODGING_DURATION_MS) return 'lodging';
+  return durationMs > MILLISECONDS_PER_DAY ? 'general' : null;
 }
 
-/** Returns the candidate for the text of one VEVENT, or null if the event is not travel. */
-export function readTravelEvent(eventText: string, timeZone: TimeZone): TravelEvent | null {
+/** Returns whether an event with a clear country may still not be a trip that the user makes. */
+function isUncertainTrip({ summary, location, point }: CalendarEvent): boolean {
+  if (TASK_SUMMARY.test(summary) || TENTATIVE_SUMMARY.test(summary)) return true;
+  if (NON_TRAVEL_TEXT.test(summary) || NON_TRAVEL_TEXT.test(location)) return true;
+  if (LODGING.test(summary) || isTripTitle(summary)) return false;
+  return resolveLocation({ location, point }).status === 'unknown';
+}
+
+function findConfirmationIssue(event: CalendarEvent, isNearHome: boolean): ImportIssue | undefined {
+  if (isNearHome) return NEAR_HOME_ISSUE;
+  return isUncertainTrip(event) ? UNCERTAIN_TRIP_ISSUE : undefined;
+}
+
+function createMalformedEvent(candidate: ImportCandidate, issue: ImportIssue): MalformedEvent {
+  const issues = [issue, ...candidate.issues];
+  return { type: 'malformed', candidate: removeInvalidFields({ ...candidate, issues }) };
+}
+
+/** Reads the text of one VEVENT. Returns null if the event is not travel. */
+export function readTravelEvent(
+  eventText: string,
+  timeZone: TimeZone,
+  homePoints: readonly Point[],
+): TravelEvent | MalformedEvent | null {
   const unfoldedText = unfoldEvent(eventText);
   if (isAppointment(unfoldedText) || RECURRING_OR_CANCELLED.test(unfoldedText)) return null;
 
   const event = parseEvent(unfoldedText);
-  const type = event.period && classifyEvent(event, event.period);
-  if (!event.period || !type) {
-    if (event.period && !event.isMalformed) return null;
-    const issues = [event.period ? MALFORMED_ISSUE : INVALID_DATES_ISSUE];
-    return {
-      type: 'malformed',
-      candidate: removeInvalidFields({ fields: createTextFields(event.summary), issues }),
-    };
+  const { period } = event;
+  const type = period && classifyEvent(event, period);
+  if (!period || !type) {
+    if (period && !event.isMalformed) return null;
+    const candidate = { fields: createTextFields(event.summary), issues: [] };
+    return createMalformedEvent(candidate, period ? MALFORMED_ISSUE : INVALID_DATES_ISSUE);
   }
 
-  const dates = getPeriodDates(event.period, timeZone);
-  const needsSeveralDates = type === 'lodging' || type === 'general';
-  if (needsSeveralDates && dates.startDate === dates.endDate) return null;
-
+  const dates = getPeriodDates(period, timeZone);
   const { fields, issues, sourceId } = FIELD_READERS[type](event);
-  const candidate = removeInvalidFields({
+  const point = getStatedPoint(fields);
+  const maxDegrees = type === 'flight' ? AIRPORT_AREA_DEGREES : HOME_AREA_DEGREES;
+  const isNearHome = homePoints.some((homePoint) => point && isNear(point, homePoint, maxDegrees));
+  const isStay = (type === 'lodging' || type === 'general') && fields.countryCode !== undefined;
+  const candidate = {
     fields: { ...fields, ...dates },
-    issues: event.isMalformed ? [MALFORMED_ISSUE, ...issues] : issues,
+    issues: compact([...issues, isStay && findConfirmationIssue(event, isNearHome)]),
     sourceId,
-  });
-  return { type: event.isMalformed ? 'malformed' : type, candidate };
+  };
+  if (event.isMalformed) return createMalformedEvent(candidate, MALFORMED_ISSUE);
+
+  const origin = type === 'flight' ? findFlightOrigin(event) : undefined;
+  return { type, candidate: removeInvalidFields(candidate), ...dates, period, isNearHome, origin };
 }

@@ -2,6 +2,7 @@ import { omit, uniqBy } from 'es-toolkit';
 import type { z } from 'zod';
 
 import type { DateRange } from '@/lib/dates/calendarDate';
+import type { Point } from '@/lib/destinations/nearbyCountries';
 import type { TripContent } from '@/lib/trips/trip';
 import {
   listGroupFields,
@@ -14,8 +15,11 @@ import { createEmptyTripContent, tripInputSchema } from '@/lib/trips/tripInput';
 export type CountryChoice = Pick<TripContent, 'countryCode' | 'lat' | 'lng'>;
 
 export interface ImportIssue {
-  /** Setting a candidate's country or dates in the preview clears the issues with that subject. */
-  subject: 'country' | 'dates' | 'other';
+  /**
+   * Setting a candidate's country or dates in the preview clears the issues with that subject.
+   * Setting either clears a 'confirmation'.
+   */
+  subject: 'country' | 'dates' | 'confirmation' | 'other';
   /**
    * In the preview, 'info' is a note on a row that is ready, 'warning' lists the row for review,
    * and 'error' also deselects it.
@@ -60,6 +64,19 @@ const TEXT_GROUPS: readonly TripFieldGroup[] = [
 export function getStatedRange(fields: Partial<DateRange>): DateRange | undefined {
   const startDate = fields.startDate ?? fields.endDate;
   return startDate === undefined ? undefined : { startDate, endDate: fields.endDate ?? startDate };
+}
+
+export function getStatedPoint({ lat, lng }: ImportCandidate['fields']): Point | undefined {
+  return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : undefined;
+}
+
+export function hasError(issues: readonly ImportIssue[]): boolean {
+  return issues.some(({ severity }) => severity === 'error');
+}
+
+/** Deselects a candidate that is complete, but may not be a trip of the user's. */
+export function createConfirmationIssue(message: string): ImportIssue {
+  return { subject: 'confirmation', severity: 'error', message };
 }
 
 /** `reason` is shown in the interface. */

@@ -52,6 +52,7 @@ function editCandidate(
   const isAnswered = {
     country: countryCode !== undefined,
     dates: range !== undefined,
+    confirmation: true,
     other: false,
   };
   return removeInvalidFields({

@@ -1,5 +1,8 @@
+import { compact } from 'es-toolkit';
+
 import { getCountry } from '@/lib/countries/countries';
 import type { LocationMatch, LocationResolution } from '@/lib/destinations/locationResolution';
+import { findCountryByName } from '@/lib/destinations/resolveLocation';
 import { formatList } from '@/lib/text/formatList';
 
 import type { CountryChoice, ImportIssue } from './importCandidate';
@@ -43,4 +46,12 @@ export function convertResolution(resolution: LocationResolution): LocationField
     case 'unknown':
       return { fields: {}, issues: [] };
   }
+}
+
+/** Turns "Lima, Peru" into "Lima", because the interface appends the country. */
+export function removeCountryName(location: string, countryCode: string | undefined): string {
+  const parts = compact(location.split(/[,\n]/).map((part) => part.trim()));
+  const endsWithCountry =
+    countryCode && findCountryByName(parts.at(-1) ?? '')?.code === countryCode;
+  return (endsWithCountry ? parts.slice(0, -1) : parts).join(', ');
 }

@@ -6,7 +6,6 @@ import { createCandidateClassifier, createPreviewItems, NO_EXISTING_DATA } from 
 
 /** What every parser returns. */
 export interface ParsedImport {
-  /** In file order. */
   candidates: ImportCandidate[];
   /** The trips that the preview selects by default on a device that has none. */
   trips: TripContent[];

@@ -8,7 +8,12 @@ import { hasVisibleText } from '@/lib/text/visibleText';
 import { TRIP_LIMITS, tripContentSchema, type Trip, type TripContent } from '@/lib/trips/trip';
 import { createEmptyTripContent } from '@/lib/trips/tripInput';
 
-import { getStatedRange, type ImportCandidate, type ImportIssue } from './importCandidate';
+import {
+  getStatedRange,
+  hasError,
+  type ImportCandidate,
+  type ImportIssue,
+} from './importCandidate';
 
 /** What importing a candidate does. A candidate without a country can do nothing. */
 export type ImportAction =
@@ -126,15 +131,15 @@ export function createCandidateClassifier({
   return (candidate, index) => {
     const action = getAction(candidate, index);
     const issues = listRelevantIssues(candidate, action);
-    const hasError = issues.some(({ severity }) => severity === 'error');
+    const isValid = !hasError(issues);
     // An exported trip or a visit may match only because its faulty value was left out.
-    const isMatchCertain = !hasError || (action.type === 'addTrip' && !candidate.sourceId);
+    const isMatchCertain = isValid || (action.type === 'addTrip' && !candidate.sourceId);
     if (isExisting(action) && isMatchCertain) {
       return { index, candidate, action, group: 'existing', isSelected: false };
     }
     const isAddition =
       action.type === 'addTrip' || (action.type === 'markVisited' && !action.isFuture);
-    const isSelected = isAddition && !hasError;
+    const isSelected = isAddition && isValid;
     const isReady = isSelected && issues.every(({ severity }) => severity === 'info');
     return { index, candidate, action, group: isReady ? 'ready' : 'needsReview', isSelected };
   };

@@ -101,6 +101,7 @@ describe('a location', () => {
     ['10 Downing Street, London SW1A 2AA', 'GB', 'London'],
     ['1 Main St Sacramento CA 95814', 'US', 'Sacramento'],
     ['Hotel Aurora\nExample Street 1\n99999 Smallville\nFinland', 'FI', null],
+    ['Japan, Sapporo, Higashi 3-chōme', 'JP', 'Sapporo'],
     ['Smallville, TX', 'US', null],
     ['Smallville, CA 95814', 'US', null],
     ['Springfield', 'US', null],
@@ -184,6 +185,7 @@ describe('a title', () => {
     'Jordan’s birthday',
     'Mum to us',
     'Island hopping',
+    'Island work weekend',
     'Sale',
   ])('reports %p as unknown', (title) => {
     expect(resolveLocation({ title })).toEqual({ status: 'unknown' });

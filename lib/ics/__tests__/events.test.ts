@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { createAllDayEvent, createTimedEvent, parseEvents } from '@/tests/support/ics';
 import { setTimeZone } from '@/tests/support/timeZone';
 
@@ -62,6 +64,14 @@ describe('the destination', () => {
         notes: 'Esimerkkitie 1, 96200 Rovaniemi, Finland',
       },
     ]);
+  });
+
+  it('is the end of a postal address whose town is unknown', async () => {
+    const { trips } = await parseEvents(
+      createWeekEvent('Away', 'LOCATION:The Inn\\, 1 High Street\\, Smallville\\, Finland'),
+    );
+
+    expect(trips).toMatchObject([{ location: 'The Inn, Smallville' }]);
   });
 
   it('is asked for when it is ambiguous', async () => {
@@ -158,10 +168,81 @@ describe('an event that is not travel', () => {
       'a party past midnight',
       createTimedEvent('Party', '20240301T200000', '20240302T020000', IN_LIMA),
     ],
+    [
+      'a party in a hotel',
+      createTimedEvent('Party at Hotel Sol', '20240301T200000', '20240302T020000', IN_LIMA),
+    ],
+    ['a day at a hotel', createAllDayEvent('Course at Hotel Sol', '20240301', '20240302', IN_LIMA)],
+    ['an event whose summary cancels it', createWeekEvent('Spain - cancelled')],
     ['a recurring event', createWeekEvent('Away', IN_LIMA, 'RRULE:FREQ=YEARLY')],
     ['a moved occurrence', createWeekEvent('Away', IN_LIMA, 'RECURRENCE-ID;VALUE=DATE:20240302')],
     ['a cancelled event', createWeekEvent('Away', IN_LIMA, 'STATUS:CANCELLED')],
   ])('is counted and not listed: %s', async (_, event) => {
     expect(await parseEvents(event)).toMatchObject({ candidates: [], omittedEventCount: 1 });
   });
+});
+
+describe('an event with a clear country', () => {
+  it.each([
+    'Cornwall',
+    'Two weeks in Greece',
+    'Lake District with the Smiths',
+    'Anna’s wedding in Florence',
+    'Rome (work)',
+    'NYC',
+    'JAPAN 2024',
+  ])('is selected for the summary %p', async (summary) => {
+    expect((await parseEvents(createWeekEvent(summary))).trips).toHaveLength(1);
+  });
+
+  it.each([
+    'Tom in Berlin',
+    'Anna visiting (Sweden)',
+    'Bears at Green Bay',
+    'Olympics - Paris',
+    'F1 Monaco',
+    'CRES Break',
+    'Bank holiday (Scotland)',
+    'Plan trip to Japan',
+    'Holiday in Italy?',
+  ])('needs confirmation for the summary %p', async (summary) => {
+    expect(await parseEvents(createWeekEvent(summary))).toMatchObject({
+      trips: [],
+      candidates: [{ issues: [{ subject: 'confirmation' }] }],
+    });
+  });
+});
+
+describe('an event near appointments', () => {
+  function createAppointments(dates) {
+    return dates.map((date) =>
+      createTimedEvent('Lunch', `${date}T120000`, `${date}T130000`, IN_LIMA),
+    );
+  }
+
+  it('needs confirmation if they fall in six months', async () => {
+    const appointments = createAppointments(range(1, 7).map((month) => `20230${month}01`));
+
+    expect(await parseEvents(createWeekEvent('Book fair', IN_LIMA), ...appointments)).toMatchObject(
+      {
+        candidates: [{ issues: [{ message: 'Close to your usual appointments. Is it a trip?' }] }],
+      },
+    );
+  });
+
+  it('is selected if they fall in one month', async () => {
+    const appointments = createAppointments(range(1, 7).map((day) => `2024030${day}`));
+
+    const { trips } = await parseEvents(createWeekEvent('Away', IN_LIMA), ...appointments);
+
+    expect(trips).toHaveLength(1);
+  });
+});
+
+it('lists events by date, whatever their order in the file', async () => {
+  const laterEvent = createAllDayEvent('Chile', '20250301', '20250309');
+
+  const { trips } = await parseEvents(laterEvent, createWeekEvent('Peru'));
+
+  expect(trips.map(({ title }) => title)).toEqual(['Peru', 'Chile']);
 });

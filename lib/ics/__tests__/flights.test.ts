@@ -51,7 +51,7 @@ describe('a flight outside any trip', () => {
     },
   );
 
-  it.each(['Book flights', 'Flight simulator', 'Drive to Leeds'])(
+  it.each(['Book flights', 'Book flight to Rome', 'Flight simulator', 'Drive to Leeds'])(
     'is not found in %p',
     async (summary) => {
       expect((await parseFlight(summary)).candidates).toEqual([]);

@@ -36,6 +36,14 @@ describe('a separate trip', () => {
     expect((await parseEvents(leave, HOTEL)).trips).toMatchObject([{ countryCode: 'PE' }]);
   });
 
+  it('remains within an event that needs confirmation', async () => {
+    const otherPersonsTrip = createAllDayEvent('Tom in Peru', '20240228', '20240312');
+
+    expect((await parseEvents(otherPersonsTrip, HOTEL)).trips).toMatchObject([
+      { location: 'Lima' },
+    ]);
+  });
+
   it('remains within an event of over 90 days', async () => {
     const term = createAllDayEvent('Teaching', '20240101', '20240701', 'LOCATION:Cusco');
 

@@ -36,7 +36,7 @@ describe('a malformed event', () => {
     const { trips, candidates } = await parseEvents(PERU, event, ITALY);
 
     expect(trips).toMatchObject([{ countryCode: 'PE' }, { countryCode: 'IT' }]);
-    expect(candidates[1]).toMatchObject({
+    expect(candidates.at(-1)).toMatchObject({
       fields: { title: 'Japan' },
       issues: [{ severity: 'error', message: expect.stringContaining('couldn’t be read') }],
     });
