@@ -35,7 +35,7 @@ export interface AccountStores extends ReplicaStores {
 }
 
 /** `keepTrips` leaves the data with its owner, and `removeOwner` keeps it with no account. */
-export type TripRetention = 'keepTrips' | 'removeTrips' | 'removeOwner';
+type TripRetention = 'keepTrips' | 'removeTrips' | 'removeOwner';
 
 export interface AccountActions {
   /** Resolves with null once signed in, or with a request to confirm or cancel. */

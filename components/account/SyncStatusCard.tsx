@@ -6,7 +6,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useColors } from '@/components/ui/theme';
 import type { SyncState, SyncStatus } from '@/lib/sync/syncEngine';
-import { formatPendingCount, formatProgress, STATUS_LABELS } from '@/lib/sync/syncText';
+import { formatPendingCount, formatSyncProgress, STATUS_LABELS } from '@/lib/sync/syncText';
 import { formatCount } from '@/lib/text/formatCount';
 import { COLORS, OVERLAY_COLORS } from '@/lib/theme/colors';
 import { useTrips } from '@/store/hooks';
@@ -31,7 +31,7 @@ const STATUS_COLORS: Record<SyncStatus, string> = {
 };
 
 function formatSummary({ pendingCount, progress }: SyncState, tripCount: number): string {
-  if (progress) return formatProgress(progress);
+  if (progress) return formatSyncProgress(progress);
   if (pendingCount > 0) return formatPendingCount(pendingCount);
   return `${formatCount(tripCount, 'trip')}, no changes waiting`;
 }

@@ -14,7 +14,7 @@ import type { Backup, BackupTrip } from './backupFormat';
 /** Older than any edit, but newer than a group that was never set. */
 const OLDEST_TIMESTAMP = 1;
 
-export interface Difference<Current, Saved, Group extends string = string> {
+interface Difference<Current, Saved, Group extends string = string> {
   currentValue: Current;
   backupValue: Saved;
   differentGroups: Group[];

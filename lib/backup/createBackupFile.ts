@@ -9,10 +9,12 @@ import { IMPORT_LIMITS } from '@/lib/imports/importLimits';
 
 import { BACKUP_FORMAT_NAME, backupTripSchema, type Backup } from './backupFormat';
 
-const TRIP_FIELDS = backupTripSchema.keyof().options;
+const BACKUP_TRIP_FIELDS = backupTripSchema.keyof().options;
 
 /** The backup exceeds the file size or the trip count that a restore accepts. */
-export class BackupTooLargeError extends Error {}
+export class BackupTooLargeError extends Error {
+  override name = 'BackupTooLargeError';
+}
 
 /** Writes one trip per line. `format` comes first, so that a truncated file is recognisable. */
 export async function createBackupFile(
@@ -27,7 +29,7 @@ export async function createBackupFile(
   const tripLines: string[] = [];
   await processInBatches(
     trips,
-    (trip) => tripLines.push(`    ${JSON.stringify(pick(trip, TRIP_FIELDS))}`),
+    (trip) => tripLines.push(`    ${JSON.stringify(pick(trip, BACKUP_TRIP_FIELDS))}`),
     onProgress,
   );
   const text = `{

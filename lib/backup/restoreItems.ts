@@ -11,7 +11,7 @@ import { SETTINGS_CHOICE_ID, type RestoreChoice } from './restorePlan';
 const MAX_LISTED_LABEL_COUNT = 3;
 
 /** One field group that differs. Its text is shown in the interface. */
-export interface GroupComparison {
+interface GroupComparison {
   label: string;
   currentText: string;
   backupText: string;

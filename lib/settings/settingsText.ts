@@ -19,7 +19,7 @@ export const HEMISPHERE_LABELS: Record<Hemisphere, string> = {
   south: 'Southern hemisphere',
 };
 
-export interface SettingText {
+interface SettingText {
   label: string;
   valueText: string;
 }

@@ -1,7 +1,7 @@
 import { isTimeout } from './cloudError';
 
 /** Calls `sendRequest` with the number of documents that it may transfer. */
-export type SizedRequestRunner = <Result>(
+type SizedRequestRunner = <Result>(
   sendRequest: (size: number) => Promise<Result>,
 ) => Promise<Result>;
 

@@ -2,7 +2,7 @@ import type { CloudErrorCode } from './cloudError';
 import type { Session } from './sessionDocument';
 
 /** Both fields are shown in the interface. */
-export interface SyncNotice {
+interface SyncNotice {
   title: string;
   description: string;
 }

@@ -56,7 +56,7 @@ export function formatPendingCount(pendingCount: number): string {
   return `${formatCount(pendingCount, 'change')} waiting to sync`;
 }
 
-export function formatProgress(progress: SyncProgress): string {
+export function formatSyncProgress(progress: SyncProgress): string {
   return progress.direction === 'download'
     ? `${formatCount(progress.completedCount, 'trip')} downloaded`
     : `${formatNumber(progress.completedCount)} of ${formatCount(progress.totalCount, 'trip')} uploaded`;

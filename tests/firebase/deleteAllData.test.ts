@@ -70,7 +70,7 @@ it('deletes a trip that is unreadable on the phone and on the server', async () 
   expect(await readServerDocuments(uid)).toMatchObject([TOMBSTONE]);
 });
 
-it('spares older visited countries that a later sign-in adds to the account', async () => {
+it('keeps older visited countries that a later sign-in adds to the account', async () => {
   await tablet.signOut('removeTrips');
   await tablet.updateSettings({ visitedCountries: { PE: null } });
   await phone.deleteAllData();
