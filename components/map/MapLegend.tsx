@@ -33,17 +33,13 @@ function LegendEntry({ symbolStyle, text }: LegendEntryProps): ReactNode {
 function MarkerLegend({ markers }: { markers: readonly StatusMarker[] }): ReactNode {
   const statuses: MarkerStatus[] = ['upcoming', 'ongoing', 'completed'];
   if (markers.some(({ status }) => status === 'mixed')) statuses.push('mixed');
-  return (
-    <View style={styles.row}>
-      {statuses.map((status) => (
-        <LegendEntry
-          key={status}
-          symbolStyle={getMarkerStyle(status, SYMBOL_SIZE)}
-          text={status === 'mixed' ? 'Mixed' : STATUS_LABELS[status]}
-        />
-      ))}
-    </View>
-  );
+  return statuses.map((status) => (
+    <LegendEntry
+      key={status}
+      symbolStyle={getMarkerStyle(status, SYMBOL_SIZE)}
+      text={status === 'mixed' ? 'Mixed' : STATUS_LABELS[status]}
+    />
+  ));
 }
 
 function ShadingLegend({ countryStatuses }: { countryStatuses: CountryStatuses }): ReactNode {
@@ -76,7 +72,7 @@ interface MapLegendProps {
 
 export function MapLegend({ hasTrips, markers, countryStatuses }: MapLegendProps): ReactNode {
   return (
-    <Card style={styles.legend}>
+    <Card style={[styles.row, styles.legend]}>
       {hasTrips && <MarkerLegend markers={markers} />}
       <ShadingLegend countryStatuses={countryStatuses} />
     </Card>
@@ -86,12 +82,17 @@ export function MapLegend({ hasTrips, markers, countryStatuses }: MapLegendProps
 const styles = StyleSheet.create({
   legend: {
     alignSelf: 'flex-start',
-    gap: SPACING.xs,
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
   entry: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
   symbol: { width: SYMBOL_SIZE, height: SYMBOL_SIZE },
   swatch: { width: 16, borderRadius: 2, borderWidth: 1 },

@@ -3,8 +3,8 @@ import type { Polygon } from 'geojson';
 
 import { createLocalProjection, getSphericalPolygons } from './sphericalGeometry';
 
-/** The latitude between the contiguous United States and Alaska. */
-const ALASKA_MIN_LATITUDE = 50;
+/** Alaska and North Keeling are large enough to be selected, which would shrink the rest. */
+const MAX_LATITUDES_BY_CODE: Record<string, number> = { CC: -12, US: 50 };
 
 type Bounds = [[left: number, top: number], [right: number, bottom: number]];
 
@@ -57,11 +57,7 @@ function selectMainPolygons(polygons: Polygon[]): Polygon[] {
 /** Returns the main landmass of `countryCode` and its nearby islands, in d3-geo's winding. */
 export function getMainPolygons(countryCode: string): Polygon[] {
   const polygons = getSphericalPolygons(countryCode);
-  // Alaska is large enough for selectMainPolygons to keep, which would shrink the other states.
-  if (countryCode === 'US') {
-    return selectMainPolygons(
-      polygons.filter((polygon) => geoCentroid(polygon)[1] < ALASKA_MIN_LATITUDE),
-    );
-  }
-  return selectMainPolygons(polygons);
+  const maxLatitude = MAX_LATITUDES_BY_CODE[countryCode];
+  if (maxLatitude === undefined) return selectMainPolygons(polygons);
+  return selectMainPolygons(polygons.filter((polygon) => geoCentroid(polygon)[1] < maxLatitude));
 }

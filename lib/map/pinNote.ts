@@ -22,7 +22,7 @@ function isNearPolygons(countryCode: string, { latitude, longitude }: Coordinate
   return isNearBorder || polygons.some((polygon) => geoContains(polygon, position));
 }
 
-/** The bundled destinations include remote islands that the borders omit, such as Lord Howe. */
+/** The bundled destinations include remote islands that the borders omit. */
 function isNearCountry(countryCode: string, pin: Coordinate): boolean {
   return (
     isNearPolygons(countryCode, pin) ||

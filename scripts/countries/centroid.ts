@@ -13,6 +13,7 @@ const CAPITAL_POSITIONS: Record<string, LngLat> = {
   KI: [172.98, 1.33],
   MH: [171.38, 7.09],
   MV: [73.51, 4.18],
+  TV: [179.19, -8.52],
 };
 
 function findInteriorPoint(polygon: PolygonRings): LngLat {

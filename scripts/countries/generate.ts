@@ -3,10 +3,9 @@ import sourceCountries from 'world-countries';
 import { UNITS_PER_DEGREE, type EncodedRing } from '@/lib/countries/borders';
 
 import { serializeArray, serializeMap, writeDataFile } from '../dataFile';
+import { buildBorder } from './buildBorder';
 import { buildCountryRecord } from './countryRecord';
 import type { Ring } from './geometry';
-import { simplifyBorder } from './simplifyBorder';
-import { readSourceBorder } from './sourceBorders';
 
 function encodeRing(ring: Ring): EncodedRing {
   return ring.flat().map((degrees) => Math.round(degrees * UNITS_PER_DEGREE));
@@ -14,7 +13,7 @@ function encodeRing(ring: Ring): EncodedRing {
 
 const entries = [...sourceCountries]
   .sort((first, second) => first.name.common.localeCompare(second.name.common, 'en'))
-  .map((source) => ({ source, border: simplifyBorder(readSourceBorder(source)) }));
+  .map((source) => ({ source, border: buildBorder(source) }));
 
 const countries = entries.map(({ source, border }) => buildCountryRecord(source, border));
 const bordersByCode = new Map(

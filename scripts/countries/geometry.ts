@@ -1,4 +1,5 @@
 import { area } from '@turf/area';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { Geometry } from 'geojson';
 
 export type LngLat = [lng: number, lat: number];
@@ -32,6 +33,10 @@ export function createRectangle([west, south, east, north]: BoundingBox): Polygo
 
 export function getAreaSquareKm(polygon: PolygonRings): number {
   return area({ type: 'Polygon', coordinates: polygon }) / 1e6;
+}
+
+export function containsPosition(polygon: PolygonRings, position: LngLat): boolean {
+  return booleanPointInPolygon(position, { type: 'Polygon', coordinates: polygon });
 }
 
 export function mapLongitudes(

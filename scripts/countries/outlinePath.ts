@@ -8,6 +8,12 @@ import { createLocalProjection, getSphericalPolygons } from '@/lib/countries/sph
 
 /** Keeps a stroke inside the square. */
 const PADDING = 2;
+const EXTENT: [[number, number], [number, number]] = [
+  [PADDING, PADDING],
+  [OUTLINE_SIZE - PADDING, OUTLINE_SIZE - PADDING],
+];
+/** A shorter ring is drawn as a speck of stroke with no fill. */
+const MIN_LINE_LENGTH = 4;
 /** The latitude along which the border data closes Antarctica. */
 const POLAR_CUT_LATITUDE = -85;
 /** In these countries every island is invisible to scale, so each is a circle of this radius. */
@@ -60,12 +66,13 @@ export function buildOutlinePath(countryCode: string): string {
     type: 'MultiLineString',
     coordinates: polygons.flatMap((polygon) => polygon.coordinates.map(removeCutEdges)),
   };
-  const projection = createLocalProjection(polygons).fitExtent(
-    [
-      [PADDING, PADDING],
-      [OUTLINE_SIZE - PADDING, OUTLINE_SIZE - PADDING],
-    ],
-    outline,
-  );
-  return geoPath(projection).digits(1)(outline) ?? '';
+  const projection = createLocalProjection(polygons).fitExtent(EXTENT, outline);
+  const visibleOutline = {
+    ...outline,
+    coordinates: outline.coordinates.filter(
+      (line) =>
+        geoPath(projection).measure({ type: 'LineString', coordinates: line }) >= MIN_LINE_LENGTH,
+    ),
+  };
+  return geoPath(projection.fitExtent(EXTENT, visibleOutline)).digits(1)(visibleOutline) ?? '';
 }

@@ -13,38 +13,13 @@ import {
 
 const DATA_PATH = '@/assets/data/destinations.json';
 const MAX_DISTANCE_DEGREES = 0.9;
-/** Remote islands, exclaves and disputed areas that the bundled borders omit. */
+/** Remote atolls and disputed areas that the bundled borders omit. */
 const UNMAPPED_NAMES = [
-  'Annobon',
-  'Austral Islands',
-  'Bimini',
   'Cargados Carajos',
   'Dakhla-Oued Ed-Dahab',
-  'Dependencias Federales',
-  'Ebon Atoll',
-  'Fernando de Noronha',
-  'Fukien',
-  'Hatohobei',
-  'Jaluit Atoll',
-  'Kastellorizo',
-  'Kavaratti',
-  'Kili Island',
   'Laayoune-Sakia El Hamra',
-  'Lakshadweep',
-  'Lampedusa',
-  'Lord Howe Island',
-  'Los Roques',
-  'Melilla',
-  'Niuas',
-  'Pohnpei State',
-  'Ragged Island',
-  'Rangiroa',
-  'San Andres y Providencia',
-  'San Andrés',
-  'San Antonio de Palé',
   'Smara',
-  'Swains Island',
-  'Wotho Atoll',
+  'Yap State',
 ];
 
 /** A circle finds a long edge between vertices, and a vertex finds an island inside the circle. */

@@ -6,7 +6,7 @@ it.each([
   ['Alice Springs, far from any border', 'AU', -23.7, 133.88],
   ['the Great Barrier Reef, offshore', 'AU', -18.29, 147.7],
   ['Taveuni, across the antimeridian', 'FJ', -16.85, -179.95],
-  ['Lord Howe Island, which the borders omit', 'AU', -31.53, 159.07],
+  ['Cargados Carajos, which the borders omit', 'MU', -16.6, 59.66],
   ['Fernando de Noronha, which the borders omit', 'BR', -3.84, -32.41],
   ['the South Pole', 'AQ', -90, 0],
 ])('returns no note for %s', (_name, countryCode, latitude, longitude) => {

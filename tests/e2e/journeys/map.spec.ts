@@ -86,6 +86,8 @@ test('keeps the scroll offset of the offline list through a reconnect', async ({
   await getButton(page, /^Trip 0, /).hover();
   await page.mouse.wheel(0, 10_000);
   await expect(lastCard).toBeInViewport();
+  // react-native-web reports the final offset 100 ms after the last scroll event.
+  await page.clock.runFor(200);
 
   await context.setOffline(false);
   await expect(lastCard).toBeHidden();
