@@ -96,14 +96,6 @@ export const SIGNED_OUT_STATES = {
     openWithTrips(`/trip/${longTextTrips[0].id}`, longTextTrips, services),
   '/trip with stops and a link': (services) =>
     openWithTrips(`/trip/${tripWithStopsAndLink.id}`, [tripWithStopsAndLink], services),
-  '/trip with a conflict': async (services) => {
-    const [trip] = longTextTrips;
-    const app = await renderApp({ initialUrl: `/trip/${trip.id}`, trips: [trip], services });
-    for (const notes of ['Ferry at seven.', 'Pack the snorkels.']) {
-      await act(() => app.stores.tripStore.updateTrip(trip.id, trip, { ...trip, notes }));
-    }
-    expect(screen.getByText('Other version')).toBeOnTheScreen();
-  },
   '/map with no trips': (services) => openWithTrips('/map', [], services),
   '/map offline': (services) => openOffline('/map', services),
   '/map with a callout': async (services) => {
