@@ -1,4 +1,4 @@
-export interface TextSegment {
+interface TextSegment {
   text: string;
   /** Null for the text between links. */
   url: string | null;

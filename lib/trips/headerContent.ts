@@ -25,7 +25,7 @@ import {
 } from './tripText';
 
 /** What the hero or the header of Trip detail shows around the live status. */
-export interface HeaderContent {
+interface HeaderContent {
   overline: string | null;
   summary: string;
   /** Null while the trip is at sea. */

@@ -15,7 +15,7 @@ interface SearchEntry {
   alternativeNames: string;
 }
 
-export type SearchIndex = readonly SearchEntry[];
+type SearchIndex = readonly SearchEntry[];
 
 // Trips are immutable, so rebuilding the index after an edit or a sort normalises only new trips.
 const entryCache = new WeakMap<Trip, SearchEntry>();

@@ -22,7 +22,7 @@ export const STATUS_LABELS: Record<TripStatus, string> = {
 export const LEAVING_TODAY = 'Leaving today';
 
 /** A status phrase split for display, such as "13" and "days to go". */
-export interface StatusText {
+interface StatusText {
   valueText: string;
   caption: string;
 }

@@ -124,7 +124,7 @@ test('dates, a departure time and a stop are set by keyboard alone', async ({ pa
   await activateWithKeyboard(getButton(page, /^Arrival date:/));
   await activateWithKeyboard(getRadio('Thursday 25 March 2027'));
   await expect(getButton(page, 'Arrival date: 25 Mar 2027')).toBeFocused();
-  await page.keyboard.press('Escape');
+  await activateWithKeyboard(getButton(page, 'Done'));
   await expect(getButton(page, 'Stop: Berlin, Germany, 25 to 26 Mar')).toBeFocused();
 });
 

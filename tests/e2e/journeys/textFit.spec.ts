@@ -35,7 +35,7 @@ test('the dates of a past trip fit one line of its card at a width of 320', asyn
 
   await openApp(page, { trips: [trip] });
 
-  await expect(page.getByText(/^6 – 12 Aug 2026/)).toHaveCSS(
+  await expect(page.getByText(/^6\s–\s12\sAug 2026/)).toHaveCSS(
     'height',
     `${TYPOGRAPHY.caption.lineHeight}px`,
   );
