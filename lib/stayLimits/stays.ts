@@ -17,15 +17,18 @@ export interface Stay {
   ranges: DayRange[];
 }
 
+function isInCountries(stop: TripStop, countries: StayLimit['countries']): stop is CountedStop {
+  return stop.countryCode !== null && stop.countryCode in countries;
+}
+
 /** Returns the stops in the limit's countries, each clipped to the date from which it counts. */
 export function listCountedStops(trip: TripContent, { countries }: StayLimit): CountedStop[] {
   const countedStops: CountedStop[] = [];
   for (const stop of listTripStops(trip)) {
-    const { countryCode } = stop;
-    if (countryCode === null || !(countryCode in countries)) continue;
-    const countryStartDate = countries[countryCode] ?? stop.startDate;
-    const startDate = countryStartDate > stop.startDate ? countryStartDate : stop.startDate;
-    if (startDate <= stop.endDate) countedStops.push({ ...stop, countryCode, startDate });
+    if (!isInCountries(stop, countries)) continue;
+    const startDate = countries[stop.countryCode];
+    if (!startDate || startDate <= stop.startDate) countedStops.push(stop);
+    else if (startDate <= stop.endDate) countedStops.push({ ...stop, startDate });
   }
   return countedStops;
 }
