@@ -1,6 +1,6 @@
 import { toDayNumber } from '@/lib/dates/calendarDate';
 import type { Trip } from '@/lib/trips/trip';
-import { listTripStops } from '@/lib/trips/tripStops';
+import { forEachTripStop } from '@/lib/trips/tripStops';
 
 import { toDayRange, type RangeBounds } from './dayRanges';
 import { getCountedRange, type StatisticsPeriod } from './period';
@@ -19,16 +19,18 @@ interface TripDays extends RangeBounds {
 }
 
 /** The counted days of each stop in one country. */
-export interface CountryDays extends RangeBounds {
+interface CountryDays extends RangeBounds {
   firstDay: number;
   tripCount: number;
   /** Prevents a trip that returns to the country from counting twice. */
-  lastTrip: Trip;
+  lastTrip: Trip | null;
 }
+
+export type DaysByCountry = Record<string, CountryDays>;
 
 interface CountedDays {
   tripDays: TripDays;
-  daysByCountry: Map<string, CountryDays>;
+  daysByCountry: DaysByCountry;
 }
 
 /** Ties go to the later `startDay`, then the lower id, so the input order has no effect. */
@@ -39,6 +41,21 @@ function selectLongerTrip(first: CountedTrip | null, second: CountedTrip): Count
   return difference > 0 ? first : second;
 }
 
+function createCountryDays(): CountryDays {
+  return { startDays: [], endDays: [], firstDay: Infinity, tripCount: 0, lastTrip: null };
+}
+
+function addTripDays(tripDays: TripDays, trip: Trip, startDay: number, endDay: number): void {
+  const { longest, tripCountsByDuration } = tripDays;
+  const dayCount = endDay - startDay + 1;
+  tripCountsByDuration[dayCount] = (tripCountsByDuration[dayCount] ?? 0) + 1;
+  if (!longest || dayCount >= longest.dayCount) {
+    tripDays.longest = selectLongerTrip(longest, { trip, startDay, dayCount });
+  }
+  tripDays.startDays.push(startDay);
+  tripDays.endDays.push(endDay);
+}
+
 /** Clips every trip and stop to `period` in one pass, which parses each date once. */
 export function collectCountedDays(trips: readonly Trip[], period: StatisticsPeriod): CountedDays {
   const tripDays: TripDays = {
@@ -47,56 +64,30 @@ export function collectCountedDays(trips: readonly Trip[], period: StatisticsPer
     tripCountsByDuration: [],
     longest: null,
   };
-  const daysByCountry = new Map<string, CountryDays>();
+  const daysByCountry: DaysByCountry = {};
   const countedRange = getCountedRange(period);
   if (!countedRange) return { tripDays, daysByCountry };
-  const { startDay: periodStartDay, endDay: periodEndDay } = toDayRange(countedRange);
-
-  function addStop(trip: Trip, countryCode: string, startDay: number, endDay: number): void {
-    let countryDays = daysByCountry.get(countryCode);
-    if (!countryDays) {
-      countryDays = {
-        startDays: [],
-        endDays: [],
-        firstDay: startDay,
-        tripCount: 1,
-        lastTrip: trip,
-      };
-      daysByCountry.set(countryCode, countryDays);
-    }
-    if (startDay < countryDays.firstDay) countryDays.firstDay = startDay;
-    if (countryDays.lastTrip !== trip) countryDays.tripCount += 1;
-    countryDays.lastTrip = trip;
-    countryDays.startDays.push(startDay);
-    countryDays.endDays.push(endDay);
-  }
-
-  function addTrip(trip: Trip): void {
-    const startDay = Math.max(periodStartDay, toDayNumber(trip.startDate));
-    let endDay = startDay;
-    for (const { countryCode, endDate } of listTripStops(trip)) {
-      const departureDay = toDayNumber(endDate);
-      if (departureDay < periodStartDay) continue;
-      // A stop starts on the day that the previous one ends.
-      const arrivalDay = endDay;
-      const isLastCountedStop = departureDay > periodEndDay;
-      endDay = isLastCountedStop ? periodEndDay : departureDay;
-      if (countryCode !== null) addStop(trip, countryCode, arrivalDay, endDay);
-      if (isLastCountedStop) break;
-    }
-    const dayCount = endDay - startDay + 1;
-    tripDays.tripCountsByDuration[dayCount] = (tripDays.tripCountsByDuration[dayCount] ?? 0) + 1;
-    if (dayCount >= (tripDays.longest?.dayCount ?? 0)) {
-      tripDays.longest = selectLongerTrip(tripDays.longest, { trip, startDay, dayCount });
-    }
-    tripDays.startDays.push(startDay);
-    tripDays.endDays.push(endDay);
-  }
+  const { startDay: minDay, endDay: maxDay } = toDayRange(countedRange);
 
   trips.forEach((trip) => {
-    if (trip.startDate <= countedRange.endDate && trip.endDate >= countedRange.startDate) {
-      addTrip(trip);
-    }
+    if (trip.startDate > countedRange.endDate || trip.endDate < countedRange.startDate) return;
+    const tripStartDay = toDayNumber(trip.startDate);
+    let departureDay = tripStartDay;
+    forEachTripStop(trip, ({ countryCode }, _startDate, endDate) => {
+      // A stop starts on the previous `departureDay`, which is already parsed.
+      const startDay = departureDay < minDay ? minDay : departureDay;
+      departureDay = toDayNumber(endDate);
+      const endDay = departureDay > maxDay ? maxDay : departureDay;
+      if (countryCode === null || startDay > endDay) return;
+
+      const countryDays = (daysByCountry[countryCode] ??= createCountryDays());
+      if (startDay < countryDays.firstDay) countryDays.firstDay = startDay;
+      if (countryDays.lastTrip !== trip) countryDays.tripCount += 1;
+      countryDays.lastTrip = trip;
+      countryDays.startDays.push(startDay);
+      countryDays.endDays.push(endDay);
+    });
+    addTripDays(tripDays, trip, Math.max(tripStartDay, minDay), Math.min(departureDay, maxDay));
   });
   return { tripDays, daysByCountry };
 }

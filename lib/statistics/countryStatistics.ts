@@ -4,7 +4,7 @@ import { getCountrySortIndex } from '@/lib/countries/countries';
 import { getYear, toCalendarDate, type CalendarDate } from '@/lib/dates/calendarDate';
 import type { VisitedCountries } from '@/lib/settings/settings';
 
-import type { CountryDays } from './countedDays';
+import type { DaysByCountry } from './countedDays';
 import { countDistinctDays } from './dayRanges';
 
 export interface CountryStatistics {
@@ -27,12 +27,12 @@ function compareCountries(first: CountryStatistics, second: CountryStatistics): 
 
 /** Returns the countries with a counted day or a mark, ordered by day count, trip count and name. */
 export function rankCountries(
-  daysByCountry: ReadonlyMap<string, CountryDays>,
+  daysByCountry: DaysByCountry,
   visitedCountries: VisitedCountries,
 ): CountryStatistics[] {
-  return union([...daysByCountry.keys()], Object.keys(visitedCountries))
+  return union(Object.keys(daysByCountry), Object.keys(visitedCountries))
     .map((countryCode) => {
-      const countryDays = daysByCountry.get(countryCode);
+      const countryDays = daysByCountry[countryCode];
       return {
         countryCode,
         dayCount: countryDays ? countDistinctDays(countryDays) : 0,

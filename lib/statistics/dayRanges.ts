@@ -78,14 +78,17 @@ export function mergeRanges({ startDays, endDays }: RangeBounds): DayRange[] {
 
 /** Returns the number of days in the union, without building its ranges. */
 export function countDistinctDays({ startDays, endDays }: RangeBounds): number {
+  const sortedStartDays = sortDays(startDays);
   const sortedEndDays = sortDays(endDays);
+  let dayCount = 0;
   let previousEndDay = -Infinity;
-  return sortDays(startDays).reduce((dayCount, startDay, index) => {
-    const endDay = sortedEndDays[index] ?? startDay;
-    const newDayCount = startDay > previousEndDay ? endDay - startDay + 1 : endDay - previousEndDay;
+  for (let index = 0; index < startDays.length; index += 1) {
+    const startDay = sortedStartDays[index] ?? NaN;
+    const endDay = sortedEndDays[index] ?? NaN;
+    dayCount += startDay > previousEndDay ? endDay - startDay + 1 : endDay - previousEndDay;
     previousEndDay = endDay;
-    return dayCount + newDayCount;
-  }, 0);
+  }
+  return dayCount;
 }
 
 /** Returns one segment for each calendar month that the range touches, in ascending order. */

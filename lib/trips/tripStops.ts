@@ -4,28 +4,44 @@ import { addDays, type CalendarDate, type DateRange } from '@/lib/dates/calendar
 
 import type { AdditionalStop, TripContent } from './trip';
 
-/** A null `countryCode` means at sea. `endDate` is the next stop's `startDate`, or the trip's end. */
-export interface TripStop extends Omit<AdditionalStop, 'arrivalDate'>, DateRange {}
+/** A null `countryCode` means at sea. */
+type StopDestination = Omit<AdditionalStop, 'arrivalDate'>;
 
-function clampDate(date: CalendarDate, { startDate, endDate }: DateRange): CalendarDate {
-  if (date < startDate) return startDate;
-  return date > endDate ? endDate : date;
+/** `endDate` is the next stop's `startDate`, or the trip's end. */
+export interface TripStop extends StopDestination, DateRange {}
+
+function clampDate(date: CalendarDate, minDate: CalendarDate, maxDate: CalendarDate): CalendarDate {
+  if (date < minDate) return minDate;
+  return date > maxDate ? maxDate : date;
 }
 
 /**
- * Returns every stop in order; the trip's own destination is the first. Arrival dates are clamped
- * into the trip's range, because a merge can combine one device's dates with another's stops.
+ * Calls `visitStop` for every stop in order, without allocating a list; the trip's own destination
+ * is the first. Arrival dates are clamped into the trip's range, because a merge can combine one
+ * device's dates with another's stops.
  */
+export function forEachTripStop(
+  trip: TripContent,
+  visitStop: (destination: StopDestination, startDate: CalendarDate, endDate: CalendarDate) => void,
+): void {
+  let destination: StopDestination = trip;
+  let { startDate } = trip;
+  trip.additionalStops.forEach((nextStop) => {
+    const endDate = clampDate(nextStop.arrivalDate, startDate, trip.endDate);
+    visitStop(destination, startDate, endDate);
+    destination = nextStop;
+    startDate = endDate;
+  });
+  visitStop(destination, startDate, trip.endDate);
+}
+
+/** Returns the stops that `forEachTripStop` visits, of which there is at least one. */
 export function listTripStops(trip: TripContent): [TripStop, ...TripStop[]] {
-  const { countryCode, location, lat, lng, startDate, endDate } = trip;
-  let lastStop: TripStop = { countryCode, location, lat, lng, startDate, endDate };
-  const stops: [TripStop, ...TripStop[]] = [lastStop];
-  for (const { countryCode, location, lat, lng, arrivalDate } of trip.additionalStops) {
-    lastStop.endDate = clampDate(arrivalDate, lastStop);
-    lastStop = { countryCode, location, lat, lng, startDate: lastStop.endDate, endDate };
-    stops.push(lastStop);
-  }
-  return stops;
+  const stops: TripStop[] = [];
+  forEachTripStop(trip, ({ countryCode, location, lat, lng }, startDate, endDate) => {
+    stops.push({ countryCode, location, lat, lng, startDate, endDate });
+  });
+  return stops as [TripStop, ...TripStop[]];
 }
 
 /**
