@@ -12,8 +12,8 @@ export const WORLD_MAP_HEIGHT = 480;
 /** Map units per Earth radius. It leaves room for a dot on the antimeridian. */
 const SCALE = 182;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-/** In square map units; about 22,000 km². */
-const MIN_VISIBLE_AREA = 18;
+/** In square map units; about 50,000 km², which is 2 × 2 points on a phone. */
+const MIN_VISIBLE_AREA = 40;
 
 type Point = [x: number, y: number];
 

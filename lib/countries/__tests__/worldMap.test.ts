@@ -35,7 +35,7 @@ describe('getWorldMapShapes', () => {
     expect(outsidePoints).toEqual([]);
   });
 
-  it.each(['VA', 'SG', 'MV', 'FJ'])('gives %s a dot', (code) => {
+  it.each(['VA', 'SG', 'MV', 'FJ', 'RW', 'TW'])('gives %s a dot', (code) => {
     expect(getShape(code).dotCenter).not.toBeNull();
   });
 
