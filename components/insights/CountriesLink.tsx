@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { openCountries } from '@/components/ui/navigation';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZE } from '@/lib/theme/metrics';
 
@@ -15,7 +15,7 @@ export function CountriesLink({ year }: CountriesLinkProps): ReactNode {
   return (
     <Touchable
       aria-label="See all countries"
-      onPress={() => router.navigate(year === null ? '/countries' : `/countries?year=${year}`)}
+      onPress={() => openCountries(year)}
       style={styles.link}
     >
       <AppText variant="label" color="primaryLabel">

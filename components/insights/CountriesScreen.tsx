@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
 
-import { AppText } from '@/components/ui/AppText';
 import { layoutStyles } from '@/components/ui/layout';
 import { openVisitedCountries } from '@/components/ui/navigation';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
@@ -20,6 +19,7 @@ import { useStores } from '@/store/StoreProvider';
 
 import { CountryRow } from './CountryRow';
 import { EmptyInsights } from './EmptyInsights';
+import { InsightNote } from './InsightNote';
 import { PeriodNotes } from './PeriodNotes';
 
 /** A missing or invalid `year` parameter selects all years. */
@@ -74,14 +74,13 @@ export function CountriesScreen(): ReactNode {
                 trailingText={formatCount(travelDayCount, 'day')}
               />
               {countryDayCount > travelDayCount && (
-                <AppText variant="caption" color="tertiaryLabel">
-                  A day in several countries counts for each of them, and once in the total.
-                </AppText>
+                <InsightNote
+                  icon="swap-horizontal-outline"
+                  text="A day in several countries counts for each of them, and once in the total."
+                />
               )}
               {countryDayCount < travelDayCount && (
-                <AppText variant="caption" color="tertiaryLabel">
-                  Days at sea count only in the total.
-                </AppText>
+                <InsightNote icon="boat-outline" text="Days at sea count only in the total." />
               )}
               <PeriodNotes year={year} isTodayCounted={isTodayCounted} />
             </View>

@@ -8,7 +8,7 @@ import { useFocusedTrips } from '@/components/trips/useFocusedTrips';
 import { ChipFilter } from '@/components/ui/ChipFilter';
 import { layoutStyles } from '@/components/ui/layout';
 import { LinkCard } from '@/components/ui/LinkCard';
-import { openPastTrip } from '@/components/ui/navigation';
+import { openPastTrip, openVisitedCountries } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useStatistics } from '@/components/world/useStatistics';
@@ -39,6 +39,12 @@ export function InsightsScreen(): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
 
+  function addCountries(): void {
+    // Marked countries count only under All, so a selected year would hide the additions.
+    setYear(null);
+    openVisitedCountries();
+  }
+
   return (
     <Screen>
       <ScreenHeader title="Insights" />
@@ -52,12 +58,12 @@ export function InsightsScreen(): ReactNode {
       >
         <View style={[layoutStyles.contentColumn, styles.column]}>
           {hasCountedDay || hasOnlyMarkedCountries ? (
-            <StatisticTiles statistics={statistics} width={contentWidth} />
+            <StatisticTiles statistics={statistics} year={year} width={contentWidth} />
           ) : (
             <EmptyInsights year={year} />
           )}
           <PeriodNotes year={year} isTodayCounted={statistics.isTodayCounted} />
-          <WorldCard statuses={selectCountryStatuses(year)} />
+          <WorldCard statuses={selectCountryStatuses(year)} onAddCountries={addCountries} />
           <LimitCards />
           <StayLimitsLink />
           <AchievementsLink allYearsStatistics={selectStatistics(null)} />

@@ -5,22 +5,27 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layout';
-import { openTripDetail } from '@/components/ui/navigation';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatNumber } from '@/lib/text/formatCount';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 import { createDisplayStyle } from '@/lib/theme/typography';
-import type { Trip } from '@/lib/trips/trip';
 
 export interface StatisticTileProps {
   label: string;
   value: number;
   unit?: string;
-  /** The trip that a press opens. */
-  trip?: Trip | null;
+  /** Appended to the accessible name. */
+  spokenDetail?: string;
+  onPress?: () => void;
 }
 
-export function StatisticTile({ label, value, unit, trip }: StatisticTileProps): ReactNode {
+export function StatisticTile({
+  label,
+  value,
+  unit,
+  spokenDetail,
+  onPress,
+}: StatisticTileProps): ReactNode {
   const description = `${label}: ${formatNumber(value)}${unit ? ` ${unit}` : ''}`;
   const card = (
     <Card style={styles.card}>
@@ -32,15 +37,15 @@ export function StatisticTile({ label, value, unit, trip }: StatisticTileProps):
         <AppText variant="small" color="tertiaryLabel" style={styles.label}>
           {label}
         </AppText>
-        {trip && <Icon name="chevron-forward" size={13} color="primaryLabel" />}
+        {onPress && <Icon name="chevron-forward" size={13} color="primaryLabel" />}
       </View>
     </Card>
   );
 
-  return trip ? (
+  return onPress ? (
     <Touchable
-      aria-label={`${description}, ${trip.title}`}
-      onPress={() => openTripDetail(trip.id)}
+      aria-label={spokenDetail ? `${description}, ${spokenDetail}` : description}
+      onPress={onPress}
       style={[layoutStyles.fill, styles.link]}
     >
       {card}

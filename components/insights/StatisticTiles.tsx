@@ -2,6 +2,7 @@ import { chunk, clamp, round } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { openCountries, openTripDetail } from '@/components/ui/navigation';
 import type { Statistics } from '@/lib/statistics/computeStatistics';
 import { pluralizeNoun } from '@/lib/text/formatCount';
 import { SPACING } from '@/lib/theme/metrics';
@@ -16,14 +17,17 @@ function createCountTile(value: number, singular: string, plural?: string): Stat
   return { label: pluralizeNoun(value, singular, plural), value };
 }
 
-function listTiles(statistics: Statistics): StatisticTileProps[] {
+function listTiles(statistics: Statistics, year: number | null): StatisticTileProps[] {
+  const { countryCount, longestTrip, longestTripDays } = statistics;
   const countryTiles = [
-    createCountTile(statistics.countryCount, 'Country', 'Countries'),
+    {
+      ...createCountTile(countryCount, 'Country', 'Countries'),
+      onPress: countryCount > 0 ? () => openCountries(year) : undefined,
+    },
     createCountTile(statistics.continentCount, 'Continent'),
   ];
-  if (statistics.tripCount === 0) return countryTiles;
+  if (!longestTrip) return countryTiles;
 
-  const { longestTrip, longestTripDays } = statistics;
   // The unit must agree with the displayed value: 1.04 reads "1 day".
   const averageDays = round(statistics.averageTripDays, 1);
   return [
@@ -32,7 +36,8 @@ function listTiles(statistics: Statistics): StatisticTileProps[] {
       label: 'Longest trip',
       value: longestTripDays,
       unit: pluralizeNoun(longestTripDays, 'day'),
-      trip: longestTrip,
+      spokenDetail: longestTrip.title,
+      onPress: () => openTripDetail(longestTrip.id),
     },
     { label: 'Average length', value: averageDays, unit: pluralizeNoun(averageDays, 'day') },
     createCountTile(statistics.tripCount, 'Trip'),
@@ -42,10 +47,11 @@ function listTiles(statistics: Statistics): StatisticTileProps[] {
 
 interface StatisticTilesProps {
   statistics: Statistics;
+  year: number | null;
   width: number;
 }
 
-export function StatisticTiles({ statistics, width }: StatisticTilesProps): ReactNode {
+export function StatisticTiles({ statistics, year, width }: StatisticTilesProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const hasLongValues = statistics.longestTripDays >= 1000 || statistics.averageTripDays >= 100;
   const minColumnWidth = MIN_COLUMN_WIDTH[hasLongValues ? 'longValues' : 'shortValues'];
@@ -53,7 +59,7 @@ export function StatisticTiles({ statistics, width }: StatisticTilesProps): Reac
 
   return (
     <View style={styles.grid}>
-      {chunk(listTiles(statistics), columnCount).map((tiles, rowIndex) => (
+      {chunk(listTiles(statistics, year), columnCount).map((tiles, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {tiles.map((tile) => (
             <StatisticTile key={tile.label} {...tile} />

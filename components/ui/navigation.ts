@@ -32,6 +32,11 @@ export function openDuplicateTrip(tripId: string): void {
   router.navigate({ pathname: NEW_TRIP_PATH, params: { copyOf: tripId } });
 }
 
+/** Opens the days per country in `year`, or in all years for null. */
+export function openCountries(year: number | null): void {
+  router.navigate(year === null ? '/countries' : `/countries?year=${year}`);
+}
+
 /** Opens Where I’ve been, with a search for `countryCode` if it is given. */
 export function openVisitedCountries(countryCode?: string): void {
   router.navigate(countryCode === undefined ? '/visited' : `/visited?country=${countryCode}`);

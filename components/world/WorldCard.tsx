@@ -6,7 +6,6 @@ import { Card } from '@/components/ui/Card';
 import { useChipStyles } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layout';
-import { openVisitedCountries } from '@/components/ui/navigation';
 import { useIsLargeText } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CountryStatuses } from '@/lib/statistics/countryStatuses';
@@ -18,9 +17,10 @@ import { WorldMap } from './WorldMap';
 
 interface WorldCardProps {
   statuses: CountryStatuses;
+  onAddCountries: () => void;
 }
 
-export function WorldCard({ statuses }: WorldCardProps): ReactNode {
+export function WorldCard({ statuses, onAddCountries }: WorldCardProps): ReactNode {
   const isLargeText = useIsLargeText();
   const chipStyles = useChipStyles();
   return (
@@ -36,7 +36,7 @@ export function WorldCard({ statuses }: WorldCardProps): ReactNode {
         </View>
         <Touchable
           aria-label="Add countries"
-          onPress={() => openVisitedCountries()}
+          onPress={onAddCountries}
           style={[chipStyles.chip, styles.addButton]}
         >
           <Icon name="add" size={17} color="secondaryLabel" />

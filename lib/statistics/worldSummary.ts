@@ -1,5 +1,5 @@
 import { COUNTRIES, getCountry } from '@/lib/countries/countries';
-import { formatCount } from '@/lib/text/formatCount';
+import { pluralizeNoun } from '@/lib/text/formatCount';
 import { formatList } from '@/lib/text/formatList';
 import type { TripStatus } from '@/lib/trips/tripStatus';
 
@@ -43,5 +43,7 @@ export function describeCoverage(statuses: CountryStatuses): string {
   const territoryCount = visitedCodes.filter((code) => getCountry(code).isTerritory).length;
   const stateText = `${visitedCodes.length - territoryCount} of ${SOVEREIGN_STATE_COUNT} countries`;
   if (territoryCount === 0) return stateText;
-  return `${stateText} and ${formatCount(territoryCount, 'territory', 'territories')}`;
+  const noun = pluralizeNoun(territoryCount, 'territory', 'territories');
+  // No-break spaces make the caption wrap before "and", not between the count and its noun.
+  return `${stateText} and\u00A0${territoryCount}\u00A0${noun}`;
 }

@@ -72,6 +72,15 @@ describe('tiles', () => {
     expect(getPathname()).toBe(`/trip/${peruTrip.id}`);
   });
 
+  it('lists the countries of a user who has only marked countries', async () => {
+    const { stores } = await renderInsights([]);
+    await act(() => stores.settingsStore.updateSettings({ visitedCountries: { GR: 2009 } }));
+
+    await pressButton('Country: 1');
+
+    expect(screen.getByRole('button', { name: 'Greece: Visited in 2009' })).toBeOnTheScreen();
+  });
+
   it('rounds the average to one decimal', async () => {
     await renderInsights([franceTrip, peruTrip, ongoingTrip]);
 
@@ -124,14 +133,15 @@ describe('Your world', () => {
     expect(screen.getByText('1 visited')).toBeOnTheScreen();
   });
 
-  it('counts a country marked through Add countries, with no trip', async () => {
-    await renderInsights([]);
+  it('counts a country marked through Add countries while a year is selected', async () => {
+    await renderInsights([franceTrip]);
+    await pressControl('radio', '2025');
     await pressButton('Add countries');
 
     await pressControl('checkbox', 'Algeria');
     await pressButton('Back');
 
-    expect(screen.getByLabelText('Country: 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Countries: 2')).toBeOnTheScreen();
   });
 });
 

@@ -20,7 +20,7 @@ describe('listLegendEntries', () => {
 describe('describeCoverage', () => {
   it.each([
     [{ FR: 'completed', XK: 'ongoing', AW: 'upcoming' }, '2 of 197 countries'],
-    [{ FR: 'completed', GL: 'completed' }, '1 of 197 countries and 1 territory'],
+    [{ FR: 'completed', GL: 'completed' }, '1 of 197 countries and\u00A01\u00A0territory'],
   ])('describes %j as "%s"', (statuses, expectedText) => {
     expect(describeCoverage(createStatuses(statuses))).toBe(expectedText);
   });
