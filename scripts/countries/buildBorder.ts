@@ -6,7 +6,13 @@ import type { Country as SourceCountry } from 'world-countries';
 import { subdivideLongEdges } from './antimeridian';
 import { readAtlasBorder } from './atlasBorders';
 import { readCoastline } from './coastlines';
-import { getAreaSquareKm, mapLongitudes, type PolygonRings } from './geometry';
+import {
+  containsPosition,
+  getAreaSquareKm,
+  mapLongitudes,
+  type PolygonRings,
+  type Ring,
+} from './geometry';
 import { findMissingLand } from './missingLand';
 
 /** Below this area the atlas omits a country, or reduces it to a few vertices. */
@@ -52,6 +58,12 @@ function simplifyPolygons(polygons: PolygonRings[], relativeTolerance: number): 
   );
 }
 
+function isEnclosed(ring: Ring, border: PolygonRings[]): boolean {
+  return border.some(([exterior = []]) =>
+    ring.every((position) => containsPosition([exterior], position)),
+  );
+}
+
 /** Adds the parts of `land` that destinations need, each with a tolerance for its own size. */
 function addMissingLand(
   country: SourceCountry,
@@ -61,7 +73,11 @@ function addMissingLand(
   const missingLand = findMissingLand(country, border, land).flatMap((polygon) =>
     simplifyPolygons([polygon], RELATIVE_TOLERANCES.missingLand),
   );
-  return union([...border, ...missingLand]);
+  // The union also encloses slivers of sea between the two coasts, which are not kept as holes.
+  return union([...border, ...missingLand]).map(([exterior = [], ...holes]) => [
+    exterior,
+    ...holes.filter((hole) => isEnclosed(hole, border)),
+  ]);
 }
 
 function buildSmallBorder(country: SourceCountry): PolygonRings[] {
