@@ -20,7 +20,7 @@ interface ExportRowProps {
   icon: IconName;
   title: string;
   description: string;
-  createFile: (trips: readonly Trip[], today: CalendarDate) => TextFile | Promise<TextFile>;
+  createFile: (trips: readonly Trip[], today: CalendarDate) => Promise<TextFile>;
 }
 
 function ExportRow({ icon, title, description, createFile }: ExportRowProps): ReactNode {

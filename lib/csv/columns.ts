@@ -34,6 +34,14 @@ export function isExportedRow(row: CsvRow, columnMap: ColumnMap): boolean {
   return getCell(row, columnMap.id) !== '';
 }
 
+/** Returns whether over half of the column's samples match. */
+export function isMostly(
+  { samples }: CsvColumn,
+  isMatch: (cell: string, index: number) => boolean,
+): boolean {
+  return samples.filter(isMatch).length > samples.length / 2;
+}
+
 export function findColumnField(columnMap: ColumnMap, index: number): ColumnField | undefined {
   return (Object.keys(columnMap) as ColumnField[]).find((field) => columnMap[field] === index);
 }

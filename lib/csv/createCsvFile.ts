@@ -1,6 +1,6 @@
-import { chunk } from 'es-toolkit';
 import { unparse } from 'papaparse';
 
+import { mapInBatches } from '@/lib/batches';
 import { getCountry } from '@/lib/countries/countries';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import type { TextFile } from '@/lib/files/fileService';
@@ -14,8 +14,6 @@ import { escapeTextCell } from './textCell';
 
 /** Without it, Excel decodes the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
-/** Joining each batch releases its intermediate strings, which shortens garbage collection. */
-const BATCH_SIZE = 100;
 
 /** A spreadsheet may split unquoted text at semicolons and tabs as well as at commas. */
 function hasOtherDelimiter(value: unknown): boolean {
@@ -39,16 +37,17 @@ function formatTripLine(trip: Trip): string {
 }
 
 /** Writes one row for each trip, earliest first. */
-export function createCsvFile(trips: readonly Trip[], today: CalendarDate): TextFile {
+export async function createCsvFile(
+  trips: readonly Trip[],
+  today: CalendarDate,
+): Promise<TextFile> {
   const sortedTrips = [...trips].sort((first, second) =>
     compareStrings(first.startDate, second.startDate),
   );
-  const blocks = chunk(sortedTrips, BATCH_SIZE).map((batch) =>
-    batch.map(formatTripLine).join('\n'),
-  );
+  const lines = await mapInBatches(sortedTrips, formatTripLine);
   return {
     name: `daybound-trips-${today}.csv`,
     mimeType: 'text/csv',
-    text: `${BYTE_ORDER_MARK}${[formatLine(EXPORT_HEADERS), ...blocks].join('\n')}\n`,
+    text: `${BYTE_ORDER_MARK}${[formatLine(EXPORT_HEADERS), ...lines].join('\n')}\n`,
   };
 }

@@ -13,6 +13,11 @@ export const COLUMN_LIMIT_ERROR: FileError = {
   description: `Daybound reads up to ${formatNumber(IMPORT_LIMITS.columnCount)} columns. Copy the ones you need into a new spreadsheet.`,
 };
 
+export const CELL_LIMIT_ERROR: FileError = {
+  title: 'This file has too many cells',
+  description: `Daybound reads up to ${formatNumber(IMPORT_LIMITS.cellCount)} cells. Copy the columns you need into a new spreadsheet.`,
+};
+
 export function createLengthLimitError(rowNumber: number): FileError {
   return {
     title: `Row ${rowNumber} is too long`,

@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
-import { range } from 'es-toolkit';
 import { z } from 'zod';
 
 import { addDays, getYear, type CalendarDate } from '@/lib/dates/calendarDate';
+
+import { findMonthNumber } from './monthNames';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -20,7 +20,9 @@ const SERIAL_EPOCH = '1899-12-30';
 const SERIAL_NUMBER = /^\d{5}(?:[.,]\d+)?$/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
-const ORDINAL_DAY = /(\d)(?:st|nd|rd|th)\b(?: of\b)?/i;
+const ORDINAL_DAY = /(\d)(?:st|nd|rd|th|er)\b/i;
+/** As in "3rd of May" and "3 de mayo de 2024". */
+const PREPOSITION = /\b(?:of|del?) /gi;
 /** A single hyphen or slash denotes a range, so "March 14-22" is not a date in 2022. */
 const DAY_RANGE = /^[^-/]*[-/][^-/]*$/;
 const DATE_PART = /\d+|[^\d\s,./'‘’年月日-]+/g;
@@ -34,23 +36,9 @@ const TIME_SUFFIX = new RegExp(
   'i',
 );
 
-const MONTH_NUMBERS_BY_NAME = new Map([
-  ...range(12).flatMap((monthIndex) =>
-    ['MMM', 'MMMM'].map((template): [string, string] => [
-      dayjs().month(monthIndex).format(template).toLowerCase(),
-      String(monthIndex + 1),
-    ]),
-  ),
-  ['sept', '9'],
-]);
-
 /** Discards the time and its zone without converting, so the date stays as written. */
 export function removeTime(text: string): string {
   return text.replace(TIME_SUFFIX, '');
-}
-
-export function isMonthName(word: string): boolean {
-  return MONTH_NUMBERS_BY_NAME.has(word.toLowerCase());
 }
 
 function isNumeric(part: string): boolean {
@@ -64,7 +52,7 @@ function expandYear(year: string): string {
 
 /** Avoids the strict parser of dayjs, which would take most of the time of an import. */
 function createDate(year: string, month: string, day: string): CalendarDate | null {
-  const monthNumber = MONTH_NUMBERS_BY_NAME.get(month.toLowerCase()) ?? month;
+  const monthNumber = String(findMonthNumber(month) ?? month);
   const date = `${expandYear(year)}-${monthNumber.padStart(2, '0')}-${day.padStart(2, '0')}`;
   return z.regexes.date.test(date) ? date : null;
 }
@@ -74,6 +62,7 @@ export function splitDateParts(text: string): string[] {
   const dateText = removeTime(text)
     .replace(WEEKDAY_PREFIX, '')
     .replace(ORDINAL_DAY, '$1')
+    .replace(PREPOSITION, '')
     .replace(COMPACT_DATE, '$1-$2-$3');
   const parts = dateText.match(DATE_PART) ?? [];
   return parts.length > 2 && DAY_RANGE.test(dateText) ? [] : parts;

@@ -1,9 +1,8 @@
-import { MAX_YEAR, MIN_YEAR } from '@/lib/dates/calendarDate';
+import { getYear, MAX_YEAR, MIN_YEAR } from '@/lib/dates/calendarDate';
 
 import {
   addYears,
   createDateCell,
-  isMonthName,
   isValidInAnyOrder,
   mapDateCell,
   MAX_DATE_TEXT_LENGTH,
@@ -11,6 +10,7 @@ import {
   splitDateParts,
   type DateCell,
 } from './dateCell';
+import { isMonthName } from './monthNames';
 
 export interface DateRangeCell {
   start: DateCell;
@@ -19,7 +19,8 @@ export interface DateRangeCell {
 }
 
 /** A slash separates only two ISO dates. */
-const RANGE_SEPARATOR = /\s(?:to|until|till|through|thru)\s|->|[-–—~→]|\/(?=\d{4}-)/gi;
+const RANGE_SEPARATOR =
+  /\s(?:to|until|till|through|thru|al?|au|bis|tot)\s|->|[-–—~→]|\/(?=\d{4}-)/gi;
 /** A year, alone or with a month, a season or more years: "2019-10", "Summer 2019", "2015, 2018". */
 const PARTIAL_DATE =
   /^(?:(?:\p{L}+[\s.,/–-]+){1,2}|\d\d?[-./])?(\d{4})(?:[-./]\d\d?|(?:[\s,;&/–-]+\d{4})*)$/u;
@@ -82,11 +83,19 @@ export function parseDateRangeCell(text: string): DateRangeCell | null {
   return null;
 }
 
-/** Reads a date or a range that states no year, such as "29-May", as ending in `year`. */
+/** Reads a date or a range that states no year, such as "29-May", as starting in `year`. */
 export function parseYearlessCell(text: string, year: string): DateRangeCell | null {
   if (text.length > MAX_DATE_TEXT_LENGTH || /\d{3}/.test(text)) return null;
   const start = createDateCell(text, [...splitDateParts(text), year]);
-  return isValidInAnyOrder(start) ? { start, end: null } : parseDateRangeCell(`${text} ${year}`);
+  if (isValidInAnyOrder(start)) return { start, end: null };
+
+  const range = parseDateRangeCell(`${text} ${year}`);
+  if (!range?.end) return range;
+  const { end } = range;
+  const rangeStart = mapDateCell(range.start, (date, order) =>
+    addYears(date, getYear(end[order] ?? date) - getYear(date)),
+  );
+  return { start: rangeStart, end: moveAfterStart(end, rangeStart) };
 }
 
 /** Excludes a decimal number such as "4.5". */

@@ -1,13 +1,13 @@
 import { omit, sumBy } from 'es-toolkit';
 
 import { getDayDifference } from '@/lib/dates/calendarDate';
-import { findCountryByName } from '@/lib/destinations/resolveLocation';
 
 import { parseNightCount } from './cells';
-import { isDateOrRange, isKnownLocation, isNumber, resemblesDate } from './cellTypes';
-import { getValueCell, type ColumnMap, type CsvColumn } from './columns';
+import { isDateOrRange, isNumber, resemblesDate } from './cellTypes';
+import { getValueCell, isMostly, type ColumnMap, type CsvColumn } from './columns';
 import { parseDateCell } from './dateCell';
 import { parsePartialDateYear } from './dateRangeCell';
+import { isCountryColumn, listDestinationColumns } from './destinationColumns';
 import { COLUMN_FIELDS, HEADER_KEYS, REVERSIBLE_DATE_KEYS, type ColumnField } from './headers';
 import type { CsvRow } from './readTable';
 
@@ -24,10 +24,6 @@ const COMPARED_ROW_COUNT = 200;
 const INSPECTED_COLUMN_COUNT = 60;
 /** The headers of dates that describe a booking or the row itself. */
 const BOOKKEEPING_KEY = /creat|updat|modif|edit|added|book|paid|purchas|expir|birth|timestamp/;
-
-function isMostly({ samples }: CsvColumn, isMatch: (cell: string) => boolean): boolean {
-  return samples.filter(isMatch).length > samples.length / 2;
-}
 
 /** Returns false if the values contradict the header, as with places under From and To. */
 function canHoldField({ key, samples }: CsvColumn, field: ColumnField, map: ColumnMap): boolean {
@@ -75,15 +71,6 @@ function getDateFraction({ samples }: CsvColumn, startColumn: CsvColumn | undefi
   return dates.length / Math.max(samples.length, 1);
 }
 
-/** Without a header to confirm it, a code such as "CA" or "no" is as likely to be something else. */
-function isCountryColumn(column: CsvColumn, columnCount: number): boolean {
-  const minLength = columnCount === 1 || /country|code|iso/.test(column.key) ? 2 : 4;
-  return (
-    column.samples.some((cell) => cell.length >= minLength) &&
-    isMostly(column, (cell) => findCountryByName(cell) !== undefined)
-  );
-}
-
 /** Adds the fields that the values, or a part of a header, suggest. */
 function mapByValues(columns: readonly CsvColumn[], headerMap: ColumnMap): ColumnMap {
   const columnMap = { ...headerMap };
@@ -114,10 +101,15 @@ function mapByValues(columns: readonly CsvColumn[], headerMap: ColumnMap): Colum
       isMostly(column, (cell) => parsePartialDateYear(cell) !== undefined),
     );
   }
-  guessField('country', (column) => isCountryColumn(column, columns.length));
   guessField('title', ({ key }) => /^(?:title|titel|titre|titulo|titolo)/.test(key));
   if (!('country' in headerMap)) {
-    guessField('location', (column) => isMostly(column, isKnownLocation));
+    const destinationColumns = listDestinationColumns(columns);
+    const holdsDestinations: ColumnTest = (column) => destinationColumns.includes(column);
+    guessField(
+      'country',
+      (column) => holdsDestinations(column) && isCountryColumn(column, columns.length),
+    );
+    guessField('location', holdsDestinations);
   }
   return columnMap;
 }

@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '@/lib/text/normalizeSearchText';
+import type { TripContent } from '@/lib/trips/trip';
 
 /** The header of each exported column, in column order. */
 export const EXPORT_HEADERS = {
@@ -16,7 +17,7 @@ export const EXPORT_HEADERS = {
   departureTime: 'Departure time',
   additionalStops: 'Stops',
   id: 'Daybound ID',
-} as const;
+} as const satisfies Record<Exclude<keyof TripContent, 'countryCode'> | 'country' | 'id', string>;
 
 export type CsvField = keyof typeof EXPORT_HEADERS;
 
@@ -74,7 +75,17 @@ export const HEADER_KEYS: Record<ColumnField, readonly string[]> = {
     ...ARRIVAL_KEYS,
   ],
   location: ['location', 'city', 'destination', 'place', 'town', 'cities', 'where', 'to'],
-  notes: ['notes', 'note', 'comments', 'comment', 'description', 'details', 'remarks'],
+  notes: [
+    'notes',
+    'note',
+    'comments',
+    'comment',
+    'description',
+    'details',
+    'remarks',
+    'notas',
+    'notizen',
+  ],
   highlights: ['highlights', 'highlight'],
   lat: ['latitude', 'lat'],
   lng: ['longitude', 'lng', 'lon', 'long'],

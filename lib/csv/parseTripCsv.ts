@@ -9,9 +9,10 @@ import {
 import { listColumns, type ColumnMap, type CsvColumn } from './columns';
 import { NO_ROWS_ERROR } from './csvErrors';
 import type { DateCell, DateOrder } from './dateCell';
-import { parseDatedRow, type DatedRow } from './datedRow';
+import { createDatedRowParser, type DatedRow } from './datedRow';
 import { addDateOrderEvidence, createDateOrderEvidence, inferDateOrder } from './dateOrder';
 import { isYearlessDate } from './dateRangeCell';
+import { areAirportCodes } from './destinationColumns';
 import { guessColumns, type ColumnGuess } from './guessColumns';
 import { createRowParser } from './parseTripRow';
 import { readTable, type CsvRow } from './readTable';
@@ -68,9 +69,10 @@ export async function parseTripCsv(
     columns.filter(({ index }) => indexes.includes(index)).flatMap(({ samples }) => samples);
 
   const evidence = createDateOrderEvidence();
+  const parseDatedRow = createDatedRowParser(columnMap, choices.year);
 
   function parseDates(row: CsvRow): DatedRow {
-    const datedRow = parseDatedRow(row, columnMap, choices.year);
+    const datedRow = parseDatedRow(row);
     addDateOrderEvidence(evidence, datedRow);
     return datedRow;
   }
@@ -91,6 +93,7 @@ export async function parseTripCsv(
     hasStartDates: listSamples(columnMap.startDate, columnMap.endDate, columnMap.year).length > 0,
     hasEndDates:
       listSamples(columnMap.endDate, columnMap.dayCount, columnMap.nightCount).length > 0,
+    hasAirportCodes: areAirportCodes(listSamples(columnMap.location)),
     defaultCountryCode: choices.countryCode,
   });
   const candidates = await mapInBatches(rows, parseRow, { onProgress, signal });

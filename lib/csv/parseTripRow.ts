@@ -1,7 +1,9 @@
 import { compact } from 'es-toolkit';
 
 import {
+  createConfirmationIssue,
   createOmissionIssue,
+  getStatedPoint,
   removeInvalidFields,
   type ImportCandidate,
   type ImportIssue,
@@ -10,30 +12,33 @@ import { hasVisibleText } from '@/lib/text/visibleText';
 
 import { parseDegreesCell, parseTimeCell, splitListCell } from './cells';
 import { getCell, getValueCell, isExportedRow } from './columns';
+import { quoteCell } from './csvErrors';
 import type { DatedRow } from './datedRow';
 import type { ColumnField } from './headers';
 import type { CsvRow } from './readTable';
-import { createCountryResolver } from './rowCountry';
+import { createCountryResolver, type CountryLayout } from './rowCountry';
 import { resolveRowDates, type DateLayout } from './rowDates';
 import { findStructureIssue, type RowStructure } from './rowStructure';
 import { findStopOrderIssue, parseStopsCell } from './stopsCell';
 import { unescapeTextCell } from './textCell';
 
 /** What is decided once for the whole file. */
-export interface FileLayout extends DateLayout, RowStructure {
-  /** For the rows that have no country of their own. */
-  defaultCountryCode?: string;
-}
+type FileLayout = DateLayout & CountryLayout & RowStructure;
 
 type RowValues = Pick<ImportCandidate, 'fields' | 'issues'>;
 
 const NEGATIVE_ANSWER = /^(?:|n|no|not yet|false|0|☐|❌)$/i;
+const NEGATIVE_STATUS =
+  /^(?:cancell?ed|postponed|not visited|(?:wish|bucket) ?list|want to (?:go|visit))$/i;
 
-/** A checklist names every country, and marks the visited ones. */
+/** A checklist names countries that were not visited, and a log keeps trips that were cancelled. */
 function findVisitIssue(row: CsvRow, { columnMap }: FileLayout): ImportIssue | undefined {
-  if (!('isVisited' in columnMap) || !NEGATIVE_ANSWER.test(getValueCell(row, columnMap.isVisited)))
-    return undefined;
-  return { subject: 'other', severity: 'error', message: 'Not marked as visited in your file' };
+  if ('isVisited' in columnMap && NEGATIVE_ANSWER.test(getValueCell(row, columnMap.isVisited))) {
+    return createConfirmationIssue('Not marked as visited in your file');
+  }
+  const status = row.cells.find((cell) => NEGATIVE_STATUS.test(cell));
+  if (status === undefined || isExportedRow(row, columnMap)) return undefined;
+  return createConfirmationIssue(`Marked ${quoteCell(status)} in your file`);
 }
 
 function parsePin(row: CsvRow, { columnMap }: FileLayout): RowValues {
@@ -78,8 +83,8 @@ function parseOptionalFields(row: CsvRow, { columnMap, orders }: FileLayout): Ro
 }
 
 export function createRowParser(layout: FileLayout): (row: DatedRow) => ImportCandidate {
-  const { columnMap, defaultCountryCode } = layout;
-  const resolveCountry = createCountryResolver(columnMap, defaultCountryCode);
+  const { columnMap } = layout;
+  const resolveCountry = createCountryResolver(layout);
 
   return (row) => {
     const pin = parsePin(row, layout);
@@ -87,8 +92,7 @@ export function createRowParser(layout: FileLayout): (row: DatedRow) => ImportCa
     const values = { ...optional.fields, ...pin.fields };
     const country = resolveCountry(row, values);
     const dates = resolveRowDates(row, layout);
-    const statedPin = typeof pin.fields.lat === 'number' ? pin.fields : undefined;
-    const fields = { ...values, ...country.fields, ...statedPin, ...dates.range };
+    const fields = { ...values, ...country.fields, ...getStatedPoint(values), ...dates.range };
     return removeInvalidFields({
       rowNumber: row.rowNumber,
       sourceId: getCell(row, columnMap.id) || undefined,

@@ -1,21 +1,37 @@
-import { compact, memoize } from 'es-toolkit';
+import { compact, memoize, pick } from 'es-toolkit';
 
+import { findAirportDestination } from '@/lib/destinations/destinations';
 import {
   findCountryByName,
   resolveLocation,
   type LocationQuery,
 } from '@/lib/destinations/resolveLocation';
-import { convertResolution, type LocationFields } from '@/lib/imports/locationFields';
-import type { TripContent } from '@/lib/trips/trip';
+import { getStatedPoint, type ImportCandidate } from '@/lib/imports/importCandidate';
+import {
+  convertResolution,
+  removeCountryName,
+  type LocationFields,
+} from '@/lib/imports/locationFields';
 
 import { normalizeCountryCell } from './cells';
 import { getCell, getValueCell, isExportedRow, type ColumnMap } from './columns';
 import { quoteCell } from './csvErrors';
 import type { CsvRow } from './readTable';
 
-type CountryResolver = (row: CsvRow, fields: Partial<TripContent>) => LocationFields;
+/** What is decided about countries once for the whole file. */
+export interface CountryLayout {
+  columnMap: ColumnMap;
+  /** For the rows that have no country of their own. */
+  defaultCountryCode?: string;
+  /** Whether the Location column holds IATA codes. */
+  hasAirportCodes: boolean;
+}
 
-const COUNTRY_CODE = /^[a-z]{2,3}$/i;
+type RowDestination = Pick<ImportCandidate, 'fields' | 'issues'>;
+type CountryResolver = (row: CsvRow, fields: ImportCandidate['fields']) => RowDestination;
+
+/** SA often means South Africa, and Georgia the US state. Any other name is taken as deliberate. */
+const AMBIGUOUS_COUNTRY = /^(?:[a-z]{2,3}|georgia)$/i;
 
 function resolveQuery(query: LocationQuery): LocationFields {
   const resolution = resolveLocation(query);
@@ -25,16 +41,27 @@ function resolveQuery(query: LocationQuery): LocationFields {
   return { fields: {}, issues: [{ subject: 'country', severity: 'error', message }] };
 }
 
-/** `defaultCountryCode` applies to the rows whose Country cell is empty. */
-export function createCountryResolver(
-  columnMap: ColumnMap,
-  defaultCountryCode?: string,
-): CountryResolver {
+function findAirportFields(code = ''): RowDestination['fields'] | undefined {
+  const destination = findAirportDestination(code.toUpperCase());
+  return (
+    destination && {
+      ...pick(destination, ['countryCode', 'lat', 'lng']),
+      location: destination.name,
+    }
+  );
+}
+
+export function createCountryResolver({
+  columnMap,
+  defaultCountryCode,
+  hasAirportCodes,
+}: CountryLayout): CountryResolver {
   // A file names few destinations many times.
   const findCountry = memoize(findCountryByName);
   const resolveCachedQuery = memoize(resolveQuery, { getCacheKey: JSON.stringify });
 
-  return (row, { location: city, title, lat, lng }) => {
+  return (row, fields) => {
+    const { location: city, title } = fields;
     const country = normalizeCountryCell(getCell(row, columnMap.country));
     const countryCode = country === '' ? defaultCountryCode : findCountry(country)?.code;
     // An exported trip already has the pin that its owner chose, or none.
@@ -44,13 +71,25 @@ export function createCountryResolver(
 
     const location = compact([city, getValueCell(row, columnMap.region)]).join(', ');
     if (!countryCode) {
-      const point = typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : undefined;
-      return resolveCachedQuery({ country, location, title, point });
+      const airportFields = hasAirportCodes && findAirportFields(city);
+      if (airportFields) return { fields: airportFields, issues: [] };
+
+      const inferred = resolveCachedQuery({
+        country,
+        location,
+        title,
+        point: getStatedPoint(fields),
+      });
+      const inferredCode = inferred.fields.countryCode;
+      if (!city || !inferredCode) return inferred;
+      return {
+        ...inferred,
+        fields: { ...inferred.fields, location: removeCountryName(city, inferredCode) },
+      };
     }
 
     const result = resolveCachedQuery({ country: country || countryCode, location });
-    // A code is easily mistaken, as SA is for South Africa, but a name or a choice is deliberate.
-    if (result.fields.countryCode === countryCode || COUNTRY_CODE.test(country)) return result;
+    if (result.fields.countryCode === countryCode || AMBIGUOUS_COUNTRY.test(country)) return result;
     return {
       fields: { countryCode },
       issues: result.issues.map((issue) => ({ ...issue, severity: 'warning' })),

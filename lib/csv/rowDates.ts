@@ -15,6 +15,7 @@ import { quoteCell } from './csvErrors';
 import { DATE_ORDERS, type DateCell, type DateOrder } from './dateCell';
 import type { DatedRow } from './datedRow';
 import { isYearlessDate, parsePartialDateYear } from './dateRangeCell';
+import { isMonthName } from './monthNames';
 
 /** What is decided about dates once for the whole file. */
 export interface DateLayout {
@@ -66,7 +67,9 @@ export function resolveDate(cell: DateCell, orders: readonly DateOrder[]): Resol
 function resolveUndatedRow(row: DatedRow, error: string, layout: DateLayout): RowDates {
   const startYear = parsePartialDateYear(row.start.text);
   const visitYear = startYear ?? parsePartialDateYear(getValueCell(row, layout.columnMap.year));
-  if (row.start.text !== '' && !startYear) return { visitYear, issue: createIssue('error', error) };
+  const isPartialDate = startYear || (visitYear && isMonthName(row.start.text));
+  if (row.start.text !== '' && !isPartialDate)
+    return { visitYear, issue: createIssue('error', error) };
   // Among dated rows, a row without a date may be a plan or a wish.
   if (!visitYear && layout.hasStartDates) return { issue: createIssue('error', 'No start date') };
   return { visitYear };
@@ -118,6 +121,12 @@ export function resolveRowDates(row: DatedRow, layout: DateLayout): RowDates {
   const range = { startDate: start.date, endDate: end.date ?? start.date };
   const error = start.error ?? end.error;
   if (error) return { range, issue: createIssue('error', error) };
+  if (row.inheritedYear) {
+    return {
+      range,
+      issue: createIssue('warning', `No year: ${row.inheritedYear} taken from above`),
+    };
+  }
   if (!end.date && layout.hasEndDates) {
     return { range, issue: createIssue('warning', 'No end date: added as one day') };
   }

@@ -1,4 +1,4 @@
-import { isMonthName } from './dateCell';
+import { isMonthName } from './monthNames';
 
 const FORMULA_PREFIX = /^'*[=+\-@]/;
 const DIGITS_AND_PUNCTUATION = /[\d\s'.,:/%()$€£+-]+/;

@@ -3,6 +3,8 @@ const EVENT_END = '\nEND:VEVENT';
 
 /** In UTF-16 code units. A longer event is cut, which makes it malformed. */
 const MAX_EVENT_LENGTH = 5_000_000;
+/** An event with more lines is malformed. */
+const MAX_LINE_COUNT = 10_000;
 /** A longer property is cut, which leaves it over every trip limit. */
 const MAX_PROPERTY_LENGTH = 100_000;
 
@@ -52,9 +54,10 @@ export function unfoldEvent(eventText: string): string {
 /** Skips attendees, attachments and alerts, so that a fault in one of them cannot cost a trip. */
 export function selectEventLines(unfoldedText: string): EventLines {
   const lines: string[] = [];
-  let isMalformed = !unfoldedText.endsWith(EVENT_END);
+  const wholeLines = unfoldedText.split(/\r?\n/, MAX_LINE_COUNT + 1);
+  let isMalformed = !unfoldedText.endsWith(EVENT_END) || wholeLines.length > MAX_LINE_COUNT;
   let depth = 0;
-  for (const wholeLine of unfoldedText.split(/\r?\n/)) {
+  for (const wholeLine of wholeLines) {
     const line = wholeLine.slice(0, MAX_PROPERTY_LENGTH);
     const name = PROPERTY_NAME.exec(line)?.[0].toUpperCase() ?? '';
     if (name === 'BEGIN') depth += 1;

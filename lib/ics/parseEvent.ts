@@ -22,6 +22,9 @@ export interface CalendarEvent {
 /** A property in the JSON form of iCalendar, RFC 7265. */
 export type JCalProperty = [name: string, parameters: object, type: string, value: unknown];
 
+/** Bounds the search for a destination. A text that is cut remains over every trip limit. */
+const MAX_NAME_LENGTH = 5000;
+
 function parsePoint(value: unknown): Point | undefined {
   const [lat, lng]: unknown[] = Array.isArray(value) ? value : [];
   if (typeof lat !== 'number' || typeof lng !== 'number') return undefined;
@@ -50,8 +53,8 @@ export function parseEvent(unfoldedText: string): CalendarEvent {
   }
   return {
     uid: getText('uid'),
-    summary: getText('summary'),
-    location: getText('location'),
+    summary: getText('summary').slice(0, MAX_NAME_LENGTH),
+    location: getText('location').slice(0, MAX_NAME_LENGTH),
     description: getText('description'),
     tripJson: getText('x-daybound-trip'),
     point: parsePoint(values.get('geo')),

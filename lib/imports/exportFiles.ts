@@ -3,7 +3,7 @@ import { MAX_FILE_SIZE_BYTES } from '@/lib/files/pickTextFile';
 
 import { IMPORT_LIMITS } from './importLimits';
 
-type FileFactory<Entry> = (entries: readonly Entry[]) => TextFile | Promise<TextFile>;
+type FileFactory<Entry> = (entries: readonly Entry[]) => Promise<TextFile>;
 
 async function createParts<Entry>(
   entries: readonly Entry[],

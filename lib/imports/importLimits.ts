@@ -5,6 +5,7 @@ export const IMPORT_LIMITS = {
   /** Spreadsheet rows with data, calendar events or backed-up trips. */
   entryCount: 100_000,
   columnCount: 2000,
+  cellCount: 5_000_000,
   /** In UTF-16 code units. Excel allows 32,767 and Google Sheets 50,000. */
   cellLength: 50_000,
   rowLength: 120_000,

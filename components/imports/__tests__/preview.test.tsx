@@ -57,7 +57,7 @@ it('sets the dates of a row', async () => {
 
 it('updates a trip from a corrected export once its row is ticked', async () => {
   const trips = [createTestTrip({ startDate: '2026-03-14', endDate: '2026-03-22' })];
-  const text = createCsvFile(trips, TODAY).text.replace('2026-03-22', '2026-03-24');
+  const text = (await createCsvFile(trips, TODAY)).text.replace('2026-03-22', '2026-03-24');
   const { services } = await openImportFile(text, { trips });
 
   await pressControl('checkbox', /Updates your trip’s dates$/);

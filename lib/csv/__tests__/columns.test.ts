@@ -154,3 +154,38 @@ describe('Arrival and Departure', () => {
     });
   });
 });
+
+it.each([
+  ['one origin', ['2024-03-01,London,Lima', '2024-05-01,London,Oslo']],
+  ['consecutive legs', ['2024-03-01,London,Lima', '2024-05-01,Lima,Oslo']],
+  ['origin countries', ['2024-03-01,Spain,Peru', '2024-05-01,Spain,Norway']],
+  ['an Origin column', ['Date,Origin,Going', '2024-03-01,London,Lima', '2024-05-01,Rome,Oslo']],
+  ['a nationality', ['Date,Nationality,City', '2024-03-01,Canada,Lima', '2024-05-01,Canada,Oslo']],
+])('guesses the destination column of a file with %s', async (_, lines) => {
+  expect((await parseLines(lines)).trips).toMatchObject([
+    { countryCode: 'PE' },
+    { countryCode: 'NO' },
+  ]);
+});
+
+it('reads FRA as Frankfurt in a column of airport codes', async () => {
+  const { trips } = await parseLines(['Date,From,To', '2024-03-01,LHR,FRA', '2024-05-01,LHR,JFK']);
+
+  expect(trips).toMatchObject([
+    { countryCode: 'DE', location: 'Frankfurt' },
+    { countryCode: 'US' },
+  ]);
+});
+
+it('removes the country from the location that gave it', async () => {
+  const { trips } = await parseLines(['Date,Where', '2024-03-01,"Lima, Peru"']);
+
+  expect(trips).toMatchObject([{ countryCode: 'PE', location: 'Lima' }]);
+});
+
+it.each(['Cancelled', 'Wish list'])('does not select a row with the status %p', async (status) => {
+  expect(await parseRow({ Status: status })).toMatchObject({
+    trips: [],
+    candidates: [{ issues: [{ message: `Marked “${status}” in your file` }] }],
+  });
+});

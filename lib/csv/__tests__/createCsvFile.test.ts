@@ -68,8 +68,8 @@ const tripArbitrary = fc
     createTestTrip({ ...fields, ...pin, endDate: addDays(fields.startDate, nightCount) }),
   );
 
-function exportRow(fields) {
-  const { text } = createCsvFile([createTestTrip(fields)], TODAY);
+async function exportRow(fields) {
+  const { text } = await createCsvFile([createTestTrip(fields)], TODAY);
   return parse(text, { header: true }).data[0];
 }
 
@@ -79,7 +79,7 @@ it('imports back to the same trips', async () => {
       .sort((first, second) => first.startDate.localeCompare(second.startDate))
       .map((trip) => tripContentSchema.parse(trip));
 
-    const { text } = createCsvFile(trips, TODAY);
+    const { text } = await createCsvFile(trips, TODAY);
 
     expect((await parseTripCsv(text)).trips).toEqual(expectedTrips);
   });
@@ -97,7 +97,7 @@ it('yields only valid trips, and never throws, after its text is corrupted', asy
     fc.array(tripArbitrary, { maxLength: 4 }),
     fc.array(spliceArbitrary, { maxLength: 4 }),
     async (trips, splices) => {
-      let { text } = createCsvFile(trips, TODAY);
+      let { text } = await createCsvFile(trips, TODAY);
       for (const { offset, deleteCount, insertion } of splices) {
         const index = offset % text.length;
         text = text.slice(0, index) + insertion + text.slice(index + deleteCount);
@@ -116,7 +116,7 @@ it.each([
   ['a NUL', 'a\0b'],
   ['lines that imitate ditto marks', ',\n,,,,,'],
 ])('imports a note that holds %s', async (_, notes) => {
-  const { text } = createCsvFile([createTestTrip({ notes })], TODAY);
+  const { text } = await createCsvFile([createTestTrip({ notes })], TODAY);
 
   expect((await parseTripCsv(text)).trips).toMatchObject([{ notes }]);
 });
@@ -171,16 +171,16 @@ it('imports an export from version 1.0 whole', async () => {
   ]);
 });
 
-it('starts with a byte-order mark', () => {
-  const { text } = createCsvFile([createTestTrip()], TODAY);
+it('starts with a byte-order mark', async () => {
+  const { text } = await createCsvFile([createTestTrip()], TODAY);
 
   expect(text).toMatch(/^\uFEFFTitle,Country,/);
 });
 
 it.each(['=1+1', '+44 20', '-5 degrees', '@home', '- Boots\n- Hat', "'=1+1"])(
   'prefixes the text %j with an apostrophe',
-  (text) => {
-    const row = exportRow({ title: text, location: text, notes: text });
+  async (text) => {
+    const row = await exportRow({ title: text, location: text, notes: text });
 
     expect(row).toMatchObject({ Title: `'${text}`, Location: `'${text}`, Notes: `'${text}` });
   },
@@ -188,31 +188,40 @@ it.each(['=1+1', '+44 20', '-5 degrees', '@home', '- Boots\n- Hat', "'=1+1"])(
 
 it.each(['March 2024', '007', '1/2', '12:30 pm', '1e5', '(5)'])(
   'prefixes %j, which a spreadsheet would convert to a number or date',
-  (title) => {
-    expect(exportRow({ title }).Title).toBe(`'${title}`);
+  async (title) => {
+    expect((await exportRow({ title })).Title).toBe(`'${title}`);
   },
 );
 
-it.each(['Japan 2024', 'May', '東京 2024', "'98 reunion"])('writes %j unchanged', (title) => {
-  expect(exportRow({ title }).Title).toBe(title);
+it.each(['Japan 2024', 'May', '東京 2024', "'98 reunion"])('writes %j unchanged', async (title) => {
+  expect((await exportRow({ title })).Title).toBe(title);
 });
 
-it.each(['Tea;=1+1', 'Tea\t=1+1'])('quotes %j, which holds another delimiter', (notes) => {
-  expect(createCsvFile([createTestTrip({ notes })], TODAY).text).toContain(`,"${notes}",`);
+it.each(['Tea;=1+1', 'Tea\t=1+1'])('quotes %j, which holds another delimiter', async (notes) => {
+  expect((await createCsvFile([createTestTrip({ notes })], TODAY)).text).toContain(`,"${notes}",`);
 });
 
-it('prefixes highlights that start with a formula', () => {
-  expect(exportRow({ highlights: ['=A1', '=B1'] }).Highlights).toBe("'=A1 | =B1");
+it('prefixes highlights that start with a formula', async () => {
+  expect((await exportRow({ highlights: ['=A1', '=B1'] })).Highlights).toBe("'=A1 | =B1");
 });
 
-it('escapes a separator inside a highlight', () => {
-  const row = exportRow({ highlights: ['Tea | cake', 'Nara'] });
+it('escapes a separator inside a highlight', async () => {
+  const row = await exportRow({ highlights: ['Tea | cake', 'Nara'] });
 
   expect(row.Highlights).toBe('Tea \\| cake | Nara');
 });
 
-it('writes negative coordinates as plain numbers', () => {
-  const row = exportRow({ lat: -23.55, lng: -46.63 });
+it('writes negative coordinates as plain numbers', async () => {
+  const row = await exportRow({ lat: -23.55, lng: -46.63 });
 
   expect(row).toMatchObject({ Latitude: '-23.55', Longitude: '-46.63' });
+});
+
+it('yields to the event loop while it writes many trips', async () => {
+  const onTimer = jest.fn();
+  setTimeout(onTimer, 0);
+
+  await createCsvFile(Array(501).fill(createTestTrip()), TODAY);
+
+  expect(onTimer).toHaveBeenCalled();
 });

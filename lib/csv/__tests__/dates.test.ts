@@ -18,6 +18,11 @@ it.each([
   '14. 3. 2026',
   '14 Mar 2026',
   '14-MAR-26',
+  '14. März 2026',
+  '14. Mrz 26',
+  '14 de marzo de 2026',
+  '14 mars 2026',
+  '14 mrt. 2026',
   'March 14, 2026',
   'Mar. 14th, 2026',
   'Saturday, 14th of March 2026',
@@ -53,6 +58,7 @@ it.each([
 
 it.each([
   ['May 3-9, 2024', '2024-05-03', '2024-05-09'],
+  ['1er au 9 aout 2024', '2024-08-01', '2024-08-09'],
   ['14-22 Mar 2024', '2024-03-14', '2024-03-22'],
   ['14th – 22nd March 2024', '2024-03-14', '2024-03-22'],
   ['June 28 - July 4, 2024', '2024-06-28', '2024-07-04'],
@@ -67,7 +73,7 @@ it.each([
   expect(listDateRanges(await parseRow({ 'Start date': text }))).toEqual([[startDate, endDate]]);
 });
 
-it.each(['29/02/2026', '2026-13-01', '13/13/2026', '14/03/202', '3 mars 2026', 'soon'])(
+it.each(['29/02/2026', '2026-13-01', '13/13/2026', '14/03/202', '3 Smarch 2026', 'soon'])(
   'quotes the unreadable date "%s"',
   async (text) => {
     expect(listMessages(await parseRow({ 'Start date': text }))).toEqual([
@@ -220,5 +226,30 @@ describe('a file that mixes date orders', () => {
     expect(listMessages(await parseLines(lines))).toEqual([
       '“03/04/2026” could be 3 Apr 2026 or 4 Mar 2026',
     ]);
+  });
+});
+
+describe('a Year column', () => {
+  const YEAR_HEADER = 'Year,Dates,Country';
+
+  it('gives the year in which a range starts', async () => {
+    const csv = await parseLines([YEAR_HEADER, '2011,28 Dec - 3 Jan,Peru']);
+
+    expect(listDateRanges(csv)).toEqual([['2011-12-28', '2012-01-03']]);
+  });
+
+  it('fills an empty cell from above, with a warning', async () => {
+    const { candidates } = await parseLines([YEAR_HEADER, '2011,3 May,Peru', ',9 July,Chile']);
+
+    expect(candidates[1]).toMatchObject({
+      fields: { startDate: '2011-07-09' },
+      issues: [{ severity: 'warning' }],
+    });
+  });
+
+  it('makes a row with only a month a visited country', async () => {
+    expect(await previewLines([YEAR_HEADER, '2012,August,Italy', '2013,3 May,Peru'])).toMatchObject(
+      [{ group: 'ready', action: { type: 'markVisited', year: 2012 } }, { group: 'ready' }],
+    );
   });
 });

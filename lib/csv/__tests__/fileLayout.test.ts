@@ -100,6 +100,16 @@ it('keeps quoted text unchanged after a cell with an inch mark', async () => {
   expect(trips).toMatchObject([{ notes: '12" pizza' }, { notes: 'She said, "olá"' }]);
 });
 
+it('reads a cell with text after its closing quote', async () => {
+  const { trips } = await parseLines([
+    `${HEADER},Notes`,
+    `${FIRST_ROW},"Best, ever" trip`,
+    `${SECOND_ROW},"Hot, loud"`,
+  ]);
+
+  expect(trips).toMatchObject([{ notes: '"Best, ever" trip' }, { notes: 'Hot, loud' }]);
+});
+
 describe('row numbers', () => {
   const INVALID_ROW = 'Lost,Atlantis,,2026-01-01,';
 

@@ -44,7 +44,7 @@ it('keeps two rows that differ only in their city', async () => {
 });
 
 it('keeps two exported trips that differ only in their id', async () => {
-  const { text } = createCsvFile([trip, { ...trip, id: createTestTrip().id }], TODAY);
+  const { text } = await createCsvFile([trip, { ...trip, id: createTestTrip().id }], TODAY);
 
   expect(await listGroups([text])).toEqual(['ready', 'ready']);
 });
@@ -56,7 +56,11 @@ it('lists a country that is already marked as visited as existing', async () => 
 });
 
 describe('a row with the id of an existing trip', () => {
-  const { text } = createCsvFile([trip], TODAY);
+  let text;
+
+  beforeAll(async () => {
+    ({ text } = await createCsvFile([trip], TODAY));
+  });
 
   it('is existing if it is unchanged', async () => {
     expect(await listGroups([text], { trips: [trip] })).toEqual(['existing']);

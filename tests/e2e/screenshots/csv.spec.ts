@@ -91,7 +91,7 @@ test('a calendar', async ({ page }) => {
 });
 
 test('files that add nothing', async ({ page }) => {
-  const { text } = createCsvFile(trips, TODAY);
+  const { text } = await createCsvFile(trips, TODAY);
 
   await openApp(page, { trips, path: '/settings' });
   await getButton(page, 'Delete all data').scrollIntoViewIfNeeded();
