@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { SPACING } from '@/lib/theme/metrics';
 
@@ -22,11 +22,16 @@ export function ChipFilter<Option extends string | number>({
   onSelect,
 }: ChipFilterProps<Option>): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
+  const [initialOption] = useState(selectedOption);
 
   // The caller can reset the selection while "All" is scrolled out of view.
   useEffect(() => {
     if (selectedOption === null) scrollViewRef.current?.scrollTo({ x: 0, animated: false });
   }, [selectedOption]);
+
+  function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({ x: nativeEvent.layout.x - SPACING.lg, animated: false });
+  }
 
   return (
     <View role="radiogroup" aria-label={label} style={[layoutStyles.contentColumn, styles.filter]}>
@@ -38,12 +43,18 @@ export function ChipFilter<Option extends string | number>({
         contentContainerStyle={styles.chips}
       >
         {[null, ...options].map((option) => (
-          <Chip
+          <View
             key={option ?? 'all'}
-            label={String(option ?? 'All')}
-            isSelected={option === selectedOption}
-            onPress={() => onSelect(option)}
-          />
+            onLayout={
+              option === initialOption && option === selectedOption ? scrollToChip : undefined
+            }
+          >
+            <Chip
+              label={String(option ?? 'All')}
+              isSelected={option === selectedOption}
+              onPress={() => onSelect(option)}
+            />
+          </View>
         ))}
       </ScrollView>
     </View>
