@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { pick } from 'es-toolkit';
+import { useMemo, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { TripLimitWarnings } from '@/components/stayLimits/TripLimitWarnings';
@@ -7,10 +8,14 @@ import type { TripContent } from '@/lib/trips/trip';
 /** Watches only the fields that affect a stay limit, so that typing recomputes nothing. */
 export function DraftLimitWarnings({ tripId }: { tripId: string }): ReactNode {
   const { control, getValues } = useFormContext<TripContent>();
-  const [countryCode, startDate, endDate, additionalStops] = useWatch({
+  // The form clones `additionalStops` on each `setValue`. A `compute` result is compared by value.
+  const itinerary = useWatch({
     control,
-    name: ['countryCode', 'startDate', 'endDate', 'additionalStops'],
+    compute: (values) => pick(values, ['countryCode', 'startDate', 'endDate', 'additionalStops']),
   });
-  const trip = { ...getValues(), id: tripId, countryCode, startDate, endDate, additionalStops };
+  const trip = useMemo(
+    () => ({ ...getValues(), ...itinerary, id: tripId }),
+    [getValues, itinerary, tripId],
+  );
   return <TripLimitWarnings trip={trip} />;
 }

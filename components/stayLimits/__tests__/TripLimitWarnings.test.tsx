@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { chooseDate, pressButton, typeText } from '@/tests/support/actions';
+import * as tripBreaches from '@/lib/stayLimits/tripBreaches';
+import {
+  chooseDate,
+  pickDestination,
+  pressButton,
+  pressDay,
+  typeText,
+} from '@/tests/support/actions';
 import { renderWithLimits, SCHENGEN_URL } from '@/tests/support/renderLimits';
 import { SPAIN_TRIP } from '@/tests/support/stayLimits';
 
@@ -23,6 +30,26 @@ describe('TripLimitWarnings', () => {
     await chooseDate('End date', '2027-05-05');
 
     expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('follows an unsaved stop in the editor', async () => {
+    await renderWithLimits(`/edit-trip/${SPAIN_TRIP.id}`);
+
+    await pressButton('Add a stop');
+    await pickDestination('Morocco');
+    await pressDay('2027-04-30');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('recomputes no limit while the user types', async () => {
+    await renderWithLimits(`/edit-trip/${SPAIN_TRIP.id}`);
+    const findTripBreaches = jest.spyOn(tripBreaches, 'findTripBreaches');
+
+    await typeText('Title', 'Andalusia');
+    await typeText('Location', 'Seville');
+
+    expect(findTripBreaches).not.toHaveBeenCalled();
   });
 
   it('does not prevent a save', async () => {
