@@ -31,7 +31,7 @@ export function AllowanceCalculator({ limit }: { limit: StayLimit }): ReactNode 
         </AppText>
       </Card>
       {longestStay?.laterBreach && (
-        <LimitWarning {...describeLaterBreach('That', longestStay.laterBreach, today)} />
+        <LimitWarning {...describeLaterBreach('This stay', longestStay.laterBreach, today)} />
       )}
       <DatePicker
         date={entryDate}

@@ -25,7 +25,7 @@ import { StaySheet } from './StaySheet';
 const SECTION_TITLES: Record<StaySection, string> = {
   counted: 'Stays that count',
   excluded: 'Left out',
-  expired: 'Too long ago to count',
+  expired: 'No longer counted',
 };
 
 interface StayListProps {

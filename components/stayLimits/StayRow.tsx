@@ -9,7 +9,7 @@ import { useIsLargeText } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { getCountry } from '@/lib/countries/countries';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
-import { formatDateRange, formatSpokenDateRange } from '@/lib/dates/formatDate';
+import { formatSpokenDateRange, formatWrappingDateRange } from '@/lib/dates/formatDate';
 import type { StayLimit } from '@/lib/settings/stayLimit';
 import { getLocationNote } from '@/lib/stayLimits/locationNote';
 import type { StaySummary } from '@/lib/stayLimits/stayList';
@@ -62,7 +62,7 @@ export function StayRow({ stay, limit, today, onPress }: StayRowProps): ReactNod
       <View style={layoutStyles.fill}>
         <AppText variant="cardTitle">{trip.title}</AppText>
         <AppText variant="caption" color="tertiaryLabel">
-          {compact([formatDateRange(stay, today), statusText]).join(' · ')}
+          {compact([formatWrappingDateRange(stay, today), statusText]).join(' · ')}
         </AppText>
         {breachText !== undefined && (
           <AppText variant="caption" color="error">

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +9,11 @@ import { openTripDetail } from '@/components/ui/navigation';
 import { formatLimitRule } from '@/lib/settings/settingsText';
 import type { StayLimit } from '@/lib/settings/stayLimit';
 import { describeLaterEffect, describeTripBreaches } from '@/lib/stayLimits/breachText';
-import { describeCurrentAllowance, describeNextEntry } from '@/lib/stayLimits/limitText';
+import {
+  describeCurrentAllowance,
+  describeNextEntry,
+  describeNextReset,
+} from '@/lib/stayLimits/limitText';
 import { computeStayAllowance } from '@/lib/stayLimits/stayAllowance';
 import { computeStayUsage } from '@/lib/stayLimits/stayUsage';
 import { findTripBreaches } from '@/lib/stayLimits/tripBreaches';
@@ -35,6 +40,11 @@ export function UsageSummary({ limit }: { limit: StayLimit }): ReactNode {
   const usage = useMemo(() => computeStayUsage(trips, limit, today), [trips, limit, today]);
   const allowance = useMemo(() => computeStayAllowance(trips, limit, today), [trips, limit, today]);
   const laterBreach = allowance.type === 'limited' ? allowance.laterBreach : null;
+  const notes = compact([
+    allowance.type === 'exhausted' && describeNextEntry(allowance.nextEntryDate, today),
+    laterBreach && !laterBreach.isPreexisting && describeLaterEffect(laterBreach, today),
+    describeNextReset(limit, today),
+  ]);
   return (
     <>
       <Card style={styles.card}>
@@ -52,16 +62,11 @@ export function UsageSummary({ limit }: { limit: StayLimit }): ReactNode {
         </View>
         <UsageBar usedDayCount={usage.usedDayCount} maxDayCount={limit.maxDayCount} />
         <AppText style={styles.allowance}>{describeCurrentAllowance(usage, today)}</AppText>
-        {allowance.type === 'exhausted' && (
-          <AppText variant="caption" color="secondaryLabel">
-            {describeNextEntry(allowance.nextEntryDate, today)}
+        {notes.map((note) => (
+          <AppText key={note} variant="caption" color="secondaryLabel">
+            {note}
           </AppText>
-        )}
-        {laterBreach && !laterBreach.isPreexisting && (
-          <AppText variant="caption" color="secondaryLabel">
-            {describeLaterEffect(laterBreach, today)}
-          </AppText>
-        )}
+        ))}
       </Card>
       {usage.firstBreachTrip && <BreachLink trip={usage.firstBreachTrip} limit={limit} />}
     </>

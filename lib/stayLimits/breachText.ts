@@ -1,32 +1,36 @@
+import { compact } from 'es-toolkit';
+
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { formatCount } from '@/lib/text/formatCount';
 
-import type { Breach } from './breaches';
 import type { LaterBreach } from './laterBreach';
 import { formatShortDate, type LimitMessage } from './limitText';
-import type { TripBreaches } from './tripBreaches';
+import type { OwnBreach, TripBreaches } from './tripBreaches';
 
-function describeBreach(
-  subject: string,
-  { firstDate, lastDate, dayCount, lastPermittedDate }: Breach,
+/** Returns sentences that do not name the trip of `laterBreach`, which has its own sentence. */
+function describeOwnRemedy(
+  { firstDate, lastPermittedDate, nextEntryDate, overlappingTrip, reentryBreachDate }: OwnBreach,
+  laterBreach: LaterBreach | null,
   today: CalendarDate,
-): LimitMessage {
-  const hasStarted = firstDate <= today;
-  const title = `${subject} ${lastDate < today ? 'went' : 'goes'} over by ${formatCount(dayCount, 'day')}`;
+): string[] {
   if (lastPermittedDate === null) {
     const arrivalText = formatShortDate(firstDate, today);
-    return {
-      title,
-      description: `No days ${hasStarted ? 'were' : 'are'} left on arrival, ${arrivalText}.`,
-    };
+    if (firstDate < today) return [`No days were left on arrival, ${arrivalText}.`];
+    return compact([
+      `No days are left on arrival, ${arrivalText}.`,
+      nextEntryDate && `The earliest you can enter is ${formatShortDate(nextEntryDate, today)}.`,
+    ]);
   }
   const dateText = formatShortDate(lastPermittedDate, today);
-  return {
-    title,
-    description: hasStarted
-      ? `The last permitted day was ${dateText}.`
-      : `Leave by ${dateText} to stay within the limit.`,
-  };
+  if (lastPermittedDate < today) return [`The last permitted day was ${dateText}.`];
+  return compact([
+    `Leave by ${dateText} to stay within the limit.`,
+    overlappingTrip &&
+      overlappingTrip !== laterBreach?.trip &&
+      `${overlappingTrip.title} also runs past that date.`,
+    reentryBreachDate &&
+      `Coming back as planned still goes over on ${formatShortDate(reentryBreachDate, today)}.`,
+  ]);
 }
 
 /** `subject` names the stay that causes the breach, at the start of a sentence. */
@@ -39,11 +43,11 @@ export function describeLaterBreach(
   const extentText = isPreexisting ? 'further over' : `over by ${formatCount(dayCount, 'day')}`;
   return {
     title: `${subject} pushes ${trip.title} ${extentText}`,
-    description: describeRemedy(breach, today),
+    description: describeLaterRemedy(breach, today),
   };
 }
 
-function describeRemedy(breach: LaterBreach, today: CalendarDate): string {
+function describeLaterRemedy(breach: LaterBreach, today: CalendarDate): string {
   const { safeEndDate, firstDate, lastPermittedDate } = breach;
   if (safeEndDate) return `Leave by ${formatShortDate(safeEndDate, today)} to avoid that.`;
   return lastPermittedDate
@@ -68,7 +72,11 @@ export function describeTripBreaches(
   today: CalendarDate,
 ): LimitMessage | null {
   if (!ownBreach) return laterBreach && describeLaterBreach(subject, laterBreach, today);
-  const { title, description } = describeBreach(subject, ownBreach, today);
-  if (!laterBreach) return { title, description };
-  return { title, description: `${description} ${describeLaterEffect(laterBreach, today)}` };
+  const verb = ownBreach.lastDate < today ? 'went' : 'goes';
+  const sentences = describeOwnRemedy(ownBreach, laterBreach, today);
+  if (laterBreach) sentences.push(describeLaterEffect(laterBreach, today));
+  return {
+    title: `${subject} ${verb} over by ${formatCount(ownBreach.dayCount, 'day')}`,
+    description: sentences.join(' '),
+  };
 }

@@ -1,6 +1,6 @@
-import { minBy, range } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 
-import { toCalendarDate, toDayNumber, type CalendarDate } from '@/lib/dates/calendarDate';
+import { toCalendarDate, type CalendarDate } from '@/lib/dates/calendarDate';
 import type { StayLimit } from '@/lib/settings/stayLimit';
 import { clipRanges, type DayRange } from '@/lib/statistics/dayRanges';
 import type { Trip } from '@/lib/trips/trip';
@@ -23,7 +23,10 @@ export interface LaterBreach extends CausedBreach {
   safeEndDate: CalendarDate | null;
 }
 
-/** Ignores breaches and end dates before `fromDay`, which the user can no longer change. */
+/**
+ * Of several affected trips, reports the one that determines `safeEndDate`, or else the earliest.
+ * Ignores breaches and end dates before `fromDay`, which the user can no longer change.
+ */
 export function findLaterBreach(
   addedRanges: readonly DayRange[],
   otherStays: readonly Stay[],
@@ -41,23 +44,32 @@ export function findLaterBreach(
     baseDayCount: findBreach(baseCounter, stay.ranges, fromDay)?.dayCount ?? 0,
   }));
 
-  function listCausedBreaches(ranges: readonly DayRange[]): CausedBreach[] {
-    const counter = createUsageCounter([...baseCounter.ranges, ...ranges], limit);
-    return baselines.flatMap(({ trip, ranges: stayRanges, baseDayCount }) => {
-      const breach = findBreach(counter, stayRanges, fromDay);
+  /** Returns the breaches that the added stay causes if it ends on `endDay`, earliest first. */
+  function listCausedBreaches(endDay: number): CausedBreach[] {
+    const shortenedRanges = clipRanges(addedRanges, { endDay });
+    const counter = createUsageCounter([...baseCounter.ranges, ...shortenedRanges], limit);
+    const causedBreaches = baselines.flatMap(({ trip, ranges, baseDayCount }) => {
+      const breach = findBreach(counter, ranges, fromDay);
       if (!breach || breach.dayCount <= baseDayCount) return [];
       return { ...breach, trip, isPreexisting: baseDayCount > 0 };
     });
+    return sortBy(causedBreaches, ['firstDate']);
   }
 
-  const breach = minBy(listCausedBreaches(addedRanges), ({ firstDate }) => toDayNumber(firstDate));
-  if (!breach) return null;
+  const breaches = listCausedBreaches(Infinity);
+  const [firstBreach] = breaches;
+  if (!firstBreach) return null;
   const possibleEndDays = clipRanges(addedRanges, { startDay: fromDay }).flatMap(
     ({ startDay, endDay }) => range(startDay, endDay + 1),
   );
   const safeEndDay = findLastByBinarySearch(
     possibleEndDays,
-    (endDay) => listCausedBreaches(clipRanges(addedRanges, { endDay })).length === 0,
+    (endDay) => listCausedBreaches(endDay).length === 0,
   );
-  return { ...breach, safeEndDate: safeEndDay === undefined ? null : toCalendarDate(safeEndDay) };
+  if (safeEndDay === undefined) return { ...firstBreach, safeEndDate: null };
+
+  const firstUnsafeDay = possibleEndDays.find((day) => day > safeEndDay) ?? Infinity;
+  const limitingTrip = listCausedBreaches(firstUnsafeDay)[0]?.trip;
+  const breach = breaches.find(({ trip }) => trip === limitingTrip) ?? firstBreach;
+  return { ...breach, safeEndDate: toCalendarDate(safeEndDay) };
 }

@@ -1,12 +1,13 @@
 import { sortBy } from 'es-toolkit';
 
 import { getCountry, getCountrySortIndex } from '@/lib/countries/countries';
-import { addDays, toCalendarDate, type CalendarDate } from '@/lib/dates/calendarDate';
-import { formatDateRange } from '@/lib/dates/formatDate';
+import { addDays, toCalendarDate, toDayNumber, type CalendarDate } from '@/lib/dates/calendarDate';
+import { formatWrappingDateRange } from '@/lib/dates/formatDate';
 import { STAY_LIMIT_BOUNDS, type StayLimit } from '@/lib/settings/stayLimit';
 import { formatCount } from '@/lib/text/formatCount';
 import { formatList } from '@/lib/text/formatList';
 
+import { getNextResetDay } from './limitWindow';
 import type { StayAllowance } from './stayAllowance';
 import type { StayUsage } from './stayUsage';
 import type { UsagePoint } from './usageSeries';
@@ -24,7 +25,7 @@ export interface LimitMessage {
 
 /** Returns "5 May", with the year when it differs from the year of `today`. */
 export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
-  return formatDateRange({ startDate: date, endDate: date }, today);
+  return formatWrappingDateRange({ startDate: date, endDate: date }, today);
 }
 
 /** Returns "Portugal", "Portugal and Spain" or "34 countries", and "" for no country. */
@@ -51,6 +52,13 @@ export function describeCurrentAllowance(
   return isTodayCounted
     ? `You can stay until ${dateText}.`
     : `Enter today and you can stay until ${dateText}.`;
+}
+
+/** Returns null for a rolling window. */
+export function describeNextReset({ window }: StayLimit, today: CalendarDate): string | null {
+  if (window.type === 'rolling') return null;
+  const resetDate = toCalendarDate(getNextResetDay(window, toDayNumber(today)));
+  return `The count starts again on ${formatShortDate(resetDate, today)}.`;
 }
 
 export function describeFirstBreach(

@@ -37,7 +37,7 @@ function getStopNote(stop: CountedStop, limit: StayLimit): string | undefined {
  * an overstay.
  */
 export function getLocationNote(trip: Trip, limit: StayLimit): string | undefined {
-  return listCountedStops(trip, limit)
+  return listCountedStops([trip], limit)
     .map((stop) => getStopNote(stop, limit))
     .find((note) => note !== undefined);
 }

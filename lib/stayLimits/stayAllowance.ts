@@ -5,7 +5,7 @@ import type { Trip } from '@/lib/trips/trip';
 
 import { findFirstBreachDay } from './breaches';
 import { findLaterBreach, type LaterBreach } from './laterBreach';
-import { listStayRanges, listStays } from './stays';
+import { listStayRanges, listStays, listUsageRanges } from './stays';
 import { createUsageCounter, type UsageCounter } from './usageCounter';
 
 /** Only a leap year exceeds 365 days a year, and leap years can be eight years apart. */
@@ -43,7 +43,7 @@ export function getMaxStayDays(
   entryDate: CalendarDate,
 ): number {
   const entryDay = toDayNumber(entryDate);
-  return countPermittedDays(listStayRanges(listStays(trips, limit, entryDay)), limit, entryDay);
+  return countPermittedDays(listUsageRanges(trips, limit, entryDay), limit, entryDay);
 }
 
 function isEntryPermitted({ limit, ranges, countUsedDays }: UsageCounter, day: number): boolean {
@@ -51,10 +51,10 @@ function isEntryPermitted({ limit, ranges, countUsedDays }: UsageCounter, day: n
   return countUsedDays(day) + addedDayCount <= limit.maxDayCount;
 }
 
-function findNextEntryDay(counter: UsageCounter, fromDay: number): number {
+export function findNextEntryDate(counter: UsageCounter, fromDay: number): CalendarDate {
   let day = fromDay;
   while (!isEntryPermitted(counter, day)) day += 1;
-  return day;
+  return toCalendarDate(day);
 }
 
 export function computeStayAllowance(
@@ -68,11 +68,8 @@ export function computeStayAllowance(
   const startDay = toDayNumber(entryDate);
   const stays = listStays(trips, limit, startDay);
   if (dayCount === 0) {
-    const nextEntryDay = findNextEntryDay(
-      createUsageCounter(listStayRanges(stays), limit),
-      startDay,
-    );
-    return { type: 'exhausted', nextEntryDate: toCalendarDate(nextEntryDay) };
+    const counter = createUsageCounter(listStayRanges(stays), limit);
+    return { type: 'exhausted', nextEntryDate: findNextEntryDate(counter, startDay) };
   }
 
   const endDay = startDay + dayCount - 1;

@@ -7,7 +7,7 @@ import type { Trip } from '@/lib/trips/trip';
 
 import { findBreach } from './breaches';
 import { getWindowStartDay } from './limitWindow';
-import { listCountedRanges, listCountedStops, listStayRanges, listStays } from './stays';
+import { listCountedRanges, listCountedStops, listUsageRanges } from './stays';
 import { createUsageCounter, type UsageCounter } from './usageCounter';
 
 const STAY_SECTIONS = ['counted', 'excluded', 'expired'] as const;
@@ -36,7 +36,7 @@ function summarizeStay(
   windowStartDay: number,
 ): StaySummary | null {
   const { limit } = counter;
-  const stops = listCountedStops(trip, limit);
+  const stops = listCountedStops([trip], limit);
   const [firstStop] = stops;
   const lastStop = stops.at(-1);
   if (!firstStop || !lastStop) return null;
@@ -76,8 +76,8 @@ export function buildStayList(
   today: CalendarDate,
 ): StayListItem[] {
   const windowStartDay = getWindowStartDay(limit.window, toDayNumber(today));
-  const allStays = listStays(trips, limit, toDayNumber(`${MIN_YEAR}-01-01`));
-  const counter = createUsageCounter(listStayRanges(allStays), limit);
+  const allRanges = listUsageRanges(trips, limit, toDayNumber(`${MIN_YEAR}-01-01`));
+  const counter = createUsageCounter(allRanges, limit);
   const stays = trips.flatMap((trip) => summarizeStay(trip, counter, windowStartDay) ?? []);
   const staysBySection = groupBy(stays, ({ section }) => section);
   return STAY_SECTIONS.flatMap((section) => buildSection(section, staysBySection[section]));

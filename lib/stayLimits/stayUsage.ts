@@ -1,5 +1,3 @@
-import { maxBy } from 'es-toolkit';
-
 import { toCalendarDate, toDayNumber, type CalendarDate } from '@/lib/dates/calendarDate';
 import type { StayLimit } from '@/lib/settings/stayLimit';
 import { clipRanges, includesDay } from '@/lib/statistics/dayRanges';
@@ -7,7 +5,7 @@ import type { Trip } from '@/lib/trips/trip';
 
 import { findFirstBreachDay } from './breaches';
 import { countPermittedDays } from './stayAllowance';
-import { listStayRanges, listStays, type Stay } from './stays';
+import { findTripOnDay, listStays, listUsageRanges } from './stays';
 import { createUsageCounter, type UsageCounter } from './usageCounter';
 
 export interface StayUsage {
@@ -18,7 +16,7 @@ export interface StayUsage {
   maxStayDays: number;
   /** The first counted day from `today` on whose usage exceeds the limit. */
   firstBreachDate: CalendarDate | null;
-  /** Of the trips that count on `firstBreachDate`, the one that ends last. */
+  /** Of the trips that count on `firstBreachDate`, the one that arrived first. */
   firstBreachTrip: Trip | null;
 }
 
@@ -30,9 +28,12 @@ function findNextBreachDay(counter: UsageCounter, fromDay: number): number | nul
   return null;
 }
 
-function findTripOnDay(stays: readonly Stay[], day: number): Trip | null {
-  const trips = stays.filter(({ ranges }) => includesDay(ranges, day)).map(({ trip }) => trip);
-  return maxBy(trips, ({ endDate }) => toDayNumber(endDate)) ?? null;
+function findBreachTrip(trips: readonly Trip[], limit: StayLimit, breachDay: number): Trip | null {
+  const date = toCalendarDate(breachDay);
+  const ongoingTrips = trips.filter(
+    ({ startDate, endDate }) => endDate >= date && startDate <= date,
+  );
+  return findTripOnDay(listStays(ongoingTrips, limit, breachDay), breachDay);
 }
 
 export function computeStayUsage(
@@ -41,14 +42,13 @@ export function computeStayUsage(
   today: CalendarDate,
 ): StayUsage {
   const currentDay = toDayNumber(today);
-  const stays = listStays(trips, limit, currentDay);
-  const counter = createUsageCounter(listStayRanges(stays), limit);
+  const counter = createUsageCounter(listUsageRanges(trips, limit, currentDay), limit);
   const breachDay = findNextBreachDay(counter, currentDay);
   return {
     usedDayCount: counter.countUsedDays(currentDay),
     isTodayCounted: includesDay(counter.ranges, currentDay),
     maxStayDays: countPermittedDays(counter.ranges, limit, currentDay),
     firstBreachDate: breachDay === null ? null : toCalendarDate(breachDay),
-    firstBreachTrip: breachDay === null ? null : findTripOnDay(stays, breachDay),
+    firstBreachTrip: breachDay === null ? null : findBreachTrip(trips, limit, breachDay),
   };
 }

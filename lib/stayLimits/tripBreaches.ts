@@ -1,21 +1,55 @@
 import { toDayNumber, type CalendarDate } from '@/lib/dates/calendarDate';
 import type { StayLimit } from '@/lib/settings/stayLimit';
-import { clipRanges } from '@/lib/statistics/dayRanges';
+import { clipRanges, type DayRange } from '@/lib/statistics/dayRanges';
 import type { Trip, TripContent } from '@/lib/trips/trip';
 
 import { findBreach, type Breach } from './breaches';
 import { findLaterBreach, type LaterBreach } from './laterBreach';
-import { listCountedRanges, listStayRanges, listStays } from './stays';
+import { findNextEntryDate } from './stayAllowance';
+import { findTripOnDay, listCountedRanges, listStayRanges, listStays, type Stay } from './stays';
 import { createUsageCounter } from './usageCounter';
 
 /** A stored trip, or the editor's unsaved and possibly invalid version of one. */
 export type TripDraft = TripContent & Pick<Trip, 'id'>;
 
+/** A breach, and the result of ending or cancelling the continuous stay in which it starts. */
+export interface OwnBreach extends Breach {
+  /** Another trip that counts on `firstDate`, which therefore remains a breach. */
+  overlappingTrip: Trip | null;
+  /** The first breach that remains after a later stop re-enters the limit's countries. */
+  reentryBreachDate: CalendarDate | null;
+  /** The first permitted arrival, or null if there is a `lastPermittedDate`. */
+  nextEntryDate: CalendarDate | null;
+}
+
 export interface TripBreaches {
   /** The trip's ongoing or upcoming breach, or else its past one. */
-  ownBreach: Breach | null;
+  ownBreach: OwnBreach | null;
   /** Assumes that the user leaves before an upcoming `ownBreach`. */
   laterBreach: LaterBreach | null;
+}
+
+function createOwnBreach(
+  breach: Breach,
+  ranges: readonly DayRange[],
+  otherStays: readonly Stay[],
+  limit: StayLimit,
+): OwnBreach {
+  const breachDay = toDayNumber(breach.firstDate);
+  const remainingRanges = [
+    ...listStayRanges(otherStays),
+    ...clipRanges(ranges, { endDay: breachDay - 1 }),
+  ];
+  const reentryRanges = ranges.filter(({ startDay }) => startDay > breachDay);
+  const reentryCounter = createUsageCounter([...remainingRanges, ...reentryRanges], limit);
+  return {
+    ...breach,
+    overlappingTrip: findTripOnDay(otherStays, breachDay),
+    reentryBreachDate: findBreach(reentryCounter, reentryRanges)?.firstDate ?? null,
+    nextEntryDate: breach.lastPermittedDate
+      ? null
+      : findNextEntryDate(createUsageCounter(remainingRanges, limit), breachDay),
+  };
 }
 
 /** `trip` replaces the element of `trips` that has the same id. */
@@ -35,11 +69,12 @@ export function findTripBreaches(
   );
   const counter = createUsageCounter([...listStayRanges(otherStays), ...ranges], limit);
   const nextBreach = findBreach(counter, ranges, currentDay);
+  const breach = nextBreach ?? findBreach(counter, ranges);
   const endDay = nextBreach
     ? Math.max(currentDay, toDayNumber(nextBreach.firstDate) - 1)
     : Infinity;
   return {
-    ownBreach: nextBreach ?? findBreach(counter, ranges),
+    ownBreach: breach && createOwnBreach(breach, ranges, otherStays, limit),
     laterBreach: findLaterBreach(clipRanges(ranges, { endDay }), otherStays, limit, currentDay),
   };
 }

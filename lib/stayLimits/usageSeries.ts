@@ -7,7 +7,7 @@ import type { Trip } from '@/lib/trips/trip';
 
 import { listBreachRanges } from './breaches';
 import { getNextResetDay, getWindowStartDay } from './limitWindow';
-import { listStayRanges, listStays } from './stays';
+import { listUsageRanges } from './stays';
 import { createUsageCounter } from './usageCounter';
 
 /** A more distant plan would compress the current window into a few points. */
@@ -37,7 +37,7 @@ export function buildUsageSeries(
   const { window } = limit;
   const currentDay = toDayNumber(today);
   const startDay = getWindowStartDay(window, currentDay);
-  const counter = createUsageCounter(listStayRanges(listStays(trips, limit, startDay)), limit);
+  const counter = createUsageCounter(listUsageRanges(trips, limit, startDay), limit);
   const visibleRanges = clipRanges(counter.ranges, {
     startDay,
     endDay: currentDay + MAX_FUTURE_DAYS,

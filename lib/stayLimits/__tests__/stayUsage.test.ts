@@ -137,8 +137,8 @@ describe('computeStayUsage', () => {
     expect(computeStayUsage(trips, limitWithoutLisbon, TODAY).usedDayCount).toBe(3);
   });
 
-  it('attributes a breach to the overlapping trip that ends last', () => {
-    const trips = [createCountryTrip('PT', '2027-05-05', '2027-05-07'), ...OVERSTAY_TRIPS];
+  it('attributes a breach to the overlapping trip that arrived first', () => {
+    const trips = [createCountryTrip('PT', '2027-05-06', '2027-05-20'), ...OVERSTAY_TRIPS];
 
     expect(computeStayUsage(trips, SCHENGEN_LIMIT, TODAY).firstBreachTrip).toBe(SPAIN_TRIP);
   });

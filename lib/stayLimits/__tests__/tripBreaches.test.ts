@@ -1,4 +1,4 @@
-import { createCountryTrip } from '@/tests/support/statisticsCases';
+import { createCountryTrip, createTripWithStops } from '@/tests/support/statisticsCases';
 import {
   ALPS_TRIP,
   createYearlyLimit,
@@ -20,7 +20,7 @@ function getWarning(trip, { trips = OVERSTAY_TRIPS, limit = SCHENGEN_LIMIT, toda
     findTripBreaches(trip, trips, limit, today),
     today,
   );
-  return message && `${message.title}. ${message.description}`;
+  return message && `${message.title}. ${message.description}`.replaceAll('\u00A0', ' ');
 }
 
 describe('the warning for a trip', () => {
@@ -52,9 +52,43 @@ describe('the warning for a trip', () => {
     expect(getWarning(createCountryTrip('FR', '2026-10-01', '2026-10-03'))).toBeNull();
   });
 
-  it('gives no date to leave by if the first day exceeds the limit', () => {
-    expect(getWarning(ROME_TRIP)).toBe(
-      'This trip goes over by 10 days. No days are left on arrival, 20 May.',
+  it.each([
+    ['2027-03-20', 'No days are left on arrival, 20 May. The earliest you can enter is 16 Jun.'],
+    ['2027-05-20', 'No days are left on arrival, 20 May. The earliest you can enter is 16 Jun.'],
+    ['2027-05-21', 'No days were left on arrival, 20 May.'],
+  ])('on %s describes a breach on the first day as "%s"', (today, expectedDescription) => {
+    expect(getWarning(ROME_TRIP, { today })).toBe(
+      `This trip goes over by 10 days. ${expectedDescription}`,
+    );
+  });
+
+  it('names an overlapping trip that must also be shortened', () => {
+    expect(getWarning(createCountryTrip('PT', '2027-05-03', '2027-05-07'))).toBe(
+      'This trip goes over by 2 days. Leave by 5 May to stay within the limit. Spring in Spain also runs past that date.',
+    );
+  });
+
+  it.each([
+    ['2027-05-20', /Leave by 5 May.* Coming back as planned still goes over on 20 May\.$/],
+    ['2027-06-08', /Leave by 5 May to stay within the limit\.$/],
+  ])('with a re-entry on %s matches %s', (reentryDate, expectedPattern) => {
+    const stops = [
+      ['ES', '2027-04-01'],
+      ['MA', '2027-05-13'],
+      ['ES', reentryDate],
+    ];
+
+    expect(
+      getWarning(createTripWithStops(stops, '2027-06-12'), { trips: [ALPS_TRIP, LISBON_TRIP] }),
+    ).toMatch(expectedPattern);
+  });
+
+  it('names the later trip that determines the date to leave by', () => {
+    const berlinTrip = { ...createCountryTrip('DE', '2027-06-01', '2027-06-03'), title: 'Berlin' };
+    const trips = [ALPS_TRIP, LISBON_TRIP, ROME_TRIP, berlinTrip];
+
+    expect(getWarning({ ...SPAIN_TRIP, endDate: '2027-04-30' }, { trips })).toBe(
+      'This trip pushes Berlin over by 3 days. Leave by 22 Apr to avoid that.',
     );
   });
 

@@ -1,6 +1,7 @@
 import { test } from '@playwright/test';
 
-import { OVERSTAY_TRIPS } from '@/tests/support/stayLimits';
+import { createTripWithStops } from '@/tests/support/statisticsCases';
+import { ALPS_TRIP, LISBON_TRIP, OVERSTAY_TRIPS } from '@/tests/support/stayLimits';
 import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
 
 import { getButton, openApp, saveScreenshot } from '../app';
@@ -43,6 +44,25 @@ test('stay limit with an ongoing overstay', async ({ page }) => {
   await saveScreenshot(page, 'limit-stays');
   await getButton(page, /^Polar bears:/).click();
   await saveScreenshot(page, 'limit-stay-sheet');
+});
+
+test('stay limit with a re-entry and a later trip', async ({ page }) => {
+  const stops = [
+    ['ES', '2027-04-01'],
+    ['MA', '2027-05-13'],
+    ['ES', '2027-05-20'],
+  ];
+  await openSchengenLimit(page, [
+    ALPS_TRIP,
+    LISBON_TRIP,
+    { ...createTripWithStops(stops, '2027-05-22'), title: 'Spain and Morocco' },
+    createTestTrip({ title: 'Rome', countryCode: 'IT', ...createRelativeDates(70, 75) }),
+  ]);
+  await saveScreenshot(page, 'limit-reentry');
+  await getButton(page, /^Rome:/).click();
+  await getButton(page, 'Open trip').click();
+  await getButton(page, /No days are left on arrival/).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'limit-no-days-on-arrival');
 });
 
 test('stay limit with no trip', async ({ page }) => {
