@@ -90,7 +90,13 @@ export function FileImport({ file, onChooseFile, onCancel }: FileImportProps): R
     }
     const items = applyItemEdits(parsedFile.items, edits, parsedFile.classifyCandidate);
     return (
-      <ImportConfirmation items={items} getTripId={getTripId} onChooseFile={onChooseFile}>
+      <ImportConfirmation
+        items={items}
+        getTripId={getTripId}
+        onChooseFile={onChooseFile}
+        // An account has a tombstone for each undone id, which could delete a new trip with that id.
+        onRestart={() => setGetTripId(createTripIdCache)}
+      >
         <ItemList
           header={
             <FileSummary

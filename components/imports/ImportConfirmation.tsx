@@ -18,6 +18,8 @@ interface ImportConfirmationProps {
   items: readonly PreviewItem[];
   getTripId: (itemIndex: number) => string;
   onChooseFile: () => void;
+  /** Called when the user returns to the preview after an undo. */
+  onRestart: () => void;
   /** The preview of `items`. */
   children: ReactNode;
 }
@@ -33,6 +35,7 @@ export function ImportConfirmation({
   items,
   getTripId,
   onChooseFile,
+  onRestart,
   children,
 }: ImportConfirmationProps): ReactNode {
   const { importStore, settingsStore, tripListStore } = useStores();
@@ -46,8 +49,12 @@ export function ImportConfirmation({
     setSavedImport({ plan, counts });
   });
 
-  if (savedImport)
-    return <ImportResult {...savedImport} onShowPreview={() => setSavedImport(null)} />;
+  function restartImport(): void {
+    setSavedImport(null);
+    onRestart();
+  }
+
+  if (savedImport) return <ImportResult {...savedImport} onShowPreview={restartImport} />;
   if (saveAction.isRunning)
     return <ProgressMessage title="Importing" progress={saveAction.progress} />;
 

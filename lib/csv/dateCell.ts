@@ -37,7 +37,7 @@ const TIME_SUFFIX = new RegExp(
 );
 
 /** Discards the time and its zone without converting, so the date stays as written. */
-export function removeTime(text: string): string {
+function removeTime(text: string): string {
   return text.replace(TIME_SUFFIX, '');
 }
 

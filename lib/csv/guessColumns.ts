@@ -64,9 +64,9 @@ function mapByHeaders(columns: readonly CsvColumn[]): ColumnMap {
   return columnMap;
 }
 
-/** Numbers count as serial dates only if the start dates are numbers too. */
-function getDateFraction({ samples }: CsvColumn, startColumn: CsvColumn | undefined): number {
-  const allowsNumbers = startColumn !== undefined && isMostly(startColumn, isNumber);
+/** Numbers count as serial dates only if `dateColumn`, which is known to hold dates, has numbers too. */
+function getDateFraction({ samples }: CsvColumn, dateColumn: CsvColumn | undefined): number {
+  const allowsNumbers = dateColumn !== undefined && isMostly(dateColumn, isNumber);
   const dates = samples.filter((cell) => (allowsNumbers || !isNumber(cell)) && isDateOrRange(cell));
   return dates.length / Math.max(samples.length, 1);
 }
@@ -80,9 +80,11 @@ function mapByValues(columns: readonly CsvColumn[], headerMap: ColumnMap): Colum
     if (match) columnMap[field] = match.index;
   }
 
-  const startColumn = columns.find(({ index }) => index === headerMap.startDate);
+  const dateColumn = columns.find(
+    ({ index }) => index === (headerMap.startDate ?? headerMap.endDate),
+  );
   const holdsTripDates: ColumnTest = (column) =>
-    !BOOKKEEPING_KEY.test(column.key) && getDateFraction(column, startColumn) >= 0.5;
+    !BOOKKEEPING_KEY.test(column.key) && getDateFraction(column, dateColumn) >= 0.5;
   const lacksEnd = (): boolean =>
     !('endDate' in columnMap || 'dayCount' in columnMap || 'nightCount' in columnMap);
 

@@ -24,7 +24,7 @@ type EventGroup = [TravelEvent, ...TravelEvent[]];
 const MAX_FLIGHT_COUNT = 10;
 const MAX_CONNECTION_MS = MILLISECONDS_PER_DAY / 2;
 
-const ROUND_TRIP_ISSUE = createConfirmationIssue('Worked out from your flights. Is it right?');
+const ROUND_TRIP_ISSUE = createConfirmationIssue('Worked out from your flights');
 
 const LONG_NOTES_ISSUE: ImportIssue = {
   subject: 'other',

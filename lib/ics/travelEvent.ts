@@ -57,7 +57,7 @@ const TASK_SUMMARY = /^(?:apply|book|buy|cancel|check.?in for|pack|pay|plan|rene
 const TENTATIVE_SUMMARY = /\?|\b(?:maybe|postponed|provisional|tbc|tbd|tentative)\b/i;
 const NON_TRAVEL_TEXT =
   /\b(?:online|virtual|webinar|com(?:es?|ing) to (?:stay|visit)|(?:bank|national|public|school|uk|us) holidays?)\b/i;
-const LODGING = /\b(?:stay|staying at|hotel|hostel|airbnb|b&b)\b|🏨/i;
+const LODGING = /\b(?:stay|staying at|hotel|hostel|airbnb|b&b)\b|🏨|🛏/i;
 /** A party in a hotel can pass midnight too. */
 const MIN_LODGING_DURATION_MS = MILLISECONDS_PER_DAY / 3;
 

@@ -58,7 +58,12 @@ export function getItemText(item: PreviewItem, today: CalendarDate): ItemText {
   const range = getStatedRange(fields);
   const visitText = isVisit && compact(['Visited country', action.year]).join(', ');
   const destination = [!isVisit && location, country?.name].find((text) => text && text !== name);
-  const details = compact([destination, range ? formatDateRange(range, today) : visitText]);
+  const stopsText =
+    fields.additionalStops?.length && formatCount(fields.additionalStops.length + 1, 'stop');
+  const details = compact([
+    stopsText || destination,
+    range ? formatDateRange(range, today) : visitText,
+  ]);
   const summary = compact([country?.flag, details.join(' · ')]).join(' ');
   const remarks = compact([
     describeAction(item),
@@ -67,7 +72,9 @@ export function getItemText(item: PreviewItem, today: CalendarDate): ItemText {
   const spokenDates = range
     ? [formatSpokenDateRange(range, today), formatDuration(range)]
     : [visitText];
-  const spokenText = compact([title, country?.name, ...spokenDates, ...remarks]).join(', ');
+  const spokenText = compact([title, country?.name, stopsText, ...spokenDates, ...remarks]).join(
+    ', ',
+  );
   return { title, summary, remarks, spokenText };
 }
 

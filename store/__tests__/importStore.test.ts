@@ -159,4 +159,19 @@ describe('undoImport', () => {
 
     expect(tablet.listTitles()).toEqual([]);
   });
+
+  it('keeps a trip that another device has edited since', async () => {
+    const { phone, tablet } = await launchFakePair();
+    ({ stores } = phone);
+    const plan = await importRows([ADDITION_ROW]);
+    const [{ id, content }] = plan.additions;
+    await syncDevices(phone, tablet);
+    await tablet.stores.tripStore.saveTrip(id, { ...content, title: 'Masai Mara' });
+    await syncDevices(tablet, phone);
+
+    await stores.importStore.undoImport(plan);
+    await syncDevices(phone, tablet);
+
+    expect(tablet.listTitles()).toEqual(['Masai Mara']);
+  });
 });

@@ -108,3 +108,18 @@ describe('Match columns', () => {
     expect(screen.getByRole('checkbox', { name: /^Kyoto/ })).not.toBeChecked();
   });
 });
+
+it('gives a trip a new id when it is imported again after an undo', async () => {
+  const { services } = await openImportFile('Country,Date\nPeru,2024-05-01');
+  await pressButton('Import 1 trip');
+  await screen.findByText('Import complete');
+  const [undoneTrip] = await listStoredTrips(services);
+  await pressButton('Undo import');
+  await pressButton('Back to the preview');
+
+  await pressButton('Import 1 trip');
+  await screen.findByText('Import complete');
+
+  const [trip] = await listStoredTrips(services);
+  expect(trip.id).not.toBe(undoneTrip.id);
+});

@@ -13,6 +13,7 @@ it.each(['dateArr,dateDep', 'Departure,Back', 'Date in,Date out', 'Out,Home', 'I
 
 it.each([
   ['Date,Days', '2024-05-01,9'],
+  ['Leave,Return', '45413,45421'],
   ['Date,Nights', '2024-05-01,8'],
   ['Date,Duration', '2024-05-01,8 nights'],
   ['Year,Month,Day,Days', '2024,May,1,9'],

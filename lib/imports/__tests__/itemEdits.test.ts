@@ -44,3 +44,12 @@ it('keeps a row for review while one of its issues remains', async () => {
 it('does not select a row that has no country', async () => {
   expect((await editRow(',Atlantis,2024-05-01', { isSelected: true })).isSelected).toBe(false);
 });
+
+it('offers the US for one of its cities under Georgia', async () => {
+  const [item] = await previewLines(['City,Country,Date', 'Atlanta,Georgia,2024-05-01']);
+
+  expect(item).toMatchObject({
+    isSelected: false,
+    candidate: { issues: [{ choices: [{ countryCode: 'GE' }, { countryCode: 'US' }] }] },
+  });
+});
