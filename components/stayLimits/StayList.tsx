@@ -24,6 +24,7 @@ import { StaySheet } from './StaySheet';
 
 const SECTION_TITLES: Record<StaySection, string> = {
   counted: 'Stays that count',
+  future: 'In a later year',
   excluded: 'Left out',
   expired: 'No longer counted',
 };

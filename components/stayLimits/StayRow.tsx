@@ -39,7 +39,7 @@ export function StayRow({ stay, limit, today, onPress }: StayRowProps): ReactNod
   );
   const statusText = STATUS_TEXTS[getTripStatus(stay, today)];
   const breachText = breachDayCount > 0 ? `${formatCount(breachDayCount, 'day')} over` : undefined;
-  const shownDayCount = section === 'counted' ? stay.unexpiredDayCount : dayCount;
+  const shownDayCount = section === 'counted' ? stay.currentDayCount : dayCount;
   const unitText =
     shownDayCount < dayCount
       ? `of ${formatCount(dayCount, 'day')}`

@@ -68,15 +68,22 @@ export function describeLaterEffect(
 /** `subject` names the trip at the start of a sentence. */
 export function describeTripBreaches(
   subject: string,
-  { ownBreach, laterBreach }: TripBreaches,
+  { ownBreach, laterBreach, hasReentryAfterSafeEnd }: TripBreaches,
   today: CalendarDate,
 ): LimitMessage | null {
-  if (!ownBreach) return laterBreach && describeLaterBreach(subject, laterBreach, today);
-  const verb = ownBreach.lastDate < today ? 'went' : 'goes';
-  const sentences = describeOwnRemedy(ownBreach, laterBreach, today);
-  if (laterBreach) sentences.push(describeLaterEffect(laterBreach, today));
-  return {
-    title: `${subject} ${verb} over by ${formatCount(ownBreach.dayCount, 'day')}`,
-    description: sentences.join(' '),
-  };
+  const reentryNote = hasReentryAfterSafeEnd
+    ? ' That assumes you don’t come back on this trip.'
+    : '';
+  if (ownBreach) {
+    const verb = ownBreach.lastDate < today ? 'went' : 'goes';
+    const sentences = describeOwnRemedy(ownBreach, laterBreach, today);
+    if (laterBreach) sentences.push(describeLaterEffect(laterBreach, today));
+    return {
+      title: `${subject} ${verb} over by ${formatCount(ownBreach.dayCount, 'day')}`,
+      description: sentences.join(' ') + reentryNote,
+    };
+  }
+  if (!laterBreach) return null;
+  const { title, description } = describeLaterBreach(subject, laterBreach, today);
+  return { title, description: description + reentryNote };
 }

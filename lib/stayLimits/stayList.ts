@@ -2,17 +2,17 @@ import { groupBy, orderBy, sumBy } from 'es-toolkit';
 
 import { MIN_YEAR, toDayNumber, type CalendarDate, type DateRange } from '@/lib/dates/calendarDate';
 import type { StayLimit } from '@/lib/settings/stayLimit';
-import { clipRanges, getRangeLength } from '@/lib/statistics/dayRanges';
+import { clipRanges, getRangeLength, type DayRange } from '@/lib/statistics/dayRanges';
 import type { Trip } from '@/lib/trips/trip';
 
 import { findBreach } from './breaches';
-import { getWindowStartDay } from './limitWindow';
+import { getNextResetDay, getWindowStartDay } from './limitWindow';
 import { listCountedRanges, listCountedStops, listUsageRanges } from './stays';
 import { createUsageCounter, type UsageCounter } from './usageCounter';
 
-const STAY_SECTIONS = ['counted', 'excluded', 'expired'] as const;
+const STAY_SECTIONS = ['counted', 'future', 'excluded', 'expired'] as const;
 
-/** An expired stay ended before the current window. */
+/** An expired stay ended before the current window. A future one starts after its yearly reset. */
 export type StaySection = (typeof STAY_SECTIONS)[number];
 
 /** The dates run from the trip's first counted day to its last. */
@@ -21,8 +21,8 @@ export interface StaySummary extends DateRange {
   section: StaySection;
   firstCountryCode: string;
   dayCount: number;
-  /** The part of `dayCount` that is in the current window or after it. */
-  unexpiredDayCount: number;
+  /** The part of `dayCount` from the start of the current window until its reset, if any. */
+  currentDayCount: number;
   breachDayCount: number;
 }
 
@@ -30,10 +30,15 @@ export type StayListItem =
   | { type: 'section'; key: StaySection }
   | { type: 'stay'; key: string; stay: StaySummary; isFirst: boolean; isLast: boolean };
 
+function getSectionByDate(ranges: readonly DayRange[], currentPeriod: DayRange): StaySection {
+  if (clipRanges(ranges, currentPeriod).length > 0) return 'counted';
+  return ranges.some(({ startDay }) => startDay > currentPeriod.endDay) ? 'future' : 'expired';
+}
+
 function summarizeStay(
   trip: Trip,
   counter: UsageCounter,
-  windowStartDay: number,
+  currentPeriod: DayRange,
 ): StaySummary | null {
   const { limit } = counter;
   const stops = listCountedStops([trip], limit);
@@ -41,18 +46,17 @@ function summarizeStay(
   const lastStop = stops.at(-1);
   if (!firstStop || !lastStop) return null;
   const ranges = listCountedRanges(trip, limit);
-  const unexpiredDayCount = sumBy(clipRanges(ranges, { startDay: windowStartDay }), getRangeLength);
+  const currentDayCount = sumBy(clipRanges(ranges, currentPeriod), getRangeLength);
   const isExcluded = limit.excludedTripIds.includes(trip.id);
   const breach = isExcluded ? null : findBreach(counter, ranges);
-  const sectionByDate = unexpiredDayCount > 0 ? 'counted' : 'expired';
   return {
     trip,
-    section: isExcluded ? 'excluded' : sectionByDate,
+    section: isExcluded ? 'excluded' : getSectionByDate(ranges, currentPeriod),
     firstCountryCode: firstStop.countryCode,
     startDate: firstStop.startDate,
     endDate: lastStop.endDate,
     dayCount: sumBy(ranges, getRangeLength),
-    unexpiredDayCount,
+    currentDayCount,
     breachDayCount: breach?.dayCount ?? 0,
   };
 }
@@ -75,10 +79,14 @@ export function buildStayList(
   limit: StayLimit,
   today: CalendarDate,
 ): StayListItem[] {
-  const windowStartDay = getWindowStartDay(limit.window, toDayNumber(today));
+  const currentDay = toDayNumber(today);
+  const currentPeriod = {
+    startDay: getWindowStartDay(limit.window, currentDay),
+    endDay: getNextResetDay(limit.window, currentDay) - 1,
+  };
   const allRanges = listUsageRanges(trips, limit, toDayNumber(`${MIN_YEAR}-01-01`));
   const counter = createUsageCounter(allRanges, limit);
-  const stays = trips.flatMap((trip) => summarizeStay(trip, counter, windowStartDay) ?? []);
+  const stays = trips.flatMap((trip) => summarizeStay(trip, counter, currentPeriod) ?? []);
   const staysBySection = groupBy(stays, ({ section }) => section);
   return STAY_SECTIONS.flatMap((section) => buildSection(section, staysBySection[section]));
 }

@@ -27,6 +27,8 @@ export interface TripBreaches {
   ownBreach: OwnBreach | null;
   /** Assumes that the user leaves before an upcoming `ownBreach`. */
   laterBreach: LaterBreach | null;
+  /** True if a stop re-enters the limit's countries after `laterBreach.safeEndDate`. */
+  hasReentryAfterSafeEnd: boolean;
 }
 
 function createOwnBreach(
@@ -61,7 +63,9 @@ export function findTripBreaches(
 ): TripBreaches {
   const isCounted = trip.startDate <= trip.endDate && !limit.excludedTripIds.includes(trip.id);
   const ranges = isCounted ? listCountedRanges(trip, limit) : [];
-  if (ranges.length === 0) return { ownBreach: null, laterBreach: null };
+  if (ranges.length === 0) {
+    return { ownBreach: null, laterBreach: null, hasReentryAfterSafeEnd: false };
+  }
 
   const currentDay = toDayNumber(today);
   const otherStays = listStays(trips, limit, toDayNumber(trip.startDate)).filter(
@@ -73,8 +77,16 @@ export function findTripBreaches(
   const endDay = nextBreach
     ? Math.max(currentDay, toDayNumber(nextBreach.firstDate) - 1)
     : Infinity;
+  const laterBreach = findLaterBreach(
+    clipRanges(ranges, { endDay }),
+    otherStays,
+    limit,
+    currentDay,
+  );
+  const safeEndDay = laterBreach?.safeEndDate ? toDayNumber(laterBreach.safeEndDate) : Infinity;
   return {
     ownBreach: breach && createOwnBreach(breach, ranges, otherStays, limit),
-    laterBreach: findLaterBreach(clipRanges(ranges, { endDay }), otherStays, limit, currentDay),
+    laterBreach,
+    hasReentryAfterSafeEnd: ranges.some(({ startDay }) => startDay > safeEndDay),
   };
 }

@@ -1,12 +1,18 @@
 import { createCountryTrip, createTripWithStops } from '@/tests/support/statisticsCases';
-import { ALPS_TRIP, LISBON_TRIP, OVERSTAY_TRIPS, SPAIN_TRIP } from '@/tests/support/stayLimits';
+import {
+  ALPS_TRIP,
+  createYearlyLimit,
+  LISBON_TRIP,
+  OVERSTAY_TRIPS,
+  SPAIN_TRIP,
+} from '@/tests/support/stayLimits';
 import { TODAY } from '@/tests/support/trips';
 
 import { SCHENGEN_LIMIT } from '../presets';
 import { buildStayList } from '../stayList';
 
-function getFirstStay(trips, today) {
-  return buildStayList(trips, SCHENGEN_LIMIT, today).find(({ type }) => type === 'stay').stay;
+function getFirstStay(trips, today, limit = SCHENGEN_LIMIT) {
+  return buildStayList(trips, limit, today).find(({ type }) => type === 'stay').stay;
 }
 
 describe('buildStayList', () => {
@@ -29,8 +35,30 @@ describe('buildStayList', () => {
   it('counts the days of a stay that are still in the window', () => {
     expect(getFirstStay([ALPS_TRIP], '2027-06-30')).toMatchObject({
       dayCount: 25,
-      unexpiredDayCount: 2,
+      currentDayCount: 2,
     });
+  });
+
+  it('counts the days of a stay only until a yearly reset', () => {
+    const trips = [createCountryTrip('TH', '2027-03-01', '2027-04-20')];
+
+    expect(getFirstStay(trips, TODAY, createYearlyLimit(182, '04-06'))).toMatchObject({
+      dayCount: 51,
+      currentDayCount: 36,
+    });
+  });
+
+  it.each([
+    ['2026-04-05', 'expired'],
+    ['2026-04-06', 'counted'],
+    ['2027-04-05', 'counted'],
+    ['2027-04-06', 'future'],
+  ])('lists a stay on %s as %s in a year from 6 April', (date, expectedSection) => {
+    const trips = [createCountryTrip('TH', date)];
+
+    expect(getFirstStay(trips, TODAY, createYearlyLimit(182, '04-06')).section).toBe(
+      expectedSection,
+    );
   });
 
   it('reports an overstay before the current window', () => {

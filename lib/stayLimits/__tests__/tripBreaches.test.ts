@@ -83,6 +83,19 @@ describe('the warning for a trip', () => {
     ).toMatch(expectedPattern);
   });
 
+  it('states that the date to leave by for a later trip excludes a planned re-entry', () => {
+    const stops = [
+      ['ES', '2027-04-01'],
+      ['MA', '2027-04-27'],
+      ['ES', '2027-05-03'],
+    ];
+    const trips = [ALPS_TRIP, LISBON_TRIP, ROME_TRIP];
+
+    expect(getWarning(createTripWithStops(stops, '2027-05-05'), { trips })).toBe(
+      'This trip pushes Rome over by 5 days. Leave by 25 Apr to avoid that. That assumes you don’t come back on this trip.',
+    );
+  });
+
   it('names the later trip that determines the date to leave by', () => {
     const berlinTrip = { ...createCountryTrip('DE', '2027-06-01', '2027-06-03'), title: 'Berlin' };
     const trips = [ALPS_TRIP, LISBON_TRIP, ROME_TRIP, berlinTrip];

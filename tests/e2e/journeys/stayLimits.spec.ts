@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { OVERSTAY_TRIPS } from '@/tests/support/stayLimits';
 
-import { getButton } from '../app';
+import { getButton, openApp } from '../app';
 import { openSchengenLimit } from '../stayLimits';
 
 test('shortening a trip to the suggested date removes its overstay', async ({ page }) => {
@@ -31,4 +31,12 @@ test('an excluded trip can be counted again after a reload', async ({ page }) =>
   await getButton(page, 'Count towards this limit').click();
 
   await expect(page.getByRole('img', { name: /Today: 55\./ })).toBeVisible();
+});
+
+test('the country list opens with its selected continent in view', async ({ page }) => {
+  await openApp(page, { trips: [], path: '/new-stay-limit?preset=schengen' });
+
+  await getButton(page, /^Countries:/).click();
+
+  await expect(page.getByRole('radio', { name: 'Europe' })).toBeInViewport({ ratio: 1 });
 });
