@@ -19,8 +19,7 @@ export function yieldToEventLoop(signal?: AbortSignal): Promise<void> {
 export async function processInBatches<Item>(
   items: readonly Item[],
   processItem: (item: Item, index: number) => void,
-  onProgress?: ProgressListener,
-  signal?: AbortSignal,
+  { onProgress, signal }: BatchOptions = {},
 ): Promise<void> {
   let completedCount = 0;
   for (const batch of chunk(items, BATCH_SIZE)) {
@@ -35,14 +34,9 @@ export async function processInBatches<Item>(
 export async function mapInBatches<Item, Result>(
   items: readonly Item[],
   mapItem: (item: Item, index: number) => Result,
-  { onProgress, signal }: BatchOptions = {},
+  options: BatchOptions = {},
 ): Promise<Result[]> {
   const results: Result[] = [];
-  await processInBatches(
-    items,
-    (item, index) => results.push(mapItem(item, index)),
-    onProgress,
-    signal,
-  );
+  await processInBatches(items, (item, index) => results.push(mapItem(item, index)), options);
   return results;
 }

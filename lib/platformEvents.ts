@@ -1,5 +1,9 @@
 export type Unsubscribe = () => void;
 
+export function combineUnsubscribes(unsubscribeFunctions: readonly Unsubscribe[]): Unsubscribe {
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}
+
 export interface AppLifecycle {
   subscribeToForeground(listener: () => void): Unsubscribe;
 }

@@ -1,5 +1,5 @@
 import { startExportCleanup } from '@/lib/files/exportCleanup';
-import type { Unsubscribe } from '@/lib/platformEvents';
+import { combineUnsubscribes, type Unsubscribe } from '@/lib/platformEvents';
 import type { AppServices } from '@/lib/services';
 
 import { createAccountActions, type AccountActions } from './accountActions';
@@ -61,11 +61,10 @@ export function isUpdateRequired(stores: AppStores): boolean {
 
 /** Starts the work that runs without a screen. `stores` must be loaded. */
 export function startBackgroundTasks(stores: AppStores, services: AppServices): Unsubscribe {
-  const stopFunctions = [
+  return combineUnsubscribes([
     stores.clockStore.startClock(),
     stores.syncStore.startSync(),
     startExportCleanup(services.files, services.lifecycle, services.logger),
     startWidgetPublishing(stores, services),
-  ];
-  return () => stopFunctions.forEach((stopTask) => stopTask());
+  ]);
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { startTicker } from '@/lib/dates/ticker';
 import { getDeviceTimeZone, type TimeZone } from '@/lib/dates/timeZone';
-import type { AppLifecycle, Unsubscribe } from '@/lib/platformEvents';
+import { combineUnsubscribes, type AppLifecycle, type Unsubscribe } from '@/lib/platformEvents';
 
 interface ClockState {
   today: CalendarDate;
@@ -34,12 +34,10 @@ export function createClockStore(lifecycle: AppLifecycle): ClockStore {
   }
 
   function startClock(): Unsubscribe {
-    const stopTicker = startTicker(TICK_INTERVAL_MS, refreshClock);
-    const unsubscribe = lifecycle.subscribeToForeground(refreshClock);
-    return () => {
-      stopTicker();
-      unsubscribe();
-    };
+    return combineUnsubscribes([
+      startTicker(TICK_INTERVAL_MS, refreshClock),
+      lifecycle.subscribeToForeground(refreshClock),
+    ]);
   }
 
   return { ...store, startClock };

@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
+import { combineUnsubscribes } from '@/lib/platformEvents';
 import { throwIfAborted } from '@/lib/sync/abort';
 import type { LocalReplica } from '@/lib/sync/cycleContext';
 import type { Session } from '@/lib/sync/sessionDocument';
@@ -29,13 +30,8 @@ export function createLocalReplica(
     getSettings: settingsStore.getState,
     getTripRecords: tripStore.getRecords,
     getUnreadableRecords: () => tripStore.getState().unreadableRecords,
-    subscribeToChanges(listener) {
-      const unsubscribeFunctions = [
-        tripStore.subscribe(listener),
-        settingsStore.subscribe(listener),
-      ];
-      return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-    },
+    subscribeToChanges: (listener) =>
+      combineUnsubscribes([tripStore.subscribe(listener), settingsStore.subscribe(listener)]),
     updateSession: (changes) =>
       sessionStore.updateDocument((session) => {
         throwIfAborted(signal);

@@ -49,7 +49,7 @@ export interface TripStore extends StoreApi<TripState> {
   applyChanges(planChanges: ChangePlanner, onProgress?: ProgressListener): Promise<void>;
 }
 
-const BATCH_SIZE = 500;
+const WRITE_BATCH_SIZE = 500;
 
 export function createTripStore(
   storage: KeyValueStorage,
@@ -86,12 +86,12 @@ export function createTripStore(
       onProgress?.(completedCount, totalCount);
     }
 
-    for (const records of chunk(writes, BATCH_SIZE)) {
+    for (const records of chunk(writes, WRITE_BATCH_SIZE)) {
       await writeTripRecords(storage, records);
       for (const record of records) stored.records.set(record.value.id, record);
       completeBatch(records.map((record) => record.value.id));
     }
-    for (const ids of chunk(changes.purgedIds, BATCH_SIZE)) {
+    for (const ids of chunk(changes.purgedIds, WRITE_BATCH_SIZE)) {
       await removeTripRecords(storage, ids);
       for (const id of ids) stored.records.delete(id);
       completeBatch(ids);

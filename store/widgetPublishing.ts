@@ -1,7 +1,7 @@
 import { debounce } from 'es-toolkit';
 
 import type { Logger } from '@/lib/errors/logger';
-import type { AppLifecycle, Unsubscribe } from '@/lib/platformEvents';
+import { combineUnsubscribes, type AppLifecycle, type Unsubscribe } from '@/lib/platformEvents';
 import type { WidgetPublisher } from '@/lib/widgets/widgetPublisher';
 import { buildWidgetSnapshots } from '@/lib/widgets/widgetSnapshot';
 
@@ -43,13 +43,12 @@ export function startWidgetPublishing(
     publishCurrentState().catch((error: unknown) => logger.logError('publishSnapshots', error));
   }, PUBLISH_DEBOUNCE_MS);
 
-  const stopFunctions = [
+  schedulePublish();
+  return combineUnsubscribes([
     clockStore.subscribe(schedulePublish),
     settingsStore.subscribe(schedulePublish),
     tripStore.subscribe(schedulePublish),
     lifecycle.subscribeToForeground(schedulePublish),
     schedulePublish.cancel,
-  ];
-  schedulePublish();
-  return () => stopFunctions.forEach((stopFunction) => stopFunction());
+  ]);
 }

@@ -10,7 +10,7 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useScrollReset } from '@/components/ui/useScrollReset';
 import { getCountry } from '@/lib/countries/countries';
 import { prepareDestinationSearch } from '@/lib/destinations/searchDestinations';
-import { hasVisibleText } from '@/lib/text/visibleText';
+import { hasVisibleText } from '@/lib/text/textValidation';
 import { DURATION_MS, SPACING } from '@/lib/theme/metrics';
 import { listOptionSections, type DestinationOption } from '@/lib/trips/destinationOptions';
 import { listRecentCountryCodes, type TripDestination } from '@/lib/trips/tripDestination';

@@ -8,7 +8,7 @@ import type { DateRange } from '@/lib/dates/calendarDate';
 import { formatDate } from '@/lib/dates/formatDate';
 import { formatStopName } from '@/lib/trips/stopText';
 import type { AdditionalStop } from '@/lib/trips/trip';
-import type { StopDestination } from '@/lib/trips/tripDestination';
+import type { StopDestination } from '@/lib/trips/tripStops';
 
 import { StopDestinationField } from './StopDestinationField';
 import { StopDestinationPicker } from './StopDestinationPicker';

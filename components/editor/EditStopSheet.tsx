@@ -14,8 +14,9 @@ import type { DateRange } from '@/lib/dates/calendarDate';
 import { formatDate } from '@/lib/dates/formatDate';
 import { formatStopWithCountry, getStopEmoji } from '@/lib/trips/stopText';
 import { TRIP_LIMITS, type AdditionalStop } from '@/lib/trips/trip';
-import { changeDestination, type StopDestination } from '@/lib/trips/tripDestination';
+import { changeDestination } from '@/lib/trips/tripDestination';
 import { getArrivalError } from '@/lib/trips/tripForm';
+import type { StopDestination } from '@/lib/trips/tripStops';
 
 import { PinField } from './PinField';
 import { StopDestinationPicker } from './StopDestinationPicker';

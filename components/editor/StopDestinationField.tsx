@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { SelectField } from '@/components/ui/SelectField';
 import type { FocusHandle } from '@/lib/keyboard/keyboardService';
 import { formatStopWithCountry, getStopEmoji } from '@/lib/trips/stopText';
-import type { StopDestination } from '@/lib/trips/tripDestination';
+import type { StopDestination } from '@/lib/trips/tripStops';
 
 interface StopDestinationFieldProps {
   destination: StopDestination;

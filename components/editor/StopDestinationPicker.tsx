@@ -4,7 +4,7 @@ import { DestinationPicker } from '@/components/destinations/DestinationPicker';
 import { OptionRow } from '@/components/ui/ListRow';
 import { normalizeSearchText } from '@/lib/text/normalizeSearchText';
 import { formatStopName, getStopEmoji } from '@/lib/trips/stopText';
-import type { StopDestination } from '@/lib/trips/tripDestination';
+import type { StopDestination } from '@/lib/trips/tripStops';
 
 const AT_SEA: StopDestination = { countryCode: null, location: '', lat: null, lng: null };
 const AT_SEA_KEYWORDS = ['at sea', 'sea days', 'cruise', 'ferry', 'ocean'];

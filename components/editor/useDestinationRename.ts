@@ -1,7 +1,8 @@
 import { isEqual } from 'es-toolkit';
 import { useRef } from 'react';
 
-import { renameDestination, type StopDestination } from '@/lib/trips/tripDestination';
+import { renameDestination } from '@/lib/trips/tripDestination';
+import type { StopDestination } from '@/lib/trips/tripStops';
 
 /**
  * Returns the `onChangeText` of a location input. Consecutive keystrokes all rename the destination

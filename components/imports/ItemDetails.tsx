@@ -5,7 +5,7 @@ import { ListRow, OptionRow, StaticRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { getCountry } from '@/lib/countries/countries';
-import { getStatedRange } from '@/lib/imports/importCandidate';
+import { toDateRange } from '@/lib/dates/rangeSelection';
 import { getItemText } from '@/lib/imports/importText';
 import { listCountryChoices } from '@/lib/imports/itemEdits';
 import { getItemFields, type PreviewItem } from '@/lib/imports/previewItem';
@@ -38,7 +38,7 @@ export function ItemDetails({ item, onSelectCountry, onEdit }: ItemDetailsProps)
   const { action, candidate } = item;
   const { remarks } = getItemText(item, today);
   const { countryCode, ...fields } = getItemFields(item);
-  const range = getStatedRange(fields);
+  const range = toDateRange(fields);
   const suggestions = listCountryChoices(candidate).map((choice) => getCountry(choice.countryCode));
   const countryPrompt = suggestions.length > 0 ? 'Choose another' : 'Not set';
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ChipButton } from '@/components/ui/ChipButton';
-import { getStatedRange } from '@/lib/imports/importCandidate';
+import { toDateRange } from '@/lib/dates/rangeSelection';
 import { getItemText } from '@/lib/imports/importText';
 import { listCountryChoices } from '@/lib/imports/itemEdits';
 import { getItemFields, type PreviewItem } from '@/lib/imports/previewItem';
@@ -36,7 +36,7 @@ function findCorrection({ action, candidate, group }: PreviewItem): Correction |
 
 export function PreviewItemRow({ item, onToggle, onOpenSheet }: PreviewItemRowProps): ReactNode {
   const text = getItemText(item, useToday());
-  const range = getStatedRange(getItemFields(item));
+  const range = toDateRange(getItemFields(item));
   const correction = findCorrection(item);
   const openCorrection = (): void => onOpenSheet(correction?.sheetName ?? 'details');
   return (

@@ -13,7 +13,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useStatistics } from '@/components/world/useStatistics';
 import { MAX_YEAR, MIN_YEAR } from '@/lib/dates/calendarDate';
-import { formatCount } from '@/lib/text/formatCount';
+import { formatCount, formatCountryCount } from '@/lib/text/formatCount';
 import { SPACING } from '@/lib/theme/metrics';
 import { useStores } from '@/store/StoreProvider';
 
@@ -70,7 +70,7 @@ export function CountriesScreen(): ReactNode {
             <View style={[layoutStyles.contentColumn, styles.header]}>
               <SectionHeader
                 title={String(year ?? 'All years')}
-                detail={formatCount(countries.length, 'country', 'countries')}
+                detail={formatCountryCount(countries.length)}
                 trailingText={formatCount(travelDayCount, 'day')}
               />
               {countryDayCount > travelDayCount && (

@@ -3,16 +3,14 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { openNewTrip, openVisitedCountries } from '@/components/ui/navigation';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { formatCount } from '@/lib/text/formatCount';
+import { formatCountryCount } from '@/lib/text/formatCount';
 
 /** The message for a user with no trip. */
 export function EmptyMapMessage({ visitedCount = 0 }: { visitedCount?: number }): ReactNode {
   return (
     <StateMessage
       title={
-        visitedCount === 0
-          ? 'Your map is waiting'
-          : `${formatCount(visitedCount, 'country', 'countries')} visited`
+        visitedCount === 0 ? 'Your map is waiting' : `${formatCountryCount(visitedCount)} visited`
       }
       description="Every trip gets a marker, and the countries you’ve been to are shaded."
     >

@@ -15,7 +15,7 @@ import type { CountryItem, CountryListFilter } from '@/lib/countries/countryList
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { formatDate } from '@/lib/dates/formatDate';
 import type { StayLimit } from '@/lib/settings/stayLimit';
-import { formatCount } from '@/lib/text/formatCount';
+import { formatCountryCount } from '@/lib/text/formatCount';
 import { SPACING } from '@/lib/theme/metrics';
 
 type LimitCountries = StayLimit['countries'];
@@ -112,10 +112,7 @@ export function LimitCountryPicker({
         renderCountry={renderCountry}
       />
       <View style={styles.footer}>
-        <Button
-          label={`Done · ${formatCount(countryCodes.length, 'country', 'countries')}`}
-          onPress={onDone}
-        />
+        <Button label={`Done · ${formatCountryCount(countryCodes.length)}`} onPress={onDone} />
       </View>
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { formatNumber } from '@/lib/text/formatCount';
-import { formatTextLimitError } from '@/lib/text/textLimit';
+import { formatTextLimitError } from '@/lib/text/textValidation';
 import { countCodePoints } from '@/lib/text/unicode';
 
 import { Field } from './Field';

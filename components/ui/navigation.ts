@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { getTripPath, NEW_TRIP_PATH } from '@/lib/routes';
+import { getTripPath, NEW_TRIP_PATH, PAST_TRIP_PATH } from '@/lib/routes';
 
 /** Returns to the previous screen, or to Trips when a link opened this screen directly. */
 export function navigateBack(): void {
@@ -24,7 +24,7 @@ export function openNewTrip(): void {
 
 /** Opens the editor on dates that have passed. */
 export function openPastTrip(): void {
-  router.navigate({ pathname: NEW_TRIP_PATH, params: { when: 'past' } });
+  router.navigate(PAST_TRIP_PATH);
 }
 
 /** Opens the editor on a copy of the trip `tripId`, which Save writes as a new trip. */

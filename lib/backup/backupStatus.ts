@@ -5,7 +5,7 @@ import { addDays, getDayDifference, type CalendarDate } from '@/lib/dates/calend
 import { formatDate } from '@/lib/dates/formatDate';
 import { getDeviceTimeZone } from '@/lib/dates/timeZone';
 import type { Settings } from '@/lib/settings/settings';
-import { getEntryGroup } from '@/lib/settings/settingsGroups';
+import { getEntryGroup, MAP_FIELDS } from '@/lib/settings/settingsGroups';
 import type { Versioned } from '@/lib/storage/localRecord';
 import type { StoredDocument } from '@/lib/storage/storedDocument';
 import { timestampSchema, type Trip } from '@/lib/trips/trip';
@@ -33,7 +33,7 @@ export const BACKUP_STATUS_DOCUMENT: StoredDocument<BackupStatus> = {
 
 /** Returns the timestamps of each trip, visited country and stay limit. Preferences are omitted. */
 export function listBackupItems(trips: readonly Trip[], settings: Settings): Versioned[] {
-  const entryGroups = (['visitedCountries', 'stayLimits'] as const).flatMap((field) =>
+  const entryGroups = MAP_FIELDS.flatMap((field) =>
     Object.keys(settings[field]).map((key) => getEntryGroup(field, key)),
   );
   return [

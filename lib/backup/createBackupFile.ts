@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit';
 
-import { processInBatches, type ProgressListener } from '@/lib/batches';
+import { mapInBatches, type ProgressListener } from '@/lib/batches';
 import { getDeviceTimeZone } from '@/lib/dates/timeZone';
 import type { TextFile } from '@/lib/files/fileService';
 import { MAX_FILE_SIZE_BYTES } from '@/lib/files/pickTextFile';
@@ -26,11 +26,10 @@ export async function createBackupFile(
       `trips.length must be at most ${IMPORT_LIMITS.entryCount}, received ${trips.length}`,
     );
   }
-  const tripLines: string[] = [];
-  await processInBatches(
+  const tripLines = await mapInBatches(
     trips,
-    (trip) => tripLines.push(`    ${JSON.stringify(pick(trip, BACKUP_TRIP_FIELDS))}`),
-    onProgress,
+    (trip) => `    ${JSON.stringify(pick(trip, BACKUP_TRIP_FIELDS))}`,
+    { onProgress },
   );
   const text = `{
   "format": "${BACKUP_FORMAT_NAME}",

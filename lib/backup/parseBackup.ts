@@ -108,7 +108,7 @@ export async function parseBackup(
     }
   }
 
-  await processInBatches(entries, collectEntry, onProgress);
+  await processInBatches(entries, collectEntry, { onProgress });
   const backup = {
     createdAt,
     settings,

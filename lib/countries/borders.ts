@@ -4,6 +4,8 @@ import type { MultiPolygon, Position } from 'geojson';
 import encodedBorders from '@/assets/data/borders.json';
 
 export const UNITS_PER_DEGREE = 10_000;
+/** Web Mercator cannot represent the pole, so Antarctica is closed along this latitude. */
+export const MIN_BORDER_LATITUDE = -85;
 
 /**
  * Alternating longitudes and latitudes, as integers in `UNITS_PER_DEGREE`. Hermes bytecode stores

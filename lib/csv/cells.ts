@@ -1,3 +1,5 @@
+import { formatTwoDigits } from '@/lib/dates/clockTime';
+
 const EMPTY_VALUE_MARKER = /^(?:[-–—]+|#?n\/?a|nan|none|null)$/i;
 const DECIMAL_NUMBER = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 const TIME_OF_DAY = /(?:^|[T\s])(\d\d?)(?:[:.h](\d\d)(?::\d\d)?)?\s?(?:([ap])\.?m\.?)?$/i;
@@ -31,7 +33,7 @@ export function parseTimeCell(cell: string): string | null {
   if (!minuteText && !meridiem) return null;
   const afternoonOffset = meridiem?.toLowerCase() === 'p' ? 12 : 0;
   const hour = meridiem ? (Number(hourText) % 12) + afternoonOffset : Number(hourText);
-  return `${String(hour).padStart(2, '0')}:${minuteText ?? '00'}`;
+  return `${formatTwoDigits(hour)}:${minuteText ?? '00'}`;
 }
 
 /** Returns the nights in a duration such as "7" or "2 weeks", or null if `cell` is not one. */

@@ -4,7 +4,7 @@ import { mapInBatches } from '@/lib/batches';
 import { getCountry } from '@/lib/countries/countries';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import type { TextFile } from '@/lib/files/fileService';
-import { compareStrings } from '@/lib/text/unicode';
+import { sortByStartDate } from '@/lib/trips/sortTrips';
 import type { Trip } from '@/lib/trips/trip';
 
 import { joinListCell } from './cells';
@@ -41,10 +41,7 @@ export async function createCsvFile(
   trips: readonly Trip[],
   today: CalendarDate,
 ): Promise<TextFile> {
-  const sortedTrips = [...trips].sort((first, second) =>
-    compareStrings(first.startDate, second.startDate),
-  );
-  const lines = await mapInBatches(sortedTrips, formatTripLine);
+  const lines = await mapInBatches(sortByStartDate(trips), formatTripLine);
   return {
     name: `daybound-trips-${today}.csv`,
     mimeType: 'text/csv',

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 
+import { isValidLatLng } from '@/lib/destinations/latLng';
 import {
   createConfirmationIssue,
   createOmissionIssue,
@@ -8,7 +9,7 @@ import {
   type ImportCandidate,
   type ImportIssue,
 } from '@/lib/imports/importCandidate';
-import { hasVisibleText } from '@/lib/text/visibleText';
+import { hasVisibleText } from '@/lib/text/textValidation';
 
 import { parseDegreesCell, parseTimeCell, splitListCell } from './cells';
 import { getCell, getValueCell, isExportedRow } from './columns';
@@ -47,7 +48,7 @@ function parsePin(row: CsvRow, { columnMap }: FileLayout): RowValues {
   if (lat === null && lng === null) {
     return { fields: 'lat' in columnMap && 'lng' in columnMap ? { lat, lng } : {}, issues: [] };
   }
-  if (lat !== null && lng !== null && Math.abs(lat) <= 90 && Math.abs(lng) <= 180) {
+  if (lat !== null && lng !== null && isValidLatLng({ lat, lng })) {
     return { fields: { lat, lng }, issues: [] };
   }
   const issue = createOmissionIssue('lat', 'it needs a latitude and a longitude in degrees');

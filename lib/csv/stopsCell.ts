@@ -4,13 +4,12 @@ import { COUNTRIES, getCountry } from '@/lib/countries/countries';
 import { findCountryByName, resolveLocation } from '@/lib/destinations/resolveLocation';
 import type { ImportIssue } from '@/lib/imports/importCandidate';
 import { TRIP_LIMITS, type AdditionalStop, type TripContent } from '@/lib/trips/trip';
+import type { StopDestination } from '@/lib/trips/tripStops';
 
 import { joinListCell, splitListCell } from './cells';
 import { quoteCell } from './csvErrors';
 import { parseDateCell, type DateOrder } from './dateCell';
 import { resolveDate } from './rowDates';
-
-type StopDestination = Omit<AdditionalStop, 'arrivalDate'>;
 
 interface StopContext {
   orders: readonly DateOrder[];

@@ -46,3 +46,7 @@ export function listYears(ranges: readonly DateRange[]): number[] {
   }
   return [...years].sort((first, second) => second - first);
 }
+
+export function isDateInRange(date: CalendarDate, { startDate, endDate }: DateRange): boolean {
+  return startDate <= date && date <= endDate;
+}

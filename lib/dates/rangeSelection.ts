@@ -14,11 +14,7 @@ export function selectStartDate(selection: RangeSelection, date: CalendarDate): 
 }
 
 /** Returns a one-day range if only one endpoint is set, and null if neither is. */
-export function toDateRange(selection: RangeSelection): DateRange | null {
-  const startDate = selection.startDate ?? selection.endDate;
+export function toDateRange(selection: Partial<RangeSelection>): DateRange | null {
+  const startDate = selection.startDate ?? selection.endDate ?? null;
   return startDate === null ? null : { startDate, endDate: selection.endDate ?? startDate };
-}
-
-export function isDateInRange(date: CalendarDate, { startDate, endDate }: DateRange): boolean {
-  return startDate <= date && date <= endDate;
 }

@@ -3,13 +3,12 @@ import { once } from 'es-toolkit';
 import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName';
 
 import { appendToGroup } from './groups';
+import type { LatLng } from './latLng';
 
 /** A town, island, region, park or landmark. */
-export interface Destination {
+export interface Destination extends LatLng {
   name: string;
   countryCode: string;
-  lat: number;
-  lng: number;
   /** The first-level region, or null unless another destination has the same name. */
   region: string | null;
 }

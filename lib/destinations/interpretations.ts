@@ -5,7 +5,7 @@ import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName
 import { findCodeByIsoCode, findCodesByName } from './countryNames';
 import { findEntries, loadDestinationFile, type DestinationEntry } from './destinations';
 import { appendToGroup } from './groups';
-import { isNear } from './nearbyCountries';
+import { isNear } from './latLng';
 
 /** One thing that a name can mean. */
 export type Interpretation =

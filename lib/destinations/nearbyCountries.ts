@@ -1,18 +1,10 @@
 import { once, uniq } from 'es-toolkit';
 
-import { listEntries, type Destination } from './destinations';
-
-export type Point = Pick<Destination, 'lat' | 'lng'>;
+import { listEntries } from './destinations';
+import type { LatLng } from './latLng';
 
 /** In degrees. The point's own cell is first. */
 const CELL_OFFSETS = [0, -1, 1];
-
-/** Returns whether the latitudes and the longitudes each differ by less than `maxDegrees`. */
-export function isNear(first: Point, second: Point, maxDegrees: number): boolean {
-  return (
-    Math.abs(first.lat - second.lat) < maxDegrees && Math.abs(first.lng - second.lng) < maxDegrees
-  );
-}
 
 function getCellKey(lat: number, lng: number): number {
   return Math.floor(lat) * 360 + Math.floor(lng);
@@ -32,7 +24,7 @@ const getCountryCodesByCell = once((): Map<number, string[]> => {
  * Returns the countries with a destination in the one-degree cell of the point or an adjacent one.
  * The bundled borders are too coarse to decide on which side of one a point lies.
  */
-export function listNearbyCountryCodes({ lat, lng }: Point): string[] {
+export function listNearbyCountryCodes({ lat, lng }: LatLng): string[] {
   return uniq(
     CELL_OFFSETS.flatMap((latOffset) =>
       CELL_OFFSETS.flatMap(

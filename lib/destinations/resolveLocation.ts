@@ -4,6 +4,7 @@ import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName
 import { parseAddress } from './addressParts';
 import { findAirportDestination } from './destinations';
 import { interpretCountry } from './interpretations';
+import type { LatLng } from './latLng';
 import {
   listChoices,
   resolveChoices,
@@ -11,7 +12,7 @@ import {
   type LocationMatch,
   type LocationResolution,
 } from './locationResolution';
-import { listNearbyCountryCodes, type Point } from './nearbyCountries';
+import { listNearbyCountryCodes } from './nearbyCountries';
 import { resolveAddress } from './resolveAddress';
 import { resolveTitle } from './resolveTitle';
 
@@ -22,7 +23,7 @@ export interface LocationQuery {
   location?: string;
   /** Prose such as "Holiday in Portugal". It is ignored when `country` has any text. */
   title?: string;
-  point?: Point;
+  point?: LatLng;
 }
 
 const FINAL_AIRPORT_CODE = /\b([A-Z]{3})\)?$/;
@@ -72,7 +73,7 @@ function applyTitle(resolution: LocationResolution, title: string): LocationReso
     : suggestChoices([match, resolution.match]);
 }
 
-function applyPoint(resolution: LocationResolution, point: Point): LocationResolution {
+function applyPoint(resolution: LocationResolution, point: LatLng): LocationResolution {
   const countryCodes = listNearbyCountryCodes(point);
   if (countryCodes.length === 0) return resolution;
   const choices = countryCodes.map((countryCode): LocationMatch => ({

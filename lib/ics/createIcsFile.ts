@@ -5,7 +5,7 @@ import { mapInBatches } from '@/lib/batches';
 import { addDays, type CalendarDate } from '@/lib/dates/calendarDate';
 import { formatDate } from '@/lib/dates/formatDate';
 import type { TextFile } from '@/lib/files/fileService';
-import { compareStrings } from '@/lib/text/unicode';
+import { sortByStartDate } from '@/lib/trips/sortTrips';
 import { formatStopWithCountry } from '@/lib/trips/stopText';
 import type { Trip } from '@/lib/trips/trip';
 import { getTripStatus } from '@/lib/trips/tripStatus';
@@ -77,10 +77,7 @@ export async function createIcsFile(
   trips: readonly Trip[],
   today: CalendarDate,
 ): Promise<TextFile> {
-  const sortedTrips = [...trips].sort((first, second) =>
-    compareStrings(first.startDate, second.startDate),
-  );
-  const events = await mapInBatches(sortedTrips, (trip) =>
+  const events = await mapInBatches(sortByStartDate(trips), (trip) =>
     ICAL.stringify(createEvent(trip, today)),
   );
   return {

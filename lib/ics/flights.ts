@@ -1,6 +1,6 @@
 import { findAirportDestination, type Destination } from '@/lib/destinations/destinations';
+import type { LatLng } from '@/lib/destinations/latLng';
 import { UNKNOWN_LOCATION, type LocationResolution } from '@/lib/destinations/locationResolution';
-import type { Point } from '@/lib/destinations/nearbyCountries';
 import { resolveLocation } from '@/lib/destinations/resolveLocation';
 
 import type { CalendarEvent } from './parseEvent';
@@ -62,7 +62,7 @@ export function resolveFlightDestination(summary: string): LocationResolution {
 }
 
 /** Returns the likeliest point of departure. It serves only to find the return flight. */
-export function findFlightOrigin({ summary, location, point }: CalendarEvent): Point | undefined {
+export function findFlightOrigin({ summary, location, point }: CalendarEvent): LatLng | undefined {
   const code = AIRPORT_ROUTE.exec(summary)?.[1] ?? AIRPORT_CODE.exec(location)?.[0] ?? '';
   const knownOrigin = findAirportDestination(code) ?? point;
   if (knownOrigin) return knownOrigin;

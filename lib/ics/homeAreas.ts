@@ -1,13 +1,13 @@
 import { compact, groupBy, memoize, uniqBy } from 'es-toolkit';
 
-import type { Point } from '@/lib/destinations/nearbyCountries';
+import type { LatLng } from '@/lib/destinations/latLng';
 import { resolveLocation } from '@/lib/destinations/resolveLocation';
 
 import { unfoldEvent } from './eventLines';
 import { findAppointmentDate } from './eventPeriod';
 import { parseEvent } from './parseEvent';
 
-interface Appointment extends Point {
+interface Appointment extends LatLng {
   month: string;
 }
 
@@ -18,7 +18,7 @@ const MIN_MONTH_COUNT = 6;
 export const HOME_AREA_DEGREES = 0.3;
 const NON_EMPTY_LOCATION = /\nLOCATION[^:\n]*:\S/;
 
-function findLocationPoint(location: string): Point | null {
+function findLocationPoint(location: string): LatLng | null {
   const resolution = resolveLocation({ location });
   return resolution.status === 'clear' ? resolution.match.destination : null;
 }
@@ -39,12 +39,12 @@ function sampleAppointments(eventTexts: readonly string[]): Appointment[] {
     });
 }
 
-function getAreaKey({ lat, lng }: Point): string {
+function getAreaKey({ lat, lng }: LatLng): string {
   return `${Math.round(lat / HOME_AREA_DEGREES)} ${Math.round(lng / HOME_AREA_DEGREES)}`;
 }
 
 /** Returns a point in each area that has appointments in many months: the user lives or works there. */
-export function listHomePoints(eventTexts: readonly string[]): Point[] {
+export function listHomePoints(eventTexts: readonly string[]): LatLng[] {
   const homeAreas = Object.values(groupBy(sampleAppointments(eventTexts), getAreaKey)).filter(
     (appointments) => uniqBy(appointments, ({ month }) => month).length >= MIN_MONTH_COUNT,
   );

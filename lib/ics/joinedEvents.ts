@@ -3,7 +3,7 @@ import { compact, omit, partition, uniq } from 'es-toolkit';
 import { getCountry } from '@/lib/countries/countries';
 import { getDayDifference, MILLISECONDS_PER_DAY } from '@/lib/dates/calendarDate';
 import { formatDate } from '@/lib/dates/formatDate';
-import { isNear } from '@/lib/destinations/nearbyCountries';
+import { isNear } from '@/lib/destinations/latLng';
 import {
   createConfirmationIssue,
   getStatedPoint,

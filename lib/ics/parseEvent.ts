@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 
-import type { Point } from '@/lib/destinations/nearbyCountries';
+import { isValidLatLng, type LatLng } from '@/lib/destinations/latLng';
 
 import { selectEventLines } from './eventLines';
 import { parsePeriod, type EventPeriod } from './eventPeriod';
@@ -13,7 +13,7 @@ export interface CalendarEvent {
   description: string;
   /** The JSON of the trip, in an event that Daybound exported. */
   tripJson: string;
-  point?: Point;
+  point?: LatLng;
   /** Null if the dates are missing or invalid. */
   period: EventPeriod | null;
   isMalformed: boolean;
@@ -25,13 +25,11 @@ export type JCalProperty = [name: string, parameters: object, type: string, valu
 /** Bounds the search for a destination. A text that is cut remains over every trip limit. */
 const MAX_NAME_LENGTH = 5000;
 
-function parsePoint(value: unknown): Point | undefined {
+function parsePoint(value: unknown): LatLng | undefined {
   const [lat, lng]: unknown[] = Array.isArray(value) ? value : [];
   if (typeof lat !== 'number' || typeof lng !== 'number') return undefined;
   // ical.js reads an invalid number as 0, and some calendars write 0;0 for an unknown location.
-  return lat !== 0 && lng !== 0 && Math.abs(lat) <= 90 && Math.abs(lng) <= 180
-    ? { lat, lng }
-    : undefined;
+  return lat !== 0 && lng !== 0 && isValidLatLng({ lat, lng }) ? { lat, lng } : undefined;
 }
 
 /** Parses one event. Whatever could be read of a malformed event is returned too. */

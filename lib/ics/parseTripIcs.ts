@@ -8,7 +8,7 @@ import {
   createRefusedImport,
   type ParsedImport,
 } from '@/lib/imports/parsedImport';
-import { compareStrings } from '@/lib/text/unicode';
+import { sortByStartDate } from '@/lib/trips/sortTrips';
 
 import { splitEvents } from './eventLines';
 import { listHomePoints } from './homeAreas';
@@ -37,9 +37,7 @@ function combineEvents(events: readonly TravelEvent[]): TravelEvent[] {
     (event) => !isOneDayLodging(event),
   );
   // Joined stays can contain an event that none of them contained alone.
-  return joinFlights(removeNestedEvents(joinedEvents)).sort((first, second) =>
-    compareStrings(first.startDate, second.startDate),
-  );
+  return sortByStartDate(joinFlights(removeNestedEvents(joinedEvents)));
 }
 
 /** Finds the trips in the text of an iCalendar file. Progress is counted in events. */

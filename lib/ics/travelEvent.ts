@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 
 import { MILLISECONDS_PER_DAY, type DateRange } from '@/lib/dates/calendarDate';
 import type { TimeZone } from '@/lib/dates/timeZone';
-import { isNear, type Point } from '@/lib/destinations/nearbyCountries';
+import { isNear, type LatLng } from '@/lib/destinations/latLng';
 import { resolveLocation } from '@/lib/destinations/resolveLocation';
 import { isTripTitle } from '@/lib/destinations/resolveTitle';
 import {
@@ -33,7 +33,7 @@ export interface TravelEvent extends DateRange {
   period: EventPeriod;
   isNearHome: boolean;
   /** A flight's point of departure. */
-  origin?: Point;
+  origin?: LatLng;
 }
 
 interface MalformedEvent {
@@ -116,7 +116,7 @@ function createMalformedEvent(candidate: ImportCandidate, issue: ImportIssue): M
 export function readTravelEvent(
   eventText: string,
   timeZone: TimeZone,
-  homePoints: readonly Point[],
+  homePoints: readonly LatLng[],
 ): TravelEvent | MalformedEvent | null {
   const unfoldedText = unfoldEvent(eventText);
   if (isAppointment(unfoldedText) || RECURRING_OR_CANCELLED.test(unfoldedText)) return null;

@@ -1,8 +1,8 @@
 import { omit, uniqBy } from 'es-toolkit';
 import type { z } from 'zod';
 
-import type { DateRange } from '@/lib/dates/calendarDate';
-import type { Point } from '@/lib/destinations/nearbyCountries';
+import { toDateRange } from '@/lib/dates/rangeSelection';
+import type { LatLng } from '@/lib/destinations/latLng';
 import type { TripContent } from '@/lib/trips/trip';
 import {
   listGroupFields,
@@ -60,13 +60,7 @@ const TEXT_GROUPS: readonly TripFieldGroup[] = [
   'highlights',
 ];
 
-/** A single date gives a one-day range. */
-export function getStatedRange(fields: Partial<DateRange>): DateRange | undefined {
-  const startDate = fields.startDate ?? fields.endDate;
-  return startDate === undefined ? undefined : { startDate, endDate: fields.endDate ?? startDate };
-}
-
-export function getStatedPoint({ lat, lng }: ImportCandidate['fields']): Point | undefined {
+export function getStatedPoint({ lat, lng }: ImportCandidate['fields']): LatLng | undefined {
   return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : undefined;
 }
 
@@ -111,7 +105,7 @@ export function removeInvalidFields(candidate: ImportCandidate): ImportCandidate
   const { error } = tripInputSchema.safeParse({
     ...PLACEHOLDER_CONTENT,
     ...candidate.fields,
-    ...getStatedRange(candidate.fields),
+    ...toDateRange(candidate.fields),
   });
   if (!error) return candidate;
 

@@ -3,13 +3,13 @@ import { compact } from 'es-toolkit';
 import { getCountry } from '@/lib/countries/countries';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { formatDateRange, formatSpokenDateRange } from '@/lib/dates/formatDate';
+import { toDateRange } from '@/lib/dates/rangeSelection';
 import { TRIP_GROUPING } from '@/lib/storage/fieldGroups';
-import { formatCount } from '@/lib/text/formatCount';
+import { formatCount, formatCountryCount } from '@/lib/text/formatCount';
 import { formatList } from '@/lib/text/formatList';
 import { FIELD_GROUP_TEXT } from '@/lib/trips/fieldGroupText';
 import { formatDuration } from '@/lib/trips/tripText';
 
-import { getStatedRange } from './importCandidate';
 import type { ImportCounts } from './importPlan';
 import { getItemFields, listRelevantIssues, type PreviewItem } from './previewItem';
 
@@ -55,7 +55,7 @@ export function getItemText(item: PreviewItem, today: CalendarDate): ItemText {
   const rowLabel = group === 'needsReview' && candidate.rowNumber && `Row ${candidate.rowNumber}`;
   const title = compact([rowLabel, name]).join(': ') || 'Untitled';
 
-  const range = getStatedRange(fields);
+  const range = toDateRange(fields);
   const visitText = isVisit && compact(['Visited country', action.year]).join(', ');
   const destination = [!isVisit && location, country?.name].find((text) => text && text !== name);
   const stopsText =
@@ -85,7 +85,7 @@ export function formatImportCounts(counts: ImportCounts): string {
     compact([
       additionCount && formatCount(additionCount, 'trip'),
       updateCount && formatCount(updateCount, 'update'),
-      countryCount && formatCount(countryCount, 'country', 'countries'),
+      countryCount && formatCountryCount(countryCount),
     ]),
   );
 }
@@ -95,7 +95,7 @@ export function describeImportResult(counts: ImportCounts, skippedUpdateCount: n
   const changes = compact([
     additionCount && `added ${formatCount(additionCount, 'trip')}`,
     updateCount && `updated ${formatCount(updateCount, 'trip')}`,
-    countryCount && `marked ${formatCount(countryCount, 'country', 'countries')} as visited`,
+    countryCount && `marked ${formatCountryCount(countryCount)} as visited`,
   ]);
   return compact([
     changes.length && `Daybound ${formatList(changes)}.`,

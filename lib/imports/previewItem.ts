@@ -1,19 +1,15 @@
 import { mapInBatches } from '@/lib/batches';
 import { getCountry } from '@/lib/countries/countries';
 import { MAX_YEAR } from '@/lib/dates/calendarDate';
+import { toDateRange } from '@/lib/dates/rangeSelection';
 import type { VisitedCountries } from '@/lib/settings/settings';
 import { TRIP_GROUPING } from '@/lib/storage/fieldGroups';
+import { hasVisibleText } from '@/lib/text/textValidation';
 import { countCodePoints } from '@/lib/text/unicode';
-import { hasVisibleText } from '@/lib/text/visibleText';
 import { TRIP_LIMITS, tripContentSchema, type Trip, type TripContent } from '@/lib/trips/trip';
 import { createEmptyTripContent } from '@/lib/trips/tripInput';
 
-import {
-  getStatedRange,
-  hasError,
-  type ImportCandidate,
-  type ImportIssue,
-} from './importCandidate';
+import { hasError, type ImportCandidate, type ImportIssue } from './importCandidate';
 
 /** What importing a candidate does. A candidate without a country can do nothing. */
 export type ImportAction =
@@ -71,7 +67,7 @@ function applyFields(trip: Trip, fields: ImportCandidate['fields']): TripContent
   // One date from the file may not fit the trip's other date.
   const hasOneDate = 'startDate' in fields !== 'endDate' in fields;
   const isInvalid = hasOneDate && !tripContentSchema.safeParse(content).success;
-  return isInvalid ? { ...content, ...getStatedRange(fields) } : content;
+  return isInvalid ? { ...content, ...toDateRange(fields) } : content;
 }
 
 /** Returns the values that importing `item` would save, as far as they are known. */

@@ -1,5 +1,6 @@
 import { geoContains, geoDistance } from 'd3-geo';
 
+import { MIN_BORDER_LATITUDE } from '@/lib/countries/borders';
 import { getCountry } from '@/lib/countries/countries';
 import { getSphericalPolygons } from '@/lib/countries/sphericalGeometry';
 import { listNearbyCountryCodes } from '@/lib/destinations/nearbyCountries';
@@ -9,8 +10,6 @@ import type { Coordinate } from './mercator';
 const EARTH_RADIUS_KM = 6371;
 /** Allows for the simplified borders, which omit small islands. */
 const MAX_BORDER_DISTANCE_KM = 300;
-/** Antarctica's border is cut at this latitude. */
-const MIN_BORDER_LATITUDE = -85;
 
 function isNearPolygons(countryCode: string, { latitude, longitude }: Coordinate): boolean {
   const position: [number, number] = [longitude, Math.max(latitude, MIN_BORDER_LATITUDE)];

@@ -5,7 +5,7 @@ import type { FieldGrouping } from '@/lib/storage/fieldGroups';
 import type { Settings, SettingsContent } from './settings';
 
 /** The fields in which each entry is a group. Every other setting is one group, named as its field. */
-const MAP_FIELDS = ['visitedCountries', 'stayLimits'] as const;
+export const MAP_FIELDS = ['visitedCountries', 'stayLimits'] as const;
 type MapField = (typeof MAP_FIELDS)[number];
 export type Preferences = Omit<SettingsContent, MapField>;
 

@@ -1,7 +1,7 @@
 import { getCountry } from '@/lib/countries/countries';
 import type { WeekStart } from '@/lib/dates/calendarMonth';
 import { formatDate } from '@/lib/dates/formatDate';
-import { formatCount } from '@/lib/text/formatCount';
+import { formatCount, formatCountryCount } from '@/lib/text/formatCount';
 import { SORT_LABELS } from '@/lib/trips/sortTrips';
 
 import type { Hemisphere, SettingsContent } from './settings';
@@ -42,7 +42,7 @@ export function formatLimitRule({
 }
 
 function describeStayLimit(limit: StayLimit): SettingText {
-  const countryText = formatCount(Object.keys(limit.countries).length, 'country', 'countries');
+  const countryText = formatCountryCount(Object.keys(limit.countries).length);
   const exclusionText = `${formatCount(limit.excludedTripIds.length, 'trip')} left out`;
   return {
     label: limit.name,

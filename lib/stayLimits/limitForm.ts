@@ -7,9 +7,8 @@ import {
   type StayLimit,
 } from '@/lib/settings/stayLimit';
 import { formatNumber } from '@/lib/text/formatCount';
-import { formatTextLimitError } from '@/lib/text/textLimit';
+import { formatTextLimitError, hasVisibleText } from '@/lib/text/textValidation';
 import { replaceLoneSurrogates } from '@/lib/text/unicode';
-import { hasVisibleText } from '@/lib/text/visibleText';
 
 const COMMON_YEAR_DAY_COUNT = 365;
 const DAY_COUNT_ERROR = `Enter a whole number from 1 to ${formatNumber(STAY_LIMIT_BOUNDS.dayCount)}`;

@@ -4,7 +4,7 @@ import { getCountry, getCountrySortIndex } from '@/lib/countries/countries';
 import { addDays, toCalendarDate, toDayNumber, type CalendarDate } from '@/lib/dates/calendarDate';
 import { formatWrappingDateRange } from '@/lib/dates/formatDate';
 import { STAY_LIMIT_BOUNDS, type StayLimit } from '@/lib/settings/stayLimit';
-import { formatCount } from '@/lib/text/formatCount';
+import { formatCount, formatCountryCount } from '@/lib/text/formatCount';
 import { formatList } from '@/lib/text/formatList';
 
 import { getNextResetDay } from './limitWindow';
@@ -31,8 +31,7 @@ export function formatShortDate(date: CalendarDate, today: CalendarDate): string
 /** Returns "Portugal", "Portugal and Spain" or "34 countries", and "" for no country. */
 export function formatLimitCountries(countries: StayLimit['countries']): string {
   const codes = Object.keys(countries);
-  if (codes.length > MAX_NAMED_COUNTRY_COUNT)
-    return formatCount(codes.length, 'country', 'countries');
+  if (codes.length > MAX_NAMED_COUNTRY_COUNT) return formatCountryCount(codes.length);
   const sortedCountries = sortBy(codes.map(getCountry), [({ code }) => getCountrySortIndex(code)]);
   return formatList(sortedCountries.map(({ name }) => name));
 }

@@ -34,3 +34,10 @@ export function writeDocument<Value extends object>(
   const text = serializeStoredValue(value);
   return runStorageOperation(() => storage.multiSet([[KEY_PREFIX + name, text]]));
 }
+
+export function removeDocument<Value extends object>(
+  storage: KeyValueStorage,
+  { name }: StoredDocument<Value>,
+): Promise<void> {
+  return runStorageOperation(() => storage.multiRemove([KEY_PREFIX + name]));
+}

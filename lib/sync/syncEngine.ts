@@ -1,5 +1,5 @@
 import type { Logger } from '@/lib/errors/logger';
-import type { AppLifecycle, NetworkMonitor } from '@/lib/platformEvents';
+import { combineUnsubscribes, type AppLifecycle, type NetworkMonitor } from '@/lib/platformEvents';
 
 import { throwIfAborted } from './abort';
 import { CloudError, type CloudErrorCode } from './cloudError';
@@ -120,11 +120,11 @@ export function startSyncEngine(options: EngineOptions): SyncEngine {
     if (pendingCount > 0) void scheduler.requestCycle();
   }
 
-  const unsubscribeFunctions = [
+  const unsubscribe = combineUnsubscribes([
     replica.subscribeToChanges(handleLocalChange),
     lifecycle.subscribeToForeground(syncNow),
     network.subscribeToConnectivity(syncNow),
-  ];
+  ]);
   onStateChange({ status: 'syncing', pendingCount: getPendingCount() });
   void syncNow();
 
@@ -132,7 +132,7 @@ export function startSyncEngine(options: EngineOptions): SyncEngine {
     syncNow,
     stopSync() {
       abortController.abort();
-      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      unsubscribe();
       return closeConnection();
     },
   };

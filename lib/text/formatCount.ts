@@ -15,3 +15,7 @@ export function pluralizeNoun(count: number, singular: string, plural = `${singu
 export function formatCount(count: number, singular: string, plural?: string): string {
   return `${formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`;
 }
+
+export function formatCountryCount(count: number): string {
+  return formatCount(count, 'country', 'countries');
+}

@@ -14,7 +14,7 @@ import {
   getStopProgress,
 } from './stopText';
 import type { TripContent } from './trip';
-import { getTripStatus, type TripStatus } from './tripStatus';
+import { getTripStatus } from './tripStatus';
 import { listTripStops } from './tripStops';
 import {
   describeDepartureToday,
@@ -22,6 +22,7 @@ import {
   formatTripStatus,
   formatWrappingDuration,
   LEAVING_TODAY,
+  STATUS_HEADINGS,
 } from './tripText';
 
 /** What the hero or the header of Trip detail shows around the live status. */
@@ -32,12 +33,6 @@ interface HeaderContent {
   outlineCountryCode: string | null;
   accessibilityLabel: string;
 }
-
-const HERO_LABELS: Record<TripStatus, string> = {
-  upcoming: 'Next trip',
-  ongoing: 'Travelling now',
-  completed: 'Last trip',
-};
 
 /** Returns "4 days left" or "last day" for an ongoing trip. The count excludes `today`. */
 function formatDaysLeft({ endDate }: DateRange, today: CalendarDate): string {
@@ -103,7 +98,7 @@ export function getHeroContent(
   today: CalendarDate,
   isLeavingToday: boolean,
 ): HeaderContent {
-  const label = isLeavingToday ? LEAVING_TODAY : HERO_LABELS[getTripStatus(trip, today)];
+  const label = isLeavingToday ? LEAVING_TODAY : STATUS_HEADINGS[getTripStatus(trip, today)];
   const progress = isLeavingToday ? undefined : getStopProgress(trip, today);
   const description = describeTrip(trip, today, describeStatus(trip, today, isLeavingToday));
   return {

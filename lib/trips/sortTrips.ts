@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
 
 import { getCountrySortIndex } from '@/lib/countries/countries';
-import type { CalendarDate } from '@/lib/dates/calendarDate';
+import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
 import { compareStrings } from '@/lib/text/unicode';
 
 import type { Trip } from './trip';
@@ -55,4 +55,9 @@ export function sortTimelineTrips(
   if (sortOrder !== 'nearest') return sortTrips(trips, sortOrder);
   const [upcomingTrips, startedTrips] = partition(trips, ({ startDate }) => today < startDate);
   return sortTrips(upcomingTrips, 'dateAsc').concat(sortTrips(startedTrips, 'dateDesc'));
+}
+
+/** Trips with the same `startDate` keep their order. */
+export function sortByStartDate<Item extends DateRange>(trips: readonly Item[]): Item[] {
+  return [...trips].sort((first, second) => compareStrings(first.startDate, second.startDate));
 }

@@ -1,7 +1,6 @@
 import { compact, sortBy } from 'es-toolkit';
 
-import { addDays, getDayDifference, type DateRange } from '@/lib/dates/calendarDate';
-import { isDateInRange } from '@/lib/dates/rangeSelection';
+import { addDays, getDayDifference, isDateInRange, type DateRange } from '@/lib/dates/calendarDate';
 
 import type { AdditionalStop } from './trip';
 

@@ -19,23 +19,23 @@ const AT_SEA_EMOJI = '🌊';
 const MAX_FLAG_COUNT = 6;
 
 /** A trip satisfies this type too, as its own first stop. */
-type Destination = Pick<TripStop, 'countryCode' | 'location'>;
+type NamedStop = Pick<TripStop, 'countryCode' | 'location'>;
 
-function formatCountryName({ countryCode }: Destination): string {
+function formatCountryName({ countryCode }: NamedStop): string {
   return countryCode === null ? AT_SEA_LABEL : getCountry(countryCode).name;
 }
 
-export function getStopEmoji({ countryCode }: Destination): string {
+export function getStopEmoji({ countryCode }: NamedStop): string {
   return countryCode === null ? AT_SEA_EMOJI : getCountry(countryCode).flag;
 }
 
 /** Returns "Berlin", or "Germany" or "At sea" when `stop` has no location. */
-export function formatStopName(stop: Destination): string {
+export function formatStopName(stop: NamedStop): string {
   return stop.location || formatCountryName(stop);
 }
 
 /** Returns "Kyoto, Japan", or the country name alone when the location adds nothing to it. */
-export function formatStopWithCountry(stop: Destination): string {
+export function formatStopWithCountry(stop: NamedStop): string {
   const countryName = formatCountryName(stop);
   return formatStopName(stop) === countryName ? countryName : `${stop.location}, ${countryName}`;
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { isCountryCode } from '@/lib/countries/countries';
 import { MAX_YEAR, MIN_YEAR } from '@/lib/dates/calendarDate';
 import { formatNumber } from '@/lib/text/formatCount';
-import { formatTextLimitError } from '@/lib/text/textLimit';
+import { formatTextLimitError } from '@/lib/text/textValidation';
 import { SINGLE_EMOJI } from '@/lib/text/unicode';
 
 import { TRIP_FIELD_GROUPS } from './tripFields';

@@ -1,17 +1,14 @@
 import { getCountry } from '@/lib/countries/countries';
 import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName';
 import { findEntries, type DestinationEntry } from '@/lib/destinations/destinations';
-import { hasVisibleText } from '@/lib/text/visibleText';
+import { hasVisibleText } from '@/lib/text/textValidation';
 
 import { formatStopName } from './stopText';
-import type { AdditionalStop, Trip, TripContent } from './trip';
-import { listTripCountryCodes } from './tripStops';
+import type { Trip, TripContent } from './trip';
+import { listTripCountryCodes, type StopDestination } from './tripStops';
 
 /** What "Where to?" returns. A whole country has an empty `location` and no pin. */
 export type TripDestination = Pick<TripContent, 'countryCode' | 'location' | 'lat' | 'lng'>;
-
-/** A `TripDestination` whose `countryCode` may be null, which means at sea. */
-export type StopDestination = Omit<AdditionalStop, 'arrivalDate'>;
 
 type DestinationFields = TripDestination & Pick<TripContent, 'title'>;
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
 import { formatDate } from '@/lib/dates/formatDate';
-import { hasVisibleText } from '@/lib/text/visibleText';
+import { hasVisibleText } from '@/lib/text/textValidation';
 
 import {
   additionalStopSchema,

@@ -5,7 +5,7 @@ import { addDays, type CalendarDate, type DateRange } from '@/lib/dates/calendar
 import type { AdditionalStop, TripContent } from './trip';
 
 /** A null `countryCode` means at sea. */
-type StopDestination = Omit<AdditionalStop, 'arrivalDate'>;
+export type StopDestination = Omit<AdditionalStop, 'arrivalDate'>;
 
 /** `endDate` is the next stop's `startDate`, or the trip's end. */
 export interface TripStop extends StopDestination, DateRange {}

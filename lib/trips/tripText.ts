@@ -19,6 +19,13 @@ export const STATUS_LABELS: Record<TripStatus, string> = {
   completed: 'Completed',
 };
 
+/** Introduces the trip that the hero or a lock screen widget shows. */
+export const STATUS_HEADINGS: Record<TripStatus, string> = {
+  upcoming: 'Next trip',
+  ongoing: 'Travelling now',
+  completed: 'Last trip',
+};
+
 export const LEAVING_TODAY = 'Leaving today';
 
 /** A status phrase split for display, such as "13" and "days to go". */

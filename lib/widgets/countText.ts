@@ -7,7 +7,12 @@ import {
   getTripProgress,
   getTripStatus,
 } from '@/lib/trips/tripStatus';
-import { formatTripStatus, getStatusText, LEAVING_TODAY } from '@/lib/trips/tripText';
+import {
+  formatTripStatus,
+  getStatusText,
+  LEAVING_TODAY,
+  STATUS_HEADINGS,
+} from '@/lib/trips/tripText';
 
 import type { WidgetSnapshot } from './widgetSnapshot';
 
@@ -46,7 +51,7 @@ function getUpcomingText(trip: WidgetSnapshot, today: CalendarDate): CountText {
   const lockScreen: LockScreenText = {
     inline: `✈ ${valueText} ${unit}`,
     circular: [valueText, unit.toUpperCase()],
-    rectangular: ['Next trip', statusLabel],
+    rectangular: [STATUS_HEADINGS.upcoming, statusLabel],
   };
   return { valueText, caption, unit, statusLabel, progress: 0, lockScreen };
 }
@@ -69,7 +74,7 @@ function getOngoingText(trip: WidgetSnapshot, today: CalendarDate): CountText {
   const lockScreen: LockScreenText = {
     inline: `✈ ${valueText}`,
     circular: ['DAY', fractionText],
-    rectangular: ['Travelling now', valueText],
+    rectangular: [STATUS_HEADINGS.ongoing, valueText],
   };
   return { valueText, caption: '', unit: '', statusLabel, progress, lockScreen };
 }
@@ -80,7 +85,7 @@ function getCompletedText(trip: WidgetSnapshot, today: CalendarDate): CountText 
   const lockScreen: LockScreenText = {
     inline: `✈ ${statusLabel}`,
     circular: [valueText, caption.toUpperCase()],
-    rectangular: ['Last trip', statusLabel],
+    rectangular: [STATUS_HEADINGS.completed, statusLabel],
   };
   return { valueText, caption, unit: '', statusLabel, progress: 0, lockScreen };
 }

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
-import { KEY_PREFIX, type KeyValueStorage } from '@/lib/storage/keyValueStorage';
-import { readDocument, writeDocument, type StoredDocument } from '@/lib/storage/storedDocument';
+import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
+import {
+  readDocument,
+  removeDocument,
+  writeDocument,
+  type StoredDocument,
+} from '@/lib/storage/storedDocument';
 
 import { widgetSnapshotSchema, type WidgetSnapshot } from './widgetSnapshot';
 
@@ -22,6 +27,6 @@ export function writeSnapshots(
   snapshots: readonly WidgetSnapshot[],
 ): Promise<void> {
   return snapshots.length === 0
-    ? storage.multiRemove([KEY_PREFIX + SNAPSHOTS_DOCUMENT.name])
+    ? removeDocument(storage, SNAPSHOTS_DOCUMENT)
     : writeDocument(storage, SNAPSHOTS_DOCUMENT, { snapshots });
 }

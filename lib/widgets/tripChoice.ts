@@ -2,8 +2,13 @@ import { z } from 'zod';
 
 import { getDeviceTimeZone } from '@/lib/dates/timeZone';
 import { runStorageOperation } from '@/lib/errors/storageError';
-import { KEY_PREFIX, type KeyValueStorage } from '@/lib/storage/keyValueStorage';
-import { readDocument, writeDocument, type StoredDocument } from '@/lib/storage/storedDocument';
+import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
+import {
+  readDocument,
+  removeDocument,
+  writeDocument,
+  type StoredDocument,
+} from '@/lib/storage/storedDocument';
 import { parseStoredValue } from '@/lib/storage/storedValue';
 import { TRIP_RECORD_FORMAT } from '@/lib/storage/tripRecords';
 import { getTripKey } from '@/lib/storage/tripStorage';
@@ -37,7 +42,7 @@ export function writeTripChoice(
 ): Promise<void> {
   const document = getChoiceDocument(widgetId);
   return tripId === null
-    ? runStorageOperation(() => storage.multiRemove([KEY_PREFIX + document.name]))
+    ? removeDocument(storage, document)
     : writeDocument(storage, document, { tripId });
 }
 

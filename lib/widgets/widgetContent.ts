@@ -1,9 +1,9 @@
 import { memoize } from 'es-toolkit';
 
-import { getTripPath, NEW_TRIP_PATH, URL_SCHEME } from '@/lib/routes';
+import { getTripPath, NEW_TRIP_PATH, PAST_TRIP_PATH, URL_SCHEME } from '@/lib/routes';
 import type { ColorScheme } from '@/lib/theme/colors';
 import { getWidgetGradient } from '@/lib/theme/tripColors';
-import { LEAVING_TODAY } from '@/lib/trips/tripText';
+import { LEAVING_TODAY, STATUS_HEADINGS } from '@/lib/trips/tripText';
 
 import {
   getCountText,
@@ -61,12 +61,12 @@ function getUrl(path: string): string {
 const NO_NEXT_TRIP_CONTENT: MessageContent = {
   type: 'empty',
   url: getUrl(NEW_TRIP_PATH),
-  ...createMessageText('Next trip', 'Add a trip', ['Add', 'a trip']),
+  ...createMessageText(STATUS_HEADINGS.upcoming, 'Add a trip', ['Add', 'a trip']),
 };
 const NO_LAST_TRIP_CONTENT: MessageContent = {
   type: 'empty',
-  url: getUrl(`${NEW_TRIP_PATH}?when=past`),
-  ...createMessageText('Last trip', 'Add a past trip', ['Add', 'a trip']),
+  url: getUrl(PAST_TRIP_PATH),
+  ...createMessageText(STATUS_HEADINGS.completed, 'Add a past trip', ['Add', 'a trip']),
 };
 export const EXPIRED_CONTENT: MessageContent = {
   type: 'expired',

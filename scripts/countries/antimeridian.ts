@@ -1,6 +1,8 @@
 import { range } from 'es-toolkit';
 import { intersection } from 'polyclip-ts';
 
+import { MIN_BORDER_LATITUDE } from '@/lib/countries/borders';
+
 import {
   createRectangle,
   mapLongitudes,
@@ -9,10 +11,8 @@ import {
   type Ring,
 } from './geometry';
 
-/** Web Mercator cannot represent the pole, so Antarctica is closed along this latitude. */
-const MIN_LATITUDE = -85;
 /** Keeps the coastline from touching the closing edge, which would make the ring non-simple. */
-const MIN_COAST_LATITUDE = MIN_LATITUDE + 0.1;
+const MIN_COAST_LATITUDE = MIN_BORDER_LATITUDE + 0.1;
 const MAX_EDGE_LONGITUDE_SPAN = 5;
 
 const WORLD_RECTANGLE = createRectangle([-180, -90, 180, 90]);
@@ -35,8 +35,8 @@ function closePolarRing(ring: Ring, crossingIndex: number): Ring {
     [-180, crossingLat],
     ...coast,
     [180, crossingLat],
-    [180, MIN_LATITUDE],
-    [-180, MIN_LATITUDE],
+    [180, MIN_BORDER_LATITUDE],
+    [-180, MIN_BORDER_LATITUDE],
     [-180, crossingLat],
   ];
 }

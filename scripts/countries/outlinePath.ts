@@ -2,6 +2,7 @@ import { geoCentroid, geoCircle, geoDistance, geoPath } from 'd3-geo';
 import { uniqWith } from 'es-toolkit';
 import type { MultiLineString, Polygon, Position } from 'geojson';
 
+import { MIN_BORDER_LATITUDE } from '@/lib/countries/borders';
 import { getMainPolygons } from '@/lib/countries/mainPolygons';
 import { OUTLINE_SIZE } from '@/lib/countries/outline';
 import { createLocalProjection, getSphericalPolygons } from '@/lib/countries/sphericalGeometry';
@@ -14,8 +15,6 @@ const EXTENT: [[number, number], [number, number]] = [
 ];
 /** A shorter ring is drawn as a speck of stroke with no fill. */
 const MIN_LINE_LENGTH = 4;
-/** The latitude along which the border data closes Antarctica. */
-const POLAR_CUT_LATITUDE = -85;
 /** In these countries every island is invisible to scale, so each is a circle of this radius. */
 const ISLET_RADIUS_DEGREES: Record<string, number> = { MH: 0.24, MP: 0.18, MV: 0.13, TV: 0.15 };
 const CIRCLE_STEP_DEGREES = 24;
@@ -48,7 +47,7 @@ function isOnAntimeridian(position: Position | undefined): boolean {
  * subpath as if it were closed, so the two sides of a cut join with no stroke between them.
  */
 function removeCutEdges(ring: Position[]): Position[] {
-  const line = ring.filter(([, lat]) => lat !== POLAR_CUT_LATITUDE);
+  const line = ring.filter(([, lat]) => lat !== MIN_BORDER_LATITUDE);
   const cutEndIndex = line.findIndex(
     (position, index) => isOnAntimeridian(position) && isOnAntimeridian(line[index - 1]),
   );
