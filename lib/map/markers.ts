@@ -1,11 +1,12 @@
-import { compact, memoize, uniq } from 'es-toolkit';
+import { compact, memoize, partition, uniq } from 'es-toolkit';
 
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { formatCount } from '@/lib/text/formatCount';
 import { formatList } from '@/lib/text/formatList';
 import { formatStopName } from '@/lib/trips/stopText';
 import type { Trip } from '@/lib/trips/trip';
-import { getTripStatus } from '@/lib/trips/tripStatus';
+import { getTripStatus, type TripStatus } from '@/lib/trips/tripStatus';
+import { getCurrentStopIndex, listTripStops } from '@/lib/trips/tripStops';
 import { STATUS_LABELS } from '@/lib/trips/tripText';
 
 import { getWorldSize, getZoomForWorldSize, type MapCamera, type Viewport } from './camera';
@@ -50,17 +51,29 @@ export function formatStopNames(stops: Cluster): string | undefined {
     : formatList(names);
 }
 
+/** In an ongoing trip, the stops before the current one are completed and the later ones upcoming. */
+function getStopStatus({ trip, stopNumber }: MapStop, today: CalendarDate): TripStatus {
+  const tripStatus = getTripStatus(trip, today);
+  if (tripStatus !== 'ongoing') return tripStatus;
+  const currentStopNumber = getCurrentStopIndex(listTripStops(trip), today) + 1;
+  if (stopNumber === currentStopNumber) return 'ongoing';
+  return stopNumber < currentStopNumber ? 'completed' : 'upcoming';
+}
+
+/** The marker has the status of the first of `stops`, or `mixed` if another trip's stop differs. */
 export function createTripMarker(stops: Cluster, today: CalendarDate): TripMarker {
   const { stopNumber, coordinate, trip: firstTrip } = stops[0];
   const trips = uniq(stops.map(({ trip }) => trip));
-  const firstStatus = getTripStatus(firstTrip, today);
-  const isMixed = trips.some((trip) => getTripStatus(trip, today) !== firstStatus);
+  const firstStatus = getStopStatus(stops[0], today);
+  const isMixed = stops.some(
+    (stop) => stop.trip !== firstTrip && getStopStatus(stop, today) !== firstStatus,
+  );
   const status = isMixed ? 'mixed' : firstStatus;
   const accessibilityLabel =
     trips.length > 1
       ? `Group of ${formatCount(trips.length, 'trip')}`
       : compact([
-          `${STATUS_LABELS[firstStatus]} trip: ${firstTrip.title}`,
+          `${STATUS_LABELS[getTripStatus(firstTrip, today)]} trip: ${firstTrip.title}`,
           formatStopNames(stops),
         ]).join(', ');
   return {
@@ -75,9 +88,15 @@ export function createTripMarker(stops: Cluster, today: CalendarDate): TripMarke
 }
 
 export function createClusterIndex(stops: readonly MapStop[], today: CalendarDate): ClusterIndex {
+  // A cluster is positioned on its first stop, which must be the one that the user is at.
+  const [currentStops, otherStops] = partition(
+    stops,
+    (stop) => getStopStatus(stop, today) === 'ongoing',
+  );
+  const orderedStops = currentStops.concat(otherStops);
   return {
     getClusters: memoize((zoom: number) =>
-      clusterStops(stops, CLUSTER_RADIUS / getWorldSize(zoom)),
+      clusterStops(orderedStops, CLUSTER_RADIUS / getWorldSize(zoom)),
     ),
     getMarker: memoize((cluster: Cluster) => createTripMarker(cluster, today)),
   };

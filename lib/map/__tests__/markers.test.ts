@@ -1,7 +1,15 @@
 import { range, sumBy } from 'es-toolkit';
 
 import { generatePinnedTrips } from '@/dev/generatePinnedTrips';
-import { AMSTERDAM, APIA, BERLIN, createRouteTrip, PRAGUE, SUVA } from '@/tests/support/routeTrips';
+import {
+  AMSTERDAM,
+  APIA,
+  AT_SEA,
+  BERLIN,
+  createRouteTrip,
+  PRAGUE,
+  SUVA,
+} from '@/tests/support/routeTrips';
 import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
 
 import { clampCamera, getScreenPoint } from '../camera';
@@ -111,6 +119,28 @@ describe('queryMarkers', () => {
 
     const { y } = getScreenPoint(marker.coordinate, camera, PHONE_VIEWPORT);
     expect(Math.min(y, PHONE_VIEWPORT.height - y)).toBeGreaterThan(22);
+  });
+
+  describe('on the second stop of a trip', () => {
+    function indexOngoingTrip(stops) {
+      return indexTrips([createRouteTrip(stops, -4)]);
+    }
+
+    it('gives each marker the status of its stop', () => {
+      const markers = queryWorld(indexOngoingTrip([BERLIN, SUVA, { ...AT_SEA, lat: 0, lng: -30 }]));
+
+      expect(markers.map(({ stops, status }) => [stops[0].stopNumber, status]).sort()).toEqual([
+        [1, 'completed'],
+        [2, 'ongoing'],
+        [3, 'upcoming'],
+      ]);
+    });
+
+    it('positions the marker of nearby stops on the current one', () => {
+      expect(queryWorld(indexOngoingTrip([AMSTERDAM, BERLIN, PRAGUE]))).toMatchObject([
+        { status: 'ongoing', coordinate: { latitude: BERLIN.lat, longitude: BERLIN.lng } },
+      ]);
+    });
   });
 
   describe('with 10,000 pinned trips', () => {
