@@ -7,7 +7,7 @@ it.each([
   ['the Great Barrier Reef, offshore', 'AU', -18.29, 147.7],
   ['Taveuni, across the antimeridian', 'FJ', -16.85, -179.95],
   ['Cargados Carajos, which the borders omit', 'MU', -16.6, 59.66],
-  ['Fernando de Noronha, which the borders omit', 'BR', -3.84, -32.41],
+  ['Fernando de Noronha, a remote island', 'BR', -3.84, -32.41],
   ['the South Pole', 'AQ', -90, 0],
 ])('returns no note for %s', (_name, countryCode, latitude, longitude) => {
   expect(getPinNote(countryCode, { latitude, longitude })).toBeUndefined();

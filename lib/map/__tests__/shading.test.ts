@@ -11,8 +11,7 @@ function shadeCountries(countryCodes) {
   return buildShadedPolygons(new Map(countryCodes.map((code) => [code, 'completed'])));
 }
 
-function isCentroidShaded(polygons, countryCode) {
-  const { lat, lng } = getCountry(countryCode);
+function isShaded(polygons, { lat, lng }) {
   return polygons.some(({ exterior, holes }) => {
     const coordinates = [exterior, ...holes].map((ring) =>
       ring.map(({ latitude, longitude }) => [longitude, latitude]),
@@ -33,7 +32,7 @@ describe('buildShadedPolygons', () => {
     const polygons = shadeCountries(completedCodes);
 
     const shadedCodes = [...completedCodes, ...otherCodes].filter((code) =>
-      isCentroidShaded(polygons, code),
+      isShaded(polygons, getCountry(code)),
     );
 
     expect(shadedCodes).toEqual(completedCodes);
@@ -43,12 +42,24 @@ describe('buildShadedPolygons', () => {
     expect(buildShadedPolygons(new Map([['JP', 'upcoming']]))).toEqual([]);
   });
 
-  it('shades every island of a country once, however many trips it has', () => {
-    expect(shadeCountries(['GR', 'GR'])).toHaveLength(getCountryBorder('GR').coordinates.length);
+  it('shades every island of a country', () => {
+    expect(shadeCountries(['GR'])).toHaveLength(getCountryBorder('GR').coordinates.length);
   });
 
   it('returns 500 polygons for all 250 countries', () => {
     expect(shadeCountries(ALL_COUNTRY_CODES)).toHaveLength(500);
+  });
+
+  it.each([
+    ['Hong Kong Island', 'HK', 22.26, 114.19],
+    ['Gozo', 'MT', 36.04, 14.25],
+    ['Oahu', 'US', 21.45, -158],
+  ])('keeps %s when it omits islands', (_name, countryCode, lat, lng) => {
+    const archipelagoCodes = ['AU', 'CA', 'CL', 'GR', 'ID', 'JP', 'MH', 'MV', 'NO', 'PH', 'RU'];
+
+    const polygons = shadeCountries([...archipelagoCodes, countryCode]);
+
+    expect(isShaded(polygons, { lat, lng })).toBe(true);
   });
 
   it('keeps a polygon of every country when it omits islands', () => {
