@@ -14,6 +14,8 @@ import { buildRouteLines, createNumberedMarkers } from '@/lib/map/route';
 import { getRouteCamera } from '@/lib/map/tripCameras';
 import { RADIUS, SIZE, SPACING } from '@/lib/theme/metrics';
 import type { Trip } from '@/lib/trips/trip';
+import { getTripStatus } from '@/lib/trips/tripStatus';
+import { listTripStops } from '@/lib/trips/tripStops';
 
 import { AppMap, MapFrame } from './MapFrame';
 import { ZoomControls } from './ZoomControls';
@@ -75,7 +77,7 @@ export function DetailMap({ trip, today }: DetailMapProps): ReactNode {
   const phoneHeight = trip.additionalStops.length > 0 ? PHONE_ROUTE_MAP_HEIGHT : PHONE_MAP_HEIGHT;
   const [isExpanded, setIsExpanded] = useState(false);
   // A new key recentres the map and redraws its markers and route.
-  const mapKey = `${trip.updatedAt}-${today}`;
+  const mapKey = JSON.stringify([listTripStops(trip), trip.color, getTripStatus(trip, today)]);
   return (
     <View style={styles.inlineMap}>
       <MapFrame

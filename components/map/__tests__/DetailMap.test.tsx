@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { chooseCountry, pressButton } from '@/tests/support/actions';
+import { chooseCountry, pressButton, typeText } from '@/tests/support/actions';
 import { emitMapEvent, getMapProps, layOutMaps, listMountedMaps } from '@/tests/support/map';
 import { renderApp } from '@/tests/support/renderApp';
 import { AMSTERDAM, BERLIN, createRouteTrip } from '@/tests/support/routeTrips';
@@ -52,6 +52,17 @@ describe('Trip detail map', () => {
     layOutMaps();
 
     expect(listMountedMaps().map(receivesTouches)).toEqual([false, true]);
+  });
+
+  it('keeps its camera after an edit that it does not show', async () => {
+    await pressButton('Zoom in');
+    const { camera } = getMapProps();
+
+    await pressButton(/^Edit/);
+    await typeText('Title', 'Autumn in Kyoto');
+    await pressButton('Save');
+
+    expect(getMapProps().camera).toEqual(camera);
   });
 
   it('moves to the new country after an edit', async () => {
