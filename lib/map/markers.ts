@@ -1,4 +1,4 @@
-import { compact, memoize, partition, uniq } from 'es-toolkit';
+import { compact, memoize, union, uniq } from 'es-toolkit';
 
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { formatCount } from '@/lib/text/formatCount';
@@ -87,13 +87,16 @@ export function createTripMarker(stops: Cluster, today: CalendarDate): TripMarke
   };
 }
 
+/** A cluster is positioned on its first stop, which must be the one that the user is at. */
+function moveCurrentStopsFirst(stops: readonly MapStop[], today: CalendarDate): MapStop[] {
+  const currentStops = stops
+    .filter(({ trip }) => trip.endDate >= today)
+    .filter((stop) => getStopStatus(stop, today) === 'ongoing');
+  return union(currentStops, stops);
+}
+
 export function createClusterIndex(stops: readonly MapStop[], today: CalendarDate): ClusterIndex {
-  // A cluster is positioned on its first stop, which must be the one that the user is at.
-  const [currentStops, otherStops] = partition(
-    stops,
-    (stop) => getStopStatus(stop, today) === 'ongoing',
-  );
-  const orderedStops = currentStops.concat(otherStops);
+  const orderedStops = moveCurrentStopsFirst(stops, today);
   return {
     getClusters: memoize((zoom: number) =>
       clusterStops(orderedStops, CLUSTER_RADIUS / getWorldSize(zoom)),

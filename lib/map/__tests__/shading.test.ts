@@ -55,9 +55,9 @@ describe('buildShadedPolygons', () => {
     ['Gozo', 'MT', 36.04, 14.25],
     ['Oahu', 'US', 21.45, -158],
   ])('keeps %s when it omits islands', (_name, countryCode, lat, lng) => {
-    const archipelagoCodes = ['AU', 'CA', 'CL', 'GR', 'ID', 'JP', 'MH', 'MV', 'NO', 'PH', 'RU'];
+    const otherCodes = ['AQ', 'AU', 'CA', 'CL', 'GL', 'ID', 'JP', 'MH', 'MV', 'NO', 'PH', 'RU'];
 
-    const polygons = shadeCountries([...archipelagoCodes, countryCode]);
+    const polygons = shadeCountries([...otherCodes, countryCode]);
 
     expect(isShaded(polygons, { lat, lng })).toBe(true);
   });
