@@ -12,6 +12,8 @@ const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 /** The address of a running `npm run dev`. Without it, the dev entry is exported and served. */
 const previewUrl = process.env.PREVIEW_URL;
+const executablePath =
+  process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim();
 
 export default defineConfig({
   fullyParallel: true,
@@ -23,14 +25,16 @@ export default defineConfig({
     baseURL: previewUrl ?? `http://127.0.0.1:${PORT}`,
     timezoneId: 'UTC',
     viewport: { width: 390, height: 844 },
-    launchOptions: {
-      executablePath:
-        process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim(),
-    },
+    launchOptions: { executablePath },
   },
   projects: [
     { name: 'journeys', testDir: 'tests/e2e/journeys' },
-    { name: 'benchmark', testDir: 'bench/interface' },
+    {
+      name: 'benchmark',
+      testDir: 'bench/interface',
+      // Hermes has no JIT compiler.
+      use: { launchOptions: { executablePath, args: ['--js-flags=--jitless'] } },
+    },
     ...SCREENSHOT_VIEWPORTS.flatMap((viewport) =>
       COLOR_SCHEMES.map((colorScheme) => ({
         name: `screenshots-${viewport.width}-${colorScheme}`,
