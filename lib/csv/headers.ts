@@ -68,9 +68,10 @@ export const HEADER_KEYS: Record<ColumnField, readonly string[]> = {
     ...['date', 'dates', 'tripdate', 'traveldate', 'datevisited', 'visitdate', 'when'],
   ],
   endDate: [
-    ...listDateKeys('end', 'tripend', 'to', 'until', 'return', 'exit', 'checkout', 'lastday'),
-    ...listDateKeys('ends', 'ended', 'ending', 'till', 'returned', 'finish', 'leave', 'left'),
-    ...listDateKeys('back'),
+    ...listDateKeys('end', 'tripend', 'to', 'until', 'return', 'checkout', 'lastday'),
+    ...listDateKeys('ends', 'ended', 'ending', 'till', 'returned', 'finish', 'back'),
+    // The reversible keys come last, so that "Back" is the end in a file that also has "Left".
+    ...listDateKeys('exit', 'leave', 'left'),
     ...DEPARTURE_KEYS,
     ...ARRIVAL_KEYS,
   ],

@@ -115,6 +115,15 @@ describe('From and To columns that hold places', () => {
   });
 });
 
+it.each(['Left', 'Leave', 'Exit'])(
+  'starts at %s when a Back column holds the end date',
+  async (header) => {
+    const result = await parseLines([`Country,${header},Back`, 'JP,2026-03-14,2026-03-22']);
+
+    expect(listDateRanges(result)).toEqual([['2026-03-14', '2026-03-22']]);
+  },
+);
+
 describe('Arrival and Departure', () => {
   it.each([
     ['Country,Arrival,Departure', 'JP,2026-03-22,2026-03-14'],
