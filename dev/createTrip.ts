@@ -3,7 +3,7 @@ import type { Trip } from '@/lib/trips/trip';
 import { TRIP_FIELD_GROUPS } from '@/lib/trips/tripFields';
 import { createEmptyTripContent } from '@/lib/trips/tripInput';
 
-const CREATED_AT = Date.parse('2026-01-01');
+export const CREATED_AT = Date.parse('2026-01-01');
 
 /** Returns a valid trip whose id is determined by `sequenceNumber`. */
 export function createTrip(sequenceNumber: number, fields: Partial<Trip>): Trip {

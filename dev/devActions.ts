@@ -4,10 +4,12 @@ import { Platform } from 'react-native';
 
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { getDeviceTimeZone } from '@/lib/dates/timeZone';
+import type { SettingsContent } from '@/lib/settings/settings';
 import type { Trip } from '@/lib/trips/trip';
 
 import { devServices } from './devServices';
 import { generateTrips } from './generateTrips';
+import { SAMPLE_SETTINGS } from './sampleSettings';
 import { createSampleTrips } from './sampleTrips';
 import { clearStorage, seedStorage } from './seedStorage';
 
@@ -20,8 +22,8 @@ function getToday(): CalendarDate {
   return getDeviceTimeZone().getDate(new Date());
 }
 
-function seedTrips(trips: readonly Trip[]): Promise<void> {
-  return seedStorage(devServices.storage, trips);
+function seedTrips(trips: readonly Trip[], settings?: Partial<SettingsContent>): Promise<void> {
+  return seedStorage(devServices.storage, trips, settings);
 }
 
 function createDevAction(name: string, changeStorage: () => Promise<void>): DevAction {
@@ -35,7 +37,9 @@ function createDevAction(name: string, changeStorage: () => Promise<void>): DevA
 }
 
 export const DEV_ACTIONS = [
-  createDevAction('Load sample trips', () => seedTrips(createSampleTrips(getToday()))),
+  createDevAction('Load sample trips', () =>
+    seedTrips(createSampleTrips(getToday()), SAMPLE_SETTINGS),
+  ),
   createDevAction('Load 10,000 trips', () =>
     seedTrips(generateTrips(10_000, { today: getToday() })),
   ),

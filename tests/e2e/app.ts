@@ -10,10 +10,10 @@ const SAFE_AREA_INSETS = {
 };
 
 /**
- * Opens the preview at `path`. With `trips`, the user is onboarded and has them; without, it
- * is a first launch. The clock stands still at `now`, or runs normally when `now` is null.
+ * Opens the preview at `path`. With `trips`, the user is onboarded and has them and `settings`;
+ * without, it is a first launch. The clock is fixed at `now`, or runs normally when `now` is null.
  */
-export async function openApp(page, { trips, path = '/', now = NOW } = {}) {
+export async function openApp(page, { trips, settings, path = '/', now = NOW } = {}) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', {
     insets: SAFE_AREA_INSETS[page.viewportSize().width],
@@ -21,7 +21,10 @@ export async function openApp(page, { trips, path = '/', now = NOW } = {}) {
   if (now) await page.clock.setFixedTime(now);
   if (trips) {
     await page.goto('/');
-    await page.evaluate((json) => window.seedTrips(JSON.parse(json)), JSON.stringify(trips));
+    await page.evaluate(
+      (json) => window.seedTrips(...JSON.parse(json)),
+      JSON.stringify([trips, settings]),
+    );
   }
   await page.goto(path);
   await expect(page.getByRole('button').first()).toBeVisible();

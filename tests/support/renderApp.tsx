@@ -38,9 +38,14 @@ export async function launchApp(services, { now = NOW, initialUrl = '/' } = {}) 
   return { services, stores: recordStores.mock.lastCall[0], getPathname };
 }
 
-/** Launches the app for an onboarded user who has `trips`. */
-export async function renderApp({ trips = [], services: overrides, ...launchOptions } = {}) {
+/** Launches the app for an onboarded user who has `trips` and `settings`. */
+export async function renderApp({
+  trips = [],
+  settings,
+  services: overrides,
+  ...launchOptions
+} = {}) {
   const services = createTestServices(overrides);
-  await seedStorage(services.storage, trips);
+  await seedStorage(services.storage, trips, settings);
   return launchApp(services, launchOptions);
 }

@@ -1,27 +1,16 @@
-import { seedStorage } from '@/dev/seedStorage';
-import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
-import { SETTINGS_DOCUMENT } from '@/lib/settings/settingsDocument';
 import { SCHENGEN_LIMIT } from '@/lib/stayLimits/presets';
-import { writeDocument } from '@/lib/storage/storedDocument';
 
-import { launchApp } from './renderApp';
-import { createTestServices } from './services';
+import { renderApp } from './renderApp';
 import { OVERSTAY_TRIPS } from './stayLimits';
 
 export const SCHENGEN_URL = '/stay-limit/schengen';
 
 /** Launches the app for a user who has `stayLimits`, by default with a planned overstay. */
-export async function renderWithLimits(
+export function renderWithLimits(
   initialUrl,
-  { trips = OVERSTAY_TRIPS, stayLimits = { schengen: SCHENGEN_LIMIT }, services: overrides } = {},
+  { trips = OVERSTAY_TRIPS, stayLimits = { schengen: SCHENGEN_LIMIT }, services } = {},
 ) {
-  const services = createTestServices(overrides);
-  await seedStorage(services.storage, trips);
-  await writeDocument(services.storage, SETTINGS_DOCUMENT, {
-    ...SETTINGS_DOCUMENT.defaultValue,
-    value: { ...DEFAULT_SETTINGS, stayLimits },
-  });
-  return launchApp(services, { initialUrl });
+  return renderApp({ initialUrl, trips, settings: { stayLimits }, services });
 }
 
 export function listStoredLimits({ settingsStore }) {

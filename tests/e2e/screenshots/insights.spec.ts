@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { SAMPLE_SETTINGS } from '@/dev/sampleSettings';
 import { createSampleTrips } from '@/dev/sampleTrips';
 import { CHART_EDGE_CASES, createCountryTrip } from '@/tests/support/statisticsCases';
 import { TODAY } from '@/tests/support/trips';
@@ -17,7 +18,7 @@ async function saveTallScreenshot(page, name) {
 }
 
 test('sample trips', async ({ page }) => {
-  await openApp(page, { trips: sampleTrips, path: '/insights' });
+  await openApp(page, { trips: sampleTrips, settings: SAMPLE_SETTINGS, path: '/insights' });
   await saveScreenshot(page, 'insights');
   await saveTallScreenshot(page, 'insights-charts');
   await getButton(page, /^Achievements/).click();
