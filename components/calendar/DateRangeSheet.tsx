@@ -1,7 +1,8 @@
+import { isEqual } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
+import { DraftSheet } from '@/components/ui/DraftSheet';
 import { SheetContent } from '@/components/ui/SheetContent';
 import type { DateRange } from '@/lib/dates/calendarDate';
 import { toDateRange, type RangeEndpoint, type RangeSelection } from '@/lib/dates/rangeSelection';
@@ -20,7 +21,7 @@ interface DateRangeSheetProps extends RangeSelection {
    * without it, the end date never precedes the start date.
    */
   getRangeError?: (range: DateRange) => string | undefined;
-  /** Called by Done if a date was tapped. Dismissing the sheet discards the taps. */
+  /** Called by Done if a date was tapped. */
   onChange: (range: DateRange) => void;
   /** Must set `isVisible` to false. Also called after `onChange`. */
   onClose: () => void;
@@ -49,7 +50,13 @@ export function DateRangeSheet({
   }
 
   return (
-    <Sheet title={title} isVisible={isVisible} onClose={onClose} onClosed={() => setDraft(null)}>
+    <DraftSheet
+      title={title}
+      isVisible={isVisible}
+      hasChanges={!isEqual(selection, { startDate, endDate })}
+      onClose={onClose}
+      onClosed={() => setDraft(null)}
+    >
       <SheetContent footer={<Button label={doneLabel} onPress={applyAndClose} />}>
         <DateRangePicker
           selection={selection}
@@ -59,6 +66,6 @@ export function DateRangeSheet({
           onChange={setDraft}
         />
       </SheetContent>
-    </Sheet>
+    </DraftSheet>
   );
 }

@@ -4,9 +4,9 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { DraftSheet } from '@/components/ui/DraftSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layout';
-import { Sheet } from '@/components/ui/Sheet';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { formatClockTime, parseClockTime, type ClockTime } from '@/lib/dates/clockTime';
 import { SPACING } from '@/lib/theme/metrics';
@@ -21,7 +21,7 @@ interface TimeSheetProps {
   isVisible: boolean;
   /** `HH:mm`, or null when no time is set. */
   initialTime: string | null;
-  /** Called by Done and Remove time. Dismissing the sheet discards the taps. */
+  /** Called by Done and Remove time. */
   onChange: (time: string | null) => void;
   /** Must set `isVisible` to false. Also called after `onChange`. */
   onClose: () => void;
@@ -46,7 +46,7 @@ export function TimeSheet({ initialTime, onChange, ...sheetProps }: TimeSheetPro
   }
 
   return (
-    <Sheet onClosed={() => setDraft(null)} {...sheetProps}>
+    <DraftSheet hasChanges={time !== initialTime} onClosed={() => setDraft(null)} {...sheetProps}>
       <View style={styles.stepper}>
         <IconButton
           icon="remove"
@@ -96,7 +96,7 @@ export function TimeSheet({ initialTime, onChange, ...sheetProps }: TimeSheetPro
           onSelect={(value) => changeTime({ minute: value })}
         />
       </SheetContent>
-    </Sheet>
+    </DraftSheet>
   );
 }
 

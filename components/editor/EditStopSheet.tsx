@@ -1,10 +1,10 @@
 import { isEqual } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DateSheet } from '@/components/calendar/DateSheet';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DraftSheet } from '@/components/ui/DraftSheet';
 import { layoutStyles } from '@/components/ui/layout';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -32,7 +32,6 @@ interface EditStopSheetProps {
   onClose: () => void;
 }
 
-/** Asks before a dismissal discards any change. */
 export function EditStopSheet({
   isVisible,
   initialStop,
@@ -41,7 +40,7 @@ export function EditStopSheet({
   onClose,
 }: EditStopSheetProps): ReactNode {
   const [draft, setDraft] = useState<AdditionalStop | null>(null);
-  const [nestedSheet, setNestedSheet] = useState<'destination' | 'date' | 'discard' | null>(null);
+  const [nestedSheet, setNestedSheet] = useState<'destination' | 'date' | null>(null);
   const stop = draft ?? initialStop;
   const changeLocation = useDestinationRename(stop, setDraft);
 
@@ -63,21 +62,12 @@ export function EditStopSheet({
     onClose();
   }
 
-  function requestClose(): void {
-    // Android's back button still reaches a sheet that is closing after Done.
-    if (!isVisible || isEqual(stop, initialStop)) {
-      onClose();
-    } else {
-      Keyboard.dismiss();
-      setNestedSheet('discard');
-    }
-  }
-
   return (
-    <Sheet
+    <DraftSheet
       title="Edit stop"
       isVisible={isVisible}
-      onClose={requestClose}
+      hasChanges={!isEqual(stop, initialStop)}
+      onClose={onClose}
       onClosed={() => setDraft(null)}
     >
       <SheetContent
@@ -139,15 +129,6 @@ export function EditStopSheet({
         onSelect={(arrivalDate) => updateDraft({ arrivalDate })}
         onClose={closeNestedSheet}
       />
-      <ConfirmSheet
-        title="Discard changes?"
-        message="To use them for this stop, keep editing and tap Done."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isVisible={nestedSheet === 'discard'}
-        onClose={closeNestedSheet}
-        onConfirm={onClose}
-      />
-    </Sheet>
+    </DraftSheet>
   );
 }

@@ -1,9 +1,10 @@
+import { isEqual } from 'es-toolkit';
 import { useRef, useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 
+import { DraftSheet } from '@/components/ui/DraftSheet';
 import { FieldAnchor } from '@/components/ui/FieldAnchor';
 import { SelectField } from '@/components/ui/SelectField';
-import { Sheet } from '@/components/ui/Sheet';
 import type { FocusHandle } from '@/lib/keyboard/keyboardService';
 import type { StayLimit } from '@/lib/settings/stayLimit';
 import type { LimitFormValues } from '@/lib/stayLimits/limitForm';
@@ -21,13 +22,16 @@ export function CountriesField(): ReactNode {
   } = useLimitField('countries');
   const controlRef = useRef<FocusHandle>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [draft, setDraft] = useState<StayLimit['countries'] | null>(null);
+  const countries = draft ?? value;
   const countriesText = formatLimitCountries(value);
 
-  function changeCountries(countries: StayLimit['countries']): void {
+  function applyAndClose(): void {
     onChange(countries);
     if (['', countriesText].includes(getValues('name'))) {
       setValue('name', formatLimitCountries(countries), { shouldValidate: formState.isSubmitted });
     }
+    setIsSheetVisible(false);
   }
 
   return (
@@ -41,18 +45,16 @@ export function CountriesField(): ReactNode {
           onPress={() => setIsSheetVisible(true)}
         />
       </FieldAnchor>
-      <Sheet
+      <DraftSheet
         title="Countries"
         isFullHeight
         isVisible={isSheetVisible}
+        hasChanges={!isEqual(countries, value)}
         onClose={() => setIsSheetVisible(false)}
+        onClosed={() => setDraft(null)}
       >
-        <LimitCountryPicker
-          countries={value}
-          onChange={changeCountries}
-          onDone={() => setIsSheetVisible(false)}
-        />
-      </Sheet>
+        <LimitCountryPicker countries={countries} onChange={setDraft} onDone={applyAndClose} />
+      </DraftSheet>
     </>
   );
 }

@@ -6,8 +6,8 @@ import { DatePicker } from '@/components/calendar/DateSheet';
 import { CountryCheckboxRow } from '@/components/countries/CountryCheckboxRow';
 import { CountryChecklist } from '@/components/countries/CountryChecklist';
 import { CountryFilterControls } from '@/components/countries/CountryFilterControls';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { getContinent, type Continent } from '@/lib/countries/continents';
 import type { Country } from '@/lib/countries/countries';
@@ -31,7 +31,7 @@ function findCommonContinent(countryCodes: readonly string[]): Continent | null 
   return otherContinents.length === 0 ? continent : null;
 }
 
-/** The content of a sheet: the country list, or the calendar for one country's start date. */
+/** The content of a sheet: the country list, with an optional start date for each country. */
 export function LimitCountryPicker({
   countries,
   onChange,
@@ -42,7 +42,9 @@ export function LimitCountryPicker({
     query: '',
     continent: findCommonContinent(countryCodes),
   });
+  // The country outlives `isCalendarVisible`, so that the sheet keeps its content while it closes.
   const [editedCountry, setEditedCountry] = useState<Country | null>(null);
+  const [isCalendarVisible, setIsCalendarVisible] = useState(false);
   // Checking a country again restores its start date.
   const [previousCountries, setPreviousCountries] = useState(countries);
 
@@ -57,12 +59,13 @@ export function LimitCountryPicker({
 
   function setStartDate({ code }: Country, startDate: CalendarDate | null): void {
     onChange({ ...countries, [code]: startDate });
-    setEditedCountry(null);
+    setIsCalendarVisible(false);
   }
 
   function openCalendar(country: Country): void {
     Keyboard.dismiss();
     setEditedCountry(country);
+    setIsCalendarVisible(true);
   }
 
   function renderCountry(item: CountryItem): ReactNode {
@@ -83,25 +86,6 @@ export function LimitCountryPicker({
     );
   }
 
-  if (editedCountry) {
-    return (
-      <SheetContent>
-        <AppText role="heading" variant="cardTitle">
-          {editedCountry.name} counts from
-        </AppText>
-        <DatePicker
-          date={countries[editedCountry.code] ?? null}
-          onSelect={(date) => setStartDate(editedCountry, date)}
-        />
-        <Button
-          label="Always counts"
-          variant="secondary"
-          onPress={() => setStartDate(editedCountry, null)}
-        />
-        <Button label="Back to countries" variant="plain" onPress={() => setEditedCountry(null)} />
-      </SheetContent>
-    );
-  }
   return (
     <>
       <CountryFilterControls filter={filter} onChange={setFilter} />
@@ -114,6 +98,28 @@ export function LimitCountryPicker({
       <View style={styles.footer}>
         <Button label={`Done · ${formatCountryCount(countryCodes.length)}`} onPress={onDone} />
       </View>
+      {editedCountry && (
+        <Sheet
+          title={`${editedCountry.name} counts from`}
+          isVisible={isCalendarVisible}
+          onClose={() => setIsCalendarVisible(false)}
+        >
+          <SheetContent
+            footer={
+              <Button
+                label="Always counts"
+                variant="secondary"
+                onPress={() => setStartDate(editedCountry, null)}
+              />
+            }
+          >
+            <DatePicker
+              date={countries[editedCountry.code] ?? null}
+              onSelect={(date) => setStartDate(editedCountry, date)}
+            />
+          </SheetContent>
+        </Sheet>
+      )}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { getRemainingCapacity } from '@/lib/stayLimits/limitEdits';
 import { CAPACITY_MESSAGE } from '@/lib/stayLimits/limitText';
-import type { PresetName } from '@/lib/stayLimits/presets';
+import { SCHENGEN_LIMIT, type PresetName } from '@/lib/stayLimits/presets';
 import { useSettings } from '@/store/hooks';
 
 import { Disclaimer } from './Disclaimer';
@@ -20,7 +20,11 @@ function openNewLimit(preset: PresetName): void {
 }
 
 export function StayLimitsScreen(): ReactNode {
-  const remainingCapacity = getRemainingCapacity(useSettings());
+  const settings = useSettings();
+  const remainingCapacity = getRemainingCapacity(settings);
+  const hasSchengenLimit = Object.values(settings.stayLimits).some(
+    ({ name }) => name === SCHENGEN_LIMIT.name,
+  );
   return (
     <Screen>
       <ScreenHeader title="Stay limits" hasBackButton />
@@ -34,12 +38,14 @@ export function StayLimitsScreen(): ReactNode {
         <LimitCards />
         {remainingCapacity > 0 && (
           <RowGroup title="Add a limit">
-            <ListRow
-              icon="earth-outline"
-              title="Schengen Area"
-              description="90 days in any 180"
-              onPress={() => openNewLimit('schengen')}
-            />
+            {!hasSchengenLimit && (
+              <ListRow
+                icon="earth-outline"
+                title="Schengen Area"
+                description="90 days in any 180"
+                onPress={() => openNewLimit('schengen')}
+              />
+            )}
             <ListRow
               icon="home-outline"
               title="Under 183 days in one country"

@@ -19,7 +19,7 @@ import { getTripStatus, type TripStatus } from '@/lib/trips/tripStatus';
 
 const STATUS_TEXTS: Record<TripStatus, string | null> = {
   upcoming: 'planned',
-  ongoing: 'under way',
+  ongoing: 'ongoing',
   completed: null,
 };
 

@@ -35,7 +35,7 @@ interface SheetPanelProps {
   children: ReactNode;
 }
 
-interface SheetProps extends SheetPanelProps {
+export interface SheetProps extends SheetPanelProps {
   isVisible: boolean;
   /**
    * Called once the native modal is gone. Navigate or open another sheet here: iOS ignores a

@@ -79,3 +79,9 @@ export function listCardTitles() {
 function getRowIndex(element) {
   return element.props.index ?? getRowIndex(element.parent);
 }
+
+/** Answers the prompt of a `DraftSheet`, and waits until both sheets have closed. */
+export async function discardDraft() {
+  await pressButton('Discard');
+  await waitForTransitions();
+}

@@ -11,8 +11,8 @@ const NAVIGATION_METHODS = ['push', 'navigate', 'replace', 'back', 'dismissTo', 
 
 /** By name, the file path of each component that renders a sheet. */
 const SHEET_OWNERS = new Map(
-  globSync('components/*/*.tsx', { exclude: ['**/ConfirmSheet.tsx'] })
-    .filter((filePath) => /<(Confirm)?Sheet\s/.test(readFileSync(filePath, 'utf8')))
+  globSync('components/*/*.tsx', { exclude: ['**/ConfirmSheet.tsx', '**/DraftSheet.tsx'] })
+    .filter((filePath) => /<(Confirm|Draft)?Sheet\s/.test(readFileSync(filePath, 'utf8')))
     .map((filePath) => [basename(filePath, '.tsx'), resolve(filePath)]),
 );
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { chooseDate, pressButton, pressDay, typeText } from '@/tests/support/actions';
+import { discardDraft, chooseDate, pressButton, pressDay, typeText } from '@/tests/support/actions';
 import { openNewTripEditor, openTripEditor, saveTrip } from '@/tests/support/editor';
 import { renderApp } from '@/tests/support/renderApp';
 import { setTimeZone } from '@/tests/support/timeZone';
@@ -35,11 +35,21 @@ describe('closing the sheet without Done', () => {
     await pressButton('Close');
   });
 
-  it('discards the tapped dates', async () => {
+  it('keeps the tapped date on "Keep editing"', async () => {
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Start: Wednesday 3 February 2027')).toBeOnTheScreen();
+  });
+
+  it('keeps the dates of the trip on "Discard"', async () => {
+    await discardDraft();
+
     expect(await saveTrip(app)).toMatchObject(FEBRUARY_DATES);
   });
 
-  it('opens on the dates of the trip again', async () => {
+  it('opens on the dates of the trip again after "Discard"', async () => {
+    await discardDraft();
+
     await pressButton(/^Start date:/);
 
     expect(screen.getByLabelText('Start: Wednesday 17 February 2027')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { pressButton, pressControl } from '@/tests/support/actions';
+import { discardDraft, pressButton, pressControl } from '@/tests/support/actions';
 import { openTripEditor, saveTrip } from '@/tests/support/editor';
 
 it('saves the chosen hour and minute', async () => {
@@ -22,12 +22,13 @@ it('steps to a minute that the grid lacks', async () => {
   expect((await saveTrip(app)).departureTime).toBe('06:41');
 });
 
-it('discards the tapped time when the sheet is closed without Done', async () => {
+it('discards the tapped time on Close only after asking', async () => {
   const app = await openTripEditor({ departureTime: '06:40' });
 
   await pressButton('Departure time: 06:40');
   await pressControl('radio', 'Hour 18');
   await pressButton('Close');
+  await discardDraft();
 
   expect((await saveTrip(app)).departureTime).toBe('06:40');
 });

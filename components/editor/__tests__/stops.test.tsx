@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  discardDraft,
   chooseDate,
   pickDestination,
   pressButton,
@@ -158,8 +159,7 @@ describe('Edit stop', () => {
     await typeText('Stop name', 'Kreuzberg');
 
     await pressButton('Close');
-    await pressButton('Discard');
-    await waitForTransitions();
+    await discardDraft();
 
     expect(await saveStops(app)).toEqual([BERLIN, VIENNA]);
   });

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { SCHENGEN_LIMIT } from '@/lib/stayLimits/presets';
-import { pickDate, pressButton, pressControl, pressDay, typeText } from '@/tests/support/actions';
+import {
+  discardDraft,
+  pickDate,
+  pressButton,
+  pressControl,
+  pressDay,
+  typeText,
+} from '@/tests/support/actions';
 import { renderApp } from '@/tests/support/renderApp';
 import { listStoredLimits, renderWithLimits } from '@/tests/support/renderLimits';
 import { createLimitsById, createYearlyLimit } from '@/tests/support/stayLimits';
@@ -23,6 +30,12 @@ describe('LimitEditor', () => {
     await pressButton('Save');
 
     expect(listStoredLimits(stores)).toEqual([SCHENGEN_LIMIT]);
+  });
+
+  it('does not offer the Schengen preset a second time', async () => {
+    await renderWithLimits('/stay-limits');
+
+    expect(screen.queryByRole('button', { name: /^Schengen Area, 90/ })).toBeNull();
   });
 
   it('saves a year from 6 April under the name of its country', async () => {
@@ -49,6 +62,16 @@ describe('LimitEditor', () => {
     expect(listStoredLimits(stores)).toEqual([
       { ...SCHENGEN_LIMIT, countries: { ...SCHENGEN_LIMIT.countries, CY: TODAY } },
     ]);
+  });
+
+  it('discards a country change on Close only after asking', async () => {
+    await renderWithLimits(EDITOR_URL);
+    await openAndToggleCountry('Portugal');
+
+    await pressButton('Close');
+    await discardDraft();
+
+    expect(screen.getByRole('button', { name: 'Countries: 34 countries' })).toBeOnTheScreen();
   });
 
   it('restores the start date of a country that is checked again', async () => {
@@ -94,7 +117,7 @@ describe('LimitEditor', () => {
   });
 
   it('asks before discarding the removal of a country', async () => {
-    await renderWithLimits('/stay-limits');
+    await renderApp({ initialUrl: '/stay-limits' });
     await pressButton(/^Schengen Area, 90/);
     await openAndToggleCountry('Portugal');
     await pressButton(/^Done/);
