@@ -20,7 +20,7 @@ import { PasswordField } from './PasswordField';
 
 function describeRisk(risk: DeletionRisk): string {
   return risk.type === 'pullFailed'
-    ? 'Daybound couldn’t download everything from your account. Any trips that aren’t on this phone would be lost.'
+    ? 'Daybound couldn’t download everything from your account. Anything that isn’t on this phone would be lost.'
     : `${formatCount(risk.documentCount, 'item')} in your account can’t be opened on this phone, and would be lost. Update Daybound first to keep everything.`;
 }
 
@@ -79,7 +79,7 @@ function DeleteAccountForm({
     >
       <AppText color="secondaryLabel">
         The account {account.email} and everything stored in it will be deleted. This can’t be
-        undone. The trips on this phone stay here.
+        undone. The trips, visited countries and stay limits on this phone are kept.
       </AppText>
       <PasswordField
         ref={ref}

@@ -48,7 +48,7 @@ export function SignInSheet({ actions, request, onClosed }: SignInSheetProps): R
   return (
     <Sheet
       title={
-        hasOtherOwner ? 'Remove the other account’s trips?' : 'Add your travels to this account?'
+        hasOtherOwner ? 'Remove the other account’s data?' : 'Add your travels to this account?'
       }
       isVisible={isVisible}
       onClose={cancelSignIn}

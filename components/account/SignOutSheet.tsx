@@ -28,12 +28,12 @@ export function SignOutSheet({ actions, ...sheetProps }: SignOutSheetProps): Rea
         footer={
           <>
             <Button
-              label="Sign out and keep trips"
+              label="Sign out and keep data"
               isDisabled={isRunning}
               onPress={() => signOut('keepTrips')}
             />
             <Button
-              label="Sign out and remove trips"
+              label="Sign out and remove data"
               variant="plainDestructive"
               isDisabled={isRunning}
               onPress={() => signOut('removeTrips')}
@@ -42,12 +42,12 @@ export function SignOutSheet({ actions, ...sheetProps }: SignOutSheetProps): Rea
         }
       >
         <AppText color="secondaryLabel">
-          Keep your trips on this phone, or remove them from it. Whatever has synced stays in your
-          account.
+          Keep your trips, visited countries and stay limits on this phone, or remove them from it.
+          Whatever has synced stays in your account.
         </AppText>
         <UnsyncedDataWarning />
         {errorCode === 'sessionExpired' && (
-          <Banner message="Your sign-in has expired. If the account was deleted, this phone may hold the only copy of your trips." />
+          <Banner message="Your sign-in has expired. If the account was deleted, this phone may hold the only copy of your data." />
         )}
         {error && <Banner message={getErrorMessage(error)} />}
       </SheetContent>

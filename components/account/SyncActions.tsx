@@ -70,7 +70,7 @@ export function SyncActions({
         </>
       )}
       <Button
-        label="Keep trips without an account"
+        label="Keep data without an account"
         variant="secondary"
         isDisabled={isRunning}
         onPress={() => runAction(() => actions.signOut('removeOwner'))}

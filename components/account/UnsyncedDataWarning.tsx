@@ -24,5 +24,5 @@ export function UnsyncedDataWarning(): ReactNode {
     unreadableCount > 0 && `${formatCount(unreadableCount, 'trip')} that couldn’t be opened`,
   ]);
   if (items.length === 0) return null;
-  return <Banner message={`If you remove the trips, you’ll lose ${formatList(items)}.`} />;
+  return <Banner message={`If you remove the data, you’ll lose ${formatList(items)}.`} />;
 }

@@ -25,7 +25,7 @@ export const FORM_MODES: Record<FormMode, FormModeDefinition> = {
   createAccount: {
     icon: 'person-add-outline',
     title: 'Create your account',
-    description: 'It’s free. The trips on this phone are uploaded, and nothing is shared.',
+    description: 'It’s free. Your travels on this phone are uploaded, and nothing is shared.',
     submitLabel: 'Create account',
     schema: newAccountSchema,
     alternative: { label: 'I already have an account', mode: 'signIn' },

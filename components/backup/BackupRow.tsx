@@ -21,7 +21,7 @@ export function BackupRow(): ReactNode {
   const backup = useBackup();
 
   function getDescription(): string {
-    if (!backup.hasData) return 'No trips to back up yet';
+    if (!backup.hasData) return 'Nothing to back up yet';
     if (backup.isRunning && backup.progress) return `Backing up ${formatProgress(backup.progress)}`;
     return formatLastBackup(status, today);
   }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { OptionRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -16,16 +15,10 @@ interface DifferenceDetailsProps {
   item: RestoreItem;
   choice: RestoreChoice;
   onChoose: (choice: RestoreChoice) => void;
-  onDone: () => void;
 }
 
 /** The content of a sheet that compares the device's version of an item with the backup's. */
-export function DifferenceDetails({
-  item,
-  choice,
-  onChoose,
-  onDone,
-}: DifferenceDetailsProps): ReactNode {
+export function DifferenceDetails({ item, choice, onChoose }: DifferenceDetailsProps): ReactNode {
   const comparisons = item.listComparisons();
   const hasNewerGroup = comparisons.some(({ isNewerInBackup }) => isNewerInBackup);
 
@@ -36,7 +29,7 @@ export function DifferenceDetails({
   }
 
   return (
-    <SheetContent footer={<Button label="Done" onPress={onDone} />}>
+    <SheetContent>
       <RowGroup>
         {hasNewerGroup && renderOption('merge', 'Take only what’s newer')}
         {renderOption('replace', 'Use the backup’s version')}

@@ -1,9 +1,8 @@
-import { compact } from 'es-toolkit';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { ImportMessage } from '@/components/imports/ImportMessage';
 import { ProgressMessage } from '@/components/imports/ProgressMessage';
+import { ResultButton } from '@/components/imports/ResultButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { playSuccessHaptic } from '@/components/ui/haptics';
@@ -16,9 +15,12 @@ import {
   type RestoreChoice,
   type RestoreChoices,
 } from '@/lib/backup/restorePlan';
+import {
+  describeRestoreResult,
+  formatRestoreButton,
+  summarizeRestore,
+} from '@/lib/backup/restoreSummary';
 import { getFailureMessage } from '@/lib/errors/failureMessage';
-import { formatCount } from '@/lib/text/formatCount';
-import { formatList } from '@/lib/text/formatList';
 import type { RestorePreview } from '@/store/backupStore';
 import { useStores } from '@/store/StoreProvider';
 
@@ -44,17 +46,6 @@ function buildSections(
     newItems: newTrips.map((trip) => createTripItem(trip)),
     identicalTrips,
   };
-}
-
-/** Returns "3 trips", "your settings" or "3 trips and your settings". */
-function describeItems(items: readonly RestoreItem[]): string {
-  const tripCount = items.filter(({ trip }) => trip).length;
-  return formatList(
-    compact([
-      tripCount > 0 && formatCount(tripCount, 'trip'),
-      tripCount < items.length && 'your settings',
-    ]),
-  );
 }
 
 interface RestoreConfirmationProps {
@@ -84,6 +75,7 @@ export function RestoreConfirmation({
   const selectedItems = items.filter(
     ({ id, difference }) => getRestoreChoice(choices, id, difference) !== 'skip',
   );
+  const summary = summarizeRestore(selectedItems, choices);
 
   function applyChoice(chosenItems: readonly RestoreItem[], choice: RestoreChoice): void {
     setChoices(new Map([...choices, ...chosenItems.map(({ id }) => [id, choice] as const)]));
@@ -98,9 +90,9 @@ export function RestoreConfirmation({
       <ImportMessage
         icon="checkmark"
         title="Restore complete"
-        description={`Daybound restored ${describeItems(selectedItems)} from your backup.${advice}`}
+        description={`${describeRestoreResult(summary)}${advice}`}
       >
-        <Button label="See your trips" onPress={() => router.dismissTo('/')} />
+        <ResultButton hasOnlyCountries={summary.hasVisitedCountries && summary.tripCount === 0} />
       </ImportMessage>
     );
   }
@@ -131,10 +123,7 @@ export function RestoreConfirmation({
           />
         )}
         {selectedItems.length > 0 ? (
-          <Button
-            label={`Restore ${describeItems(selectedItems)}`}
-            onPress={restoreAction.runAction}
-          />
+          <Button label={formatRestoreButton(summary)} onPress={restoreAction.runAction} />
         ) : (
           <Button label="Choose another file" variant="secondary" onPress={onChooseFile} />
         )}

@@ -13,8 +13,12 @@ import {
   type RestoreChoice,
   type RestoreChoices,
 } from '@/lib/backup/restorePlan';
+import { getCountry } from '@/lib/countries/countries';
+import type { CalendarDate } from '@/lib/dates/calendarDate';
+import { formatDateRange } from '@/lib/dates/formatDate';
 import type { RejectedEntry } from '@/lib/imports/rejectedEntry';
 import type { TripContent } from '@/lib/trips/trip';
+import { getDurationDays } from '@/lib/trips/tripStatus';
 import { describeTrip, formatSchedule } from '@/lib/trips/tripText';
 import { useToday } from '@/store/hooks';
 
@@ -25,6 +29,11 @@ export interface RestoreSections {
   differentItems: readonly RestoreItem[];
   newItems: readonly RestoreItem[];
   identicalTrips: readonly TripContent[];
+}
+
+function formatSummary(trip: TripContent, today: CalendarDate): string {
+  const { flag, name } = getCountry(trip.countryCode);
+  return `${flag} ${trip.location || name} · ${formatDateRange(trip, today)}`;
 }
 
 interface RestoreListProps {
@@ -54,6 +63,11 @@ export function RestoreList({
     setIsComparing(true);
   }
 
+  function chooseAndClose(item: RestoreItem, choice: RestoreChoice): void {
+    onChoose([item], choice);
+    setIsComparing(false);
+  }
+
   function renderItem(item: RestoreItem): ReactNode {
     const { title, trip, difference } = item;
     const choice = getChoice(item);
@@ -62,7 +76,8 @@ export function RestoreList({
     return (
       <SelectableRow
         title={title}
-        summary={trip ? formatSchedule(trip, today) : ''}
+        summary={trip ? formatSummary(trip, today) : ''}
+        dayCount={trip && !difference ? getDurationDays(trip) : undefined}
         remarks={remarks}
         spokenText={[trip ? describeTrip(trip, today) : title, ...remarks].join('. ')}
         action={
@@ -127,8 +142,7 @@ export function RestoreList({
           <DifferenceDetails
             item={comparedItem}
             choice={getChoice(comparedItem)}
-            onChoose={(choice) => onChoose([comparedItem], choice)}
-            onDone={() => setIsComparing(false)}
+            onChoose={(choice) => chooseAndClose(comparedItem, choice)}
           />
         </Sheet>
       )}

@@ -53,8 +53,8 @@ export function CsvExportRow(): ReactNode {
   return (
     <ExportRow
       icon="share-outline"
-      title="Export trips"
-      description="To a spreadsheet (CSV)"
+      title="Export to a spreadsheet"
+      description="A CSV file with a row for each trip"
       createFile={createCsvFile}
     />
   );

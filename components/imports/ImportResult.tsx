@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
@@ -12,6 +11,7 @@ import { useStores } from '@/store/StoreProvider';
 
 import { ImportMessage } from './ImportMessage';
 import { ProgressMessage } from './ProgressMessage';
+import { ResultButton } from './ResultButton';
 
 export interface SavedImport {
   plan: ImportPlan;
@@ -28,7 +28,8 @@ export function ImportResult({ plan, counts, onShowPreview }: ImportResultProps)
   const undoAction = useProgressAction(async (onProgress) => {
     setKeptTripCount(await importStore.undoImport(plan, onProgress));
   });
-  const tripsButton = <Button label="See your trips" onPress={() => router.dismissTo('/')} />;
+  const hasOnlyCountries =
+    counts.countryCount > 0 && counts.additionCount + counts.updateCount === 0;
 
   if (undoAction.isRunning) {
     return <ProgressMessage title="Undoing the import" progress={undoAction.progress} />;
@@ -40,7 +41,7 @@ export function ImportResult({ plan, counts, onShowPreview }: ImportResultProps)
         title="Import undone"
         description={describeUndoResult(keptTripCount)}
       >
-        {tripsButton}
+        <ResultButton />
         <Button label="Back to the preview" variant="plain" onPress={onShowPreview} />
       </ImportMessage>
     );
@@ -52,7 +53,7 @@ export function ImportResult({ plan, counts, onShowPreview }: ImportResultProps)
         title="Import complete"
         description={describeImportResult(counts, plan.updates.length - counts.updateCount)}
       >
-        {tripsButton}
+        <ResultButton hasOnlyCountries={hasOnlyCountries} />
         <Button label="Undo import" variant="plain" onPress={undoAction.runAction} />
       </ImportMessage>
       {undoAction.error && (

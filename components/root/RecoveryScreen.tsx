@@ -14,7 +14,7 @@ export function RecoveryScreen({ error, retry }: ErrorBoundaryProps): ReactNode 
       title="Something went wrong"
       description="This screen couldn’t be shown. Your saved trips are safe on this phone."
     >
-      <Button label="Try again" onPress={retry} />
+      <Button label="Retry" onPress={retry} />
     </StateScreen>
   );
 }

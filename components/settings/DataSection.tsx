@@ -12,13 +12,13 @@ export function DataSection(): ReactNode {
   return (
     <RowGroup
       title="Your data"
-      footnote="Your trips stay on this phone unless you sign in. The phone’s own backup won’t bring them back, so keep a backup file."
+      footnote="Your trips, visited countries and stay limits are only on this phone unless you sign in. The phone’s own backup won’t bring them back, so keep a backup file."
     >
       <BackupRow />
       <ListRow
         icon="folder-open-outline"
         title="Restore from a file"
-        description="Bring back trips from a backup"
+        description="Bring back everything in a backup"
         onPress={() => router.navigate('/restore')}
       />
       <ListRow

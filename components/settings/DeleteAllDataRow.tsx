@@ -22,9 +22,9 @@ import { useServices, useStores } from '@/store/StoreProvider';
 
 const CONFIRMATION_WORD = 'DELETE';
 const SIGNED_IN_WARNING =
-  'This deletes every trip and setting from your account and from every device that’s signed in to it. It can’t be undone. Backup files you’ve saved are kept.';
+  'This deletes every trip, visited country, stay limit and setting from your account and from every device that’s signed in to it. It can’t be undone. Backup files you’ve saved are kept.';
 const SIGNED_OUT_WARNING =
-  'This deletes every trip and setting on this phone and clears your widgets. It can’t be undone. Backup files you’ve saved are kept.';
+  'This deletes every trip, visited country, stay limit and setting on this phone and clears your widgets. It can’t be undone. Backup files you’ve saved are kept.';
 
 const UNREACHABLE_ACCOUNT_WARNING =
   'Daybound can’t reach your account, so it can’t delete what’s stored there. Try again later, or sign out and clear this phone only.';

@@ -61,7 +61,7 @@ export function createSettingsItem(difference: SettingsDifference): RestoreItem 
 
   return {
     id: SETTINGS_CHOICE_ID,
-    title: 'Settings and visited countries',
+    title: 'Settings, visited countries and stay limits',
     difference,
     listComparisons,
   };

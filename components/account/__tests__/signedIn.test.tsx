@@ -84,8 +84,8 @@ describe('the sync status', () => {
 
 describe('signing out', () => {
   it.each([
-    ['Sign out and keep trips', 1],
-    ['Sign out and remove trips', 0],
+    ['Sign out and keep data', 1],
+    ['Sign out and remove data', 0],
   ])('with "%s" leaves %i on the phone', async (buttonName, expectedCount) => {
     const { stores } = await renderSignedIn({ trips: [trip] });
     await pressButton('Sign out');

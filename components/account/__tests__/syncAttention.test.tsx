@@ -58,7 +58,7 @@ describe('the banner for an expired session', () => {
   });
 
   it('leads to keeping the trips with no account', async () => {
-    await pressButton('Keep trips without an account');
+    await pressButton('Keep data without an account');
 
     expect(app.stores.tripStore.getState().trips).toMatchObject([{ ownerId: null }]);
   });

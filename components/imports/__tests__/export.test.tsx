@@ -9,7 +9,7 @@ const trips = [createTestTrip({ title: 'Sakura', countryCode: 'JP' })];
 it('shares a dated CSV file of the trips', async () => {
   const { services } = await renderApp({ trips, initialUrl: '/settings' });
 
-  await pressButton(/^Export trips/);
+  await pressButton(/^Export to a spreadsheet/);
 
   expect(services.files.exportedFiles).toMatchObject([
     {
@@ -33,14 +33,14 @@ it('shares the trips as a calendar', async () => {
 it('is disabled without trips', async () => {
   await renderApp({ initialUrl: '/settings' });
 
-  expect(screen.getByRole('button', { name: /^Export trips/ })).toBeDisabled();
+  expect(screen.getByRole('button', { name: /^Export to a spreadsheet/ })).toBeDisabled();
 });
 
 it('reports a failed export', async () => {
   const { services } = await renderApp({ trips, initialUrl: '/settings' });
   jest.spyOn(services.files, 'shareTextFile').mockRejectedValueOnce(new Error('disk full'));
 
-  await pressButton(/^Export trips/);
+  await pressButton(/^Export to a spreadsheet/);
 
   expect(screen.getByText(/^The export didn’t finish/)).toBeOnTheScreen();
 });

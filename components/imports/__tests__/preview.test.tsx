@@ -76,6 +76,15 @@ it('marks a list of countries as visited', async () => {
   expect(screen.getByText('Daybound marked 2 countries as visited.')).toBeOnTheScreen();
 });
 
+it('opens Where I’ve been after an import of countries only', async () => {
+  await openImportFile('Peru\nChile');
+  await pressButton('Import 2 countries');
+
+  await pressButton('See where you’ve been');
+
+  expect(screen.getByRole('heading', { name: 'Where I’ve been' })).toBeOnTheScreen();
+});
+
 describe('Match columns', () => {
   it('opens for a file without destinations, and takes one country for it', async () => {
     await openImportFile('Start,End\n2024-05-18,2024-06-04');

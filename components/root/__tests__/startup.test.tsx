@@ -49,7 +49,7 @@ it('reports a corrupt record above the other trips', async () => {
   expect(listCardTitles()).toEqual(['Sakura']);
 });
 
-it('recovers from a render error on "Try again"', async () => {
+it('recovers from a render error on "Retry"', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   const outlineSpy = jest.spyOn(backdrop, 'CountryOutline').mockImplementation(() => {
     throw new Error('injected render error');
@@ -58,7 +58,7 @@ it('recovers from a render error on "Try again"', async () => {
   outlineSpy.mockRestore();
   consoleError.mockRestore();
 
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(listCardTitles()).toEqual(['Sakura']);
 });

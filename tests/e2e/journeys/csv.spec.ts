@@ -10,7 +10,7 @@ import { chooseFile } from '../files';
 test('a user exports trips, adds a row and imports only that row', async ({ page }) => {
   await openApp(page, { trips: [createTestTrip({ title: '-20° in Tromsø' })], path: '/settings' });
   const downloadEvent = page.waitForEvent('download');
-  await getButton(page, /^Export trips/).click();
+  await getButton(page, /^Export to a spreadsheet/).click();
   const download = await downloadEvent;
   const text = `${await readFile(await download.path())}Dunes,NA,14/03/2026\n`;
 

@@ -44,7 +44,7 @@ test('signed in', async ({ page, context }) => {
   await context.setOffline(false);
   await getButton(page, 'Sign out').click();
   await saveScreenshot(page, 'account-sign-out');
-  await getButton(page, 'Sign out and keep trips').click();
+  await getButton(page, 'Sign out and keep data').click();
   await submitCredentials(page, 'Sign in', TEST_LOGIN);
   await expect(getButton(page, 'Cancel sign-in')).toBeVisible();
   await saveScreenshot(page, 'account-switch');

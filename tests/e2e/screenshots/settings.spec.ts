@@ -77,7 +77,7 @@ test('restore', async ({ page }) => {
   await saveScreenshot(page, 'restore-preview');
   await getButton(page, `Compare: ${updatedTrip.title}`).click();
   await saveScreenshot(page, 'restore-comparison');
-  await getButton(page, 'Done').click();
+  await getButton(page, 'Close').click();
   await getButton(page, /^Restore \d+ trips/).click();
   await getButton(page, 'See your trips').waitFor();
   await saveScreenshot(page, 'restore-complete');
