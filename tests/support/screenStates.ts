@@ -1,9 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createElement } from 'react';
 
+import { WidgetConfigurationRoot } from '@/components/widgets/WidgetConfigurationRoot';
+import { SAMPLE_SETTINGS } from '@/dev/sampleSettings';
 import { createSampleTrips } from '@/dev/sampleTrips';
+import { seedStorage } from '@/dev/seedStorage';
 
 import { pressButton, pressControl, typeText, waitForTransitions } from './actions';
 import { createBackupText } from './backups';
+import { createAllDayEvent, createCalendarText } from './ics';
 import { emitMapEvent, getMapProps, layOutMaps } from './map';
 import { renderApp } from './renderApp';
 import { renderWithLimits, SCHENGEN_URL } from './renderLimits';
@@ -11,7 +16,7 @@ import { renderRoute, ROUTE_PATHS } from './routes';
 import { createTestServices } from './services';
 import { createYearlyLimit, SPAIN_TRIP } from './stayLimits';
 import { CREDENTIALS, renderSignedIn, renderSignedOut } from './sync/renderAccount';
-import { createRelativeDates, createTestTrip, TODAY } from './trips';
+import { createRelativeDates, createTestTrip, NOW, TODAY } from './trips';
 import { createStop } from './tripsWithStops';
 
 const sampleTrips = createSampleTrips(TODAY);
@@ -39,6 +44,11 @@ async function openRoute(path, services) {
 
 async function openWithTrips(initialUrl, trips, services) {
   await renderApp({ initialUrl, trips, services });
+  if (screen.queryByTestId('map-frame')) layOutMaps();
+}
+
+async function openWithSettingsOnly(initialUrl, services) {
+  await renderApp({ initialUrl, settings: SAMPLE_SETTINGS, services });
   if (screen.queryByTestId('map-frame')) layOutMaps();
 }
 
@@ -79,6 +89,22 @@ async function openFile(path, content, services) {
   await pressButton('Choose a file');
 }
 
+/** Android starts this screen as a separate activity, so it has no route. */
+async function openWidgetConfiguration(overrides) {
+  jest.useFakeTimers({ now: new Date(NOW) });
+  const services = createTestServices(overrides);
+  await seedStorage(services.storage, longTextTrips);
+  render(
+    createElement(WidgetConfigurationRoot, {
+      services,
+      readTripId: async () => null,
+      saveTripId: jest.fn(),
+      onCancel: jest.fn(),
+    }),
+  );
+  await screen.findByText('Automatic');
+}
+
 /**
  * By name, a function that renders the app in that state with the given service overrides. Every
  * route is included, and `inspectSheets` finds each sheet that one button press opens. Add only a
@@ -97,12 +123,15 @@ export const SIGNED_OUT_STATES = {
   '/trip with stops and a link': (services) =>
     openWithTrips(`/trip/${tripWithStopsAndLink.id}`, [tripWithStopsAndLink], services),
   '/map with no trips': (services) => openWithTrips('/map', [], services),
+  '/map with visited countries only': (services) => openWithSettingsOnly('/map', services),
   '/map offline': (services) => openOffline('/map', services),
   '/map with a callout': async (services) => {
     await openWithTrips('/map', [longTextTrips[0]], services);
     await emitMapEvent('onMarkerPress', getMapProps().markers[0].id);
   },
   '/insights with no trips': (services) => openWithTrips('/insights', [], services),
+  '/insights with visited countries only': (services) =>
+    openWithSettingsOnly('/insights', services),
   '/visited with the year sheet': async (services) => {
     await openRoute('/visited', services);
     await typeText(/^Search/, 'Grenadines');
@@ -126,6 +155,8 @@ export const SIGNED_OUT_STATES = {
     await pressButton(/^Date from which/);
   },
   '/trip with an overstay': (services) => renderWithLimits(`/trip/${SPAIN_TRIP.id}`, { services }),
+  '/edit-trip with an overstay': (services) =>
+    renderWithLimits(`/edit-trip/${SPAIN_TRIP.id}`, { services }),
   '/new-trip with errors': async (services) => {
     await openRoute('/new-trip', services);
     await pressButton('Save');
@@ -175,6 +206,17 @@ export const SIGNED_OUT_STATES = {
     openFile('/import', 'Where,Out,Home\nLima,3 Apr,12 Apr', services),
   '/import with ambiguous dates': (services) =>
     openFile('/import', 'Country,From\nJapan,03/04/2026', services),
+  '/import with a calendar': (services) =>
+    openFile(
+      '/import',
+      createCalendarText([createAllDayEvent('Holiday in Portugal', '20240301', '20240309')]),
+      services,
+    ),
+  '/import with a result': async (services) => {
+    await openFile('/import', 'Country,From,To\nFiji,14/03/2020,15/03/2020', services);
+    await pressButton('Import 1 trip');
+    await screen.findByText('Import complete');
+  },
   '/import with an empty file': (services) => openFile('/import', '', services),
   '/restore with a preview': async (services) =>
     openFile(
@@ -182,6 +224,7 @@ export const SIGNED_OUT_STATES = {
       await createBackupText([{ ...sampleTrips[0], notes: 'Older' }, ...longTextTrips]),
       services,
     ),
+  'the widget configuration': openWidgetConfiguration,
   '/trip with a conflict': async (services) => {
     const [trip] = longTextTrips;
     const { stores } = await renderApp({ trips: [trip], services });
