@@ -5,11 +5,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layout';
 import { useIsLargeText } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
-import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
 import { SPACING } from '@/lib/theme/metrics';
 import { useAccount } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
@@ -64,9 +64,7 @@ export function BackupReminderCard({ fallback }: { fallback?: ReactNode }): Reac
         />
       </Card>
       {backup.errorMessage !== null && <Banner message={backup.errorMessage} />}
-      {dismissAction.error && (
-        <Banner message={getFailureMessage(CHANGE_NOT_SAVED, dismissAction.error)} />
-      )}
+      <FailureBanner error={dismissAction.error} />
     </>
   );
 }

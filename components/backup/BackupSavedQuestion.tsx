@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { layoutStyles } from '@/components/ui/layout';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import type { BackupStatus } from '@/lib/backup/backupStatus';
-import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
 import { SPACING } from '@/lib/theme/metrics';
 import { useStores } from '@/store/StoreProvider';
 
@@ -41,9 +40,7 @@ export function BackupSavedQuestion({
           Keep the file somewhere other than this phone.
         </AppText>
       </View>
-      {confirmAction.error && (
-        <Banner message={getFailureMessage(CHANGE_NOT_SAVED, confirmAction.error)} />
-      )}
+      <FailureBanner error={confirmAction.error} />
       <View style={layoutStyles.wrappingRow}>
         <Button
           label="Not yet"

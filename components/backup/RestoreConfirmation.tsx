@@ -5,6 +5,7 @@ import { ProgressMessage } from '@/components/imports/ProgressMessage';
 import { ResultButton } from '@/components/imports/ResultButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { playSuccessHaptic } from '@/components/ui/haptics';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { useProgressAction } from '@/components/ui/useProgressAction';
@@ -20,7 +21,6 @@ import {
   formatRestoreButton,
   summarizeRestore,
 } from '@/lib/backup/restoreSummary';
-import { getFailureMessage } from '@/lib/errors/failureMessage';
 import type { RestorePreview } from '@/store/backupStore';
 import { useStores } from '@/store/StoreProvider';
 
@@ -77,12 +77,12 @@ export function RestoreConfirmation({
   );
   const summary = summarizeRestore(selectedItems, choices);
 
-  function applyChoice(chosenItems: readonly RestoreItem[], choice: RestoreChoice): void {
-    setChoices(new Map([...choices, ...chosenItems.map(({ id }) => [id, choice] as const)]));
+  function applyChoice(targetItems: readonly RestoreItem[], choice: RestoreChoice): void {
+    setChoices(new Map([...choices, ...targetItems.map(({ id }) => [id, choice] as const)]));
   }
 
   if (isRestored) {
-    const advice =
+    const hintText =
       sections.rejectedEntries.length > 0
         ? ' Keep the file, as part of it couldn’t be restored.'
         : '';
@@ -90,7 +90,7 @@ export function RestoreConfirmation({
       <ImportMessage
         icon="checkmark"
         title="Restore complete"
-        description={`${describeRestoreResult(summary)}${advice}`}
+        description={`${describeRestoreResult(summary)}${hintText}`}
       >
         <ResultButton hasOnlyCountries={summary.hasVisitedCountries && summary.tripCount === 0} />
       </ImportMessage>
@@ -107,14 +107,7 @@ export function RestoreConfirmation({
         onChoose={applyChoice}
       />
       <ScreenFooter>
-        {restoreAction.error && (
-          <Banner
-            message={getFailureMessage(
-              'The restore didn’t finish, and nothing was lost.',
-              restoreAction.error,
-            )}
-          />
-        )}
+        <FailureBanner summary="The restore didn’t finish, and nothing was lost." error={restoreAction.error} />
         {items.length === 0 && (
           <Banner
             tone="info"

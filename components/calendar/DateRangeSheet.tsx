@@ -13,7 +13,6 @@ import { DateRangePicker } from './DateRangePicker';
 
 interface DateRangeSheetProps extends RangeSelection {
   isVisible: boolean;
-  title?: string;
   /** The endpoint that the first tap sets. */
   initialEndpoint?: RangeEndpoint;
   /**
@@ -29,7 +28,6 @@ interface DateRangeSheetProps extends RangeSelection {
 
 export function DateRangeSheet({
   isVisible,
-  title = 'When?',
   startDate,
   endDate,
   initialEndpoint = 'startDate',
@@ -51,7 +49,7 @@ export function DateRangeSheet({
 
   return (
     <DraftSheet
-      title={title}
+      title="When?"
       isVisible={isVisible}
       hasChanges={!isEqual(selection, { startDate, endDate })}
       onClose={onClose}

@@ -3,15 +3,14 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { layoutStyles } from '@/components/ui/layout';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { createThemedStyles } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { VersionText } from '@/components/ui/VersionText';
-import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
 import { combineConflict, type TripConflict } from '@/lib/storage/tripConflicts';
 import { SPACING } from '@/lib/theme/metrics';
 import { FIELD_GROUP_TEXT } from '@/lib/trips/fieldGroupText';
@@ -47,9 +46,7 @@ function ConflictCard({ trip, conflict }: { trip: Trip; conflict: TripConflict }
       </AppText>
       <VersionText label="Current" valueText={formatValue(trip)} />
       <VersionText label="Other version" valueText={formatValue({ ...trip, ...conflict.fields })} />
-      {resolveAction.error && (
-        <Banner message={getFailureMessage(CHANGE_NOT_SAVED, resolveAction.error)} />
-      )}
+      <FailureBanner error={resolveAction.error} />
       <View style={layoutStyles.wrappingRow}>
         {renderButton('Keep current', null)}
         {renderButton('Use other', conflict.fields)}

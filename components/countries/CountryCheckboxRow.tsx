@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { CheckboxIcon } from '@/components/ui/Icon';
 import { StaticRow } from '@/components/ui/ListRow';
 import { createThemedStyles, useIsLargeText } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CountryItem } from '@/lib/countries/countryList';
 import { RADIUS, SIZE, SPACING } from '@/lib/theme/metrics';
 
-const CHECKMARK_SIZE = 26;
 const DETAIL_BUTTON_WIDTH = 64;
 
 interface CountryCheckboxRowProps {
@@ -43,11 +42,7 @@ export function CountryCheckboxRow({
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon
-        name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-        size={CHECKMARK_SIZE}
-        color={isChecked ? 'primaryLabel' : 'tertiaryLabel'}
-      />
+      <CheckboxIcon isChecked={isChecked} />
     </View>
   );
   const content = (

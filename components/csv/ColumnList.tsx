@@ -16,7 +16,7 @@ import { SPACING } from '@/lib/theme/metrics';
 import { OptionSheet } from './OptionSheet';
 
 const LEAVE_OUT = 'Leave out';
-const SHOWN_SAMPLE_COUNT = 3;
+const VISIBLE_SAMPLE_COUNT = 3;
 const FIELD_OPTIONS = [
   { value: undefined, title: LEAVE_OUT },
   ...COLUMN_FIELDS.map((field) => ({ value: field, title: COLUMN_FIELD_LABELS[field] })),
@@ -50,7 +50,7 @@ export function ColumnList({
             {name}
           </AppText>
           <AppText variant="caption" color="tertiaryLabel" numberOfLines={1}>
-            {uniq(samples).slice(0, SHOWN_SAMPLE_COUNT).join(' · ') || 'Empty'}
+            {uniq(samples).slice(0, VISIBLE_SAMPLE_COUNT).join(' · ') || 'Empty'}
           </AppText>
         </View>
         <ChipButton

@@ -10,8 +10,6 @@ interface DestinationSheetProps extends DestinationPickerProps {
   title?: string;
   /** Must set `isVisible` to false. Also called after `onSelect`. */
   onClose: () => void;
-  /** Called once the sheet is gone. Open another sheet here. */
-  onClosed?: () => void;
 }
 
 /** A sheet in which one tap chooses a country, city, island or region. */
@@ -20,7 +18,6 @@ export function DestinationSheet({
   title = 'Where to?',
   onSelect,
   onClose,
-  onClosed,
   ...pickerProps
 }: DestinationSheetProps): ReactNode {
   function selectDestination(destination: TripDestination): void {
@@ -29,7 +26,7 @@ export function DestinationSheet({
   }
 
   return (
-    <Sheet title={title} isFullHeight isVisible={isVisible} onClose={onClose} onClosed={onClosed}>
+    <Sheet title={title} isFullHeight isVisible={isVisible} onClose={onClose} >
       <DestinationPicker onSelect={selectDestination} {...pickerProps} />
     </Sheet>
   );

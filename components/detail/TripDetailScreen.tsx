@@ -11,6 +11,7 @@ import { openLimit } from '@/components/stayLimits/navigation';
 import { TripLimitWarnings } from '@/components/stayLimits/TripLimitWarnings';
 import { DELETE_FAILURE_MESSAGE, DeleteTripSheet } from '@/components/trips/DeleteTripSheet';
 import { Banner } from '@/components/ui/Banner';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { playDeletionHaptic } from '@/components/ui/haptics';
 import { layoutStyles } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
@@ -19,7 +20,6 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { createThemedStyles } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { ShowOnWidgetRow } from '@/components/widgets/ShowOnWidgetRow';
-import { getFailureMessage } from '@/lib/errors/failureMessage';
 import { SPACING } from '@/lib/theme/metrics';
 import type { Trip } from '@/lib/trips/trip';
 import { useIsTripReadOnly, useToday, useTrip } from '@/store/hooks';
@@ -67,9 +67,7 @@ export function TripDetailScreen(): ReactNode {
       >
         <DetailHeader trip={trip} today={today} />
         <View style={[layoutStyles.contentColumn, styles.content]}>
-          {deleteAction.error && (
-            <Banner message={getFailureMessage(DELETE_FAILURE_MESSAGE, deleteAction.error)} />
-          )}
+          <FailureBanner summary={DELETE_FAILURE_MESSAGE} error={deleteAction.error} />
           {isReadOnly && (
             <Banner
               tone="info"

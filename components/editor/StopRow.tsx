@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { FieldAnchor } from '@/components/ui/FieldAnchor';
-import { Icon } from '@/components/ui/Icon';
+import { DisclosureIcon, Icon } from '@/components/ui/Icon';
 import { StaticRow } from '@/components/ui/ListRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -37,13 +37,7 @@ export function StopRow({ stop, endDate, error, anchorRef, onPress }: StopRowPro
           title={formatStopName(stop)}
           description={formatDateRange(range, today)}
           emoji={getStopEmoji(stop)}
-          trailing={
-            error ? (
-              <Icon name="alert-circle" color="error" />
-            ) : (
-              <Icon name="chevron-forward" size={18} color="tertiaryLabel" />
-            )
-          }
+          trailing={error ? <Icon name="alert-circle" color="error" /> : <DisclosureIcon />}
         />
         {error !== undefined && (
           <AppText variant="caption" color="error" style={styles.error}>

@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DELETE_FAILURE_MESSAGE, DeleteTripSheet } from '@/components/trips/DeleteTripSheet';
 import { Button } from '@/components/ui/Button';
-import { DiscardChangesSheet } from '@/components/ui/DiscardChangesSheet';
-import { EditorHeader, INVALID_FORM_MESSAGE } from '@/components/ui/EditorHeader';
+import { INVALID_FORM_MESSAGE } from '@/components/ui/EditorHeader';
+import { EditorScreen } from '@/components/ui/EditorScreen';
 import { playDeletionHaptic, playSuccessHaptic } from '@/components/ui/haptics';
 import { dismissToTabs, navigateBack } from '@/components/ui/navigation';
-import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/Screen';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { useExitGuard } from '@/components/ui/useExitGuard';
 import { getFailureMessage } from '@/lib/errors/failureMessage';
@@ -90,36 +89,31 @@ export function TripEditor({
   }
 
   return (
-    // An iOS modal sheet has different insets from the window behind it.
-    <SafeAreaProvider>
-      <Screen>
-        <EditorHeader
-          title={title}
-          errorMessage={getErrorMessage()}
-          onCancel={navigateBack}
-          onSave={submitForm}
-        />
-        <ScreenScrollView>
-          <FormProvider {...form}>
-            <EditorFields tripId={tripId} isNewTrip={isNewTrip} onSubmit={submitForm} />
-          </FormProvider>
-          {!isNewTrip && (
-            <Button
-              label="Delete trip"
-              icon="trash-outline"
-              variant="plainDestructive"
-              onPress={() => setIsConfirmingDeletion(true)}
-            />
-          )}
-        </ScreenScrollView>
-        <DeleteTripSheet
-          tripTitle={initialContent.title}
-          isVisible={isConfirmingDeletion}
-          onClose={() => setIsConfirmingDeletion(false)}
-          onConfirm={deleteAction.runAction}
-        />
-        <DiscardChangesSheet exitGuard={exitGuard} />
-      </Screen>
-    </SafeAreaProvider>
+    <EditorScreen
+      title={title}
+      errorMessage={getErrorMessage()}
+      exitGuard={exitGuard}
+      onSave={submitForm}
+    >
+      <ScreenScrollView>
+        <FormProvider {...form}>
+          <EditorFields tripId={tripId} isNewTrip={isNewTrip} onSubmit={submitForm} />
+        </FormProvider>
+        {!isNewTrip && (
+          <Button
+            label="Delete trip"
+            icon="trash-outline"
+            variant="plainDestructive"
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        )}
+      </ScreenScrollView>
+      <DeleteTripSheet
+        tripTitle={initialContent.title}
+        isVisible={isConfirmingDeletion}
+        onClose={() => setIsConfirmingDeletion(false)}
+        onConfirm={deleteAction.runAction}
+      />
+    </EditorScreen>
   );
 }

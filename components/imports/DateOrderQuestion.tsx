@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import type { DateCell, DateOrder } from '@/lib/csv/dateCell';
-import { formatDateReading } from '@/lib/csv/dateOrderText';
+import { formatDateInOrder } from '@/lib/csv/dateOrderText';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { ImportMessage } from './ImportMessage';
@@ -22,7 +22,7 @@ export function DateOrderQuestion({
   onAnswer,
 }: DateOrderQuestionProps): ReactNode {
   function renderAnswer(dateOrder: DateOrder): ReactNode {
-    const label = formatDateReading(example, dateOrder);
+    const label = formatDateInOrder(example, dateOrder);
     if (label === null) return null;
     return (
       <Button

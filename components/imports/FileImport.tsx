@@ -36,18 +36,18 @@ export function FileImport({ file, onChooseFile, onCancel }: FileImportProps): R
   const [choices, setChoices] = useState<CsvChoices>({});
   const [edits, setEdits] = useState<ItemEdits>(new Map());
   const [getTripId, setGetTripId] = useState(createTripIdCache);
-  const [chosenStep, setChosenStep] = useState<'columns' | 'preview' | null>(null);
+  const [requestedStep, setRequestedStep] = useState<'columns' | 'preview' | null>(null);
   const [hasShownPreview, setHasShownPreview] = useState(false);
   const { parsedFile, progress, hasFailed } = useParsedFile(file, choices);
 
   const csv = parsedFile && 'columns' in parsedFile.result ? parsedFile.result : null;
   const fileError = hasFailed ? IMPORT_FAILURE_MESSAGES.unsupported : parsedFile?.result.fileError;
   const isParsing = parsedFile?.choices !== choices;
-  const step = chosenStep ?? (csv?.needsColumnReview ? 'columns' : 'preview');
-  useBackOverride(step === 'columns' && hasShownPreview, () => setChosenStep('preview'));
+  const step = requestedStep ?? (csv?.needsColumnReview ? 'columns' : 'preview');
+  useBackOverride(step === 'columns' && hasShownPreview, () => setRequestedStep('preview'));
 
   function changeChoices(changes: CsvChoices): void {
-    setChosenStep(step);
+    setRequestedStep(step);
     setChoices({ ...choices, ...changes });
     // Adding or removing the first row changes the index of every item.
     if ('hasHeaderRow' in changes) {
@@ -58,7 +58,7 @@ export function FileImport({ file, onChooseFile, onCancel }: FileImportProps): R
 
   function openColumns(): void {
     setHasShownPreview(true);
-    setChosenStep('columns');
+    setRequestedStep('columns');
   }
 
   function renderStep(): ReactNode {
@@ -71,7 +71,7 @@ export function FileImport({ file, onChooseFile, onCancel }: FileImportProps): R
           choices={choices}
           isParsing={isParsing}
           onChange={changeChoices}
-          onPreview={() => setChosenStep('preview')}
+          onPreview={() => setRequestedStep('preview')}
         />
       );
     }

@@ -54,7 +54,7 @@ export function FileSummary({
     );
   }
 
-  const isOrderUnsettled = result.dateExample !== null && result.dateOrders.length > 1;
+  const isOrderAmbiguous = result.dateExample !== null && result.dateOrders.length > 1;
   return (
     <RowGroup>
       <StaticRow
@@ -62,7 +62,7 @@ export function FileSummary({
         description={describeCsv(result)}
         trailing={<TextButton label="Columns" onPress={onOpenColumns} />}
       />
-      {(isOrderUnsettled || choices.dateOrder) && (
+      {(isOrderAmbiguous || choices.dateOrder) && (
         <DateOrderRow csv={result} icon="calendar-outline" onChange={onChangeDateOrder} />
       )}
     </RowGroup>

@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { playSuccessHaptic } from '@/components/ui/haptics';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { useProgressAction } from '@/components/ui/useProgressAction';
-import { getFailureMessage } from '@/lib/errors/failureMessage';
 import { countSelectedItems, createImportPlan } from '@/lib/imports/importPlan';
 import { formatImportCounts } from '@/lib/imports/importText';
 import type { PreviewItem } from '@/lib/imports/previewItem';
@@ -63,14 +63,7 @@ export function ImportConfirmation({
     <>
       {children}
       <ScreenFooter>
-        {saveAction.error && (
-          <Banner
-            message={getFailureMessage(
-              'The import didn’t finish, and nothing was lost.',
-              saveAction.error,
-            )}
-          />
-        )}
+        <FailureBanner summary="The import didn’t finish, and nothing was lost." error={saveAction.error} />
         {selectionText ? (
           <Button label={`Import ${selectionText}`} onPress={saveAction.runAction} />
         ) : (

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { useProgressAction } from '@/components/ui/useProgressAction';
-import { getFailureMessage } from '@/lib/errors/failureMessage';
 import type { ImportCounts, ImportPlan } from '@/lib/imports/importPlan';
 import { describeImportResult, describeUndoResult } from '@/lib/imports/importText';
 import { useStores } from '@/store/StoreProvider';
@@ -58,7 +57,7 @@ export function ImportResult({ plan, counts, onShowPreview }: ImportResultProps)
       </ImportMessage>
       {undoAction.error && (
         <ScreenFooter>
-          <Banner message={getFailureMessage('The undo didn’t finish.', undoAction.error)} />
+          <FailureBanner summary="The undo didn’t finish." error={undoAction.error} />
         </ScreenFooter>
       )}
     </>

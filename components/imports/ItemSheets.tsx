@@ -1,8 +1,9 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { DateRangeSheet } from '@/components/calendar/DateRangeSheet';
 import { DestinationSheet } from '@/components/destinations/DestinationSheet';
 import { Sheet } from '@/components/ui/Sheet';
+import { useDeferredAction } from '@/components/ui/useDeferredAction';
 import { getItemText } from '@/lib/imports/importText';
 import type { ItemEdit } from '@/lib/imports/itemEdits';
 import { getItemFields, type PreviewItem } from '@/lib/imports/previewItem';
@@ -28,7 +29,7 @@ export function ItemSheets({
 }: ItemSheetsProps): ReactNode {
   const { title } = getItemText(item, useToday());
   const { countryCode, startDate = null, endDate = null } = getItemFields(item);
-  const nextSheet = useRef<ItemSheetName>(null);
+  const { deferAction, runDeferredAction } = useDeferredAction();
   const closeSheet = (): void => onChangeSheet(null);
 
   function selectSuggestion(code: string): void {
@@ -37,14 +38,10 @@ export function ItemSheets({
   }
 
   function replaceDetails(sheetName: ItemSheetName): void {
-    nextSheet.current = sheetName;
+    deferAction(() => onChangeSheet(sheetName));
     closeSheet();
   }
 
-  function openNextSheet(): void {
-    if (nextSheet.current) onChangeSheet(nextSheet.current);
-    nextSheet.current = null;
-  }
 
   return (
     <>
@@ -52,7 +49,7 @@ export function ItemSheets({
         title={title}
         isVisible={visibleSheet === 'details'}
         onClose={closeSheet}
-        onClosed={openNextSheet}
+        onClosed={runDeferredAction}
       >
         <ItemDetails item={item} onSelectCountry={selectSuggestion} onEdit={replaceDetails} />
       </Sheet>

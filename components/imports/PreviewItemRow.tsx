@@ -22,7 +22,7 @@ interface PreviewItemRowProps {
   onOpenSheet: (sheetName: ItemSheetName) => void;
 }
 
-/** Returns the most direct way to settle what `item` lacks. */
+/** Returns the button that sets the missing country or dates of an item under review. */
 function findCorrection({ action, candidate, group }: PreviewItem): Correction | undefined {
   if (group !== 'needsReview') return undefined;
   const subjects = candidate.issues.map(({ subject }) => subject);

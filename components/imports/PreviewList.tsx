@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { CardSegment } from '@/components/ui/CardSegment';
 import { layoutStyles } from '@/components/ui/layout';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -11,7 +10,6 @@ import { SIZE, SPACING } from '@/lib/theme/metrics';
 
 export interface PreviewSection<Item> {
   title: string;
-  description?: string;
   /** A button at the end of the heading. */
   action?: ReactNode;
   items: readonly Item[];
@@ -41,24 +39,16 @@ function listEntries<Item>(section: PreviewSection<Item>): ListEntry<Item>[] {
 
 function renderHeading({
   title,
-  description,
   action,
   items,
 }: PreviewSection<unknown>): ReactElement {
   return (
-    <View style={layoutStyles.contentColumn}>
-      <View style={styles.heading}>
+    <View style={[layoutStyles.contentColumn, styles.heading]}>
         <View style={layoutStyles.fill}>
           <SectionHeader title={title} detail={formatNumber(items.length)} />
         </View>
         {action}
       </View>
-      {description !== undefined && (
-        <AppText variant="caption" color="tertiaryLabel" style={styles.description}>
-          {description}
-        </AppText>
-      )}
-    </View>
   );
 }
 
@@ -96,5 +86,4 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touchTarget,
     marginVertical: 2,
   },
-  description: { marginBottom: SPACING.sm },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { CheckboxIcon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layout';
 import { useIsLargeText } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
@@ -74,11 +74,7 @@ export function SelectableRow({
             style={styles.target}
           >
             <View style={styles.checkbox}>
-              <Icon
-                name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                size={26}
-                color={isSelected ? 'primaryLabel' : 'tertiaryLabel'}
-              />
+              <CheckboxIcon isChecked={isSelected} />
             </View>
             {!onOpen && content}
           </Touchable>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Emoji } from '@/components/ui/Emoji';
-import { Icon } from '@/components/ui/Icon';
+import { DisclosureIcon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useIsLargeText } from '@/components/ui/theme';
@@ -61,7 +61,7 @@ export function CountryRow({ country, maxDayCount, onPress }: CountryRowProps): 
               </AppText>
             </View>
           )}
-          <Icon name="chevron-forward" size={18} color="tertiaryLabel" />
+          <DisclosureIcon />
         </View>
         {hasDays && (
           <View aria-hidden>

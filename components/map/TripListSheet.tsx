@@ -20,23 +20,23 @@ interface TripListSheetProps extends TripGroup {
 /** A sheet that opens when mounted. Choosing a trip closes it and opens Trip detail. */
 export function TripListSheet({ title, trips, onClosed }: TripListSheetProps): ReactNode {
   const [isDismissed, setIsDismissed] = useState(false);
-  const [chosenTripId, setChosenTripId] = useState<string>();
+  const [selectedTripId, setSelectedTripId] = useState<string>();
   const isCompact = trips.length <= MAX_COMPACT_TRIP_COUNT;
 
   function finishClosing(): void {
     onClosed();
-    if (chosenTripId) openTripDetail(chosenTripId);
+    if (selectedTripId) openTripDetail(selectedTripId);
   }
 
   return (
     <Sheet
       title={title}
       isFullHeight={!isCompact}
-      isVisible={!isDismissed && chosenTripId === undefined}
+      isVisible={!isDismissed && selectedTripId === undefined}
       onClose={() => setIsDismissed(true)}
       onClosed={finishClosing}
     >
-      <MapTripList trips={trips} isCompact={isCompact} onOpen={setChosenTripId} />
+      <MapTripList trips={trips} isCompact={isCompact} onOpen={setSelectedTripId} />
     </Sheet>
   );
 }

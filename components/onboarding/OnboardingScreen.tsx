@@ -5,11 +5,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
-import { getFailureMessage } from '@/lib/errors/failureMessage';
 import { SIZE, SPACING } from '@/lib/theme/metrics';
 import { useStores } from '@/store/StoreProvider';
 
@@ -45,14 +44,7 @@ export function OnboardingScreen(): ReactNode {
           Live countdowns, widgets, a map and your travel statistics. Your trips stay on this phone
           unless you sign in.
         </AppText>
-        {completeAction.error && (
-          <Banner
-            message={getFailureMessage(
-              'Daybound couldn’t save to this phone.',
-              completeAction.error,
-            )}
-          />
-        )}
+        <FailureBanner summary="Daybound couldn’t save to this phone." error={completeAction.error} />
         <Button label="Continue without an account" onPress={completeAction.runAction} />
         <Button label="Sign in" variant="secondary" onPress={() => router.navigate('/account')} />
       </ScreenScrollView>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFocusedTrips } from '@/components/trips/useFocusedTrips';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { DisclosureIcon, Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/Touchable';
 import type { StayLimit } from '@/lib/settings/stayLimit';
@@ -52,7 +52,7 @@ export function LimitCard({ limitId, limit }: LimitCardProps): ReactNode {
           >
             {statusText}
           </AppText>
-          <Icon name="chevron-forward" size={18} color="tertiaryLabel" />
+          <DisclosureIcon />
         </View>
       </Card>
     </Touchable>

@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { DiscardChangesSheet } from '@/components/ui/DiscardChangesSheet';
-import { EditorHeader, INVALID_FORM_MESSAGE } from '@/components/ui/EditorHeader';
+import { INVALID_FORM_MESSAGE } from '@/components/ui/EditorHeader';
+import { EditorScreen } from '@/components/ui/EditorScreen';
 import { playDeletionHaptic, playSuccessHaptic } from '@/components/ui/haptics';
 import { dismissToTabs, navigateBack } from '@/components/ui/navigation';
-import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/Screen';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { useExitGuard } from '@/components/ui/useExitGuard';
 import { getFailureMessage } from '@/lib/errors/failureMessage';
@@ -67,46 +66,41 @@ export function LimitEditor({ limitId, initialLimit, isNewLimit }: LimitEditorPr
   }
 
   return (
-    // An iOS modal sheet has different insets from the window behind it.
-    <SafeAreaProvider>
-      <Screen>
-        <EditorHeader
-          title={isNewLimit ? 'New limit' : 'Edit limit'}
-          errorMessage={getErrorMessage()}
-          onCancel={navigateBack}
-          onSave={submitForm}
-        />
-        <ScreenScrollView>
-          <FormProvider {...form}>
-            <CountriesField />
-            <LimitTextField
-              name="name"
-              label="Name"
-              placeholder="Name this limit"
-              lengthLimit={STAY_LIMIT_BOUNDS.nameLength}
-            />
-            <QuotaFields />
-          </FormProvider>
-          {!isNewLimit && (
-            <Button
-              label="Delete limit"
-              icon="trash-outline"
-              variant="plainDestructive"
-              onPress={() => setIsConfirmingDeletion(true)}
-            />
-          )}
-        </ScreenScrollView>
-        <ConfirmSheet
-          title="Delete this limit?"
-          message={`You’ll no longer be warned about ${initialLimit.name}. Your trips stay as they are.`}
-          confirmLabel="Delete"
-          cancelLabel="Keep limit"
-          isVisible={isConfirmingDeletion}
-          onClose={() => setIsConfirmingDeletion(false)}
-          onConfirm={deleteAction.runAction}
-        />
-        <DiscardChangesSheet exitGuard={exitGuard} />
-      </Screen>
-    </SafeAreaProvider>
+    <EditorScreen
+      title={isNewLimit ? 'New limit' : 'Edit limit'}
+      errorMessage={getErrorMessage()}
+      exitGuard={exitGuard}
+      onSave={submitForm}
+    >
+      <ScreenScrollView>
+        <FormProvider {...form}>
+          <CountriesField />
+          <LimitTextField
+            name="name"
+            label="Name"
+            placeholder="Name this limit"
+            lengthLimit={STAY_LIMIT_BOUNDS.nameLength}
+          />
+          <QuotaFields />
+        </FormProvider>
+        {!isNewLimit && (
+          <Button
+            label="Delete limit"
+            icon="trash-outline"
+            variant="plainDestructive"
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        )}
+      </ScreenScrollView>
+      <ConfirmSheet
+        title="Delete this limit?"
+        message={`You’ll no longer be warned about ${initialLimit.name}. Your trips stay as they are.`}
+        confirmLabel="Delete"
+        cancelLabel="Keep limit"
+        isVisible={isConfirmingDeletion}
+        onClose={() => setIsConfirmingDeletion(false)}
+        onConfirm={deleteAction.runAction}
+      />
+    </EditorScreen>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { DisclosureIcon, Icon } from '@/components/ui/Icon';
 import { createThemedStyles, useIsLargeText } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -44,7 +44,7 @@ export function LimitWarning({
           {description}
         </AppText>
       </View>
-      {onPress && <Icon name="chevron-forward" size={18} color="tertiaryLabel" />}
+      {onPress && <DisclosureIcon />}
     </Card>
   );
   return onPress ? (

@@ -39,15 +39,15 @@ export function StayRow({ stay, limit, today, onPress }: StayRowProps): ReactNod
   );
   const statusText = STATUS_TEXTS[getTripStatus(stay, today)];
   const breachText = breachDayCount > 0 ? `${formatCount(breachDayCount, 'day')} over` : undefined;
-  const shownDayCount = section === 'counted' ? stay.currentDayCount : dayCount;
+  const displayedDayCount = section === 'counted' ? stay.currentDayCount : dayCount;
   const unitText =
-    shownDayCount < dayCount
+    displayedDayCount < dayCount
       ? `of ${formatCount(dayCount, 'day')}`
       : pluralizeNoun(dayCount, 'day');
   const labelParts = [
     formatSpokenDateRange(stay, today),
     statusText,
-    `${shownDayCount} ${unitText}`,
+    `${displayedDayCount} ${unitText}`,
     breachText,
     locationNote,
   ];
@@ -77,7 +77,7 @@ export function StayRow({ stay, limit, today, onPress }: StayRowProps): ReactNod
       </View>
       <View style={styles.value}>
         <AppText variant="detailValue" color={section === 'counted' ? 'label' : 'tertiaryLabel'}>
-          {formatNumber(shownDayCount)}
+          {formatNumber(displayedDayCount)}
         </AppText>
         <AppText variant="small" color="tertiaryLabel">
           {unitText}

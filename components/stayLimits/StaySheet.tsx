@@ -1,13 +1,13 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { Banner } from '@/components/ui/Banner';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { ListRow } from '@/components/ui/ListRow';
 import { openTripDetail } from '@/components/ui/navigation';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
-import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
+import { useDeferredAction } from '@/components/ui/useDeferredAction';
 import { setTripExclusion } from '@/lib/stayLimits/limitEdits';
 import type { StaySummary } from '@/lib/stayLimits/stayList';
 import { useStores } from '@/store/StoreProvider';
@@ -29,9 +29,7 @@ function StayActions({ limitId, stay, onOpenTrip, onSaved }: StayActionsProps): 
   });
   return (
     <SheetContent>
-      {exclusionAction.error && (
-        <Banner message={getFailureMessage(CHANGE_NOT_SAVED, exclusionAction.error)} />
-      )}
+      <FailureBanner error={exclusionAction.error} />
       <RowGroup>
         <ListRow icon="airplane-outline" title="Open trip" onPress={onOpenTrip} />
         {stay.section === 'excluded' ? (
@@ -63,16 +61,11 @@ interface StaySheetProps {
 }
 
 export function StaySheet({ limitId, stay, isVisible, onClose }: StaySheetProps): ReactNode {
-  const pendingTripId = useRef<string>(null);
+  const { deferAction, runDeferredAction } = useDeferredAction();
 
   function closeAndOpenTrip(tripId: string): void {
-    pendingTripId.current = tripId;
+    deferAction(() => openTripDetail(tripId));
     onClose();
-  }
-
-  function handleClosed(): void {
-    if (pendingTripId.current !== null) openTripDetail(pendingTripId.current);
-    pendingTripId.current = null;
   }
 
   return (
@@ -80,7 +73,7 @@ export function StaySheet({ limitId, stay, isVisible, onClose }: StaySheetProps)
       title={stay?.trip.title ?? ''}
       isVisible={isVisible}
       onClose={onClose}
-      onClosed={handleClosed}
+      onClosed={runDeferredAction}
     >
       {stay && (
         <StayActions

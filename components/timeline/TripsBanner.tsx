@@ -12,10 +12,10 @@ import { useConflictedTrips } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
 
 function describeUnreadableRecords(records: ReadonlyMap<string, UnreadableReason>): string {
-  const advice = [...records.values()].includes('newerFormat')
+  const hintText = [...records.values()].includes('newerFormat')
     ? 'Update Daybound to see everything.'
     : 'Restoring a backup repairs damaged trips.';
-  return `${formatCount(records.size, 'trip')} couldn’t be opened. Nothing has been removed. ${advice}`;
+  return `${formatCount(records.size, 'trip')} couldn’t be opened. Nothing has been removed. ${hintText}`;
 }
 
 /** Shows the most urgent problem with the user's data, or `fallback` if there is none. */

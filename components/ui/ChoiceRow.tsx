@@ -1,8 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
-
-import { Banner } from './Banner';
+import { FailureBanner } from './FailureBanner';
 import type { IconName } from './Icon';
 import { ListRow, OptionRow } from './ListRow';
 import { RowGroup } from './RowGroup';
@@ -43,9 +41,7 @@ export function ChoiceRow<Value extends string>({
       />
       <Sheet title={title} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)}>
         <SheetContent>
-          {selectAction.error && (
-            <Banner message={getFailureMessage(CHANGE_NOT_SAVED, selectAction.error)} />
-          )}
+          <FailureBanner error={selectAction.error} />
           <RowGroup>
             {options.map((option) => (
               <OptionRow

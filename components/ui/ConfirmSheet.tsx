@@ -1,9 +1,10 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { SheetContent } from './SheetContent';
+import { useDeferredAction } from './useDeferredAction';
 
 export interface ConfirmSheetProps {
   isVisible: boolean;
@@ -25,20 +26,15 @@ export function ConfirmSheet({
   onConfirm,
   ...sheetProps
 }: ConfirmSheetProps): ReactNode {
-  const isConfirmed = useRef(false);
+  const { deferAction, runDeferredAction } = useDeferredAction();
 
   function confirmAndClose(): void {
-    isConfirmed.current = true;
+    deferAction(onConfirm);
     sheetProps.onClose();
   }
 
-  function handleClosed(): void {
-    if (isConfirmed.current) onConfirm();
-    isConfirmed.current = false;
-  }
-
   return (
-    <Sheet onClosed={handleClosed} {...sheetProps}>
+    <Sheet onClosed={runDeferredAction} {...sheetProps}>
       <SheetContent
         footer={
           <>

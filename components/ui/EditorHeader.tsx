@@ -11,7 +11,7 @@ import { SPACING } from '@/lib/theme/metrics';
 
 export const INVALID_FORM_MESSAGE = 'Not saved yet. Check the marked fields.';
 
-interface EditorHeaderProps {
+export interface EditorHeaderProps {
   title: string;
   errorMessage: string | undefined;
   onCancel: () => void;

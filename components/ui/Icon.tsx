@@ -21,3 +21,18 @@ export function Icon({ name, size = 20, color = 'label', tintColor }: IconProps)
   const colors = useColors();
   return <Ionicons aria-hidden name={name} size={size} color={tintColor ?? colors[color]} />;
 }
+
+/** Ends a row that opens a screen or a sheet. */
+export function DisclosureIcon(): ReactNode {
+  return <Icon name="chevron-forward" size={18} color="tertiaryLabel" />;
+}
+
+export function CheckboxIcon({ isChecked }: { isChecked: boolean }): ReactNode {
+  return (
+    <Icon
+      name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+      size={26}
+      color={isChecked ? 'primaryLabel' : 'tertiaryLabel'}
+    />
+  );
+}

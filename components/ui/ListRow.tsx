@@ -5,7 +5,7 @@ import { SIZE, SPACING } from '@/lib/theme/metrics';
 
 import { AppText } from './AppText';
 import { Emoji } from './Emoji';
-import { Icon, type IconName } from './Icon';
+import { DisclosureIcon, Icon, type IconName } from './Icon';
 import { layoutStyles } from './layout';
 import { createThemedStyles } from './theme';
 import { Touchable } from './Touchable';
@@ -63,10 +63,9 @@ export function StaticRow({
 
 /** A row that opens a screen or starts an action. `trailing` replaces its chevron. */
 export function ListRow({ onPress, isDisabled, ...content }: ListRowProps): ReactNode {
-  const chevron = <Icon name="chevron-forward" size={18} color="tertiaryLabel" />;
   return (
     <Touchable aria-label={getRowLabel(content)} disabled={isDisabled} onPress={() => onPress()}>
-      <StaticRow trailing={chevron} {...content} />
+      <StaticRow trailing={<DisclosureIcon />} {...content} />
     </Touchable>
   );
 }

@@ -16,7 +16,7 @@ import { FocusRing } from './FocusRing';
 import { useFocusScope } from './KeyboardScope';
 import { splitControlStyle } from './splitControlStyle';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   'aria-label': string;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;

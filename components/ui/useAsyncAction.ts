@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useServices } from '@/store/StoreProvider';
 
-interface AsyncAction<Arguments extends unknown[]> {
+export interface AsyncAction<Arguments extends unknown[]> {
   runAction: (...actionArguments: Arguments) => Promise<void>;
   isRunning: boolean;
   /** The rejection of the latest run, or null. */

@@ -3,17 +3,14 @@ import { useState } from 'react';
 import type { ProgressListener } from '@/lib/batches';
 import { formatNumber } from '@/lib/text/formatCount';
 
-import { useAsyncAction } from './useAsyncAction';
+import { useAsyncAction, type AsyncAction } from './useAsyncAction';
 
 export interface Progress {
   completedCount: number;
   totalCount: number;
 }
 
-interface ProgressAction<Arguments extends unknown[]> {
-  runAction: (...actionArguments: Arguments) => Promise<void>;
-  isRunning: boolean;
-  error: Error | null;
+interface ProgressAction<Arguments extends unknown[]> extends AsyncAction<Arguments> {
   /** Null until the current run reports progress. */
   progress: Progress | null;
 }

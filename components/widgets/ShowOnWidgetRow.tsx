@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { Banner } from '@/components/ui/Banner';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { Icon } from '@/components/ui/Icon';
 import { StaticRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
-import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
 import type { Trip } from '@/lib/trips/trip';
 import { getTripStatus } from '@/lib/trips/tripStatus';
 import { useToday } from '@/store/hooks';
@@ -59,9 +58,7 @@ export function ShowOnWidgetRow({ trip }: { trip: Trip }): ReactNode {
           />
         </Touchable>
       </RowGroup>
-      {toggleAction.error && (
-        <Banner message={getFailureMessage(CHANGE_NOT_SAVED, toggleAction.error)} />
-      )}
+      <FailureBanner error={toggleAction.error} />
     </>
   );
 }

@@ -3,10 +3,9 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { OptionRow } from '@/components/ui/ListRow';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
-import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
 import { SPACING } from '@/lib/theme/metrics';
 import { findPinnedTrip } from '@/lib/trips/featuredTrip';
 import { sortTrips } from '@/lib/trips/sortTrips';
@@ -42,7 +41,7 @@ export function WidgetTripPicker({
     <>
       {selectAction.error && (
         <View style={styles.banner}>
-          <Banner message={getFailureMessage(CHANGE_NOT_SAVED, selectAction.error)} />
+          <FailureBanner error={selectAction.error} />
         </View>
       )}
       <FlashList

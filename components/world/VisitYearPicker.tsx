@@ -2,14 +2,13 @@ import { rangeRight } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { useIsLargeText } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import { getYear } from '@/lib/dates/calendarDate';
-import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
 import { useSettings, useToday } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
 
@@ -37,9 +36,7 @@ export function VisitYearPicker({ countryCode, onSaved }: VisitYearPickerProps):
     <SheetContent
       footer={
         <>
-          {saveAction.error && (
-            <Banner message={getFailureMessage(CHANGE_NOT_SAVED, saveAction.error)} />
-          )}
+          <FailureBanner error={saveAction.error} />
           <Button
             label="No year"
             variant="secondary"

@@ -5,12 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CountryChecklist } from '@/components/countries/CountryChecklist';
 import { useFocusedTrips } from '@/components/trips/useFocusedTrips';
-import { Banner } from '@/components/ui/Banner';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { layoutStyles } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Country } from '@/lib/countries/countries';
 import type { CountryListFilter } from '@/lib/countries/countryList';
-import { CHANGE_NOT_SAVED, getFailureMessage } from '@/lib/errors/failureMessage';
 import type { CountryStatistics } from '@/lib/statistics/countryStatistics';
 import { findNextArrivalDates } from '@/lib/statistics/countryStatuses';
 import { SPACING } from '@/lib/theme/metrics';
@@ -58,7 +57,7 @@ export function VisitedList({ countryStatistics, filter, header }: VisitedListPr
     <>
       {toggleAction.error && (
         <View style={[layoutStyles.contentColumn, styles.banner]}>
-          <Banner message={getFailureMessage(CHANGE_NOT_SAVED, toggleAction.error)} />
+          <FailureBanner error={toggleAction.error} />
         </View>
       )}
       <CountryChecklist

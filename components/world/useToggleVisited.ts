@@ -1,11 +1,11 @@
 import { useRef } from 'react';
 
-import { useAsyncAction } from '@/components/ui/useAsyncAction';
+import { useAsyncAction, type AsyncAction } from '@/components/ui/useAsyncAction';
 import type { VisitedCountries } from '@/lib/settings/settings';
 import { useStores } from '@/store/StoreProvider';
 
-/** Marks or unmarks a country. Marking it again restores its year, so a stray tap loses nothing. */
-export function useToggleVisited(): ReturnType<typeof useAsyncAction<[countryCode: string]>> {
+/** Marks or unmarks a country. Marking it again restores its year, so an accidental tap loses nothing. */
+export function useToggleVisited(): AsyncAction<[countryCode: string]> {
   const { settingsStore } = useStores();
   const removedYearsRef = useRef<VisitedCountries>({});
 

@@ -9,12 +9,12 @@ export const DATE_ORDER_LABELS: Record<DateOrder, string> = {
 };
 
 /** Returns "3 April 2023", or null if `cell` is invalid in `order`. */
-export function formatDateReading(cell: DateCell, order: DateOrder): string | null {
+export function formatDateInOrder(cell: DateCell, order: DateOrder): string | null {
   const date = cell[order];
   return date && formatDate(date, 'D MMMM YYYY');
 }
 
 /** Returns "03/04/23 is 3 April 2023". */
 export function describeDateOrder(example: DateCell, order: DateOrder): string {
-  return `${example.text} is ${formatDateReading(example, order) ?? 'not a date'}`;
+  return `${example.text} is ${formatDateInOrder(example, order) ?? 'not a date'}`;
 }

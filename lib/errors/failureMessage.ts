@@ -1,7 +1,7 @@
 import { NewerFormatError } from './newerFormatError';
 import { StorageError } from './storageError';
 
-export const CHANGE_NOT_SAVED = 'That change couldn’t be saved.';
+
 
 /** Returns `summary` followed by the advice that fits the cause of `error`. */
 export function getFailureMessage(summary: string, error: unknown): string {
