@@ -11,7 +11,7 @@ import { createSeededRandom, generateTrips, type GenerationOptions } from './gen
 const STOP_COUNTRY_CODES = [...COUNTRIES.map(({ code }) => code), ...range(28).map(() => null)];
 
 /** Both counts include the trip's own destination, so they range from 1 to 50. */
-export interface StopGenerationOptions extends GenerationOptions {
+interface StopGenerationOptions extends GenerationOptions {
   minStopCount?: number;
   maxStopCount?: number;
 }

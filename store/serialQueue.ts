@@ -1,4 +1,4 @@
-import { limitAsync } from 'es-toolkit';
+import { attemptAsync, limitAsync } from 'es-toolkit';
 
 import { StorageError } from '@/lib/errors/storageError';
 
@@ -29,7 +29,8 @@ export function createStorageQueue(reloadState: () => Promise<void>): SerialQueu
         return await task();
       } catch (error) {
         isStateStale = error instanceof StorageError;
-        if (isStateStale) await reloadStaleState();
+        // A failed reload must not replace `error`. The next task repeats it and reports its failure.
+        if (isStateStale) await attemptAsync(reloadStaleState);
         throw error;
       }
     });

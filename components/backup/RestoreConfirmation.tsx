@@ -107,7 +107,10 @@ export function RestoreConfirmation({
         onChoose={applyChoice}
       />
       <ScreenFooter>
-        <FailureBanner summary="The restore didn’t finish, and nothing was lost." error={restoreAction.error} />
+        <FailureBanner
+          summary="The restore didn’t finish, and nothing was lost."
+          error={restoreAction.error}
+        />
         {items.length === 0 && (
           <Banner
             tone="info"

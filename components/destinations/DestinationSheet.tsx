@@ -26,7 +26,7 @@ export function DestinationSheet({
   }
 
   return (
-    <Sheet title={title} isFullHeight isVisible={isVisible} onClose={onClose} >
+    <Sheet title={title} isFullHeight isVisible={isVisible} onClose={onClose}>
       <DestinationPicker onSelect={selectDestination} {...pickerProps} />
     </Sheet>
   );

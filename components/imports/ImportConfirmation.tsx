@@ -63,7 +63,10 @@ export function ImportConfirmation({
     <>
       {children}
       <ScreenFooter>
-        <FailureBanner summary="The import didn’t finish, and nothing was lost." error={saveAction.error} />
+        <FailureBanner
+          summary="The import didn’t finish, and nothing was lost."
+          error={saveAction.error}
+        />
         {selectionText ? (
           <Button label={`Import ${selectionText}`} onPress={saveAction.runAction} />
         ) : (

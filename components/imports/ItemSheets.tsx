@@ -42,7 +42,6 @@ export function ItemSheets({
     closeSheet();
   }
 
-
   return (
     <>
       <Sheet

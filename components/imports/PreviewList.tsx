@@ -37,18 +37,14 @@ function listEntries<Item>(section: PreviewSection<Item>): ListEntry<Item>[] {
   return items.length > 0 ? [{ type: 'heading', section }, ...itemEntries] : [];
 }
 
-function renderHeading({
-  title,
-  action,
-  items,
-}: PreviewSection<unknown>): ReactElement {
+function renderHeading({ title, action, items }: PreviewSection<unknown>): ReactElement {
   return (
     <View style={[layoutStyles.contentColumn, styles.heading]}>
-        <View style={layoutStyles.fill}>
-          <SectionHeader title={title} detail={formatNumber(items.length)} />
-        </View>
-        {action}
+      <View style={layoutStyles.fill}>
+        <SectionHeader title={title} detail={formatNumber(items.length)} />
       </View>
+      {action}
+    </View>
   );
 }
 

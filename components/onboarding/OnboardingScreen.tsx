@@ -44,7 +44,10 @@ export function OnboardingScreen(): ReactNode {
           Live countdowns, widgets, a map and your travel statistics. Your trips stay on this phone
           unless you sign in.
         </AppText>
-        <FailureBanner summary="Daybound couldn’t save to this phone." error={completeAction.error} />
+        <FailureBanner
+          summary="Daybound couldn’t save to this phone."
+          error={completeAction.error}
+        />
         <Button label="Continue without an account" onPress={completeAction.runAction} />
         <Button label="Sign in" variant="secondary" onPress={() => router.navigate('/account')} />
       </ScreenScrollView>

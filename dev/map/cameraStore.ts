@@ -8,7 +8,7 @@ const ANIMATION_DURATION_MS = 400;
 const easeOut = Easing.out(Easing.cubic);
 
 /** The camera of the current frame. */
-export interface CameraStore extends StoreApi<MapCamera> {
+interface CameraStore extends StoreApi<MapCamera> {
   animateCamera(target: MapCamera, onComplete: () => void): void;
   cancelAnimation(): void;
 }

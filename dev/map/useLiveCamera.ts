@@ -12,7 +12,7 @@ import { createCameraStore } from './cameraStore';
 /** A released pan travels as far as its final velocity would take it in this time. */
 const INERTIA_SECONDS = 0.12;
 
-export interface LiveCamera {
+interface LiveCamera {
   camera: MapCamera;
   panCamera(offset: Point): void;
   zoomCamera(focalPoint: Point, zoomChange: number): void;

@@ -20,7 +20,7 @@ const MAX_CENTROID_DISTANCE_RADIANS = (110 * Math.PI) / 180;
 const MIN_VERTEX_COUNT = 10;
 
 /** SVG path data and points in a `GLOBE_SIZE` square. */
-export interface GlobeArtwork {
+interface GlobeArtwork {
   /** One subpath per polygon, so a stroke draws the country borders. */
   landPath: string;
   graticulePath: string;

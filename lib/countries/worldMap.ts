@@ -17,7 +17,7 @@ const MIN_VISIBLE_AREA = 40;
 
 type Point = [x: number, y: number];
 
-export interface CountryShape {
+interface CountryShape {
   countryCode: string;
   /** SVG path data. It is empty if the whole country is smaller than one map unit. */
   path: string;

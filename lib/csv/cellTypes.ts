@@ -21,7 +21,7 @@ export function isDateOrRange(cell: string): boolean {
 }
 
 /** Also accepts a partial or mistyped date. */
-export function resemblesDate(cell: string): boolean {
+export function isDateLike(cell: string): boolean {
   if (cell.length > MAX_DATE_TEXT_LENGTH) return false;
   return isOpenEnd(cell) || YEAR_OR_NUMERIC_DATE.test(cell) || isDateOrRange(cell);
 }

@@ -35,7 +35,7 @@ export function isExportedRow(row: CsvRow, columnMap: ColumnMap): boolean {
 }
 
 /** Returns whether over half of the column's samples match. */
-export function isMostly(
+export function matchesMostSamples(
   { samples }: CsvColumn,
   isMatch: (cell: string, index: number) => boolean,
 ): boolean {

@@ -4,7 +4,7 @@ import { DATE_ORDERS, type DateCell, type DateOrder } from './dateCell';
 import type { DateRangeCell } from './dateRangeCell';
 
 /** What the numeric dates of a file say about their order. */
-export interface DateOrderEvidence {
+interface DateOrderEvidence {
   /** By order, the rows with a date that is valid day first or month first, but not both. */
   exclusiveCounts: Record<DateOrder, number>;
   /** By order, the rows that are short trips. */
@@ -18,7 +18,7 @@ export interface DateOrderEvidence {
   firstCell: DateCell | null;
 }
 
-export interface DateOrderResult {
+interface DateOrderResult {
   /** More than one if the file does not settle the order. */
   orders: DateOrder[];
   /** True if no row can be trusted until the user chooses the order. */
@@ -76,8 +76,11 @@ export function addDateOrderEvidence(evidence: DateOrderEvidence, range: DateRan
 function isYearFirstPlausible(evidence: DateOrderEvidence): boolean {
   if (!evidence.firstCell || !evidence.isYearFirstValid) return false;
   const { dayFirst, monthFirst, yearFirst } = evidence.shortTripCounts;
-  const lead = yearFirst - Math.max(dayFirst, monthFirst);
-  return lead > 0 || (lead === 0 && HYPHENATED_SHORT_DATE.test(evidence.firstCell.text));
+  const yearFirstMargin = yearFirst - Math.max(dayFirst, monthFirst);
+  return (
+    yearFirstMargin > 0 ||
+    (yearFirstMargin === 0 && HYPHENATED_SHORT_DATE.test(evidence.firstCell.text))
+  );
 }
 
 /**
@@ -86,14 +89,14 @@ function isYearFirstPlausible(evidence: DateOrderEvidence): boolean {
  */
 export function inferDateOrder(evidence: DateOrderEvidence): DateOrderResult {
   const { exclusiveCounts, supportCounts, ambiguousCell } = evidence;
-  const isSettled = (order: DateOrder, otherOrder: DateOrder): boolean =>
+  const isDetermined = (order: DateOrder, otherOrder: DateOrder): boolean =>
     exclusiveCounts[order] > 0 &&
     exclusiveCounts[otherOrder] === 0 &&
     supportCounts[order] > supportCounts[otherOrder];
 
   const orders: DateOrder[] = [];
-  if (!isSettled('monthFirst', 'dayFirst')) orders.push('dayFirst');
-  if (!isSettled('dayFirst', 'monthFirst')) orders.push('monthFirst');
+  if (!isDetermined('monthFirst', 'dayFirst')) orders.push('dayFirst');
+  if (!isDetermined('dayFirst', 'monthFirst')) orders.push('monthFirst');
   // No single choice suits a file that has both orders, so its rows are reviewed one by one.
   const isMixed = exclusiveCounts.dayFirst > 0 && exclusiveCounts.monthFirst > 0;
   const isChoiceRequired = orders.length > 1 && !isMixed && ambiguousCell !== null;

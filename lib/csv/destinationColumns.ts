@@ -4,7 +4,7 @@ import { findAirportDestination } from '@/lib/destinations/destinations';
 import { findCountryByName } from '@/lib/destinations/resolveLocation';
 
 import { isKnownLocation } from './cellTypes';
-import { isMostly, type CsvColumn } from './columns';
+import { matchesMostSamples, type CsvColumn } from './columns';
 
 /** The headers of columns that say where the user is from. */
 const ORIGIN_KEY = /^(?:from|source|home|depart)|origin|nationality|citizen|passport|residen/;
@@ -14,7 +14,7 @@ export function isCountryColumn(column: CsvColumn, columnCount: number): boolean
   const minLength = columnCount === 1 || /country|code|iso/.test(column.key) ? 2 : 4;
   return (
     column.samples.some((cell) => cell.length >= minLength) &&
-    isMostly(column, (cell) => findCountryByName(cell) !== undefined)
+    matchesMostSamples(column, (cell) => findCountryByName(cell) !== undefined)
   );
 }
 
@@ -23,7 +23,7 @@ function isOriginOf(column: CsvColumn, { samples: destinations }: CsvColumn): bo
   const { samples } = column;
   return (
     uniq(destinations).length >= uniq(samples).length - 1 &&
-    isMostly(
+    matchesMostSamples(
       { ...column, samples: samples.slice(1) },
       (cell, index) =>
         cell === destinations[index] ||
@@ -34,13 +34,13 @@ function isOriginOf(column: CsvColumn, { samples: destinations }: CsvColumn): bo
 
 /** Returns the columns that hold countries or locations, without those that hold origins. */
 export function listDestinationColumns(columns: readonly CsvColumn[]): CsvColumn[] {
-  const holdsCountries = (column: CsvColumn): boolean => isCountryColumn(column, columns.length);
+  const hasCountryValues = (column: CsvColumn): boolean => isCountryColumn(column, columns.length);
   return columns
-    .filter((column) => !ORIGIN_KEY.test(column.key) && isMostly(column, isKnownLocation))
+    .filter((column) => !ORIGIN_KEY.test(column.key) && matchesMostSamples(column, isKnownLocation))
     .filter((column, index, locationColumns) => {
       const nextColumn = locationColumns
         .slice(index + 1)
-        .find((other) => holdsCountries(other) === holdsCountries(column));
+        .find((other) => hasCountryValues(other) === hasCountryValues(column));
       return !nextColumn || !isOriginOf(column, nextColumn);
     });
 }

@@ -13,7 +13,7 @@ import { createDatedRowParser, type DatedRow } from './datedRow';
 import { addDateOrderEvidence, createDateOrderEvidence, inferDateOrder } from './dateOrder';
 import { isYearlessDate } from './dateRangeCell';
 import { areAirportCodes } from './destinationColumns';
-import { guessColumns, type ColumnGuess } from './guessColumns';
+import { inferColumns, type InferredColumns } from './inferColumns';
 import { createRowParser } from './parseTripRow';
 import { readTable, type CsvRow } from './readTable';
 
@@ -28,7 +28,7 @@ export interface CsvChoices {
   year?: number;
 }
 
-export interface TripCsv extends ParsedImport, ColumnGuess {
+export interface TripCsv extends ParsedImport, InferredColumns {
   columns: CsvColumn[];
   hasHeaderRow: boolean;
   hasYearlessDates: boolean;
@@ -64,7 +64,7 @@ export async function parseTripCsv(
   const columns = listColumns(table);
   const { columnMap, needsColumnReview } = choices.columnMap
     ? { columnMap: choices.columnMap, needsColumnReview: false }
-    : guessColumns(columns, table.rows);
+    : inferColumns(columns, table.rows);
   const listSamples = (...indexes: (number | undefined)[]): string[] =>
     columns.filter(({ index }) => indexes.includes(index)).flatMap(({ samples }) => samples);
 

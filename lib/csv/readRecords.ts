@@ -2,17 +2,17 @@ import { parse } from 'papaparse';
 
 import { IMPORT_LIMITS } from '@/lib/imports/importLimits';
 
-import { moveSpacesIntoQuotes, readDittoLine, readPartlyQuotedLine } from './strayQuotes';
+import { moveSpacesIntoQuotes, readDittoLine, readPartlyQuotedLine } from './malformedQuotes';
 
 export interface CsvRecord {
   cells: string[];
   /** 'truncated' means that the record exceeds the row length limit. */
-  defect?: 'dittoMark' | 'partlyQuoted' | 'strayQuote' | 'truncated';
+  defect?: 'dittoMark' | 'partlyQuoted' | 'malformedQuote' | 'truncated';
   /** The offset at which the next record starts. */
   endOffset: number;
 }
 
-const USUAL_WINDOW_LENGTH = 8000;
+const DEFAULT_WINDOW_LENGTH = 8000;
 
 /** Stops at the first record with a defect. */
 function readWindow(text: string, offset: number, length: number, delimiter: string): CsvRecord[] {
@@ -28,7 +28,8 @@ function readWindow(text: string, offset: number, length: number, delimiter: str
     const recordText = text.slice(startOffset, endOffset);
     const dittoLine = readDittoLine(recordText, delimiter, isMalformed);
     const repairedLine = dittoLine ?? (isMalformed && readPartlyQuotedLine(recordText, delimiter));
-    if (!repairedLine) return { cells, defect: isMalformed ? 'strayQuote' : undefined, endOffset };
+    if (!repairedLine)
+      return { cells, defect: isMalformed ? 'malformedQuote' : undefined, endOffset };
     return {
       cells: repairedLine.cells,
       defect: dittoLine ? 'dittoMark' : 'partlyQuoted',
@@ -42,12 +43,13 @@ function readWindow(text: string, offset: number, length: number, delimiter: str
     fastMode: false,
     step({ data, errors, meta }, parser) {
       const endOffset = cursorOffset + meta.cursor;
-      const isCut = endOffset >= windowEndOffset && windowEndOffset < text.length;
+      const isTruncated = endOffset >= windowEndOffset && windowEndOffset < text.length;
       // A later or longer window reads this record.
-      if (isCut && (records.length > 0 || length < IMPORT_LIMITS.rowLength)) return parser.abort();
+      if (isTruncated && (records.length > 0 || length < IMPORT_LIMITS.rowLength))
+        return parser.abort();
 
       const record = createRecord(data, errors.length > 0, endOffset);
-      if (isCut && record.endOffset >= windowEndOffset) record.defect = 'truncated';
+      if (isTruncated && record.endOffset >= windowEndOffset) record.defect = 'truncated';
       records.push(record);
       if (record.defect) parser.abort();
     },
@@ -60,7 +62,7 @@ function readWindow(text: string, offset: number, length: number, delimiter: str
  * so that one call takes bounded time and memory for any `text`.
  */
 export function readRecords(text: string, offset: number, delimiter: string): CsvRecord[] {
-  for (const length of [USUAL_WINDOW_LENGTH, IMPORT_LIMITS.rowLength]) {
+  for (const length of [DEFAULT_WINDOW_LENGTH, IMPORT_LIMITS.rowLength]) {
     const records = readWindow(text, offset, length, delimiter);
     if (records.length > 0) return records;
   }

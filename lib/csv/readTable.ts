@@ -10,7 +10,7 @@ import {
   createQuoteError,
 } from './csvErrors';
 import { readRecords, type CsvRecord } from './readRecords';
-import { replaceDittoMarks } from './strayQuotes';
+import { replaceDittoMarks } from './malformedQuotes';
 import { detectTableLayout } from './tableLayout';
 
 export interface CsvRow {
@@ -62,7 +62,7 @@ function findValueOffset(text: string, offset: number, delimiter: string): numbe
 
 function findRecordError({ cells, defect }: CsvRecord, rowNumber: number): FileError | null {
   if (cells.length > IMPORT_LIMITS.columnCount) return COLUMN_LIMIT_ERROR;
-  if (defect === 'strayQuote') return createQuoteError(rowNumber);
+  if (defect === 'malformedQuote') return createQuoteError(rowNumber);
   if (defect === 'truncated' || cells.some((cell) => cell.length > IMPORT_LIMITS.cellLength)) {
     return createLengthLimitError(rowNumber);
   }

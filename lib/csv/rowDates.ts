@@ -25,39 +25,39 @@ export interface DateLayout {
   hasEndDates: boolean;
 }
 
-export interface RowDates {
+interface RowDates {
   range?: Partial<DateRange>;
   visitYear?: number;
   issue?: ImportIssue;
 }
 
-export interface ResolvedDate {
-  /** The best reading, if there is one. */
+interface ResolvedDate {
+  /** The most likely date, if the text is valid in any order. */
   date?: CalendarDate;
   /** Shown in the interface. */
   error?: string;
 }
 
-const MAX_USUAL_DURATION_DAYS = 365;
+const MAX_PLAUSIBLE_DURATION_DAYS = 365;
 
 function createIssue(severity: ImportIssue['severity'], message: string): ImportIssue {
   return { subject: 'dates', severity, message };
 }
 
-function listReadings(cell: DateCell, orders: readonly DateOrder[]): CalendarDate[] {
+function listCandidateDates(cell: DateCell, orders: readonly DateOrder[]): CalendarDate[] {
   return uniq(compact(orders.map((order) => cell[order])));
 }
 
 export function resolveDate(cell: DateCell, orders: readonly DateOrder[]): ResolvedDate {
-  const dates = listReadings(cell, orders);
+  const dates = listCandidateDates(cell, orders);
   if (dates.length === 1) return { date: dates[0] };
 
   const text = quoteCell(cell.text);
   if (dates.length > 1) {
-    const readings = dates.map((date) => formatDate(date));
-    return { date: dates[0], error: `${text} could be ${formatList(readings, 'or')}` };
+    const dateTexts = dates.map((date) => formatDate(date));
+    return { date: dates[0], error: `${text} could be ${formatList(dateTexts, 'or')}` };
   }
-  const [date] = listReadings(cell, DATE_ORDERS);
+  const [date] = listCandidateDates(cell, DATE_ORDERS);
   if (date) return { date, error: `${text} isn’t in the same order as your other dates` };
   if (isOpenEnd(cell.text)) return { error: `The end date is ${text}` };
   if (isYearlessDate(cell.text)) return { error: `${text} has no year` };
@@ -89,7 +89,8 @@ function resolveEndDate(row: DatedRow, startDate: CalendarDate, layout: DateLayo
 function findDurationIssue(row: DatedRow, range: DateRange): ImportIssue | undefined {
   const dayCount = getDurationDays(range);
   // The schema reports a duration over the limit.
-  if (dayCount <= MAX_USUAL_DURATION_DAYS || dayCount > TRIP_LIMITS.durationDays) return undefined;
+  if (dayCount <= MAX_PLAUSIBLE_DURATION_DAYS || dayCount > TRIP_LIMITS.durationDays)
+    return undefined;
   const canStartWithYear = ![null, range.startDate].includes(row.start.yearFirst);
   const message = `Did this trip last ${formatCount(dayCount, 'day')}?`;
   return createIssue(canStartWithYear ? 'error' : 'warning', message);

@@ -7,7 +7,7 @@ import { isKnownLocation } from './cellTypes';
 import { isFullDate } from './dateCell';
 import { countKnownHeaders } from './headers';
 
-export interface TableLayout {
+interface TableLayout {
   delimiter: string;
   /** The rows above it, such as a title, are not part of the table. */
   firstRowNumber: number;

@@ -28,7 +28,7 @@ export type DestinationRow = [
 
 export type RegionRow = [countryCode: string, name: string, ...abbreviations: string[]];
 
-export interface DestinationFile {
+interface DestinationFile {
   /** In descending order of score. */
   destinations: DestinationRow[];
   regions: RegionRow[];

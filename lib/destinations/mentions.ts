@@ -6,7 +6,7 @@ const MIN_SCORE = 55;
 /** Iceland's name in several languages, but in English prose it ends the name of any island. */
 const IGNORED_MENTION = 'island';
 
-export function isWellKnown(interpretations: Interpretation[]): boolean {
+export function hasHighScore(interpretations: Interpretation[]): boolean {
   return interpretations.some(({ score }) => score >= MIN_SCORE);
 }
 
@@ -18,7 +18,7 @@ export function listMentions(phrase: string): Interpretation[] {
     for (let end = Math.min(words.length, start + MAX_NAME_WORD_COUNT); end > start; end -= 1) {
       const name = words.slice(start, end).join(' ');
       const interpretations = interpretName(name);
-      if (name === IGNORED_MENTION || !isWellKnown(interpretations)) continue;
+      if (name === IGNORED_MENTION || !hasHighScore(interpretations)) continue;
       mentions.push(...filterPlausible(interpretations));
       start = end - 1;
       break;

@@ -10,12 +10,12 @@ import {
 } from './locationResolution';
 
 /**
- * The list includes the namesakes of each destination with this score, so only such
+ * The list includes the homonyms of each destination with this score, so only such
  * a destination is known to be absent from a country.
  */
 export const MIN_CONTRADICTION_SCORE = 65;
 
-/** Below this, a name on its own may well mean an unlisted namesake or a room: "Center". */
+/** Below this, a name on its own may well mean an unlisted homonym or a room: "Center". */
 const MIN_UNQUALIFIED_SCORE = 43;
 
 interface NarrowedAddress {
@@ -33,14 +33,14 @@ function narrowAddress(innerParts: AddressPart[], outerPart: AddressPart): Narro
     const plausible = filterPlausible(part);
     const contained = filterWithin(part, address.candidates);
     // In a list such as "Seville, Granada", neither contains the other but they share a country.
-    const agreeing =
+    const consistentCandidates =
       contained.length > 0
         ? contained
         : address.candidates.filter(({ countryCode }) =>
             plausible.some((other) => other.countryCode === countryCode),
           );
-    if (agreeing.length > 0) {
-      address.candidates = agreeing;
+    if (consistentCandidates.length > 0) {
+      address.candidates = consistentCandidates;
       address.isConfirmed = true;
     } else {
       address.conflicts.unshift(...plausible);
@@ -78,17 +78,18 @@ export function resolveAddress(parts: AddressPart[]): LocationResolution {
   );
   const plausible = filterPlausible(candidates);
   // Two letters can also be a province or a department: "Greve, FI" and "Room 4, HR".
-  const isBareCode = !isConfirmed && plausible.some(({ type }) => type === 'isoCode');
-  const certainConflicts = conflicts.filter(
+  const isUnconfirmedCode = !isConfirmed && plausible.some(({ type }) => type === 'isoCode');
+  const definiteConflicts = conflicts.filter(
     ({ type, score }) =>
-      type === 'country' || (!isConfirmed && (isBareCode || score >= MIN_CONTRADICTION_SCORE)),
+      type === 'country' ||
+      (!isConfirmed && (isUnconfirmedCode || score >= MIN_CONTRADICTION_SCORE)),
   );
-  if (certainConflicts.length > 0) return resolveConflict(plausible, certainConflicts);
-  const isObscure =
+  if (definiteConflicts.length > 0) return resolveConflict(plausible, definiteConflicts);
+  const hasLowScore =
     parts.length === 1 && plausible.every(({ score }) => score < MIN_UNQUALIFIED_SCORE);
-  if (isBareCode || isObscure) return suggestChoices(listChoices(plausible));
+  if (isUnconfirmedCode || hasLowScore) return suggestChoices(listChoices(plausible));
 
-  // An unknown last part may select a little-known namesake: "Boston, Lincolnshire".
+  // An unknown last part may select a little-known homonym: "Boston, Lincolnshire".
   const hasUnknownQualifier = !isConfirmed && outerIndex < parts.length - 1;
   return resolveChoices(listChoices(hasUnknownQualifier ? candidates : plausible));
 }

@@ -87,7 +87,7 @@ function applyPoint(resolution: LocationResolution, point: LatLng): LocationReso
     : suggestChoices([...choices, resolution.match]);
 }
 
-/** Finds the country and destination in free text. The result is clear only if no rival is likely. */
+/** Finds the country and destination in free text. A `clear` result has one plausible country. */
 export function resolveLocation({
   country = '',
   location = '',
@@ -103,6 +103,6 @@ export function resolveLocation({
 
 /** Returns the country with `text` as its flag, its ISO code or its name in any language. */
 export function findCountryByName(text: string): Country | undefined {
-  const [country, rival] = interpretCountry(normalizeGeographicName(text));
-  return country && !rival ? getCountry(country.countryCode) : undefined;
+  const [country, otherCountry] = interpretCountry(normalizeGeographicName(text));
+  return country && !otherCountry ? getCountry(country.countryCode) : undefined;
 }

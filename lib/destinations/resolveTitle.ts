@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import { interpretAddress, splitAddress } from './addressParts';
 import { interpretName } from './interpretations';
 import { listChoices, suggestChoices, type LocationResolution } from './locationResolution';
-import { isWellKnown, listMentions } from './mentions';
+import { hasHighScore, listMentions } from './mentions';
 import { resolveAddress } from './resolveAddress';
 
 function createWordSet(words: string): Set<string> {
@@ -61,14 +61,14 @@ function trimTravelWords(words: string[]): string {
     words.slice(Math.max(0, firstIndex - 1), lastIndex + 1).join(' '),
   ];
   return (
-    names.find((name) => isWellKnown(interpretName(name))) ??
+    names.find((name) => hasHighScore(interpretName(name))) ??
     words.slice(firstIndex, lastIndex + 1).join(' ')
   );
 }
 
 /** Reduces "summer holiday in portugal with sam" to "portugal". */
 function extractName(phrase: string): string {
-  if (isWellKnown(interpretName(phrase))) return phrase;
+  if (hasHighScore(interpretName(phrase))) return phrase;
   return trimTravelWords(
     phrase.replace(BEFORE_DESTINATION, '').replace(AFTER_DESTINATION, '').split(' '),
   );
@@ -91,7 +91,7 @@ export function resolveTitle(title: string): LocationResolution {
     return name === '' || (HOMOGRAPHS.has(name) && !hasTravelContext(phrase, name)) ? [] : name;
   });
   const parts = interpretAddress(names);
-  return parts.some(isWellKnown)
+  return parts.some(hasHighScore)
     ? resolveAddress(parts)
     : suggestChoices(listChoices(phrases.flatMap(listMentions)));
 }

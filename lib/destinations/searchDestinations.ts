@@ -19,8 +19,8 @@ const MAX_RESULT_COUNT = 20;
 const INDEXED_PREFIX_LENGTH = 2;
 
 /** Added to a destination's score. "par" lists Paris before Par, but "kos" Kos before Košice. */
-const EXACT_MATCH_BONUS = 20;
-const LATER_WORD_BONUS = -8;
+const EXACT_MATCH_BOOST = 20;
+const LATER_WORD_PENALTY = 8;
 
 /** Words that users add to a name which the list has without them: "Phuket island". */
 const GENERIC_WORDS =
@@ -40,7 +40,7 @@ const getEntriesByWordPrefix = once((): Map<string, DestinationEntry[]> => {
 function searchByName(query: string): DestinationEntry[] {
   const matches = findEntries(query).map((entry) => ({
     entry,
-    score: entry.score + EXACT_MATCH_BONUS,
+    score: entry.score + EXACT_MATCH_BOOST,
   }));
   const laterWordQuery = ` ${query}`;
   const prefixRowIndexes = new Set<number>();
@@ -51,7 +51,7 @@ function searchByName(query: string): DestinationEntry[] {
       // Scores descend, so no later entry can enter the results.
       if (prefixRowIndexes.size === MAX_RESULT_COUNT) break;
     } else if (entry.normalizedName.includes(laterWordQuery)) {
-      matches.push({ entry, score: entry.score + LATER_WORD_BONUS });
+      matches.push({ entry, score: entry.score - LATER_WORD_PENALTY });
     }
   }
   return matches.sort((first, second) => second.score - first.score).map(({ entry }) => entry);

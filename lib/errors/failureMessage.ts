@@ -1,8 +1,6 @@
 import { NewerFormatError } from './newerFormatError';
 import { StorageError } from './storageError';
 
-
-
 /** Returns `summary` followed by the advice that fits the cause of `error`. */
 export function getFailureMessage(summary: string, error: unknown): string {
   if (error instanceof StorageError) return `${summary} Free up some space and try again.`;

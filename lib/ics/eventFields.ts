@@ -21,7 +21,7 @@ const FLIGHT_ISSUE: ImportIssue = {
   message: 'Only a flight: set the dates of the trip',
 };
 
-const DAMAGED_EXPORT_ISSUE: ImportIssue = {
+const CORRUPT_EXPORT_ISSUE: ImportIssue = {
   subject: 'other',
   severity: 'warning',
   message: 'Its stops and other Daybound details couldn’t be read',
@@ -86,7 +86,7 @@ export function readExportedFields(event: CalendarEvent): ImportCandidate {
   const content = parseTripJson(event.tripJson);
   if (!content) {
     const { fields, issues } = readEventFields(event);
-    return { fields, issues: [...issues, DAMAGED_EXPORT_ISSUE] };
+    return { fields, issues: [...issues, CORRUPT_EXPORT_ISSUE] };
   }
 
   const { countryCode, location, lat, lng, ...otherFields } = content;

@@ -11,7 +11,7 @@ const MAX_PROPERTY_LENGTH = 100_000;
 const FOLD = /\r?\n[ \t]/g;
 const PROPERTY_NAME = /^[\w.-]+(?=[;:])/;
 /** The name and parameters. The import needs no parameter, and ical.js misreads some quoted ones. */
-const PROPERTY_HEAD = /^[\w-]+(?:;[\w-]+=[^";:]*(?:"[^"]*"[^";:]*){0,20}){0,20}:/;
+const PROPERTY_PREFIX = /^[\w-]+(?:;[\w-]+=[^";:]*(?:"[^"]*"[^";:]*){0,20}){0,20}:/;
 const APPLE_COORDINATES = /:geo:(-?[\d.]+),(-?[\d.]+)/;
 
 const STANDARD_PROPERTY_NAMES = [
@@ -25,13 +25,13 @@ const STANDARD_PROPERTY_NAMES = [
   'UID',
 ];
 
-/** The properties that the import uses, each with the text that replaces its `PROPERTY_HEAD`. */
-const PLAIN_HEADS = new Map([
+/** The properties that the import uses, each with the text that replaces its `PROPERTY_PREFIX`. */
+const NORMALIZED_PREFIXES = new Map([
   ...STANDARD_PROPERTY_NAMES.map((name) => [name, `${name}:`] as const),
   ['X-DAYBOUND-TRIP', 'X-DAYBOUND-TRIP;VALUE=TEXT:'],
 ]);
 
-export interface EventLines {
+interface EventLines {
   /** The unfolded lines of the event's own properties that the import uses, without parameters. */
   lines: string[];
   /** Whether the event has no end, or a line that is not a property. */
@@ -51,7 +51,7 @@ export function unfoldEvent(eventText: string): string {
   return eventText.slice(0, Math.min(length, MAX_EVENT_LENGTH)).replace(FOLD, '');
 }
 
-/** Skips attendees, attachments and alerts, so that a fault in one of them cannot cost a trip. */
+/** Skips attendees, attachments and alerts, so that a malformed one does not reject the event. */
 export function selectEventLines(unfoldedText: string): EventLines {
   const lines: string[] = [];
   const wholeLines = unfoldedText.split(/\r?\n/, MAX_LINE_COUNT + 1);
@@ -64,12 +64,12 @@ export function selectEventLines(unfoldedText: string): EventLines {
     if (name === 'END') depth -= 1;
     if (depth !== 0) continue;
 
-    const plainHead = PLAIN_HEADS.get(name);
+    const normalizedPrefix = NORMALIZED_PREFIXES.get(name);
     if (name === 'X-APPLE-STRUCTURED-LOCATION') {
       const match = APPLE_COORDINATES.exec(line);
       if (match) lines.push(`GEO:${match[1]};${match[2]}`);
-    } else if (plainHead) {
-      if (PROPERTY_HEAD.test(line)) lines.push(line.replace(PROPERTY_HEAD, plainHead));
+    } else if (normalizedPrefix) {
+      if (PROPERTY_PREFIX.test(line)) lines.push(line.replace(PROPERTY_PREFIX, normalizedPrefix));
       else isMalformed = true;
     } else if (name === '' && line.trim() !== '') {
       isMalformed = true;

@@ -70,8 +70,9 @@ export function removeNestedEvents(events: readonly TravelEvent[]): TravelEvent[
       keptEvents.push(event);
       if (!outerTrip) tripSpan = span;
     } else if (outerTrip) {
-      const isAbroad = isStay && fields.countryCode !== outerTrip.candidate.fields.countryCode;
-      if (isAbroad) keptEvents.push(addIssue(event, OVERLAP_ISSUE));
+      const isInOtherCountry =
+        isStay && fields.countryCode !== outerTrip.candidate.fields.countryCode;
+      if (isInOtherCountry) keptEvents.push(addIssue(event, OVERLAP_ISSUE));
     } else if (!isStay || hasError(issues) || span.firstDay === span.lastDay) {
       keptEvents.push(event);
     } else if (span.lastDay - span.firstDay >= MAX_TRIP_DAY_COUNT) {

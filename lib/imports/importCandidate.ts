@@ -51,7 +51,7 @@ const PLACEHOLDER_CONTENT: TripContent = {
   countryCode: 'AQ',
 };
 
-/** The groups that hold what the user wrote, so that leaving one out deserves a warning. */
+/** The groups that hold free text. Omitting one is a warning. */
 const TEXT_GROUPS: readonly TripFieldGroup[] = [
   'title',
   'location',

@@ -49,7 +49,7 @@ function editCandidate(
   candidate: ImportCandidate,
   { countryCode, range }: ItemEdit,
 ): ImportCandidate {
-  const isAnswered = {
+  const isResolved = {
     country: countryCode !== undefined,
     dates: range !== undefined,
     confirmation: true,
@@ -62,7 +62,7 @@ function editCandidate(
       ...(countryCode && getCountryFields(candidate, countryCode)),
       ...range,
     },
-    issues: candidate.issues.filter(({ subject }) => !isAnswered[subject]),
+    issues: candidate.issues.filter(({ subject }) => !isResolved[subject]),
   });
 }
 

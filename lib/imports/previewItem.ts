@@ -12,7 +12,7 @@ import { createEmptyTripContent } from '@/lib/trips/tripInput';
 import { hasError, type ImportCandidate, type ImportIssue } from './importCandidate';
 
 /** What importing a candidate does. A candidate without a country can do nothing. */
-export type ImportAction =
+type ImportAction =
   | {
       type: 'addTrip';
       content: TripContent;
@@ -37,7 +37,7 @@ export interface PreviewItem {
 }
 
 /** What a file is compared with. */
-export interface ExistingData {
+interface ExistingData {
   trips: readonly Trip[];
   visitedCountries: VisitedCountries;
   currentYear: number;

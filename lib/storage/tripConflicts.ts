@@ -15,7 +15,7 @@ export const tripConflictSchema = z.object({
 /** The values of one field group that a concurrent edit replaced. It never leaves the device. */
 export type TripConflict = z.infer<typeof tripConflictSchema>;
 
-const COSMETIC_GROUPS: readonly TripFieldGroup[] = ['emoji', 'color'];
+const APPEARANCE_GROUPS: readonly TripFieldGroup[] = ['emoji', 'color'];
 
 function createConflict(content: TripContent, group: TripFieldGroup): TripConflict {
   return { group, fields: pick(content, listGroupFields([group])) };
@@ -26,7 +26,7 @@ export function createConflicts(
   groups: readonly TripFieldGroup[],
 ): TripConflict[] {
   return groups
-    .filter((group) => !COSMETIC_GROUPS.includes(group))
+    .filter((group) => !APPEARANCE_GROUPS.includes(group))
     .map((group) => createConflict(replacedContent, group));
 }
 

@@ -7,7 +7,7 @@ import type { Trip } from './trip';
 import { getTripStatus } from './tripStatus';
 import { getCurrentStopIndex, listTripStops, type TripStop } from './tripStops';
 
-export interface Anniversary {
+interface Anniversary {
   trip: Trip;
   /** The stop that was current `yearCount` years ago. */
   stop: TripStop;

@@ -50,12 +50,10 @@ export function createWidgetSnapshot(
     startDate: trip.startDate,
     endDate: trip.endDate,
     departureTime: trip.departureTime,
-    additionalStops: stops
-      .slice(1)
-      .map((stop, previousIndex) => ({
-        flag: getStopEmoji(stop),
-        startDate: getFirstCurrentDate(stop, stops[previousIndex]),
-      })),
+    additionalStops: stops.slice(1).map((stop, previousIndex) => ({
+      flag: getStopEmoji(stop),
+      startDate: getFirstCurrentDate(stop, stops[previousIndex]),
+    })),
     isPinned: trip.id === pinnedTripId,
     status: getTripStatus(trip, today),
     writtenAt,
@@ -69,8 +67,8 @@ export function buildWidgetSnapshots(
 ): WidgetSnapshot[] {
   const span = getPublishedSpan(options.today);
   const pinnedTrip = findPinnedTrip(trips, options.pinnedTripId, span.firstDate);
-  const shownTrips = listWidgetDays(trips, pinnedTrip, span).flatMap(({ tripsByWidget }) =>
+  const displayedTrips = listWidgetDays(trips, pinnedTrip, span).flatMap(({ tripsByWidget }) =>
     Object.values(tripsByWidget).flat(),
   );
-  return uniq(shownTrips).map((trip) => createWidgetSnapshot(trip, options));
+  return uniq(displayedTrips).map((trip) => createWidgetSnapshot(trip, options));
 }

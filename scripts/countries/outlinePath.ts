@@ -13,7 +13,7 @@ const EXTENT: [[number, number], [number, number]] = [
   [PADDING, PADDING],
   [OUTLINE_SIZE - PADDING, OUTLINE_SIZE - PADDING],
 ];
-/** A shorter ring is drawn as a speck of stroke with no fill. */
+/** The stroke of a shorter ring would cover its fill. */
 const MIN_LINE_LENGTH = 4;
 /** In these countries every island is invisible to scale, so each is a circle of this radius. */
 const ISLET_RADIUS_DEGREES: Record<string, number> = { MH: 0.24, MP: 0.18, MV: 0.13, TV: 0.15 };

@@ -7,7 +7,7 @@ import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName
 import type { SourceRecord } from './sourceRecord';
 
 /** A translation is omitted if it names a destination abroad with this score: "Granada". */
-const MIN_RIVAL_SCORE = 58;
+const MIN_CONFLICT_SCORE = 58;
 
 /** Names that the source lacks, and those that two countries share. */
 const ADDITIONAL_NAMES: Record<string, string[]> = {
@@ -46,9 +46,9 @@ export function buildCountryTranslations(records: SourceRecord[]): Map<string, s
       normalizeGeographicName,
     ),
   );
-  const rivalCountryCodes = new Map(
+  const countryCodesByDestination = new Map(
     records
-      .filter(({ score }) => score >= MIN_RIVAL_SCORE)
+      .filter(({ score }) => score >= MIN_CONFLICT_SCORE)
       .map(({ name, countryCode }) => [normalizeGeographicName(name), countryCode]),
   );
 
@@ -60,8 +60,8 @@ export function buildCountryTranslations(records: SourceRecord[]): Map<string, s
       ];
       const newNames = uniqBy(names, normalizeGeographicName).filter((name) => {
         const normalizedName = normalizeGeographicName(name);
-        const hasRival = (rivalCountryCodes.get(normalizedName) ?? cca2) !== cca2;
-        return !bundledNames.has(normalizedName) && !hasRival;
+        const hasConflict = (countryCodesByDestination.get(normalizedName) ?? cca2) !== cca2;
+        return !bundledNames.has(normalizedName) && !hasConflict;
       });
       return [cca2, newNames];
     }),

@@ -77,11 +77,9 @@ export function buildRegionRecords(towns: Town[]): SourceRecord[] {
   return sourceRegions.flatMap(({ code, name: sourceName }) => {
     const name = sourceName.replace(ADMINISTRATIVE_TERM, '');
     const regionTowns = townsByRegion[code] ?? [];
-    const namesakes = regionTowns.filter(
-      (town) => createNameKey(town.name) === createNameKey(name),
-    );
-    const town = maxBy(namesakes, ({ score }) => score) ?? findCentralTown(regionTowns);
-    if (!town || namesakes.some(({ isSelected }) => isSelected) || GENERIC_NAME.test(name))
+    const homonyms = regionTowns.filter((town) => createNameKey(town.name) === createNameKey(name));
+    const town = maxBy(homonyms, ({ score }) => score) ?? findCentralTown(regionTowns);
+    if (!town || homonyms.some(({ isSelected }) => isSelected) || GENERIC_NAME.test(name))
       return [];
 
     const weight = POPULATION_WEIGHT * sumBy(regionTowns, ({ population }) => population);

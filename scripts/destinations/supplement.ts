@@ -11,7 +11,7 @@ import type { Town } from './towns';
 
 /** Ranks a holiday destination with a city of about 600,000, or above its own source record. */
 const MIN_SCORE = 58;
-const SCORE_BONUS = 4;
+const SCORE_BOOST = 4;
 /** A source record with the same name within this distance, about 130 km, is a duplicate. */
 const DUPLICATE_DISTANCE_RADIANS = 0.02;
 
@@ -86,7 +86,7 @@ export function applySupplement(records: SourceRecord[], towns: Town[]): SourceR
       ...pick(position, ['lat', 'lng', 'regionCode']),
       name,
       countryCode: row.countryCode,
-      score: Math.max(MIN_SCORE, ...duplicates.map(({ score }) => score + SCORE_BONUS)),
+      score: Math.max(MIN_SCORE, ...duplicates.map(({ score }) => score + SCORE_BOOST)),
       alternativeNames,
       sourceNames: duplicates.flatMap(({ sourceNames }) => sourceNames),
       isSelected: true,

@@ -1,10 +1,23 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { mapValues } from 'es-toolkit';
+
 import { isCountryCode } from '@/lib/countries/countries';
 
 import { convertWeightToScore, type SourceRecord } from './sourceRecord';
 
+/** The columns that are read from the tab-separated GeoNames file. */
+const COLUMN_INDEXES = {
+  name: 1,
+  names: 3,
+  lat: 4,
+  lng: 5,
+  featureCode: 7,
+  countryCode: 8,
+  admin1Code: 10,
+  populationText: 14,
+};
 const CAPITAL_FEATURE_CODE = 'PPLC';
 /** Historical, abandoned and destroyed settlements. */
 const UNINHABITED_FEATURE_CODES = ['PPLH', 'PPLQ', 'PPLW'];
@@ -15,32 +28,20 @@ export interface Town extends SourceRecord {
   population: number;
 }
 
-/** The number of languages that name a town indicates its fame better than its population does. */
+/** The number of languages that name a town indicates its relevance better than its population does. */
 function computeScore(population: number, nameCount: number): number {
   return convertWeightToScore(Math.max(population, 20_000) * (Math.max(nameCount, 5) / 20) ** 2);
 }
 
 function parseTown(line: string): Town {
-  const [
-    ,
-    name = '',
-    ,
-    names,
-    lat,
-    lng,
-    ,
-    featureCode = '',
-    countryCode = '',
-    ,
-    admin1Code,
-    ,
-    ,
-    ,
-    populationText,
-  ] = line.split('\t');
+  const cells = line.split('\t');
+  const { name, names, lat, lng, featureCode, countryCode, admin1Code, populationText } = mapValues(
+    COLUMN_INDEXES,
+    (index) => cells[index] ?? '',
+  );
   const sourceNames = names ? names.split(',') : [];
   const population = Number(populationText);
-  const isNotable =
+  const meetsThreshold =
     featureCode === CAPITAL_FEATURE_CODE ||
     population >= MIN_POPULATION ||
     sourceNames.length >= MIN_NAME_COUNT;
@@ -53,7 +54,7 @@ function parseTown(line: string): Town {
     score: computeScore(population, sourceNames.length),
     alternativeNames: [],
     sourceNames,
-    isSelected: isNotable && !UNINHABITED_FEATURE_CODES.includes(featureCode),
+    isSelected: meetsThreshold && !UNINHABITED_FEATURE_CODES.includes(featureCode),
     population,
   };
 }

@@ -41,6 +41,14 @@ describe('saveTrip', () => {
     expect(tripStore.getState().trips).toEqual([trip]);
   });
 
+  it('rejects with the write error when the reload after it fails too', async () => {
+    const tripStore = await launchWithTrips([trip]);
+    jest.spyOn(services.storage, 'multiSet').mockRejectedValueOnce(new Error('disk full'));
+    jest.spyOn(services.storage, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
+
+    await expect(tripStore.saveTrip(trip.id, trip)).rejects.toThrow('disk full');
+  });
+
   it('rejects invalid content', async () => {
     const tripStore = await launchTripStore();
 

@@ -39,7 +39,7 @@ async function readWidgetState(widgetName, size) {
   return { text: texts.join(' '), urls: rows.length > 0 ? rows.map((row) => row.url) : [url] };
 }
 
-async function expectAgreementWithApp(trips, pinnedTripId = null) {
+async function expectWidgetsToMatchApp(trips, pinnedTripId = null) {
   for (const localTime of LOCAL_TIMES) {
     jest.setSystemTime(new Date(localTime));
     expect({
@@ -67,7 +67,7 @@ describe('for 400 days after one publish, at both ends of each day, every widget
     setTimeZone(timeZone);
     await publishTrips(host, TRIPS);
 
-    await expectAgreementWithApp(TRIPS);
+    await expectWidgetsToMatchApp(TRIPS);
   });
 
   it.each([
@@ -80,21 +80,21 @@ describe('for 400 days after one publish, at both ends of each day, every widget
 
     await host.changeTimeZone(destination);
 
-    await expectAgreementWithApp(TRIPS);
+    await expectWidgetsToMatchApp(TRIPS);
   });
 
   it('agrees with the app while a trip is pinned and after it ends', async () => {
     const pinnedTripId = TRIPS[7].id;
     await publishTrips(host, TRIPS, { pinnedTripId });
 
-    await expectAgreementWithApp(TRIPS, pinnedTripId);
+    await expectWidgetsToMatchApp(TRIPS, pinnedTripId);
   });
 
   it('agrees with the app for 100 overlapping trips with stops', async () => {
     const trips = generateTripsWithStops(100, { today: TODAY, pastYearCount: 1 });
     await publishTrips(host, trips);
 
-    await expectAgreementWithApp(trips);
+    await expectWidgetsToMatchApp(trips);
   });
 });
 

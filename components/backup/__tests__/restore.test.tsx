@@ -75,13 +75,13 @@ it('advises keeping a file that has an invalid trip', async () => {
 });
 
 describe('the preview', () => {
-  it('ticks a new trip', async () => {
+  it('selects a new trip', async () => {
     await openFile(await createBackupText([sakura]));
 
     expect(screen.getByRole('checkbox', { name: /^Sakura/ })).toBeChecked();
   });
 
-  it('leaves out a trip that is unticked', async () => {
+  it('omits a deselected trip', async () => {
     const { stores } = await openFile(await createBackupText([sakura, safari]));
 
     await pressControl('checkbox', /^Sakura/);

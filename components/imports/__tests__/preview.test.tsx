@@ -7,7 +7,7 @@ import { createTestTrip, TODAY } from '@/tests/support/trips';
 
 const FILE_TEXT = 'City,From,To\nKyoto,2026-03-14,2026-03-22';
 
-it('leaves out an unticked row', async () => {
+it('omits a deselected row', async () => {
   const { services } = await openImportFile(`${FILE_TEXT}\nNairobi,2025-08-01,2025-08-09`);
 
   await pressControl('checkbox', /^Kyoto/);
@@ -16,7 +16,7 @@ it('leaves out an unticked row', async () => {
   expect(await listStoredTrips(services)).toMatchObject([{ title: 'Nairobi' }]);
 });
 
-it('unticks a whole group', async () => {
+it('deselects a whole group', async () => {
   await openImportFile(`${FILE_TEXT}\nNairobi,2025-08-01,2025-08-09`);
 
   await pressButton('Untick all: Ready');
@@ -55,7 +55,7 @@ it('sets the dates of a row', async () => {
   expect(await listStoredTrips(services)).toMatchObject([{ endDate: '2025-08-09' }]);
 });
 
-it('updates a trip from a corrected export once its row is ticked', async () => {
+it('updates a trip from a corrected export once its row is selected', async () => {
   const trips = [createTestTrip({ startDate: '2026-03-14', endDate: '2026-03-22' })];
   const text = (await createCsvFile(trips, TODAY)).text.replace('2026-03-22', '2026-03-24');
   const { services } = await openImportFile(text, { trips });
@@ -96,7 +96,7 @@ describe('Match columns', () => {
     expect(screen.getByRole('checkbox', { name: /^Ireland/ })).toBeChecked();
   });
 
-  it('opens from the preview, and matches a column by hand', async () => {
+  it('opens from the preview, and matches a column manually', async () => {
     await openImportFile('Country,Date,Motivo\nPeru,2024-05-01,Boda');
 
     await pressButton('Columns');
@@ -107,7 +107,7 @@ describe('Match columns', () => {
     expect(screen.getByRole('checkbox', { name: /^Boda, Peru/ })).toBeChecked();
   });
 
-  it('goes back to the preview, which keeps its ticks', async () => {
+  it('goes back to the preview, which keeps its selection', async () => {
     await openImportFile(FILE_TEXT);
     await pressControl('checkbox', /^Kyoto/);
     await pressButton('Columns');

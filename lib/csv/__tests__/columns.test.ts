@@ -29,7 +29,7 @@ it.each([
 it.each([
   ['no header row', []],
   ['Spanish headers', ['País,Ciudad,Inicio,Fin']],
-])('guesses the columns of a file with %s from their values', async (_, headerLines) => {
+])('infers the columns of a file with %s from their values', async (_, headerLines) => {
   const { trips } = await parseLines([...headerLines, 'Perú,Lima,2024-05-01,2024-05-09']);
 
   expect(trips).toMatchObject([{ countryCode: 'PE', location: 'Lima', endDate: '2024-05-09' }]);
@@ -71,7 +71,7 @@ it.each([
 it.each([
   ['Last updated', '2026-04-01'],
   ['Visa issued', '2026-01-20'],
-])('does not guess that "%s" is the end date', async (header, date) => {
+])('does not infer that "%s" is the end date', async (header, date) => {
   const csv = await parseRow({ [header]: date });
 
   expect(listDateRanges(csv)).toEqual([['2026-03-14', '2026-03-14']]);
@@ -99,7 +99,7 @@ it('does not read a "Trip #" column as the title', async () => {
   ]);
 });
 
-describe('From and To columns that hold places', () => {
+describe('From and To columns that hold locations', () => {
   it('yield the location, while another column yields the dates', async () => {
     const { trips } = await parseLines(['From,To,Country,Date', 'London,Kyoto,Japan,2026-03-14']);
 
@@ -171,7 +171,7 @@ it.each([
   ['origin countries', ['2024-03-01,Spain,Peru', '2024-05-01,Spain,Norway']],
   ['an Origin column', ['Date,Origin,Going', '2024-03-01,London,Lima', '2024-05-01,Rome,Oslo']],
   ['a nationality', ['Date,Nationality,City', '2024-03-01,Canada,Lima', '2024-05-01,Canada,Oslo']],
-])('guesses the destination column of a file with %s', async (_, lines) => {
+])('infers the destination column of a file with %s', async (_, lines) => {
   expect((await parseLines(lines)).trips).toMatchObject([
     { countryCode: 'PE' },
     { countryCode: 'NO' },

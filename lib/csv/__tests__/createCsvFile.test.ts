@@ -3,12 +3,9 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { parse } from 'papaparse';
 
-import { COUNTRIES } from '@/lib/countries/countries';
-import { addDays } from '@/lib/dates/calendarDate';
-import { TRIP_COLORS } from '@/lib/theme/tripColors';
 import { tripContentSchema } from '@/lib/trips/trip';
 import { tripInputSchema } from '@/lib/trips/tripInput';
-import { calendarDateArbitrary, PROPERTY_OPTIONS } from '@/tests/support/arbitraries';
+import { createTripContentArbitrary, PROPERTY_OPTIONS } from '@/tests/support/arbitraries';
 import { createTestTrip, TODAY } from '@/tests/support/trips';
 
 import { createCsvFile } from '../createCsvFile';
@@ -22,51 +19,7 @@ const textArbitrary = fc
     ),
   })
   .map((text) => text.trim());
-const nonEmptyTextArbitrary = textArbitrary.filter((text) => text !== '');
-
-function createCoordinateArbitrary(limit) {
-  return fc
-    .double({ min: -limit, max: limit, noNaN: true })
-    .filter((value) => !Object.is(value, -0));
-}
-
-const pinArbitrary = fc.oneof(
-  fc.constant({ lat: null, lng: null }),
-  fc.record({ lat: createCoordinateArbitrary(90), lng: createCoordinateArbitrary(180) }),
-);
-const countryCodeArbitrary = fc.constantFrom(...COUNTRIES.map(({ code }) => code));
-const locationArbitrary = fc.oneof(
-  textArbitrary,
-  fc.constantFrom('Kyoto', 'Lima, Peru', 'At sea', 'Far from home (1, 2)'),
-);
-
-const stopArbitrary = fc
-  .record({
-    countryCode: fc.option(countryCodeArbitrary),
-    location: locationArbitrary,
-    arrivalDate: calendarDateArbitrary,
-    pin: pinArbitrary,
-  })
-  .map(({ pin, ...fields }) => ({ ...fields, ...pin }));
-
-const tripArbitrary = fc
-  .record({
-    title: nonEmptyTextArbitrary,
-    countryCode: countryCodeArbitrary,
-    location: locationArbitrary,
-    departureTime: fc.constantFrom(null, '00:00', '06:40', '23:59'),
-    additionalStops: fc.array(stopArbitrary, { maxLength: 3 }),
-    emoji: fc.constantFrom('✈️', '🇦🇷', '👨‍👩‍👧‍👦', '#️⃣'),
-    color: fc.constantFrom(...TRIP_COLORS.map(({ hex }) => hex)),
-    startDate: calendarDateArbitrary,
-    notes: textArbitrary,
-    highlights: fc.array(nonEmptyTextArbitrary),
-    nightCount: fc.nat(400),
-    pin: pinArbitrary,
-  })
-  .map(({ nightCount, pin, ...fields }) =>
-    createTestTrip({ ...fields, ...pin, endDate: addDays(fields.startDate, nightCount) }),
-  );
+const tripArbitrary = createTripContentArbitrary(textArbitrary).map(createTestTrip);
 
 async function exportRow(fields) {
   const { text } = await createCsvFile([createTestTrip(fields)], TODAY);

@@ -70,7 +70,7 @@ describe('a country field', () => {
     );
   });
 
-  it('takes no pin from a namesake in another nation of the United Kingdom', () => {
+  it('takes no pin from a homonym in another nation of the United Kingdom', () => {
     expect(resolveLocation({ country: 'Scotland', location: 'Bangor' })).toMatchObject(
       createClearResolution('GB', null),
     );
@@ -111,7 +111,7 @@ describe('a location', () => {
     );
   });
 
-  it('selects the namesake in the stated region', () => {
+  it('selects the homonym in the stated region', () => {
     const { match } = resolveLocation({ location: 'Portland, ME, USA' });
 
     expect(match.destination.region).toBe('Maine');
@@ -133,7 +133,7 @@ describe('a location', () => {
     );
   });
 
-  it('offers the lesser namesakes when the last part is unknown', () => {
+  it('offers the lower-ranked homonyms when the last part is unknown', () => {
     const { choices } = resolveLocation({ location: 'Boston, Exampleshire' });
 
     expect(choices).toContainEqual(expect.objectContaining({ countryCode: 'GB' }));

@@ -41,7 +41,7 @@ describe('searchDestinations', () => {
     ['paris tex', 'Texas'],
     ['Portland, ME', 'Maine'],
     ['london canada', 'Ontario'],
-  ])('selects the namesake for %p', (query, expectedRegion) => {
+  ])('selects the homonym for %p', (query, expectedRegion) => {
     expect(searchDestinations(query)[0].region).toBe(expectedRegion);
   });
 

@@ -1,12 +1,9 @@
-import { pick } from 'es-toolkit';
+import { pick, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 
-import { COUNTRIES } from '@/lib/countries/countries';
-import { addDays } from '@/lib/dates/calendarDate';
 import { TRIP_FIELD_NAMES } from '@/lib/trips/tripFields';
-import { tripInputSchema } from '@/lib/trips/tripInput';
-import { calendarDateArbitrary, PROPERTY_OPTIONS } from '@/tests/support/arbitraries';
+import { createTripContentArbitrary, PROPERTY_OPTIONS } from '@/tests/support/arbitraries';
 import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
 
 import { createIcsFile } from '../createIcsFile';
@@ -36,38 +33,11 @@ const textArbitrary = fc.string({
   maxLength: 28,
   size: 'max',
 });
-const countryCodeArbitrary = fc.constantFrom(...COUNTRIES.map(({ code }) => code));
-const pinArbitrary = fc.constantFrom(
-  { lat: null, lng: null },
-  { lat: 0, lng: 1e-7 },
-  { lat: -33.868819123, lng: 180 },
-);
-const stopArbitrary = fc
-  .record({
-    countryCode: fc.option(countryCodeArbitrary),
-    location: textArbitrary,
-    arrivalDate: calendarDateArbitrary,
-    pin: pinArbitrary,
-  })
-  .map(({ pin, ...stop }) => ({ ...stop, ...pin }));
-const tripContentArbitrary = fc
-  .record({
-    title: textArbitrary.map((text) => `${text}x`),
-    countryCode: countryCodeArbitrary,
-    location: textArbitrary,
-    pin: pinArbitrary,
-    emoji: fc.constantFrom('✈️', '🏳️‍🌈'),
-    color: fc.constantFrom('#112233', '#ABCDEF'),
-    startDate: calendarDateArbitrary,
-    nightCount: fc.nat(400),
-    departureTime: fc.constantFrom(null, '00:00', '23:59'),
-    additionalStops: fc.array(stopArbitrary, { maxLength: 3 }),
-    notes: textArbitrary,
-    highlights: fc.array(textArbitrary, { maxLength: 3 }),
-  })
-  .map(({ pin, nightCount, ...trip }) =>
-    tripInputSchema.parse({ ...trip, ...pin, endDate: addDays(trip.startDate, nightCount) }),
-  );
+const tripContentArbitrary = createTripContentArbitrary(textArbitrary);
+
+function sortByDates(trips) {
+  return sortBy(trips, ['startDate', 'endDate']);
+}
 
 async function exportEvent(trip) {
   const { text } = await createIcsFile([trip], TODAY);
@@ -151,9 +121,7 @@ describe('importing an export', () => {
 
           const { trips } = await parseTripIcs(Buffer.from(text).toString());
 
-          expect(trips).toEqual(
-            contents.toSorted((first, second) => first.startDate.localeCompare(second.startDate)),
-          );
+          expect(sortByDates(trips)).toEqual(sortByDates(contents));
         },
       ),
       PROPERTY_OPTIONS,

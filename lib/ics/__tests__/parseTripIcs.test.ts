@@ -108,7 +108,7 @@ describe('parseTripIcs', () => {
     await expect(result).rejects.toThrow(/aborted/);
   });
 
-  it('returns only valid trips for mangled text', async () => {
+  it('returns only valid trips for corrupt text', async () => {
     const text = createCalendarText([
       [...PERU, 'LOCATION;LANGUAGE=en:Lima\\, Peru', 'GEO:-12.04;-77.03', 'X-DAYBOUND-TRIP:{}'],
       ['SUMMARY:Japan', 'DTSTART:20240501T090000Z', 'DURATION:P8D'],
@@ -133,13 +133,13 @@ describe('parseTripIcs', () => {
 
     await fc.assert(
       fc.asyncProperty(edits, async (splices) => {
-        const mangledText = splices.reduce(
+        const corruptText = splices.reduce(
           (result, [index, length, inserted]) =>
             result.slice(0, index) + inserted + result.slice(index + length),
           text,
         );
 
-        const { trips } = await parseTripIcs(mangledText);
+        const { trips } = await parseTripIcs(corruptText);
 
         expect(trips.filter((trip) => !tripContentSchema.safeParse(trip).success)).toEqual([]);
       }),

@@ -67,7 +67,7 @@ describe('renameDestination', () => {
   it.each([
     ['a bundled pin for unknown text', findDestination('Kos'), 'Villa Ana'],
     ['a bundled pin for a destination abroad', findDestination('Kos'), 'Bodrum'],
-    ['the pin of a lesser namesake', findDestination('Portland, Maine'), 'portland'],
+    ['the pin of a lesser homonym', findDestination('Portland, Maine'), 'portland'],
     ['a pin that the user placed', { ...MALLORCA, lat: 39.9076, lng: 3.0834 }, 'Menorca'],
     ['a missing pin', SPAIN, 'Menorca'],
   ])('keeps %s', (_name, destination, location) => {

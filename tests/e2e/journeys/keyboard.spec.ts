@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createTestTrip } from '@/tests/support/trips';
+import { createStop } from '@/tests/support/tripsWithStops';
 
 import { getButton, openApp } from '../app';
 import { activateWithKeyboard, focusWithTab } from '../keyboard';
@@ -20,6 +21,19 @@ const FIELD_ORDER = [
   'Notes',
   'Highlight 1',
 ];
+
+function getRadio(page, name) {
+  return page.getByRole('radio', { name, exact: true });
+}
+
+function openEditorWithStops(page, additionalStops) {
+  const editedTrip = createTestTrip({
+    startDate: '2027-03-22',
+    endDate: '2027-03-26',
+    additionalStops,
+  });
+  return openApp(page, { trips: [editedTrip], path: `/edit-trip/${editedTrip.id}` });
+}
 
 async function chooseCountry(page, query) {
   await activateWithKeyboard(getButton(page, /^Country:/));
@@ -97,32 +111,43 @@ test('a trip is deleted by keyboard alone', async ({ page }) => {
   await expect(page.getByText('No trips yet')).toBeVisible();
 });
 
-test('dates, a departure time and a stop are set by keyboard alone', async ({ page }) => {
-  const getRadio = (name) => page.getByRole('radio', { name, exact: true });
+test('dates are set by keyboard alone', async ({ page }) => {
   await openApp(page, { trips: [], path: '/new-trip' });
 
   await activateWithKeyboard(getButton(page, /^Start date:/));
-  await activateWithKeyboard(getRadio('Monday 22 March 2027'));
-  await activateWithKeyboard(getRadio('Friday 26 March 2027'));
+  await activateWithKeyboard(getRadio(page, 'Monday 22 March 2027'));
+  await activateWithKeyboard(getRadio(page, 'Friday 26 March 2027'));
   await activateWithKeyboard(getButton(page, 'Done · 5 days'));
   await expect(getButton(page, 'Start date: 22 Mar 2027')).toBeFocused();
+});
+
+test('a departure time is set by keyboard alone', async ({ page }) => {
+  await openEditorWithStops(page, []);
 
   await activateWithKeyboard(getButton(page, /^Departure time:/));
-  await activateWithKeyboard(getRadio('Hour 06'));
-  await activateWithKeyboard(getRadio('Minute 40'));
+  await activateWithKeyboard(getRadio(page, 'Hour 06'));
+  await activateWithKeyboard(getRadio(page, 'Minute 40'));
   await activateWithKeyboard(getButton(page, 'Done'));
   await expect(getButton(page, 'Departure time: 06:40')).toBeFocused();
+});
+
+test('a stop is added by keyboard alone', async ({ page }) => {
+  await openEditorWithStops(page, []);
 
   await activateWithKeyboard(getButton(page, 'Add a stop'));
   await expect(page.getByLabel('Search countries')).toBeFocused();
   await page.keyboard.type('berlin\n');
   await expect(getButton(page, 'Destination: Berlin, Germany')).toBeFocused();
-  await activateWithKeyboard(getRadio('Wednesday 24 March 2027'));
+  await activateWithKeyboard(getRadio(page, 'Wednesday 24 March 2027'));
   await expect(getButton(page, 'Add a stop')).toBeFocused();
+});
+
+test('a stop is edited by keyboard alone', async ({ page }) => {
+  await openEditorWithStops(page, [createStop('DE', 'Berlin', '2027-03-24')]);
 
   await activateWithKeyboard(getButton(page, 'Stop: Berlin, Germany, 24 to 26 Mar'));
   await activateWithKeyboard(getButton(page, /^Arrival date:/));
-  await activateWithKeyboard(getRadio('Thursday 25 March 2027'));
+  await activateWithKeyboard(getRadio(page, 'Thursday 25 March 2027'));
   await expect(getButton(page, 'Arrival date: 25 Mar 2027')).toBeFocused();
   await activateWithKeyboard(getButton(page, 'Done'));
   await expect(getButton(page, 'Stop: Berlin, Germany, 25 to 26 Mar')).toBeFocused();

@@ -64,8 +64,8 @@ const OPERATIONS = {
   },
   saveTrip: ({ device, text }) => device.saveTrip(DELETABLE_TRIP, { title: text }),
   deleteTrip: ({ device }) => device.deleteTrip(DELETABLE_TRIP),
-  disconnect: ({ device }) => device.setAirplaneMode(true),
-  reconnect: ({ device }) => device.setAirplaneMode(false),
+  disconnectDevice: ({ device }) => device.setAirplaneMode(true),
+  reconnectDevice: ({ device }) => device.setAirplaneMode(false),
   restartApp: ({ device }) => device.restartApp(),
   changeClock: ({ device, clockSkewMs }) => Object.assign(device, { clockSkewMs }),
   loseAcknowledgements({ interceptors }) {

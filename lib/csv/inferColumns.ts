@@ -3,15 +3,15 @@ import { omit, sumBy } from 'es-toolkit';
 import { getDayDifference } from '@/lib/dates/calendarDate';
 
 import { parseNightCount } from './cells';
-import { isDateOrRange, isNumber, resemblesDate } from './cellTypes';
-import { getValueCell, isMostly, type ColumnMap, type CsvColumn } from './columns';
+import { isDateOrRange, isNumber, isDateLike } from './cellTypes';
+import { getValueCell, matchesMostSamples, type ColumnMap, type CsvColumn } from './columns';
 import { parseDateCell } from './dateCell';
 import { parsePartialDateYear } from './dateRangeCell';
 import { isCountryColumn, listDestinationColumns } from './destinationColumns';
 import { COLUMN_FIELDS, HEADER_KEYS, REVERSIBLE_DATE_KEYS, type ColumnField } from './headers';
 import type { CsvRow } from './readTable';
 
-export interface ColumnGuess {
+export interface InferredColumns {
   columnMap: ColumnMap;
   /** True if a needed column is missing, one of dates is unused, or a header was not understood. */
   needsColumnReview: boolean;
@@ -20,21 +20,21 @@ export interface ColumnGuess {
 type ColumnTest = (column: CsvColumn) => boolean;
 
 const COMPARED_ROW_COUNT = 200;
-/** Bounds the work of guessing. A later column is still matched by its header, or by hand. */
+/** Bounds the cost of inference. A later column is still matched by its header, or by the user. */
 const INSPECTED_COLUMN_COUNT = 60;
 /** The headers of dates that describe a booking or the row itself. */
-const BOOKKEEPING_KEY = /creat|updat|modif|edit|added|book|paid|purchas|expir|birth|timestamp/;
+const METADATA_KEY = /creat|updat|modif|edit|added|book|paid|purchas|expir|birth|timestamp/;
 
-/** Returns false if the values contradict the header, as with places under From and To. */
+/** Returns false if the values contradict the header, as with locations under From and To. */
 function canHoldField({ key, samples }: CsvColumn, field: ColumnField, map: ColumnMap): boolean {
   switch (field) {
     case 'startDate':
     case 'endDate':
-      return /start|end/.test(key) || samples.length === 0 || samples.some(resemblesDate);
+      return /start|end/.test(key) || samples.length === 0 || samples.some(isDateLike);
     case 'additionalStops':
       return !samples.some(isNumber);
     case 'isVisited':
-      return !samples.some(resemblesDate);
+      return !samples.some(isDateLike);
     case 'dayCount':
     case 'nightCount':
       return map.startDate !== undefined && map.endDate === undefined;
@@ -66,7 +66,7 @@ function mapByHeaders(columns: readonly CsvColumn[]): ColumnMap {
 
 /** Numbers count as serial dates only if `dateColumn`, which is known to hold dates, has numbers too. */
 function getDateFraction({ samples }: CsvColumn, dateColumn: CsvColumn | undefined): number {
-  const allowsNumbers = dateColumn !== undefined && isMostly(dateColumn, isNumber);
+  const allowsNumbers = dateColumn !== undefined && matchesMostSamples(dateColumn, isNumber);
   const dates = samples.filter((cell) => (allowsNumbers || !isNumber(cell)) && isDateOrRange(cell));
   return dates.length / Math.max(samples.length, 1);
 }
@@ -75,7 +75,7 @@ function getDateFraction({ samples }: CsvColumn, dateColumn: CsvColumn | undefin
 function mapByValues(columns: readonly CsvColumn[], headerMap: ColumnMap): ColumnMap {
   const columnMap = { ...headerMap };
 
-  function guessField(field: ColumnField, isMatch: ColumnTest): void {
+  function inferField(field: ColumnField, isMatch: ColumnTest): void {
     const match = !(field in columnMap) && listUnusedColumns(columns, columnMap).find(isMatch);
     if (match) columnMap[field] = match.index;
   }
@@ -83,35 +83,35 @@ function mapByValues(columns: readonly CsvColumn[], headerMap: ColumnMap): Colum
   const dateColumn = columns.find(
     ({ index }) => index === (headerMap.startDate ?? headerMap.endDate),
   );
-  const holdsTripDates: ColumnTest = (column) =>
-    !BOOKKEEPING_KEY.test(column.key) && getDateFraction(column, dateColumn) >= 0.5;
-  const lacksEnd = (): boolean =>
+  const isTripDateColumn: ColumnTest = (column) =>
+    !METADATA_KEY.test(column.key) && getDateFraction(column, dateColumn) >= 0.5;
+  const isEndMissing = (): boolean =>
     !('endDate' in columnMap || 'dayCount' in columnMap || 'nightCount' in columnMap);
 
-  guessField('startDate', holdsTripDates);
-  if (lacksEnd()) guessField('endDate', holdsTripDates);
-  if (lacksEnd()) {
-    guessField(
+  inferField('startDate', isTripDateColumn);
+  if (isEndMissing()) inferField('endDate', isTripDateColumn);
+  if (isEndMissing()) {
+    inferField(
       'dayCount',
       (column) =>
         /duration|length|days/.test(column.key) &&
-        isMostly(column, (cell) => parseNightCount(cell, 'day') !== null),
+        matchesMostSamples(column, (cell) => parseNightCount(cell, 'day') !== null),
     );
   }
   if (!('startDate' in columnMap)) {
-    guessField('year', (column) =>
-      isMostly(column, (cell) => parsePartialDateYear(cell) !== undefined),
+    inferField('year', (column) =>
+      matchesMostSamples(column, (cell) => parsePartialDateYear(cell) !== undefined),
     );
   }
-  guessField('title', ({ key }) => /^(?:title|titel|titre|titulo|titolo)/.test(key));
+  inferField('title', ({ key }) => /^(?:title|titel|titre|titulo|titolo)/.test(key));
   if (!('country' in headerMap)) {
     const destinationColumns = listDestinationColumns(columns);
-    const holdsDestinations: ColumnTest = (column) => destinationColumns.includes(column);
-    guessField(
+    const isDestinationColumn: ColumnTest = (column) => destinationColumns.includes(column);
+    inferField(
       'country',
-      (column) => holdsDestinations(column) && isCountryColumn(column, columns.length),
+      (column) => isDestinationColumn(column) && isCountryColumn(column, columns.length),
     );
-    guessField('location', holdsDestinations);
+    inferField('location', isDestinationColumn);
   }
   return columnMap;
 }
@@ -137,8 +137,8 @@ function isReversible({ key }: CsvColumn): boolean {
   return !isKnown || REVERSIBLE_DATE_KEYS.includes(key);
 }
 
-/** Swaps two date columns that may be in either order, and drops a guessed end that comes first. */
-function orientDates(
+/** Swaps two date columns that may be in either order, and drops an inferred end that comes first. */
+function orderDateColumns(
   columnMap: ColumnMap,
   columns: readonly CsvColumn[],
   rows: readonly CsvRow[],
@@ -151,15 +151,18 @@ function orientDates(
   return HEADER_KEYS.endDate.includes(end.key) ? columnMap : omit(columnMap, ['endDate']);
 }
 
-export function guessColumns(columns: readonly CsvColumn[], rows: readonly CsvRow[]): ColumnGuess {
+export function inferColumns(
+  columns: readonly CsvColumn[],
+  rows: readonly CsvRow[],
+): InferredColumns {
   const inspectedColumns = columns.slice(0, INSPECTED_COLUMN_COUNT);
   const headerMap = mapByHeaders(columns);
-  const columnMap = orientDates(mapByValues(inspectedColumns, headerMap), columns, rows);
+  const columnMap = orderDateColumns(mapByValues(inspectedColumns, headerMap), columns, rows);
 
   const start = columns.find(({ index }) => index === columnMap.startDate);
   const unusedColumns = listUnusedColumns(columns, columnMap);
   const isCountryList = columns.length === 1 && 'country' in columnMap;
-  const isGuessed = Object.keys(columnMap).length > Object.keys(headerMap).length;
+  const hasInferredField = Object.keys(columnMap).length > Object.keys(headerMap).length;
   const lacksDestination = !('country' in columnMap || 'location' in columnMap);
   const lacksDates =
     !start && !('year' in columnMap) && (unusedColumns.length > 0 || 'endDate' in columnMap);
@@ -169,6 +172,6 @@ export function guessColumns(columns: readonly CsvColumn[], rows: readonly CsvRo
   return {
     columnMap,
     needsColumnReview:
-      !isCountryList && (isGuessed || lacksDestination || lacksDates || mayHaveUnusedDates),
+      !isCountryList && (hasInferredField || lacksDestination || lacksDates || mayHaveUnusedDates),
   };
 }
