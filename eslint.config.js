@@ -24,6 +24,7 @@ const ALLOWED_IMPORTS = {
 /** An entry may import only the entries before it, so directories cannot form an import cycle. */
 const IMPORT_ORDER = {
   lib: [
+    'collections.ts',
     'platformEvents.ts',
     'routes.ts',
     'errors',

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { STATUS_LABELS } from '@/lib/sync/syncText';
+import { SYNC_STATUS_LABELS } from '@/lib/sync/syncText';
 import { useAccount } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
 
@@ -17,7 +17,7 @@ function SignedInRow({ email }: { email: string }): ReactNode {
   return (
     <ListRow
       icon={STATUS_ICONS[status]}
-      title={STATUS_LABELS[status]}
+      title={SYNC_STATUS_LABELS[status]}
       description={`${email}\n${lastSyncText}`}
       onPress={() => router.navigate('/account')}
     />

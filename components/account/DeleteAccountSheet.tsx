@@ -12,7 +12,7 @@ import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import type { DeletionRisk } from '@/lib/sync/accountDeletion';
 import { reauthenticationSchema } from '@/lib/sync/credentials';
 import type { Account } from '@/lib/sync/sessionDocument';
-import { getErrorMessage } from '@/lib/sync/syncText';
+import { getCloudErrorMessage } from '@/lib/sync/syncText';
 import { formatCount } from '@/lib/text/formatCount';
 import type { AccountActions } from '@/store/accountActions';
 
@@ -58,7 +58,7 @@ function DeleteAccountForm({
 
   function getWarning(): string | null {
     if (deleteAction.error)
-      return `The deletion didn’t finish. ${getErrorMessage(deleteAction.error)}`;
+      return `The deletion didn’t finish. ${getCloudErrorMessage(deleteAction.error)}`;
     return risk && describeRisk(risk);
   }
 

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useColors } from '@/components/ui/theme';
-import { ERROR_MESSAGES } from '@/lib/sync/syncText';
+import { CLOUD_ERROR_MESSAGES } from '@/lib/sync/syncText';
 import { useStores } from '@/store/StoreProvider';
 
 /** Replaces the empty state of Trips until it is known whether the account has any. */
@@ -33,7 +33,7 @@ export function FirstSyncMessage(): ReactNode {
         <StateMessage
           icon="cloud-offline-outline"
           title="Couldn’t get your trips"
-          description={ERROR_MESSAGES[errorCode]}
+          description={CLOUD_ERROR_MESSAGES[errorCode]}
         >
           <Button label="Retry" isBusy={status === 'syncing'} onPress={syncStore.syncNow} />
           <Button

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { useColors } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import type { Credentials } from '@/lib/sync/credentials';
-import { getErrorMessage } from '@/lib/sync/syncText';
+import { getCloudErrorMessage } from '@/lib/sync/syncText';
 import type { AccountActions, SignInRequest } from '@/store/accountActions';
 
 import { AccountHero } from './AccountHero';
@@ -79,7 +79,7 @@ function CredentialsForm({
         <AppText color="onPrimary">{description}</AppText>
       </AccountHero>
       <CredentialFields form={form} mode={mode} onSubmit={submitForm} />
-      {submitAction.error && <Banner message={getErrorMessage(submitAction.error)} />}
+      {submitAction.error && <Banner message={getCloudErrorMessage(submitAction.error)} />}
       {resetEmail !== null && (
         <Banner
           tone="info"

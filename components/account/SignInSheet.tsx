@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import type { UnownedCounts } from '@/lib/sync/ownership';
-import { getErrorMessage } from '@/lib/sync/syncText';
+import { getCloudErrorMessage } from '@/lib/sync/syncText';
 import { formatCount } from '@/lib/text/formatCount';
 import { formatList } from '@/lib/text/formatList';
 import type { AccountActions, SignInRequest } from '@/store/accountActions';
@@ -67,7 +67,7 @@ export function SignInSheet({ actions, request, onClosed }: SignInSheetProps): R
           </>
         }
       >
-        {consentAction.error && <Banner message={getErrorMessage(consentAction.error)} />}
+        {consentAction.error && <Banner message={getCloudErrorMessage(consentAction.error)} />}
         {hasOtherOwner && (
           <>
             <UnsyncedDataWarning />

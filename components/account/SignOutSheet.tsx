@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetContent } from '@/components/ui/SheetContent';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
-import { getErrorMessage } from '@/lib/sync/syncText';
+import { getCloudErrorMessage } from '@/lib/sync/syncText';
 import type { AccountActions } from '@/store/accountActions';
 import { useStores } from '@/store/StoreProvider';
 
@@ -49,7 +49,7 @@ export function SignOutSheet({ actions, ...sheetProps }: SignOutSheetProps): Rea
         {errorCode === 'sessionExpired' && (
           <Banner message="Your sign-in has expired. If the account was deleted, this phone may hold the only copy of your data." />
         )}
-        {error && <Banner message={getErrorMessage(error)} />}
+        {error && <Banner message={getCloudErrorMessage(error)} />}
       </SheetContent>
     </Sheet>
   );

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
-import { getErrorMessage } from '@/lib/sync/syncText';
+import { getCloudErrorMessage } from '@/lib/sync/syncText';
 import type { AccountActions } from '@/store/accountActions';
 import { useStores } from '@/store/StoreProvider';
 
@@ -15,7 +15,7 @@ interface SyncActionsProps {
   onSignInAgain: () => void;
 }
 
-/** Sync now, or the ways out of a state in which syncing cannot continue. */
+/** Sync now, or the recovery actions for `sessionExpired` and `accountDeleting`. */
 export function SyncActions({
   actions,
   onFinishDeletion,
@@ -45,7 +45,7 @@ export function SyncActions({
   }
   return (
     <>
-      {error && <Banner message={getErrorMessage(error)} />}
+      {error && <Banner message={getCloudErrorMessage(error)} />}
       {isExpired && (
         <Button
           label="Sign in again"

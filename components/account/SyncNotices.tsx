@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { ExcessLimitsBanner } from '@/components/stayLimits/ExcessLimitsBanner';
 import { Banner } from '@/components/ui/Banner';
-import { ERROR_MESSAGES } from '@/lib/sync/syncText';
+import { CLOUD_ERROR_MESSAGES } from '@/lib/sync/syncText';
 import { formatCount } from '@/lib/text/formatCount';
 import { useStores } from '@/store/StoreProvider';
 
@@ -21,7 +21,7 @@ export function SyncNotices(): ReactNode {
           message="Carry on as usual. Your changes are saved on this phone and will sync when you’re back online."
         />
       )}
-      {errorCode && errorCode !== 'offline' && <Banner message={ERROR_MESSAGES[errorCode]} />}
+      {errorCode && errorCode !== 'offline' && <Banner message={CLOUD_ERROR_MESSAGES[errorCode]} />}
       {skippedCount > 0 && (
         <Banner
           message={`${formatCount(skippedCount, 'item')} in your account couldn’t be opened. Nothing has been removed. Update Daybound to see everything.`}

@@ -6,7 +6,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useColors } from '@/components/ui/theme';
 import type { SyncState, SyncStatus } from '@/lib/sync/syncEngine';
-import { formatPendingCount, formatSyncProgress, STATUS_LABELS } from '@/lib/sync/syncText';
+import { formatPendingCount, formatSyncProgress, SYNC_STATUS_LABELS } from '@/lib/sync/syncText';
 import { formatCount } from '@/lib/text/formatCount';
 import { COLORS, OVERLAY_COLORS } from '@/lib/theme/colors';
 import { useTrips } from '@/store/hooks';
@@ -46,7 +46,7 @@ export function SyncStatusCard(): ReactNode {
     <AccountHero
       color={STATUS_COLORS[status]}
       icon={STATUS_ICONS[status]}
-      title={STATUS_LABELS[status]}
+      title={SYNC_STATUS_LABELS[status]}
     >
       <AppText variant="cardTitle" color="onPrimary">
         {summary}

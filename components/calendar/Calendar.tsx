@@ -28,7 +28,7 @@ function listMonthsOfYear(month: CalendarMonth): CalendarMonth[] {
   return range(MONTHS_PER_YEAR).map((index) => addMonths(`${getYear(month)}-01`, index));
 }
 
-/** Returns `month` in each year of a page, most of them past, since history is longer than plans. */
+/** Returns `month` in each year of a page that starts ten years earlier, as most trips are past. */
 function listMonthInNearbyYears(month: CalendarMonth): CalendarMonth[] {
   const firstYear = clamp(getYear(month) - 10, MIN_YEAR, MAX_YEAR - YEARS_PER_PAGE + 1);
   return range(firstYear, firstYear + YEARS_PER_PAGE).map((year) => `${year}${month.slice(4)}`);

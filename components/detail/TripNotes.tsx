@@ -14,7 +14,7 @@ import type { Trip } from '@/lib/trips/trip';
 
 import { LinkedText } from './LinkedText';
 
-/** The trip's highlights and notes, or an invitation to write some. */
+/** The trip's highlights and notes, or a link to the editor if it has neither. */
 export function TripNotes({ trip, isReadOnly }: { trip: Trip; isReadOnly: boolean }): ReactNode {
   if (trip.highlights.length === 0 && trip.notes === '' && !isReadOnly) {
     return (

@@ -15,7 +15,7 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useProgressAction } from '@/components/ui/useProgressAction';
 import { getFailureMessage } from '@/lib/errors/failureMessage';
 import { CloudError, type CloudErrorCode } from '@/lib/sync/cloudError';
-import { getErrorMessage } from '@/lib/sync/syncText';
+import { getCloudErrorMessage } from '@/lib/sync/syncText';
 import { deleteAllData } from '@/store/deleteAllData';
 import { useAccount } from '@/store/hooks';
 import { useServices, useStores } from '@/store/StoreProvider';
@@ -39,7 +39,7 @@ const UNREACHABLE_ACCOUNT_CODES: readonly CloudErrorCode[] = [
 function describeFailure(error: Error): string {
   const summary = 'Some data couldn’t be deleted.';
   return error instanceof CloudError
-    ? `${summary} ${getErrorMessage(error)}`
+    ? `${summary} ${getCloudErrorMessage(error)}`
     : getFailureMessage(summary, error);
 }
 

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { DisclosureIcon, Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layout';
+import { openLimit } from '@/components/ui/navigation';
 import { Touchable } from '@/components/ui/Touchable';
 import type { StayLimit } from '@/lib/settings/stayLimit';
 import { describeCurrentAllowance, describeFirstBreach } from '@/lib/stayLimits/limitText';
@@ -13,7 +14,6 @@ import { computeStayUsage } from '@/lib/stayLimits/stayUsage';
 import { formatCount, formatNumber } from '@/lib/text/formatCount';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
-import { openLimit } from './navigation';
 import { UsageBar } from './UsageBar';
 
 interface LimitCardProps {

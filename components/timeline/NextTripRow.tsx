@@ -13,7 +13,7 @@ import { RADIUS, SIZE, SPACING } from '@/lib/theme/metrics';
 import { findNextTrip } from '@/lib/trips/featuredTrip';
 import { useToday, useTrips } from '@/store/hooks';
 
-/** The foot of an ongoing trip's hero, which opens the earliest upcoming trip if there is one. */
+/** The footer of an ongoing trip's hero, which opens the earliest upcoming trip if there is one. */
 export function NextTripRow(): ReactNode {
   const isLargeText = useIsLargeText();
   const trips = useTrips();

@@ -41,3 +41,7 @@ export function openCountries(year: number | null): void {
 export function openVisitedCountries(countryCode?: string): void {
   router.navigate(countryCode === undefined ? '/visited' : `/visited?country=${countryCode}`);
 }
+
+export function openLimit(limitId: string): void {
+  router.navigate(`/stay-limit/${limitId}`);
+}

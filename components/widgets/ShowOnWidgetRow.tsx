@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { FailureBanner } from '@/components/ui/FailureBanner';
-import { Icon } from '@/components/ui/Icon';
+import { CheckboxIcon } from '@/components/ui/Icon';
 import { StaticRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Touchable } from '@/components/ui/Touchable';
@@ -48,13 +48,7 @@ export function ShowOnWidgetRow({ trip }: { trip: Trip }): ReactNode {
             icon="grid-outline"
             title={TITLE}
             description={description}
-            trailing={
-              <Icon
-                name={isPinned ? 'checkmark-circle' : 'ellipse-outline'}
-                color={isPinned ? 'primaryLabel' : 'tertiaryLabel'}
-                size={26}
-              />
-            }
+            trailing={<CheckboxIcon isChecked={isPinned} />}
           />
         </Touchable>
       </RowGroup>

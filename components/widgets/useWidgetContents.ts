@@ -1,14 +1,11 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import { startTicker } from '@/lib/dates/ticker';
+import { useCurrentTime } from '@/components/ui/useCurrentTime';
 import type { WidgetContent } from '@/lib/widgets/widgetContent';
 import type { WidgetName } from '@/lib/widgets/widgetName';
 import { buildWidgetSnapshots } from '@/lib/widgets/widgetSnapshot';
 import { getWidgetState } from '@/lib/widgets/widgetTimeline';
 import { useSettings, useToday, useTrips } from '@/store/hooks';
-
-/** Midnight and every departure time are on a minute boundary. */
-const TICK_INTERVAL_MS = 60_000;
 
 /** Returns what each widget shows now, derived from the snapshots that a publish would send. */
 export function useWidgetContents(): Record<WidgetName, WidgetContent> {
@@ -19,8 +16,7 @@ export function useWidgetContents(): Record<WidgetName, WidgetContent> {
     () => buildWidgetSnapshots(trips, { pinnedTripId, today, writtenAt: 0 }),
     [trips, pinnedTripId, today],
   );
-  const [now, setNow] = useState(() => new Date());
-  useEffect(() => startTicker(TICK_INTERVAL_MS, () => setNow(new Date())), []);
+  const now = useCurrentTime();
 
   return {
     TripCountdown: getWidgetState('TripCountdown', snapshots, now).content,

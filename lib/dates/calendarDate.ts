@@ -50,3 +50,7 @@ export function listYears(ranges: readonly DateRange[]): number[] {
 export function isDateInRange(date: CalendarDate, { startDate, endDate }: DateRange): boolean {
   return startDate <= date && date <= endDate;
 }
+
+export function areRangesOverlapping(first: DateRange, second: DateRange): boolean {
+  return first.startDate <= second.endDate && second.startDate <= first.endDate;
+}

@@ -1,9 +1,8 @@
 import { once } from 'es-toolkit';
 
+import { appendToGroup } from '@/lib/collections';
 import { COUNTRIES } from '@/lib/countries/countries';
 import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName';
-
-import { appendToGroup } from './groups';
 
 const getCodesByName = once((): Map<string, string[]> => {
   // An import statement would evaluate the file before its first use.

@@ -1,8 +1,8 @@
 import { once } from 'es-toolkit';
 
+import { appendToGroup } from '@/lib/collections';
 import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName';
 
-import { appendToGroup } from './groups';
 import type { LatLng } from './latLng';
 
 /** A town, island, region, park or landmark. */

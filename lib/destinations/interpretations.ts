@@ -1,10 +1,10 @@
 import { once } from 'es-toolkit';
 
+import { appendToGroup } from '@/lib/collections';
 import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName';
 
 import { findCodeByIsoCode, findCodesByName } from './countryNames';
 import { findEntries, loadDestinationFile, type DestinationEntry } from './destinations';
-import { appendToGroup } from './groups';
 import { isNear } from './latLng';
 
 /** One thing that a name can mean. */

@@ -1,5 +1,6 @@
 import { memoize, once, uniqBy } from 'es-toolkit';
 
+import { appendToGroup } from '@/lib/collections';
 import { getCountry } from '@/lib/countries/countries';
 import { normalizeGeographicName } from '@/lib/countries/normalizeGeographicName';
 
@@ -12,7 +13,6 @@ import {
   type Destination,
   type DestinationEntry,
 } from './destinations';
-import { appendToGroup } from './groups';
 import { listMentions } from './mentions';
 
 const MAX_RESULT_COUNT = 20;

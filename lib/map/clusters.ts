@@ -1,4 +1,4 @@
-import { appendToGroup } from '@/lib/destinations/groups';
+import { appendToGroup } from '@/lib/collections';
 
 import type { MapStop } from './mapStops';
 import type { Point } from './mercator';

@@ -37,20 +37,22 @@ function findDensestInterval(points: Point[], axis: keyof Point, maxLength: numb
   const positions = sortedPositions.concat(nextWorldPositions);
   const getPosition = (index: number): number => positions[index] ?? Infinity;
 
-  let best = { startIndex: 0, count: 0, length: 0 };
+  let densest = { startIndex: 0, count: 0, length: 0 };
   let endIndex = 0;
   for (let startIndex = 0; startIndex < points.length; startIndex += 1) {
     while (getPosition(endIndex + 1) - getPosition(startIndex) <= maxLength) endIndex += 1;
     const count = endIndex - startIndex + 1;
     const length = getPosition(endIndex) - getPosition(startIndex);
-    if (count > best.count || (count === best.count && length < best.length)) {
-      best = { startIndex, count, length };
+    if (count > densest.count || (count === densest.count && length < densest.length)) {
+      densest = { startIndex, count, length };
     }
   }
   return {
-    points: sortedPoints.concat(sortedPoints).slice(best.startIndex, best.startIndex + best.count),
-    start: getPosition(best.startIndex),
-    length: best.length,
+    points: sortedPoints
+      .concat(sortedPoints)
+      .slice(densest.startIndex, densest.startIndex + densest.count),
+    start: getPosition(densest.startIndex),
+    length: densest.length,
   };
 }
 

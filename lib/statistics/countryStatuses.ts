@@ -1,7 +1,7 @@
-import type { CalendarDate } from '@/lib/dates/calendarDate';
+import { areRangesOverlapping, type CalendarDate } from '@/lib/dates/calendarDate';
 import type { Trip } from '@/lib/trips/trip';
 import { getTripStatus, type TripStatus } from '@/lib/trips/tripStatus';
-import { getCurrentStopIndex, listTripStops } from '@/lib/trips/tripStops';
+import { getStopOnDate, listTripStops } from '@/lib/trips/tripStops';
 
 import type { Statistics } from './computeStatistics';
 import { getYearRange, type StatisticsPeriod } from './period';
@@ -18,7 +18,7 @@ export function findNextArrivalDates(
   const arrivalDates = new Map<string, CalendarDate>();
   const stops = trips.filter(({ endDate }) => endDate > today).flatMap(listTripStops);
   for (const { countryCode, startDate, endDate } of stops) {
-    const isInYear = startDate <= yearRange.endDate && endDate >= yearRange.startDate;
+    const isInYear = areRangesOverlapping({ startDate, endDate }, yearRange);
     if (countryCode === null || endDate <= today || !isInYear) continue;
     const knownDate = arrivalDates.get(countryCode);
     if (knownDate === undefined || startDate < knownDate) arrivalDates.set(countryCode, startDate);
@@ -27,11 +27,10 @@ export function findNextArrivalDates(
 }
 
 /** Returns the country of the current stop of each ongoing trip that is not at sea. */
-export function listCurrentCountryCodes(trips: readonly Trip[], today: CalendarDate): string[] {
+function listCurrentCountryCodes(trips: readonly Trip[], today: CalendarDate): string[] {
   return trips
     .filter((trip) => getTripStatus(trip, today) === 'ongoing')
-    .map(listTripStops)
-    .flatMap((stops) => stops[getCurrentStopIndex(stops, today)]?.countryCode ?? []);
+    .flatMap((trip) => getStopOnDate(trip, today).countryCode ?? []);
 }
 
 /** `statistics` must be those of `period`. Ongoing overrides completed, which overrides upcoming. */

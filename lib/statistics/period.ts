@@ -1,4 +1,10 @@
-import { MAX_YEAR, MIN_YEAR, type CalendarDate, type DateRange } from '@/lib/dates/calendarDate';
+import {
+  areRangesOverlapping,
+  MAX_YEAR,
+  MIN_YEAR,
+  type CalendarDate,
+  type DateRange,
+} from '@/lib/dates/calendarDate';
 import type { Trip } from '@/lib/trips/trip';
 
 export interface StatisticsPeriod {
@@ -24,7 +30,7 @@ export function listCrossYearTrips(trips: readonly Trip[], period: StatisticsPer
   if (period.year === null || !range) return [];
   const isPastYear = range.endDate < period.today;
   return trips
-    .filter(({ startDate, endDate }) => startDate <= range.endDate && endDate >= range.startDate)
+    .filter((trip) => areRangesOverlapping(trip, range))
     .filter(
       ({ startDate, endDate }) =>
         startDate < range.startDate || (isPastYear && endDate > range.endDate),

@@ -1,13 +1,11 @@
 import { COUNTRIES, getCountry } from '@/lib/countries/countries';
+import { formatCountries } from '@/lib/countries/countryText';
 import { pluralizeNoun } from '@/lib/text/formatCount';
-import { formatList } from '@/lib/text/formatList';
 import type { TripStatus } from '@/lib/trips/tripStatus';
 
 import type { CountryStatuses } from './countryStatuses';
 
 const SOVEREIGN_STATE_COUNT = COUNTRIES.filter(({ isTerritory }) => !isTerritory).length;
-/** Overlapping trips can put the user in more countries than a legend can name. */
-const MAX_NAMED_COUNTRY_COUNT = 2;
 
 interface LegendEntry {
   status: TripStatus;
@@ -16,11 +14,6 @@ interface LegendEntry {
 
 function listCountryCodes(statuses: CountryStatuses, ...included: TripStatus[]): string[] {
   return [...statuses].filter(([, status]) => included.includes(status)).map(([code]) => code);
-}
-
-function formatCountries(countryCodes: readonly string[]): string {
-  if (countryCodes.length > MAX_NAMED_COUNTRY_COUNT) return `${countryCodes.length} countries`;
-  return formatList(countryCodes.map((code) => getCountry(code).name));
 }
 
 /** The visited count includes the country that the user is in, as the Countries tile does. */

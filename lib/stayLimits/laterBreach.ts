@@ -1,11 +1,11 @@
 import { range, sortBy } from 'es-toolkit';
 
+import { findLastByBinarySearch } from '@/lib/collections';
 import { toCalendarDate, type CalendarDate } from '@/lib/dates/calendarDate';
 import type { StayLimit } from '@/lib/settings/stayLimit';
 import { clipRanges, type DayRange } from '@/lib/statistics/dayRanges';
 import type { Trip } from '@/lib/trips/trip';
 
-import { findLastByBinarySearch } from './binarySearch';
 import { findBreach, type Breach } from './breaches';
 import { getMaxWindowLength } from './limitWindow';
 import { listStayRanges, type Stay } from './stays';

@@ -1,18 +1,15 @@
-import { sortBy } from 'es-toolkit';
-
-import { getCountry, getCountrySortIndex } from '@/lib/countries/countries';
+import { getCountrySortIndex } from '@/lib/countries/countries';
+import { formatCountries } from '@/lib/countries/countryText';
 import { addDays, toCalendarDate, toDayNumber, type CalendarDate } from '@/lib/dates/calendarDate';
 import { formatWrappingDateRange } from '@/lib/dates/formatDate';
 import { STAY_LIMIT_BOUNDS, type StayLimit } from '@/lib/settings/stayLimit';
-import { formatCount, formatCountryCount } from '@/lib/text/formatCount';
-import { formatList } from '@/lib/text/formatList';
+import { formatCount } from '@/lib/text/formatCount';
 
 import { getNextResetDay } from './limitWindow';
 import type { StayAllowance } from './stayAllowance';
 import type { StayUsage } from './stayUsage';
 import type { UsagePoint } from './usageSeries';
 
-const MAX_NAMED_COUNTRY_COUNT = 2;
 const UNLIMITED_MESSAGE = 'No stay can go over this limit.';
 const OVER_LIMIT_MESSAGE = 'You’re over the limit today.';
 
@@ -28,12 +25,13 @@ export function formatShortDate(date: CalendarDate, today: CalendarDate): string
   return formatWrappingDateRange({ startDate: date, endDate: date }, today);
 }
 
-/** Returns "Portugal", "Portugal and Spain" or "34 countries", and "" for no country. */
+/** Sorts by name, because the key order of a synced map differs between devices. */
 export function formatLimitCountries(countries: StayLimit['countries']): string {
-  const codes = Object.keys(countries);
-  if (codes.length > MAX_NAMED_COUNTRY_COUNT) return formatCountryCount(codes.length);
-  const sortedCountries = sortBy(codes.map(getCountry), [({ code }) => getCountrySortIndex(code)]);
-  return formatList(sortedCountries.map(({ name }) => name));
+  return formatCountries(
+    Object.keys(countries).sort(
+      (first, second) => getCountrySortIndex(first) - getCountrySortIndex(second),
+    ),
+  );
 }
 
 export function describeCurrentAllowance(

@@ -1,4 +1,9 @@
-import { toCalendarDate, toDayNumber, type CalendarDate } from '@/lib/dates/calendarDate';
+import {
+  isDateInRange,
+  toCalendarDate,
+  toDayNumber,
+  type CalendarDate,
+} from '@/lib/dates/calendarDate';
 import type { StayLimit } from '@/lib/settings/stayLimit';
 import { clipRanges, includesDay } from '@/lib/statistics/dayRanges';
 import type { Trip } from '@/lib/trips/trip';
@@ -30,9 +35,7 @@ function findNextBreachDay(counter: UsageCounter, fromDay: number): number | nul
 
 function findBreachTrip(trips: readonly Trip[], limit: StayLimit, breachDay: number): Trip | null {
   const date = toCalendarDate(breachDay);
-  const ongoingTrips = trips.filter(
-    ({ startDate, endDate }) => endDate >= date && startDate <= date,
-  );
+  const ongoingTrips = trips.filter((trip) => isDateInRange(date, trip));
   return findTripOnDay(listStays(ongoingTrips, limit, breachDay), breachDay);
 }
 

@@ -1,3 +1,4 @@
+import { findLastByBinarySearch } from '@/lib/collections';
 import type { StayLimit } from '@/lib/settings/stayLimit';
 import {
   getRangeLength,
@@ -6,7 +7,6 @@ import {
   type DayRange,
 } from '@/lib/statistics/dayRanges';
 
-import { findLastByBinarySearch } from './binarySearch';
 import { getWindowStartDay } from './limitWindow';
 
 export interface UsageCounter {

@@ -12,14 +12,14 @@ dayjs.extend(relativeTime);
 
 const JUST_NOW_MS = 60_000;
 
-export const STATUS_LABELS: Record<SyncStatus, string> = {
+export const SYNC_STATUS_LABELS: Record<SyncStatus, string> = {
   idle: 'Up to date',
   syncing: 'Syncing…',
   offline: 'Offline',
   error: 'Couldn’t sync',
 };
 
-export const ERROR_MESSAGES: Record<CloudErrorCode, string> = {
+export const CLOUD_ERROR_MESSAGES: Record<CloudErrorCode, string> = {
   accountDeleting:
     'This account is being deleted, so syncing has stopped. The trips on this phone are safe.',
   accountDisabled: 'This account has been disabled. The trips on this phone still work.',
@@ -42,8 +42,8 @@ export const ERROR_MESSAGES: Record<CloudErrorCode, string> = {
   weakPassword: 'That password is too easy to guess. Choose a longer one.',
 };
 
-export function getErrorMessage(error: unknown): string {
-  return ERROR_MESSAGES[getErrorCode(error)];
+export function getCloudErrorMessage(error: unknown): string {
+  return CLOUD_ERROR_MESSAGES[getErrorCode(error)];
 }
 
 export function formatLastSync(lastSyncedAt: number | null, now: number): string {

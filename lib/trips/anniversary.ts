@@ -5,7 +5,7 @@ import { formatCount } from '@/lib/text/formatCount';
 import { formatStopName } from './stopText';
 import type { Trip } from './trip';
 import { getTripStatus } from './tripStatus';
-import { getCurrentStopIndex, listTripStops, type TripStop } from './tripStops';
+import { getStopOnDate, type TripStop } from './tripStops';
 
 interface Anniversary {
   trip: Trip;
@@ -17,11 +17,6 @@ interface Anniversary {
 function coversDate(trip: Trip, date: CalendarDate): boolean {
   // 29 February of a common year formats as 1 March.
   return getTripStatus(trip, date) === 'ongoing' && formatDate(date, 'YYYY-MM-DD') === date;
-}
-
-function getStopOnDate(trip: Trip, date: CalendarDate): TripStop {
-  const stops = listTripStops(trip);
-  return stops[getCurrentStopIndex(stops, date)] ?? stops[0];
 }
 
 /** Returns the most recent completed trip that covered the month and day of `today`. */

@@ -61,6 +61,11 @@ export function getCurrentStopIndex(stops: readonly TripStop[], date: CalendarDa
   return Math.max(0, currentIndex);
 }
 
+export function getStopOnDate(trip: TripContent, date: CalendarDate): TripStop {
+  const stops = listTripStops(trip);
+  return stops[getCurrentStopIndex(stops, date)] ?? stops[0];
+}
+
 /** Returns each country of `trip` once, in order of first arrival. */
 export function listTripCountryCodes(trip: TripContent): string[] {
   return uniq(compact(listTripStops(trip).map(({ countryCode }) => countryCode)));

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '@/tests/support/actions';
 import { renderApp } from '@/tests/support/renderApp';
-import { createCountryTrip } from '@/tests/support/statisticsCases';
+import { createCountryTrip } from '@/tests/support/trips';
 
 async function openInsights(trips) {
   await renderApp({ trips });

@@ -1,22 +1,7 @@
 import { generateTrips } from '@/dev/generateTrips';
 
-import { createTestTrip, TODAY } from './trips';
-
-export function createCountryTrip(countryCode, startDate, endDate = startDate) {
-  return createTestTrip({ countryCode, startDate, endDate });
-}
-
-/** Each of `stops` is `[countryCode, arrivalDate]`. The first gives the trip's `startDate`. */
-export function createTripWithStops([[countryCode, startDate], ...stops], endDate) {
-  const additionalStops = stops.map(([stopCountryCode, arrivalDate]) => ({
-    countryCode: stopCountryCode,
-    location: '',
-    lat: null,
-    lng: null,
-    arrivalDate,
-  }));
-  return createTestTrip({ countryCode, startDate, endDate, additionalStops });
-}
+import { createCountryTrip, TODAY } from './trips';
+import { createTripWithStops } from './tripsWithStops';
 
 /** The edge cases that every chart must handle on `TODAY`, with the year to select. */
 export const CHART_EDGE_CASES = [

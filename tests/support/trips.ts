@@ -16,3 +16,7 @@ export function createTestTrip(fields = {}) {
 export function createRelativeDates(startOffsetDays, endOffsetDays = startOffsetDays) {
   return { startDate: addDays(TODAY, startOffsetDays), endDate: addDays(TODAY, endOffsetDays) };
 }
+
+export function createCountryTrip(countryCode, startDate, endDate = startDate) {
+  return createTestTrip({ countryCode, startDate, endDate });
+}

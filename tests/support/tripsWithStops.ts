@@ -1,7 +1,20 @@
-import { createTestTrip } from './trips';
+import { addDays } from '@/lib/dates/calendarDate';
+
+import { createTestTrip, TODAY } from './trips';
 
 export function createStop(countryCode, location, arrivalDate) {
   return { countryCode, location, lat: null, lng: null, arrivalDate };
+}
+
+/** Returns an additional stop that is reached `dayOffset` days after `TODAY`. */
+export function createRelativeStop(countryCode, dayOffset) {
+  return createStop(countryCode, '', addDays(TODAY, dayOffset));
+}
+
+/** Each of `stops` is `[countryCode, arrivalDate]`. The first gives the trip's `startDate`. */
+export function createTripWithStops([[countryCode, startDate], ...stops], endDate) {
+  const additionalStops = stops.map(([code, arrivalDate]) => createStop(code, '', arrivalDate));
+  return createTestTrip({ countryCode, startDate, endDate, additionalStops });
 }
 
 export function createRailTrip(fields = {}) {

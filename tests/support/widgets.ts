@@ -1,19 +1,7 @@
-import { addDays } from '@/lib/dates/calendarDate';
 import { getDeviceTimeZone } from '@/lib/dates/timeZone';
 import { buildWidgetSnapshots } from '@/lib/widgets/widgetSnapshot';
 
-import { NOW, TODAY } from './trips';
-
-/** Returns an additional stop that is reached `dayOffset` days after `TODAY`. */
-export function createRelativeStop(countryCode, dayOffset) {
-  return {
-    countryCode,
-    location: '',
-    lat: null,
-    lng: null,
-    arrivalDate: addDays(TODAY, dayOffset),
-  };
-}
+import { NOW } from './trips';
 
 /** Returns the snapshots that the app publishes for `trips` at `now`. */
 export function buildTestSnapshots(trips, { now = NOW, pinnedTripId = null } = {}) {

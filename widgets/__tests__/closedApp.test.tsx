@@ -5,8 +5,9 @@ import { addDays } from '@/lib/dates/calendarDate';
 import { getReferenceWidgets } from '@/tests/support/referenceWidgets';
 import { setTimeZone, TEST_TIME_ZONES } from '@/tests/support/timeZone';
 import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
+import { createRelativeStop } from '@/tests/support/tripsWithStops';
 import { createWidgetHost } from '@/tests/support/widgetHost';
-import { createRelativeStop, publishTrips } from '@/tests/support/widgets';
+import { publishTrips } from '@/tests/support/widgets';
 
 // The publish happens on TODAY or, east of UTC+4, on the day after.
 const LOCAL_TIMES = range(2, 402).flatMap((dayOffset) =>

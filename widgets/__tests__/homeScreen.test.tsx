@@ -1,6 +1,7 @@
 import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
+import { createRelativeStop } from '@/tests/support/tripsWithStops';
 import { createWidgetHost } from '@/tests/support/widgetHost';
-import { createRelativeStop, publishTrips } from '@/tests/support/widgets';
+import { publishTrips } from '@/tests/support/widgets';
 
 const TRIP = createTestTrip({ title: 'Sakura', emoji: '🌸', ...createRelativeDates(13, 22) });
 

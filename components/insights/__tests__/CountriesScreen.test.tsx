@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { listCardTitles, pressButton, pressControl, typeText } from '@/tests/support/actions';
 import { renderApp } from '@/tests/support/renderApp';
-import { createCountryTrip, createTripWithStops } from '@/tests/support/statisticsCases';
+import { createCountryTrip } from '@/tests/support/trips';
+import { createTripWithStops } from '@/tests/support/tripsWithStops';
 
 const COUNTRY_ROW_NAME = /: \d+ days?, \d+ trips?$/;
 

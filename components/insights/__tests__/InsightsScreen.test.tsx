@@ -2,8 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '@/tests/support/actions';
 import { renderApp } from '@/tests/support/renderApp';
-import { createCountryTrip } from '@/tests/support/statisticsCases';
-import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
+import { createCountryTrip, createRelativeDates, createTestTrip } from '@/tests/support/trips';
 
 const EMPTY_TITLE = 'Complete a trip to see insights';
 const ONGOING_CAPTION = /Days count up to today/;

@@ -3,7 +3,8 @@ import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import { pressButton, pressControl } from '@/tests/support/actions';
 import { renderApp } from '@/tests/support/renderApp';
-import { CHART_EDGE_CASES, createCountryTrip } from '@/tests/support/statisticsCases';
+import { CHART_EDGE_CASES } from '@/tests/support/statisticsCases';
+import { createCountryTrip } from '@/tests/support/trips';
 
 function setFontScale(fontScale) {
   act(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } }));

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl, typeText, waitForTransitions } from '@/tests/support/actions';
 import { launchApp, renderApp } from '@/tests/support/renderApp';
-import { createCountryTrip } from '@/tests/support/statisticsCases';
+import { createCountryTrip } from '@/tests/support/trips';
 
 const GREECE_URL = '/visited?country=GR';
 

@@ -1,7 +1,12 @@
 import { COUNTRIES } from '@/lib/countries/countries';
 import { computeStatistics } from '@/lib/statistics/computeStatistics';
-import { createCountryTrip, createTripWithStops } from '@/tests/support/statisticsCases';
-import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
+import {
+  createCountryTrip,
+  createRelativeDates,
+  createTestTrip,
+  TODAY,
+} from '@/tests/support/trips';
+import { createTripWithStops } from '@/tests/support/tripsWithStops';
 
 import { computeAchievements } from '../computeAchievements';
 

@@ -1,6 +1,10 @@
-import { createCountryTrip } from '@/tests/support/statisticsCases';
 import { setTimeZone } from '@/tests/support/timeZone';
-import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
+import {
+  createCountryTrip,
+  createRelativeDates,
+  createTestTrip,
+  TODAY,
+} from '@/tests/support/trips';
 
 import { computeStatistics } from '../computeStatistics';
 

@@ -1,5 +1,5 @@
-import { createCountryTrip, createTripWithStops } from '@/tests/support/statisticsCases';
-import { TODAY } from '@/tests/support/trips';
+import { createCountryTrip, TODAY } from '@/tests/support/trips';
+import { createTripWithStops } from '@/tests/support/tripsWithStops';
 
 import { computeStatistics } from '../computeStatistics';
 import { findNextArrivalDates, getCountryStatuses } from '../countryStatuses';

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { addDays } from '@/lib/dates/calendarDate';
 import { calendarDateArbitrary, PROPERTY_OPTIONS } from '@/tests/support/arbitraries';
 import { computeReferenceStatistics } from '@/tests/support/referenceStatistics';
-import { createTripWithStops } from '@/tests/support/statisticsCases';
+import { createTripWithStops } from '@/tests/support/tripsWithStops';
 
 import { computeStatistics } from '../computeStatistics';
 

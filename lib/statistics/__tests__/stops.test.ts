@@ -1,5 +1,5 @@
-import { createTripWithStops } from '@/tests/support/statisticsCases';
 import { TODAY } from '@/tests/support/trips';
+import { createTripWithStops } from '@/tests/support/tripsWithStops';
 
 import { computeStatistics } from '../computeStatistics';
 

@@ -1,5 +1,4 @@
-import { createCountryTrip } from '@/tests/support/statisticsCases';
-import { TODAY } from '@/tests/support/trips';
+import { createCountryTrip, TODAY } from '@/tests/support/trips';
 
 import { computeStatistics } from '../computeStatistics';
 import { getFirstVisitYear } from '../countryStatistics';

@@ -9,8 +9,8 @@ import {
   listBreachDates,
   simulateLongestStay,
 } from '@/tests/support/referenceStayLimits';
-import { createTripWithStops } from '@/tests/support/statisticsCases';
 import { createRollingLimit, createYearlyLimit } from '@/tests/support/stayLimits';
+import { createTripWithStops } from '@/tests/support/tripsWithStops';
 
 import { computeStayAllowance, getMaxStayDays } from '../stayAllowance';
 import { computeStayUsage } from '../stayUsage';

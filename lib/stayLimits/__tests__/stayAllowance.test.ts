@@ -1,11 +1,10 @@
-import { createCountryTrip } from '@/tests/support/statisticsCases';
 import {
   ALPS_TRIP,
   createRollingLimit,
   createYearlyLimit,
   LISBON_TRIP,
 } from '@/tests/support/stayLimits';
-import { TODAY } from '@/tests/support/trips';
+import { createCountryTrip, TODAY } from '@/tests/support/trips';
 
 import { LIMIT_PRESETS, SCHENGEN_LIMIT } from '../presets';
 import { computeStayAllowance, getMaxStayDays } from '../stayAllowance';

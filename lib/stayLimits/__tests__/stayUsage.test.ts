@@ -1,6 +1,5 @@
 import { searchDestinations } from '@/lib/destinations/searchDestinations';
 import { stayLimitSchema } from '@/lib/settings/stayLimit';
-import { createCountryTrip, createTripWithStops } from '@/tests/support/statisticsCases';
 import {
   createRollingLimit,
   createYearlyLimit,
@@ -8,7 +7,8 @@ import {
   OVERSTAY_TRIPS,
   SPAIN_TRIP,
 } from '@/tests/support/stayLimits';
-import { TODAY } from '@/tests/support/trips';
+import { createCountryTrip, TODAY } from '@/tests/support/trips';
+import { createTripWithStops } from '@/tests/support/tripsWithStops';
 
 import { SCHENGEN_LIMIT } from '../presets';
 import { computeStayUsage } from '../stayUsage';

@@ -1,4 +1,3 @@
-import { createCountryTrip, createTripWithStops } from '@/tests/support/statisticsCases';
 import {
   ALPS_TRIP,
   createYearlyLimit,
@@ -6,7 +5,8 @@ import {
   OVERSTAY_TRIPS,
   SPAIN_TRIP,
 } from '@/tests/support/stayLimits';
-import { TODAY } from '@/tests/support/trips';
+import { createCountryTrip, TODAY } from '@/tests/support/trips';
+import { createTripWithStops } from '@/tests/support/tripsWithStops';
 
 import { describeTripBreaches } from '../breachText';
 import { SCHENGEN_LIMIT } from '../presets';

@@ -1,19 +1,17 @@
+import { createStop } from '@/tests/support/tripsWithStops';
+
 import { moveStops, setStop } from '../stopEdits';
 
-function createStop(arrivalDate, location = '') {
-  return { countryCode: 'DE', location, lat: null, lng: null, arrivalDate };
-}
-
 describe('setStop', () => {
-  const berlin = createStop('2027-06-22', 'Berlin');
-  const potsdam = createStop('2027-06-22', 'Potsdam');
+  const berlin = createStop('DE', 'Berlin', '2027-06-22');
+  const potsdam = createStop('DE', 'Potsdam', '2027-06-22');
 
   it('appends a stop after the others of its day', () => {
     expect(setStop([berlin], 1, potsdam)).toEqual([berlin, potsdam]);
   });
 
   it('keeps the index of an edited stop among the others of its day', () => {
-    const spandau = createStop('2027-06-22', 'Spandau');
+    const spandau = createStop('DE', 'Spandau', '2027-06-22');
 
     expect(setStop([berlin, potsdam], 0, spandau)).toEqual([spandau, potsdam]);
   });
@@ -30,13 +28,13 @@ describe('moveStops', () => {
     ['started later', '2027-06-20', '2027-07-02', '2027-06-22'],
     ['lengthened at both ends', '2027-06-17', '2027-07-04', '2027-06-22'],
   ])('in a trip that is %s', (_name, startDate, endDate, expectedArrivalDate) => {
-    expect(moveStops([createStop('2027-06-22')], previousRange, { startDate, endDate })).toEqual([
-      createStop(expectedArrivalDate),
-    ]);
+    expect(
+      moveStops([createStop('DE', '', '2027-06-22')], previousRange, { startDate, endDate }),
+    ).toEqual([createStop('DE', '', expectedArrivalDate)]);
   });
 
   it('keeps a stop that was added before the trip had its dates', () => {
-    const stops = [createStop('2027-09-05')];
+    const stops = [createStop('DE', '', '2027-09-05')];
 
     expect(
       moveStops(stops, previousRange, { startDate: '2027-09-01', endDate: '2027-09-10' }),

@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
 
 import { createRelativeDates, createTestTrip, NOW } from '@/tests/support/trips';
-import { buildTestSnapshots, createRelativeStop } from '@/tests/support/widgets';
+import { createRelativeStop } from '@/tests/support/tripsWithStops';
+import { buildTestSnapshots } from '@/tests/support/widgets';
 
 const COMPLETED_TRIP = createTestTrip({ title: 'Completed', ...createRelativeDates(-20, -10) });
 const ONGOING_TRIP = createTestTrip({ title: 'Ongoing', ...createRelativeDates(-5, 5) });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { createCountryTrip } from '@/tests/support/statisticsCases';
+import { createCountryTrip } from '@/tests/support/trips';
 
 import { getButton, openApp } from '../app';
 import { activateWithKeyboard } from '../keyboard';

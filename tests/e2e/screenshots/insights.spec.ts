@@ -2,8 +2,8 @@ import { expect, test } from '@playwright/test';
 
 import { SAMPLE_SETTINGS } from '@/dev/sampleSettings';
 import { createSampleTrips } from '@/dev/sampleTrips';
-import { CHART_EDGE_CASES, createCountryTrip } from '@/tests/support/statisticsCases';
-import { TODAY } from '@/tests/support/trips';
+import { CHART_EDGE_CASES } from '@/tests/support/statisticsCases';
+import { createCountryTrip, TODAY } from '@/tests/support/trips';
 
 import { getButton, openApp, saveScreenshot } from '../app';
 

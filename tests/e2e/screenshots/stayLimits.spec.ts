@@ -1,8 +1,8 @@
 import { test } from '@playwright/test';
 
-import { createTripWithStops } from '@/tests/support/statisticsCases';
 import { ALPS_TRIP, LISBON_TRIP, OVERSTAY_TRIPS } from '@/tests/support/stayLimits';
 import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
+import { createTripWithStops } from '@/tests/support/tripsWithStops';
 
 import { getButton, openApp, saveScreenshot } from '../app';
 import { openSchengenLimit } from '../stayLimits';

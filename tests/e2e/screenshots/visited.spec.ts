@@ -1,8 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createSampleTrips } from '@/dev/sampleTrips';
-import { createCountryTrip } from '@/tests/support/statisticsCases';
-import { TODAY } from '@/tests/support/trips';
+import { createCountryTrip, TODAY } from '@/tests/support/trips';
 
 import { getButton, openApp, saveScreenshot } from '../app';
 

@@ -18,3 +18,9 @@ export function findLastByBinarySearch<Item>(
   }
   return lastMatch;
 }
+
+export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
