@@ -1,9 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Sheet } from '@/components/ui/Sheet';
+import { DraftSheet } from '@/components/ui/DraftSheet';
 import type { Coordinate } from '@/lib/map/mercator';
 import { getTripPin, type TripLocation } from '@/lib/map/tripCoordinate';
 
@@ -18,10 +16,8 @@ interface PinSheetProps {
   onClose: () => void;
 }
 
-/** Asks before a dismissal discards a new pin or typed coordinates. */
 export function PinSheet({ trip, isVisible, onChange, onClose }: PinSheetProps): ReactNode {
   const [editedDraft, setEditedDraft] = useState<PinDraft | null>(null);
-  const [isPromptVisible, setIsPromptVisible] = useState(false);
   const initialDraft = createPinDraft(getTripPin(trip));
   const draft = editedDraft ?? initialDraft;
 
@@ -30,33 +26,16 @@ export function PinSheet({ trip, isVisible, onChange, onClose }: PinSheetProps):
     onClose();
   }
 
-  function requestClose(): void {
-    if (draft.text === '' || isEqual(draft, initialDraft)) {
-      onClose();
-    } else {
-      Keyboard.dismiss();
-      setIsPromptVisible(true);
-    }
-  }
-
   return (
-    <Sheet
+    <DraftSheet
       title="Drop a pin"
       isFullHeight
       isVisible={isVisible}
-      onClose={requestClose}
+      hasChanges={draft.text !== '' && !isEqual(draft, initialDraft)}
+      onClose={onClose}
       onClosed={() => setEditedDraft(null)}
     >
       <PinPicker trip={trip} draft={draft} onDraftChange={setEditedDraft} onConfirm={confirmPin} />
-      <ConfirmSheet
-        title="Discard this pin?"
-        message="To use it for your trip, keep editing and tap Done."
-        confirmLabel="Discard pin"
-        cancelLabel="Keep editing"
-        isVisible={isPromptVisible}
-        onClose={() => setIsPromptVisible(false)}
-        onConfirm={onClose}
-      />
-    </Sheet>
+    </DraftSheet>
   );
 }

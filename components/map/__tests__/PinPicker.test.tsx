@@ -63,7 +63,7 @@ describe('pin picker', () => {
     await emitMapEvent('onPress', TOKYO);
 
     await pressButton('Close');
-    await pressButton('Discard pin');
+    await pressButton('Discard');
     await waitForTransitions();
 
     expect(await saveTrip(stores)).toMatchObject(KYOTO_PIN);
