@@ -4,6 +4,7 @@ import { createTestTrip } from '@/tests/support/trips';
 import { createStop } from '@/tests/support/tripsWithStops';
 
 import { getButton, openApp } from '../app';
+import { chooseFile } from '../files';
 import { activateWithKeyboard, focusWithTab } from '../keyboard';
 
 const trip = createTestTrip({ title: 'Sakura', notes: '', highlights: [] });
@@ -151,6 +152,32 @@ test('a stop is edited by keyboard alone', async ({ page }) => {
   await expect(getButton(page, 'Arrival date: 25 Mar 2027')).toBeFocused();
   await activateWithKeyboard(getButton(page, 'Done'));
   await expect(getButton(page, 'Stop: Berlin, Germany, 25 to 26 Mar')).toBeFocused();
+});
+
+test('a stay limit is added by keyboard alone', async ({ page }) => {
+  await openApp(page, { trips: [], path: '/stay-limits' });
+
+  await activateWithKeyboard(getButton(page, /^Under 183 days/));
+  await activateWithKeyboard(getButton(page, /^Countries:/));
+  await focusWithTab(page.getByLabel('Search countries'));
+  await page.keyboard.type('thai');
+  await activateWithKeyboard(page.getByRole('checkbox', { name: 'Thailand' }), 'Space');
+  await activateWithKeyboard(getButton(page, 'Done · 1 country'));
+  await expect(getButton(page, 'Countries: Thailand')).toBeFocused();
+  await activateWithKeyboard(getButton(page, 'Save'));
+
+  await expect(getButton(page, /^Thailand: 0 of 182 days used/)).toBeVisible();
+});
+
+test('an import is reviewed by keyboard alone', async ({ page }) => {
+  const text = 'Country,From,To\nFiji,2020-03-14,2020-03-21\nPeru,2021-05-01,2021-05-09';
+  await openApp(page, { trips: [], path: '/import' });
+  await chooseFile(page, 'Choose a file', { name: 'trips.csv', text });
+
+  await activateWithKeyboard(page.getByRole('checkbox', { name: /^Peru/ }), 'Space');
+  await activateWithKeyboard(getButton(page, 'Import 1 trip'));
+
+  await expect(page.getByText('Daybound added 1 trip.')).toBeVisible();
 });
 
 for (const [key, expectedOrder] of [
