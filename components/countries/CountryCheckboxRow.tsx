@@ -21,7 +21,7 @@ interface CountryCheckboxRowProps {
 }
 
 export function CountryCheckboxRow({
-  item: { country, isChecked, isFirstInGroup, isLastInGroup },
+  item: { country, isChecked },
   description,
   isDisabled = false,
   detailButton,
@@ -55,7 +55,7 @@ export function CountryCheckboxRow({
   );
 
   return (
-    <View style={[styles.row, isFirstInGroup && styles.firstRow, isLastInGroup && styles.lastRow]}>
+    <View>
       {isDisabled ? (
         <View accessible aria-disabled {...checkboxProps}>
           {content}
@@ -87,18 +87,6 @@ export function CountryCheckboxRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.separator,
-    backgroundColor: colors.card,
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   disabled: { opacity: 0.6 },
   afterDetailButton: { marginLeft: DETAIL_BUTTON_WIDTH },
   detailButton: {

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CardSegment } from '@/components/ui/CardSegment';
 import { layoutStyles } from '@/components/ui/layout';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StateMessage } from '@/components/ui/StateMessage';
@@ -46,7 +47,9 @@ export function CountryChecklist({
         />
       </View>
     ) : (
-      <View style={layoutStyles.contentColumn}>{renderCountry(item)}</View>
+      <CardSegment isFirst={item.isFirstInGroup} isLast={item.isLastInGroup}>
+        {renderCountry(item)}
+      </CardSegment>
     );
   }
 

@@ -16,7 +16,7 @@ export function AboutSection(): ReactNode {
       <ListRow
         icon="heart-outline"
         title="Credits"
-        description="Country data, font and icons"
+        description="Places, maps, font and icons"
         onPress={() => router.navigate('/credits')}
       />
     </RowGroup>

@@ -18,7 +18,7 @@ export function DataSection(): ReactNode {
       <ListRow
         icon="folder-open-outline"
         title="Restore from a file"
-        description="Bring back everything in a backup"
+        description="Bring back a saved backup"
         onPress={() => router.navigate('/restore')}
       />
       <ListRow

@@ -38,5 +38,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
-  separator: { height: 1, marginHorizontal: 14, backgroundColor: colors.separator },
+  separator: { height: 1, backgroundColor: colors.separator },
 }));

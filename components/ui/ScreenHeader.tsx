@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SIZE, SPACING } from '@/lib/theme/metrics';
 
@@ -8,18 +8,22 @@ import { IconButton } from './IconButton';
 import { layoutStyles } from './layout';
 import { navigateBack } from './navigation';
 
-/** A longer title, such as a name that the user typed, would shrink too far on one line. */
-const MAX_PAGE_TITLE_LENGTH = 22;
+/** The average for the `pageTitle` variant. */
+const CHARACTER_WIDTH = 15;
+const CONTROL_WIDTH = SIZE.touchTarget + SPACING.md;
 
 interface ScreenHeaderProps {
   title: string;
   hasBackButton?: boolean;
-  /** Controls at the trailing edge. */
+  /** A control at the trailing edge. */
   children?: ReactNode;
 }
 
 export function ScreenHeader({ title, hasBackButton, children }: ScreenHeaderProps): ReactNode {
-  const isLongTitle = title.length > MAX_PAGE_TITLE_LENGTH;
+  const columnWidth = Math.min(useWindowDimensions().width, SIZE.maxContentWidth) - 2 * SPACING.lg;
+  const controlCount = [hasBackButton, children].filter(Boolean).length;
+  // A long title, such as a name that the user typed, would shrink too far on one line.
+  const isLongTitle = title.length * CHARACTER_WIDTH > columnWidth - controlCount * CONTROL_WIDTH;
   return (
     <View style={[layoutStyles.contentColumn, styles.header]}>
       {hasBackButton && <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />}

@@ -61,7 +61,7 @@ export function createSettingsItem(difference: SettingsDifference): RestoreItem 
 
   return {
     id: SETTINGS_CHOICE_ID,
-    title: 'Settings, visited countries and stay limits',
+    title: 'Countries, limits and settings',
     difference,
     listComparisons,
   };

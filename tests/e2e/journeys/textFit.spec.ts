@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { SAMPLE_SETTINGS } from '@/dev/sampleSettings';
 import { TYPOGRAPHY } from '@/lib/theme/typography';
 import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
 
@@ -27,6 +28,14 @@ test('a long country name fits its editor field', async ({ page }) => {
   await openApp(page, { trips: [trip], path: `/edit-trip/${trip.id}` });
 
   await expectNoTruncation(getButton(page, /^Country:/).getByText('United Arab Emirates'));
+});
+
+test('the name of a stay limit fits its header at a width of 320', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openApp(page, { trips: [], settings: SAMPLE_SETTINGS, path: '/stay-limit/schengen' });
+
+  await expectNoTruncation(page.getByRole('heading', { name: 'Schengen Area' }));
 });
 
 test('the dates of a past trip fit one line of its card at a width of 320', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { generateTrips } from '@/dev/generateTrips';
+import { SAMPLE_SETTINGS } from '@/dev/sampleSettings';
 import { createSampleTrips } from '@/dev/sampleTrips';
 import {
   AMSTERDAM,
@@ -18,7 +19,7 @@ import { getButton, openApp, saveScreenshot } from '../app';
 const trips = createSampleTrips(TODAY);
 
 test('map tab', async ({ page }) => {
-  await openApp(page, { trips, path: '/map' });
+  await openApp(page, { trips, settings: SAMPLE_SETTINGS, path: '/map' });
   await page.getByLabel('Completed trip: Northern lights').click();
   await saveScreenshot(page, 'map');
   await page
