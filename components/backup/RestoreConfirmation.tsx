@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { ImportMessage } from '@/components/imports/ImportMessage';
 import { ProgressMessage } from '@/components/imports/ProgressMessage';
@@ -71,15 +71,19 @@ export function RestoreConfirmation({
     playSuccessHaptic();
     setIsRestored(true);
   });
+  const applyChoice = useCallback((targetItems: readonly RestoreItem[], choice: RestoreChoice) => {
+    const entries = targetItems.map(({ id }) => [id, choice] as const);
+    setChoices((current) => new Map([...current, ...entries]));
+  }, []);
+
+  if (restoreAction.isRunning)
+    return <ProgressMessage title="Restoring" progress={restoreAction.progress} />;
+
   const items = [...sections.differentItems, ...sections.newItems];
   const selectedItems = items.filter(
     ({ id, difference }) => getRestoreChoice(choices, id, difference) !== 'skip',
   );
   const summary = summarizeRestore(selectedItems, choices);
-
-  function applyChoice(targetItems: readonly RestoreItem[], choice: RestoreChoice): void {
-    setChoices(new Map([...choices, ...targetItems.map(({ id }) => [id, choice] as const)]));
-  }
 
   if (isRestored) {
     const hintText =
@@ -96,8 +100,6 @@ export function RestoreConfirmation({
       </ImportMessage>
     );
   }
-  if (restoreAction.isRunning)
-    return <ProgressMessage title="Restoring" progress={restoreAction.progress} />;
   return (
     <>
       <RestoreList

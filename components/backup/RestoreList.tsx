@@ -1,39 +1,29 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { PreviewList } from '@/components/imports/PreviewList';
-import { SelectableRow } from '@/components/imports/SelectableRow';
 import { TextButton } from '@/components/imports/TextButton';
-import { ChipButton } from '@/components/ui/ChipButton';
 import { StaticRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { describeDifference, type RestoreItem } from '@/lib/backup/restoreItems';
+import type { RestoreItem } from '@/lib/backup/restoreItems';
 import {
   getRestoreChoice,
   type RestoreChoice,
   type RestoreChoices,
 } from '@/lib/backup/restorePlan';
-import { getCountry } from '@/lib/countries/countries';
-import type { CalendarDate } from '@/lib/dates/calendarDate';
-import { formatDateRange } from '@/lib/dates/formatDate';
 import type { RejectedEntry } from '@/lib/imports/rejectedEntry';
 import type { TripContent } from '@/lib/trips/trip';
-import { getDurationDays } from '@/lib/trips/tripStatus';
-import { describeTrip, formatSchedule } from '@/lib/trips/tripText';
+import { formatSchedule } from '@/lib/trips/tripText';
 import { useToday } from '@/store/hooks';
 
 import { DifferenceDetails } from './DifferenceDetails';
+import { RestoreItemRow } from './RestoreItemRow';
 
 export interface RestoreSections {
   rejectedEntries: readonly RejectedEntry[];
   differentItems: readonly RestoreItem[];
   newItems: readonly RestoreItem[];
   identicalTrips: readonly TripContent[];
-}
-
-function formatSummary(trip: TripContent, today: CalendarDate): string {
-  const { flag, name } = getCountry(trip.countryCode);
-  return `${flag} ${trip.location || name} · ${formatDateRange(trip, today)}`;
 }
 
 interface RestoreListProps {
@@ -58,45 +48,26 @@ export function RestoreList({
     getRestoreChoice(choices, id, difference);
   const hasSkippedNewItem = newItems.some((item) => getChoice(item) === 'skip');
 
-  function openComparison(item: RestoreItem): void {
+  const openComparison = useCallback((item: RestoreItem) => {
     setComparedItem(item);
     setIsComparing(true);
-  }
+  }, []);
 
   function chooseAndClose(item: RestoreItem, choice: RestoreChoice): void {
     onChoose([item], choice);
     setIsComparing(false);
   }
 
-  function renderItem(item: RestoreItem): ReactNode {
-    const { title, trip, difference } = item;
-    const choice = getChoice(item);
-    const selectedChoice = difference?.newerGroups.length === 0 ? 'replace' : 'merge';
-    const remarks = describeDifference(item, choice);
-    return (
-      <SelectableRow
-        title={title}
-        summary={trip ? formatSummary(trip, today) : ''}
-        dayCount={trip && !difference ? getDurationDays(trip) : undefined}
-        remarks={remarks}
-        spokenText={[trip ? describeTrip(trip, today) : title, ...remarks].join('. ')}
-        action={
-          difference && (
-            <ChipButton
-              label="Compare"
-              spokenLabel={`Compare: ${title}`}
-              onPress={() => openComparison(item)}
-            />
-          )
-        }
-        isSelected={choice !== 'skip'}
-        onToggle={() => onChoose([item], choice === 'skip' ? selectedChoice : 'skip')}
-      />
-    );
-  }
-
   function renderRow(row: RestoreItem | RejectedEntry | TripContent): ReactNode {
-    if ('listComparisons' in row) return renderItem(row);
+    if ('listComparisons' in row)
+      return (
+        <RestoreItemRow
+          item={row}
+          choice={getChoice(row)}
+          onChoose={onChoose}
+          onCompare={openComparison}
+        />
+      );
     if ('reason' in row)
       return (
         <StaticRow

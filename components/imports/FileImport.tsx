@@ -1,11 +1,16 @@
 import { memoize } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { MATCH_COLUMNS_TITLE, MatchColumns } from '@/components/csv/MatchColumns';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { BATCH_SIZE } from '@/lib/batches';
 import type { CsvChoices } from '@/lib/csv/parseTripCsv';
-import { addItemEdit, applyItemEdits, type ItemEdits } from '@/lib/imports/itemEdits';
+import {
+  addItemEdit,
+  applyItemEdits,
+  type ItemEdit,
+  type ItemEdits,
+} from '@/lib/imports/itemEdits';
 import type { ImportFile } from '@/lib/imports/pickImportFile';
 import { createTripId } from '@/lib/trips/tripInput';
 
@@ -45,6 +50,10 @@ export function FileImport({ file, onChooseFile, onCancel }: FileImportProps): R
   const isParsing = parsedFile?.choices !== choices;
   const step = requestedStep ?? (csv?.needsColumnReview ? 'columns' : 'preview');
   useBackOverride(step === 'columns' && hasShownPreview, () => setRequestedStep('preview'));
+
+  const editItems = useCallback((indexes: readonly number[], edit: ItemEdit) => {
+    setEdits((current) => addItemEdit(current, indexes, edit));
+  }, []);
 
   function changeChoices(changes: CsvChoices): void {
     setRequestedStep(step);
@@ -107,7 +116,7 @@ export function FileImport({ file, onChooseFile, onCancel }: FileImportProps): R
             />
           }
           items={items}
-          onEdit={(indexes, edit) => setEdits((current) => addItemEdit(current, indexes, edit))}
+          onEdit={editItems}
         />
       </ImportConfirmation>
     );

@@ -1,5 +1,5 @@
 import { groupBy } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import type { ItemEdit } from '@/lib/imports/itemEdits';
 import type { PreviewGroupName, PreviewItem } from '@/lib/imports/previewItem';
@@ -43,10 +43,10 @@ export function ItemList({ header, items, onEdit }: ItemListProps): ReactNode {
     return { title, items: groupItems, action };
   }
 
-  function openSheet(index: number, sheetName: ItemSheetName): void {
+  const openSheet = useCallback((index: number, sheetName: ItemSheetName) => {
     setEditedIndex(index);
     setVisibleSheet(sheetName);
-  }
+  }, []);
 
   return (
     <>
@@ -57,13 +57,7 @@ export function ItemList({ header, items, onEdit }: ItemListProps): ReactNode {
           createSection('Ready', itemsByGroup.ready),
           createSection('Already here', itemsByGroup.existing),
         ]}
-        renderItem={(item) => (
-          <PreviewItemRow
-            item={item}
-            onToggle={() => onEdit([item.index], { isSelected: !item.isSelected })}
-            onOpenSheet={(sheetName) => openSheet(item.index, sheetName)}
-          />
-        )}
+        renderItem={(item) => <PreviewItemRow {...item} onEdit={onEdit} onOpenSheet={openSheet} />}
       />
       {editedItem && (
         <ItemSheets

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ChipButton } from '@/components/ui/ChipButton';
 import { toDateRange } from '@/lib/dates/rangeSelection';
 import { getItemText } from '@/lib/imports/importText';
-import { listCountryChoices } from '@/lib/imports/itemEdits';
+import { listCountryChoices, type ItemEdit } from '@/lib/imports/itemEdits';
 import { getItemFields, type PreviewItem } from '@/lib/imports/previewItem';
 import { getDurationDays } from '@/lib/trips/tripStatus';
 import { useToday } from '@/store/hooks';
@@ -16,10 +16,9 @@ interface Correction {
   sheetName: ItemSheetName;
 }
 
-interface PreviewItemRowProps {
-  item: PreviewItem;
-  onToggle: () => void;
-  onOpenSheet: (sheetName: ItemSheetName) => void;
+interface PreviewItemRowProps extends PreviewItem {
+  onEdit: (indexes: readonly number[], edit: ItemEdit) => void;
+  onOpenSheet: (index: number, sheetName: ItemSheetName) => void;
 }
 
 /** Returns the button that sets the missing country or dates of an item under review. */
@@ -34,11 +33,17 @@ function findCorrection({ action, candidate, group }: PreviewItem): Correction |
   return lacksDates ? { label: 'Set dates', sheetName: 'dates' } : undefined;
 }
 
-export function PreviewItemRow({ item, onToggle, onOpenSheet }: PreviewItemRowProps): ReactNode {
+/** Takes the item's fields as props, so that `memo` skips a row whose item is only a new copy. */
+export const PreviewItemRow = memo(function PreviewItemRow({
+  onEdit,
+  onOpenSheet,
+  ...item
+}: PreviewItemRowProps): ReactNode {
   const text = getItemText(item, useToday());
   const range = toDateRange(getItemFields(item));
   const correction = findCorrection(item);
-  const openCorrection = (): void => onOpenSheet(correction?.sheetName ?? 'details');
+  const openCorrection = (): void => onOpenSheet(item.index, correction?.sheetName ?? 'details');
+  const toggleItem = (): void => onEdit([item.index], { isSelected: !item.isSelected });
   return (
     <SelectableRow
       {...text}
@@ -53,8 +58,8 @@ export function PreviewItemRow({ item, onToggle, onOpenSheet }: PreviewItemRowPr
         )
       }
       isSelected={item.isSelected}
-      onToggle={item.action.type === 'none' ? openCorrection : onToggle}
-      onOpen={() => onOpenSheet('details')}
+      onToggle={item.action.type === 'none' ? openCorrection : toggleItem}
+      onOpen={() => onOpenSheet(item.index, 'details')}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useScrollToTop } from 'expo-router';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { LimitCards } from '@/components/stayLimits/LimitCards';
@@ -11,10 +11,12 @@ import { LinkCard } from '@/components/ui/LinkCard';
 import { openPastTrip, openVisitedCountries } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useStatistics } from '@/components/world/useStatistics';
+import { useStatistics, type StatisticsSelectors } from '@/components/world/useStatistics';
 import { WorldCard } from '@/components/world/WorldCard';
-import { listYears } from '@/lib/dates/calendarDate';
+import { listYears, type CalendarDate } from '@/lib/dates/calendarDate';
+import type { Hemisphere } from '@/lib/settings/settings';
 import { SPACING } from '@/lib/theme/metrics';
+import type { Trip } from '@/lib/trips/trip';
 import { useSettings } from '@/store/hooks';
 
 import { AchievementsLink } from './AchievementsLink';
@@ -26,18 +28,47 @@ import { useContentWidth } from './useContentWidth';
 
 export function InsightsScreen(): ReactNode {
   const { trips, today } = useFocusedTrips();
+  const { hemisphere } = useSettings();
+  const selectors = useStatistics();
+  return <InsightsContent trips={trips} today={today} hemisphere={hemisphere} {...selectors} />;
+}
+
+interface InsightsContentProps extends StatisticsSelectors {
+  trips: readonly Trip[];
+  today: CalendarDate;
+  hemisphere: Hemisphere;
+}
+
+/** Memoised, because its parent renders on every save and focus change, also while hidden. */
+const InsightsContent = memo(function InsightsContent({
+  trips,
+  today,
+  hemisphere,
+  selectStatistics,
+  selectCountryStatuses,
+}: InsightsContentProps): ReactNode {
   const years = useMemo(() => listYears(trips), [trips]);
   const [year, setYear] = useState<number | null>(null);
   if (year !== null && !years.includes(year)) setYear(null);
 
-  const { hemisphere } = useSettings();
-  const { selectStatistics, selectCountryStatuses } = useStatistics();
   const statistics = selectStatistics(year);
   const hasCountedDay = statistics.tripCount > 0;
   const hasOnlyMarkedCountries = !hasCountedDay && statistics.countryCount > 0;
   const { contentWidth, measureContainer } = useContentWidth();
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
+
+  const charts = hasCountedDay && (
+    <InsightCharts
+      statistics={statistics}
+      today={today}
+      year={year}
+      hemisphere={hemisphere}
+      width={contentWidth}
+    />
+  );
+  // The charts are most of the screen's render time and start below its visible part.
+  const deferredCharts = useDeferredValue<ReactNode>(charts, null);
 
   function addCountries(): void {
     // Marked countries count only under All, so a selected year would hide the additions.
@@ -67,15 +98,7 @@ export function InsightsScreen(): ReactNode {
           <LimitCards />
           <StayLimitsLink />
           <AchievementsLink allYearsStatistics={selectStatistics(null)} />
-          {hasCountedDay && (
-            <InsightCharts
-              statistics={statistics}
-              today={today}
-              year={year}
-              hemisphere={hemisphere}
-              width={contentWidth}
-            />
-          )}
+          {deferredCharts}
           {hasOnlyMarkedCountries && (
             <LinkCard
               icon="stats-chart-outline"
@@ -88,7 +111,7 @@ export function InsightsScreen(): ReactNode {
       </ScrollView>
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.lg },

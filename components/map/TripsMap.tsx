@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import {
@@ -27,7 +27,13 @@ interface TripsMapProps {
   viewport: Viewport;
 }
 
-export function TripsMap({ trips, countryStatuses, today, viewport }: TripsMapProps): ReactNode {
+/** Memoised, because its screen renders on every save and focus change, also while hidden. */
+export const TripsMap = memo(function TripsMap({
+  trips,
+  countryStatuses,
+  today,
+  viewport,
+}: TripsMapProps): ReactNode {
   const { locations, clusterIndex, polygons, revision } = useMapContent(
     trips,
     countryStatuses,
@@ -98,4 +104,4 @@ export function TripsMap({ trips, countryStatuses, today, viewport }: TripsMapPr
       {listedGroup && <TripListSheet {...listedGroup} onClosed={() => setListedGroup(undefined)} />}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -11,37 +11,60 @@ import { SheetContent } from '@/components/ui/SheetContent';
 import { COUNTRIES } from '@/lib/countries/countries';
 import { listYears } from '@/lib/dates/calendarDate';
 import { formatCount } from '@/lib/text/formatCount';
-import { countActiveFilters, EMPTY_FILTERS } from '@/lib/trips/filterTrips';
+import { countActiveFilters, EMPTY_FILTERS, type TripFilters } from '@/lib/trips/filterTrips';
 import { TRIP_STATUSES } from '@/lib/trips/tripStatus';
 import { listTripCountryCodes } from '@/lib/trips/tripStops';
 import { STATUS_LABELS } from '@/lib/trips/tripText';
 import { useTrips } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
 
-interface FilterGroupProps<Value> {
+/** Enough to fill the sheet. The other chips render once it is on screen. */
+const INITIAL_CHIP_COUNT = 40;
+
+interface FilterOption<Name extends keyof TripFilters> {
+  value: TripFilters[Name];
   label: string;
-  options: { value: Value; label: string; emoji?: string }[];
-  selectedValue: Value | null;
-  /** Receives null when the selected option is pressed again. */
-  onChange: (value: Value | null) => void;
+  emoji?: string;
 }
 
-function FilterGroup<Value>({
+interface FilterChipProps extends FilterOption<keyof TripFilters> {
+  filterName: keyof TripFilters;
+}
+
+/** Pressing the selected chip clears its filter. Memoised, because there can be 250 countries. */
+const FilterChip = memo(function FilterChip({
+  filterName,
+  value,
+  ...chipProps
+}: FilterChipProps): ReactNode {
+  const { tripListStore } = useStores();
+  const isSelected = useStore(tripListStore, ({ filters }) => filters[filterName] === value);
+  return (
+    <Chip
+      isSelected={isSelected}
+      onPress={() => tripListStore.updateFilters({ [filterName]: isSelected ? null : value })}
+      {...chipProps}
+    />
+  );
+});
+
+interface FilterGroupProps<Name extends keyof TripFilters> {
+  label: string;
+  filterName: Name;
+  options: FilterOption<Name>[];
+}
+
+function FilterGroup<Name extends keyof TripFilters>({
   label,
+  filterName,
   options,
-  selectedValue,
-  onChange,
-}: FilterGroupProps<Value>): ReactNode {
+}: FilterGroupProps<Name>): ReactNode {
+  const chipCount = useDeferredValue(Infinity, INITIAL_CHIP_COUNT);
   return (
     <Field label={label}>
       <View role="radiogroup" aria-label={label} style={layoutStyles.wrappingRow}>
-        {options.map(({ value, ...chipProps }) => (
-          <Chip
-            key={chipProps.label}
-            isSelected={value === selectedValue}
-            onPress={() => onChange(value === selectedValue ? null : value)}
-            {...chipProps}
-          />
+        {options.slice(0, chipCount).map((option) => (
+          <FilterChip key={option.label} filterName={filterName} {...option} />
         ))}
       </View>
     </Field>
@@ -50,8 +73,6 @@ function FilterGroup<Value>({
 
 function FilterGroups(): ReactNode {
   const trips = useTrips();
-  const { tripListStore } = useStores();
-  const filters = useStore(tripListStore, (state) => state.filters);
   const years = useMemo(() => listYears(trips), [trips]);
   const countries = useMemo(() => {
     const countryCodes = new Set(trips.flatMap(listTripCountryCodes));
@@ -62,25 +83,22 @@ function FilterGroups(): ReactNode {
     <>
       <FilterGroup
         label="Status"
+        filterName="status"
         options={TRIP_STATUSES.map((status) => ({ value: status, label: STATUS_LABELS[status] }))}
-        selectedValue={filters.status}
-        onChange={(status) => tripListStore.updateFilters({ status })}
       />
       <FilterGroup
         label="Year"
+        filterName="year"
         options={years.map((year) => ({ value: year, label: String(year) }))}
-        selectedValue={filters.year}
-        onChange={(year) => tripListStore.updateFilters({ year })}
       />
       <FilterGroup
         label="Country"
+        filterName="countryCode"
         options={countries.map(({ code, name, flag }) => ({
           value: code,
           label: name,
           emoji: flag,
         }))}
-        selectedValue={filters.countryCode}
-        onChange={(countryCode) => tripListStore.updateFilters({ countryCode })}
       />
     </>
   );

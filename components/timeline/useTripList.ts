@@ -5,7 +5,7 @@ import { countActiveFilters, filterTrips } from '@/lib/trips/filterTrips';
 import { buildSearchIndex, searchTrips } from '@/lib/trips/searchTrips';
 import { sortTimelineTrips, type SortOrder } from '@/lib/trips/sortTrips';
 import type { Trip } from '@/lib/trips/trip';
-import { useSettings, useToday, useTrips } from '@/store/hooks';
+import { useToday, useTrips } from '@/store/hooks';
 import { useStores } from '@/store/StoreProvider';
 
 interface TripList {
@@ -18,11 +18,12 @@ interface TripList {
 export function useTripList(): TripList {
   const trips = useTrips();
   const today = useToday();
-  const settings = useSettings();
-  const { query, filters, sortOverride } = useStore(useStores().tripListStore);
+  const { settingsStore, tripListStore } = useStores();
+  const defaultSortOrder = useStore(settingsStore, (record) => record.value.sort);
+  const { query, filters, sortOverride } = useStore(tripListStore);
   const deferredQuery = useDeferredValue(query);
   const isSearching = deferredQuery.trim() !== '';
-  const sortOrder = sortOverride ?? settings.sort;
+  const sortOrder = sortOverride ?? defaultSortOrder;
 
   const sortedTrips = useMemo(
     () => sortTimelineTrips(trips, sortOrder, today),

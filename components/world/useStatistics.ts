@@ -8,7 +8,7 @@ import { getCountryStatuses, type CountryStatuses } from '@/lib/statistics/count
 import { useSettings } from '@/store/hooks';
 
 /** A null `year` selects all years. */
-interface StatisticsSelectors {
+export interface StatisticsSelectors {
   selectStatistics: (year: number | null) => Statistics;
   selectCountryStatuses: (year: number | null) => CountryStatuses;
 }
