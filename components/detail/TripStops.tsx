@@ -4,13 +4,14 @@ import { View } from 'react-native';
 
 import { useIsLeavingToday } from '@/components/trips/useCountdown';
 import { AppText } from '@/components/ui/AppText';
+import { DayCount } from '@/components/ui/DayCount';
 import { StaticRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { createThemedStyles, useIsLargeText } from '@/components/ui/theme';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { formatDateRange, formatSpokenDateRange } from '@/lib/dates/formatDate';
-import { formatNumber, pluralizeNoun } from '@/lib/text/formatCount';
+import { formatNumber } from '@/lib/text/formatCount';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 import { formatStopName, formatStopWithCountry, getStopEmoji } from '@/lib/trips/stopText';
 import type { Trip } from '@/lib/trips/trip';
@@ -51,12 +52,7 @@ function StopRow({ stop, stopNumber, isCurrent, today }: StopRowProps): ReactNod
                 </AppText>
               </View>
             )}
-            <View style={styles.column}>
-              <AppText variant="detailValue">{formatNumber(dayCount)}</AppText>
-              <AppText variant="small" color="tertiaryLabel">
-                {pluralizeNoun(dayCount, 'day')}
-              </AppText>
-            </View>
+            <DayCount dayCount={dayCount} />
           </View>
         }
       />

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { DayCount } from '@/components/ui/DayCount';
 import { CheckboxIcon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layout';
 import { useIsLargeText } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ItemText } from '@/lib/imports/importText';
-import { formatNumber, pluralizeNoun } from '@/lib/text/formatCount';
 import { SIZE, SPACING } from '@/lib/theme/metrics';
 
 const CHECKBOX_WIDTH = 52;
@@ -52,14 +52,7 @@ export function SelectableRow({
           </AppText>
         ))}
       </View>
-      {dayCount !== undefined && !isLargeText && (
-        <View style={styles.duration}>
-          <AppText variant="detailValue">{formatNumber(dayCount)}</AppText>
-          <AppText variant="small" color="tertiaryLabel">
-            {pluralizeNoun(dayCount, 'day')}
-          </AppText>
-        </View>
-      )}
+      {dayCount !== undefined && !isLargeText && <DayCount dayCount={dayCount} />}
     </>
   );
   return (
@@ -98,7 +91,6 @@ const styles = StyleSheet.create({
   target: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.mainButton },
   checkbox: { alignItems: 'center', width: CHECKBOX_WIDTH },
   text: { paddingVertical: 9, paddingRight: SPACING.sm },
-  duration: { alignItems: 'flex-end' },
   stackedAction: {
     alignItems: 'flex-start',
     paddingLeft: CHECKBOX_WIDTH,

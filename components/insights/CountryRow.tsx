@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { DayCount } from '@/components/ui/DayCount';
 import { Emoji } from '@/components/ui/Emoji';
 import { DisclosureIcon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layout';
@@ -11,7 +12,7 @@ import { useIsLargeText } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { getCountry } from '@/lib/countries/countries';
 import type { CountryStatistics } from '@/lib/statistics/countryStatistics';
-import { formatCount, formatNumber, pluralizeNoun } from '@/lib/text/formatCount';
+import { formatCount } from '@/lib/text/formatCount';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
 interface CountryRowProps {
@@ -53,14 +54,7 @@ export function CountryRow({ country, maxDayCount, onPress }: CountryRowProps): 
               {visitsText}
             </AppText>
           </View>
-          {hasDays && (
-            <View style={styles.value}>
-              <AppText variant="detailValue">{formatNumber(dayCount)}</AppText>
-              <AppText variant="small" color="tertiaryLabel">
-                {pluralizeNoun(dayCount, 'day')}
-              </AppText>
-            </View>
-          )}
+          {hasDays && <DayCount dayCount={dayCount} />}
           <DisclosureIcon />
         </View>
         {hasDays && (
@@ -77,5 +71,4 @@ const styles = StyleSheet.create({
   link: { borderRadius: RADIUS.card },
   card: { gap: SPACING.sm, paddingTop: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  value: { alignItems: 'flex-end' },
 });

@@ -26,17 +26,17 @@ interface TrendCardProps {
 export function TrendCard({ chart, interval, width }: TrendCardProps): ReactNode {
   const styles = useStyles();
   const { points, unit } = chart;
-  const [chosenName, setChosenName] = useState<string>();
-  const chosenPoint = points.find(({ name }) => name === chosenName);
+  const [userSelectedName, setUserSelectedName] = useState<string>();
+  const userSelectedPoint = points.find(({ name }) => name === userSelectedName);
   const maxValue = getMaxValue(points);
-  const selectedPoint = chosenPoint ?? points.find(({ value }) => value === maxValue);
-  useAnnouncement(chosenPoint && describePoint(chosenPoint, unit));
+  const selectedPoint = userSelectedPoint ?? points.find(({ value }) => value === maxValue);
+  useAnnouncement(userSelectedPoint && describePoint(userSelectedPoint, unit));
   if (!selectedPoint) return null;
   const selectedIndex = points.indexOf(selectedPoint);
 
   /** Wraps around, because a button disabled at either end would lose keyboard focus. */
   function selectIndex(index: number): void {
-    setChosenName(points.at(index % points.length)?.name);
+    setUserSelectedName(points.at(index % points.length)?.name);
   }
 
   const stepper = (

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { StateScreen } from '@/components/ui/StateScreen';
 import { useColors } from '@/components/ui/theme';
 import { DISPLAY_FONT_FAMILY } from '@/lib/theme/typography';
+import { useServices } from '@/store/StoreProvider';
 import { useStartup } from '@/store/useStartup';
 
 import { DoubleTapGuard } from './DoubleTapGuard';
@@ -18,6 +19,7 @@ import { RootNavigator } from './RootNavigator';
 /** Shows the app's screens once the font and the stored data have loaded. */
 export function RootLayout(): ReactNode {
   const colors = useColors();
+  const { logger } = useServices();
   const { status, retryLoad } = useStartup();
   const [isFontLoaded, fontError] = useFonts({ [DISPLAY_FONT_FAMILY]: BarlowCondensed_700Bold });
   const isLoading = status === 'loading' || (!isFontLoaded && !fontError);
@@ -25,6 +27,10 @@ export function RootLayout(): ReactNode {
   useEffect(() => {
     if (!isLoading) hideSplashScreen();
   }, [isLoading]);
+
+  useEffect(() => {
+    if (fontError) logger.logError('loadFont', fontError);
+  }, [fontError, logger]);
 
   if (isLoading) {
     return (

@@ -1,19 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl, typeText, waitForTransitions } from '@/tests/support/actions';
+import { saveTrip } from '@/tests/support/editor';
 import { renderApp } from '@/tests/support/renderApp';
 import { createTestTrip } from '@/tests/support/trips';
 
 const trip = createTestTrip({ title: 'Sakura', lat: 35, lng: 135, highlights: ['Nara', 'Gion'] });
-let stores;
+let app;
 
 async function openEditor(initialUrl = `/edit-trip/${trip.id}`) {
-  ({ stores } = await renderApp({ trips: [trip], initialUrl }));
-}
-
-async function saveTrip() {
-  await pressButton('Save');
-  return stores.tripStore.getState().trips.at(-1);
+  app = await renderApp({ trips: [trip], initialUrl });
 }
 
 it('shows an error beside each missing field', async () => {
@@ -48,7 +44,7 @@ it('saves the chosen colour', async () => {
 
   await pressControl('radio', 'Teal');
 
-  expect((await saveTrip()).color).toBe('#0B7A6E');
+  expect((await saveTrip(app)).color).toBe('#0B7A6E');
 });
 
 describe('emoji', () => {
@@ -57,7 +53,7 @@ describe('emoji', () => {
 
     await pressControl('radio', 'Blossom');
 
-    expect((await saveTrip()).emoji).toBe('🌸');
+    expect((await saveTrip(app)).emoji).toBe('🌸');
   });
 
   it('saves a typed emoji whole', async () => {
@@ -66,7 +62,7 @@ describe('emoji', () => {
     await pressButton('Use another emoji');
     await typeText('Your own emoji', '👨‍👩‍👧‍👦');
 
-    expect((await saveTrip()).emoji).toBe('👨‍👩‍👧‍👦');
+    expect((await saveTrip(app)).emoji).toBe('👨‍👩‍👧‍👦');
   });
 
   it('returns to the chosen suggestion when the typed emoji is erased', async () => {
@@ -77,7 +73,7 @@ describe('emoji', () => {
 
     await typeText('Your own emoji', '');
 
-    expect((await saveTrip()).emoji).toBe('🌸');
+    expect((await saveTrip(app)).emoji).toBe('🌸');
   });
 
   it('refuses typed letters with a message', async () => {
@@ -86,7 +82,7 @@ describe('emoji', () => {
     await pressButton('Use another emoji');
     await typeText('Your own emoji', 'ab');
 
-    expect(await saveTrip()).toEqual(trip);
+    expect(await saveTrip(app)).toEqual(trip);
     expect(screen.getByText('Choose one emoji')).toBeOnTheScreen();
   });
 });
@@ -97,7 +93,7 @@ describe('highlights', () => {
 
     await typeText('Highlight 3', 'Uji');
 
-    expect((await saveTrip()).highlights).toEqual(['Nara', 'Gion', 'Uji']);
+    expect((await saveTrip(app)).highlights).toEqual(['Nara', 'Gion', 'Uji']);
   });
 
   it('removes a line', async () => {
@@ -105,7 +101,7 @@ describe('highlights', () => {
 
     await pressButton('Remove highlight 1');
 
-    expect((await saveTrip()).highlights).toEqual(['Gion']);
+    expect((await saveTrip(app)).highlights).toEqual(['Gion']);
   });
 
   it('saves on Enter in the empty line', async () => {
@@ -115,6 +111,6 @@ describe('highlights', () => {
     fireEvent(screen.getByLabelText('Highlight 3'), 'submitEditing');
     await waitForTransitions();
 
-    expect(stores.tripStore.getState().trips[0].title).toBe('Hanami');
+    expect(app.stores.tripStore.getState().trips[0].title).toBe('Hanami');
   });
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getCountryCamera } from '@/lib/map/tripCameras';
 import { pressButton, typeText, waitForTransitions } from '@/tests/support/actions';
+import { saveTrip } from '@/tests/support/editor';
 import { emitMapEvent, getMapProps, layOutMaps, MAP_VIEWPORT } from '@/tests/support/map';
 import { renderApp } from '@/tests/support/renderApp';
 import { createTestTrip } from '@/tests/support/trips';
@@ -11,19 +12,14 @@ const TOKYO = { latitude: 35.68, longitude: 139.69 };
 
 async function openPinPicker(tripFields, services) {
   const trip = createTestTrip({ countryCode: 'JP', ...tripFields });
-  const { stores } = await renderApp({
+  const app = await renderApp({
     trips: [trip],
     initialUrl: `/edit-trip/${trip.id}`,
     services,
   });
   await pressButton(/^(Drop a|Map) pin:/);
   layOutMaps();
-  return stores;
-}
-
-async function saveTrip({ tripStore }) {
-  await pressButton('Save');
-  return tripStore.getState().trips[0];
+  return app;
 }
 
 describe('pin picker', () => {
@@ -42,31 +38,31 @@ describe('pin picker', () => {
   });
 
   it.each(['onPress', 'onPinDragEnd'])('saves the pin set by %s', async (handlerName) => {
-    const stores = await openPinPicker(KYOTO_PIN);
+    const app = await openPinPicker(KYOTO_PIN);
 
     await emitMapEvent(handlerName, TOKYO);
     await pressButton('Done');
 
-    expect(await saveTrip(stores)).toMatchObject({ lat: 35.68, lng: 139.69 });
+    expect(await saveTrip(app)).toMatchObject({ lat: 35.68, lng: 139.69 });
   });
 
   it('removes the pin', async () => {
-    const stores = await openPinPicker(KYOTO_PIN);
+    const app = await openPinPicker(KYOTO_PIN);
 
     await pressButton('Remove pin');
 
-    expect(await saveTrip(stores)).toMatchObject({ lat: null, lng: null });
+    expect(await saveTrip(app)).toMatchObject({ lat: null, lng: null });
   });
 
   it('keeps the previous pin when a new one is discarded', async () => {
-    const stores = await openPinPicker(KYOTO_PIN);
+    const app = await openPinPicker(KYOTO_PIN);
     await emitMapEvent('onPress', TOKYO);
 
     await pressButton('Close');
     await pressButton('Discard');
     await waitForTransitions();
 
-    expect(await saveTrip(stores)).toMatchObject(KYOTO_PIN);
+    expect(await saveTrip(app)).toMatchObject(KYOTO_PIN);
   });
 
   it('keeps a new pin on "Keep editing"', async () => {
@@ -105,20 +101,20 @@ describe('pin picker', () => {
   });
 
   it('does not round an untouched pin', async () => {
-    const stores = await openPinPicker(KYOTO_PIN);
+    const app = await openPinPicker(KYOTO_PIN);
 
     await pressButton('Done');
 
-    expect(await saveTrip(stores)).toMatchObject(KYOTO_PIN);
+    expect(await saveTrip(app)).toMatchObject(KYOTO_PIN);
   });
 
   it('saves typed coordinates in a build with no map', async () => {
-    const stores = await openPinPicker({}, { MapCanvas: null });
+    const app = await openPinPicker({}, { MapCanvas: null });
 
     await typeText('Coordinates', '35.68, 139.69');
     await pressButton('Done');
 
-    expect(await saveTrip(stores)).toMatchObject({ lat: 35.68, lng: 139.69 });
+    expect(await saveTrip(app)).toMatchObject({ lat: 35.68, lng: 139.69 });
   });
 
   it('moves the map to typed coordinates that are out of view', async () => {

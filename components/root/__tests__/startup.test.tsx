@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useFonts } from 'expo-font';
 
 import * as backdrop from '@/components/trips/TripBackdrop';
 import { seedStorage } from '@/dev/seedStorage';
@@ -8,7 +9,13 @@ import { launchApp, renderApp } from '@/tests/support/renderApp';
 import { createTestServices } from '@/tests/support/services';
 import { createTestTrip } from '@/tests/support/trips';
 
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: jest.fn() }));
+
 const trips = [createTestTrip({ title: 'Sakura' })];
+
+beforeEach(() => {
+  useFonts.mockReturnValue([true, null]);
+});
 
 it('skips onboarding on the second launch', async () => {
   const { services } = await launchApp(createTestServices());
@@ -61,6 +68,15 @@ it('recovers from a render error on "Retry"', async () => {
   await pressButton('Retry');
 
   expect(listCardTitles()).toEqual(['Sakura']);
+});
+
+it('logs a font that fails to load', async () => {
+  const error = new Error('asset not found');
+  useFonts.mockReturnValue([false, error]);
+
+  const { services } = await renderApp();
+
+  expect(services.logger.logError).toHaveBeenCalledWith('loadFont', error);
 });
 
 it('leads from an unknown link back to Trips', async () => {
