@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that ship untranspiled or ESM-only code. */
 const TRANSFORMED_PACKAGES = [
   '@expo',
@@ -49,6 +51,8 @@ function createNodeProject(displayName, fileSelection) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which halves the speed on a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 6),
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [

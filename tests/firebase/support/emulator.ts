@@ -65,9 +65,7 @@ export async function createEmulatorClient() {
 }
 
 export async function launchEmulatorDevice(deviceOptions) {
-  const device = await launchDevice(await createEmulatorClient(), deviceOptions);
-  cleanupTasks.push(() => device.stopSync());
-  return device;
+  return launchDevice(await createEmulatorClient(), deviceOptions);
 }
 
 /** Returns two devices that are in sync with one new account. `phoneOptions` apply to the first. */

@@ -8,6 +8,11 @@ import { createTestServices } from '../services';
 
 export const YEAR_MS = 365 * 86_400_000;
 
+const launchedDevices = [];
+
+// The retry and follow-up timers of a running engine would keep the Jest worker alive.
+afterEach(() => Promise.all(launchedDevices.splice(0).map((device) => device.stopSync())));
+
 export function createCredentials() {
   return { email: `${randomUUID()}@daybound.test`, password: 'correct horse' };
 }
@@ -63,6 +68,7 @@ export async function launchDevice(client, { trips = [], clockSkewMs = 0 } = {})
     signOut: (retention) => device.stores.accountActions.signOut(retention),
   };
   await device.restartApp();
+  launchedDevices.push(device);
   return device;
 }
 
