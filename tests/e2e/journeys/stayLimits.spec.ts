@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { SAMPLE_SETTINGS } from '@/dev/sampleSettings';
 import { OVERSTAY_TRIPS } from '@/tests/support/stayLimits';
 
 import { getButton, openApp } from '../app';
@@ -39,4 +40,13 @@ test('the country list opens with its selected continent in view', async ({ page
   await getButton(page, /^Countries:/).click();
 
   await expect(page.getByRole('radio', { name: 'Europe' })).toBeInViewport({ ratio: 1 });
+});
+
+test('a second tap on Edit limit does not reach Save', async ({ page }) => {
+  await openApp(page, { trips: [], settings: SAMPLE_SETTINGS, path: '/stay-limit/schengen' });
+
+  await getButton(page, 'Edit limit').dblclick({ delay: 150 });
+
+  await getButton(page, 'Delete limit').click({ trial: true });
+  await expect(page).toHaveURL('/edit-stay-limit/schengen');
 });
