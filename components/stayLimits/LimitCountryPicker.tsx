@@ -1,6 +1,6 @@
 import { omit, uniq } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { DatePicker } from '@/components/calendar/DateSheet';
 import { CountryCheckboxRow } from '@/components/countries/CountryCheckboxRow';
@@ -9,6 +9,7 @@ import { CountryFilterControls } from '@/components/countries/CountryFilterContr
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetContent } from '@/components/ui/SheetContent';
+import { createThemedStyles } from '@/components/ui/theme';
 import { getContinent, type Continent } from '@/lib/countries/continents';
 import type { Country } from '@/lib/countries/countries';
 import type { CountryItem, CountryListFilter } from '@/lib/countries/countryList';
@@ -37,6 +38,7 @@ export function LimitCountryPicker({
   onChange,
   onDone,
 }: LimitCountryPickerProps): ReactNode {
+  const styles = useStyles();
   const countryCodes = Object.keys(countries);
   const [filter, setFilter] = useState<CountryListFilter>({
     query: '',
@@ -124,6 +126,11 @@ export function LimitCountryPicker({
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { padding: SPACING.lg, paddingTop: SPACING.sm },
-});
+const useStyles = createThemedStyles((colors) => ({
+  footer: {
+    padding: SPACING.lg,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.separator,
+  },
+}));
