@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
@@ -12,7 +12,7 @@ import { useTripField } from './useTripField';
 
 const SWATCH_ROWS = chunk(TRIP_COLORS, 6);
 
-export function ColorField(): ReactNode {
+export const ColorField = memo(function ColorField(): ReactNode {
   const { field } = useTripField('color');
   return (
     <Field label="Colour">
@@ -36,7 +36,7 @@ export function ColorField(): ReactNode {
       </View>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   rows: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },

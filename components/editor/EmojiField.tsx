@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View, type TextInput } from 'react-native';
 
 import { useChipStyles } from '@/components/ui/Chip';
@@ -33,7 +33,7 @@ const SUGGESTIONS = [
 ];
 
 /** A row of suggestions, and on request a text input for any other emoji. */
-export function EmojiField(): ReactNode {
+export const EmojiField = memo(function EmojiField(): ReactNode {
   const {
     field: { ref: anchorRef, ...field },
     fieldState,
@@ -100,7 +100,7 @@ export function EmojiField(): ReactNode {
       )}
     </Field>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },

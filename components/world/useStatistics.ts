@@ -1,10 +1,15 @@
-import { memoize } from 'es-toolkit';
+import { isEqual, memoize } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { useFocusedTrips } from '@/components/trips/useFocusedTrips';
 import { useFocusedValue } from '@/components/ui/useFocusedValue';
-import { computeStatistics, type Statistics } from '@/lib/statistics/computeStatistics';
+import {
+  computeStatistics,
+  type Statistics,
+  type StatisticsOptions,
+} from '@/lib/statistics/computeStatistics';
 import { getCountryStatuses, type CountryStatuses } from '@/lib/statistics/countryStatuses';
+import type { Trip } from '@/lib/trips/trip';
 import { useSettings } from '@/store/hooks';
 
 /** A null `year` selects all years. */
@@ -13,17 +18,34 @@ export interface StatisticsSelectors {
   selectCountryStatuses: (year: number | null) => CountryStatuses;
 }
 
-/** Each year is computed on first use and cached. A hidden screen keeps its last values. */
+type SelectorOptions = Omit<StatisticsOptions, 'year'>;
+
+const cacheByTrips = new WeakMap<
+  readonly Trip[],
+  { options: SelectorOptions; selectors: StatisticsSelectors }
+>();
+
+function getSelectors(trips: readonly Trip[], options: SelectorOptions): StatisticsSelectors {
+  const cacheEntry = cacheByTrips.get(trips);
+  if (cacheEntry && isEqual(cacheEntry.options, options)) return cacheEntry.selectors;
+
+  const selectStatistics = memoize((year: number | null) =>
+    computeStatistics(trips, { ...options, year }),
+  );
+  const selectCountryStatuses = memoize((year: number | null) =>
+    getCountryStatuses(trips, selectStatistics(year), { today: options.today, year }),
+  );
+  const selectors = { selectStatistics, selectCountryStatuses };
+  cacheByTrips.set(trips, { options, selectors });
+  return selectors;
+}
+
+/** Each year is computed on first use, once for all screens. A hidden screen keeps its last values. */
 export function useStatistics(): StatisticsSelectors {
   const { trips, today } = useFocusedTrips();
   const { visitedCountries, hemisphere } = useFocusedValue(useSettings());
-  return useMemo(() => {
-    const selectStatistics = memoize((year: number | null) =>
-      computeStatistics(trips, { today, year, visitedCountries, hemisphere }),
-    );
-    const selectCountryStatuses = memoize((year: number | null) =>
-      getCountryStatuses(trips, selectStatistics(year), { today, year }),
-    );
-    return { selectStatistics, selectCountryStatuses };
-  }, [trips, today, visitedCountries, hemisphere]);
+  return useMemo(
+    () => getSelectors(trips, { today, visitedCountries, hemisphere }),
+    [trips, today, visitedCountries, hemisphere],
+  );
 }

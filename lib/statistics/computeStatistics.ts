@@ -11,7 +11,7 @@ import { rankCountries, type CountryStatistics } from './countryStatistics';
 import { mergeRanges, splitRangeByMonth, type MonthSegment } from './dayRanges';
 import type { StatisticsPeriod } from './period';
 
-interface StatisticsOptions extends StatisticsPeriod {
+export interface StatisticsOptions extends StatisticsPeriod {
   /** They count only when `year` is null, and add no day or trip. */
   visitedCountries?: VisitedCountries;
   hemisphere?: Hemisphere;

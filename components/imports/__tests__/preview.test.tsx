@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createCsvFile } from '@/lib/csv/createCsvFile';
+import * as importTextModule from '@/lib/imports/importText';
 import { pickDestination, pressButton, pressControl, pressDay } from '@/tests/support/actions';
 import { listStoredTrips, openImportFile } from '@/tests/support/imports';
 import { createTestTrip, TODAY } from '@/tests/support/trips';
 
 const FILE_TEXT = 'City,From,To\nKyoto,2026-03-14,2026-03-22';
+
+afterEach(() => jest.restoreAllMocks());
 
 it('omits a deselected row', async () => {
   const { services } = await openImportFile(`${FILE_TEXT}\nNairobi,2025-08-01,2025-08-09`);
@@ -14,6 +17,18 @@ it('omits a deselected row', async () => {
   await pressButton('Import 1 trip');
 
   expect(await listStoredTrips(services)).toMatchObject([{ title: 'Nairobi' }]);
+});
+
+it('does not render the second row when the first is deselected', async () => {
+  await openImportFile(`${FILE_TEXT}\nNairobi,2025-08-01,2025-08-09`);
+  jest.spyOn(importTextModule, 'getItemText');
+
+  await pressControl('checkbox', /^Kyoto/);
+
+  expect(importTextModule.getItemText).not.toHaveBeenCalledWith(
+    expect.objectContaining({ index: 1 }),
+    TODAY,
+  );
 });
 
 it('deselects a whole group', async () => {

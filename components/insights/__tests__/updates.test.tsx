@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import * as statisticsModule from '@/lib/statistics/computeStatistics';
+import * as worldSummaryModule from '@/lib/statistics/worldSummary';
 import { pressControl } from '@/tests/support/actions';
 import { advanceTime, renderApp } from '@/tests/support/renderApp';
 import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
@@ -30,6 +31,16 @@ describe('while Insights is visible', () => {
     expect(screen.getByLabelText('Travel days: 4')).toBeOnTheScreen();
   });
 
+  it('reuses its statistics for Achievements', async () => {
+    await renderBeforeMidnight();
+    jest.spyOn(statisticsModule, 'computeStatistics');
+
+    await pressControl('button', /^Achievements/);
+
+    expect(screen.getByText('Country badges')).toBeOnTheScreen();
+    expect(statisticsModule.computeStatistics).not.toHaveBeenCalled();
+  });
+
   it('updates after an edit', async () => {
     const { stores } = await renderBeforeMidnight();
 
@@ -44,12 +55,17 @@ describe('after an edit and midnight while Insights is hidden', () => {
     const { stores } = await renderBeforeMidnight();
     await pressControl('tab', 'Trips');
     jest.spyOn(statisticsModule, 'computeStatistics');
+    jest.spyOn(worldSummaryModule, 'describeCoverage');
     await extendTripToTenDays(stores);
     await advanceTime(MINUTE_MS);
   });
 
   it('computes nothing', () => {
     expect(statisticsModule.computeStatistics).not.toHaveBeenCalled();
+  });
+
+  it('does not render its content', () => {
+    expect(worldSummaryModule.describeCoverage).not.toHaveBeenCalled();
   });
 
   it('computes once when the tab is visible', async () => {
