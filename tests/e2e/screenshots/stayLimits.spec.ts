@@ -1,11 +1,21 @@
 import { test } from '@playwright/test';
 
+import { SAMPLE_SETTINGS } from '@/dev/sampleSettings';
+import { createSampleTrips } from '@/dev/sampleTrips';
 import { ALPS_TRIP, LISBON_TRIP, OVERSTAY_TRIPS } from '@/tests/support/stayLimits';
-import { createRelativeDates, createTestTrip } from '@/tests/support/trips';
+import { createRelativeDates, createTestTrip, TODAY } from '@/tests/support/trips';
 import { createTripWithStops } from '@/tests/support/tripsWithStops';
 
 import { getButton, openApp, saveScreenshot } from '../app';
 import { openSchengenLimit } from '../stayLimits';
+
+test('stay limit with no overstay', async ({ page }) => {
+  const trips = [...createSampleTrips(TODAY), ALPS_TRIP, LISBON_TRIP];
+  await openApp(page, { trips, settings: SAMPLE_SETTINGS, path: '/insights' });
+  await saveScreenshot(page, 'limit-within-insights');
+  await getButton(page, /^Schengen Area:/).click();
+  await saveScreenshot(page, 'limit-within');
+});
 
 test('stay limit with a planned overstay', async ({ page }) => {
   await openSchengenLimit(page, OVERSTAY_TRIPS);
