@@ -22,6 +22,8 @@ test('a new user adds a trip and finds it after a restart', async ({ page }) => 
   await getButton(page, 'Done · 1 day').click();
   await getButton(page, 'Save').click();
   await expect(page.getByText('12d 04h 34m 00s')).toBeVisible();
+  // The router updates the address after the screen has changed.
+  await page.waitForURL('/');
 
   await page.reload();
 
