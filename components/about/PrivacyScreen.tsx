@@ -46,7 +46,7 @@ const TOPICS: readonly PrivacyTopic[] = [
   {
     icon: 'cloud-upload-outline',
     title: 'If you sign in',
-    text: 'Your account, hosted on Google’s Firebase, holds your email address, settings, visited countries, stay limits and trips, with their notes and pins. Daybound asks before adding the travel history already on this phone. No other traveller can see it, but it isn’t end-to-end encrypted, so the people who run Daybound could. If two devices change the same detail, the replaced version stays on the phone until you use or dismiss it.',
+    text: 'Your account, hosted on Google’s Firebase, holds your email address, settings, visited countries, stay limits and trips, with their notes and pins. Daybound asks before adding the travel history already on this phone. No other traveller can see it, but it isn’t end-to-end encrypted, so the people who run Daybound could. If two devices change the same detail of a trip, the replaced version stays on the phone until you use or dismiss it.',
   },
   {
     icon: 'trash-outline',
