@@ -54,7 +54,8 @@ module.exports = {
   // The default leaves one core idle, which halves the speed on a two-core machine.
   maxWorkers: Math.min(availableParallelism(), 6),
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '1500MB',
+  // Jest gives a worker 500 ms to exit, and the time to free its heap grows with the heap's size.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     createNodeProject('logic', {
       testMatch: ['<rootDir>/**/*.test.ts'],
