@@ -184,6 +184,15 @@ service cloud.firestore {
         && isTripOrTombstone(request.resource.data, uid, tripId);
     }
 
+    // The app's listeners watch these two collections, which hold one document each.
+    match /users/{uid}/settings/{documentId} {
+      allow list: if isOwner(uid);
+    }
+
+    match /users/{uid}/account/{documentId} {
+      allow list: if isOwner(uid);
+    }
+
     match /users/{uid}/settings/main {
       allow read, delete: if isOwner(uid);
       allow create, update: if isOwner(uid)

@@ -165,8 +165,9 @@ export function createFirestoreConnection(
       };
       unsubscribeFunctions.push(
         onSnapshot(query(tripCollection, orderBy('syncedAt', 'desc'), limit(1)), observer),
-        onSnapshot(settingsReference, observer),
-        onSnapshot(markerReference, observer),
+        // The SDK would answer `getDocFromServer` from a listener on that document, which can lag.
+        onSnapshot(settingsReference.parent, observer),
+        onSnapshot(markerReference.parent, observer),
         onAuthStateChanged(auth, () => onChange()),
       );
     },

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { omit } from 'es-toolkit';
 import {
+  collection,
   collectionGroup,
   deleteDoc,
   doc,
@@ -180,17 +181,17 @@ describe('the deletion marker', () => {
   ])('is denied with %s', (_, fields) => assertFails(writeMarker(clients.owner, fields)));
 });
 
-describe('listing trips', () => {
-  const listTrips = (client) => getDocs(doc(client, TRIP_PATH).parent);
+describe.each(['trips', 'settings', 'account'])('listing %s', (collectionName) => {
+  const listDocuments = (client) => getDocs(collection(client, 'users/alice', collectionName));
 
-  it('is allowed for the owner', () => assertSucceeds(listTrips(clients.owner)));
+  it('is allowed for the owner', () => assertSucceeds(listDocuments(clients.owner)));
 
   it.each(OTHER_CLIENT_NAMES)('is denied for %s', (clientName) =>
-    assertFails(listTrips(clients[clientName])),
+    assertFails(listDocuments(clients[clientName])),
   );
 
   it('is denied across accounts', () =>
-    assertFails(getDocs(collectionGroup(clients.owner, 'trips'))));
+    assertFails(getDocs(collectionGroup(clients.owner, collectionName))));
 });
 
 describe('trip fields', () => {
