@@ -9,6 +9,8 @@ const trip = createTestTrip({ highlights: Array(20).fill('Nara') });
 test('a second tap on Save does not reach the screen below', async ({ page }) => {
   await openApp(page, { trips: [trip], path: `/trip/${trip.id}` });
   await getButton(page, 'Edit trip').click();
+  // Waits until the guard that follows the editor's opening has been removed.
+  await getButton(page, 'Save').click({ trial: true });
   const { x, y, width, height } = await getButton(page, 'Save').boundingBox();
 
   await page.mouse.dblclick(x + width - 20, y + height / 2, { delay: 150 });
